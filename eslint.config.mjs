@@ -1,0 +1,123 @@
+import reactNativeConfig from '@react-native/eslint-config/flat';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescriptEslint from 'typescript-eslint';
+
+const NATIVE_ONLY_LIBRARIES = {
+  group: [
+    '@notifee/react-native',
+    '@react-native-async-storage/async-storage',
+    '@react-native-community/netinfo',
+    'react-native-device-info',
+    'react-native-file-viewer',
+    'react-native-fs',
+    'react-native-geolocation-service',
+    'react-native-haptic-feedback',
+    'react-native-keychain',
+    'react-native-maps',
+    'react-native-vision-camera',
+  ],
+  message: 'Only mobile/src/native imports native-only libraries.',
+};
+const NATIVE_IMPLEMENTATIONS = {
+  regex: '^\\.{1,2}/(.*/)?native/',
+  message: 'Only mobile/index.js imports mobile/src/native. Use useServices().',
+};
+const WEB_LIBRARIES = {
+  group: ['react-dom', 'react-dom/*', 'react-native-web'],
+  message: 'The app has no web dependency.',
+};
+const TEST_CODE = {
+  regex: '^\\.{1,2}/(.*/)?test/',
+  message: 'Source does not import test code.',
+};
+
+function forbidWorkspaces(...workspaceNames) {
+  return {
+    regex: `^(@tabard/|(\\.\\./)+)(${workspaceNames.join('|')})(/|$)`,
+    message: 'mobile and server import only contract, and nothing imports dev.',
+  };
+}
+
+function restrictImports(files, patterns) {
+  return { files, rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+const MOBILE_RESTRICTIONS = [forbidWorkspaces('server', 'dev'), WEB_LIBRARIES];
+
+export default defineConfig(
+  globalIgnores([
+    '**/build/',
+    '**/dist/',
+    '**/coverage/',
+    '**/test-results/',
+    'mobile/ios/',
+    'mobile/android/',
+  ]),
+  {
+    files: ['mobile/**/*.{js,ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
+    extends: [reactNativeConfig],
+    // `void` marks a promise that is started on purpose and handles its own errors.
+    rules: { 'no-void': 'off' },
+  },
+  {
+    files: ['mobile/**/*.js'],
+    languageOptions: { parserOptions: { requireConfigFile: false } },
+  },
+  {
+    files: ['**/*.{ts,tsx,mjs}'],
+    extends: [typescriptEslint.configs.strict],
+    rules: {
+      curly: 'error',
+      eqeqeq: 'error',
+      'no-empty': 'error',
+      'no-nested-ternary': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['{contract,server,mobile}/src/**/*.{ts,tsx}', 'mobile/App.tsx'],
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  restrictImports(
+    ['contract/**/*.ts'],
+    [forbidWorkspaces('server', 'mobile', 'dev')],
+  ),
+  restrictImports(['server/**/*.ts'], [forbidWorkspaces('mobile', 'dev')]),
+  restrictImports(
+    ['server/src/**/*.ts'],
+    [forbidWorkspaces('mobile', 'dev'), TEST_CODE],
+  ),
+  restrictImports(['mobile/**/*.{js,ts,tsx}'], MOBILE_RESTRICTIONS),
+  restrictImports(
+    ['mobile/src/**/*.{ts,tsx}', 'mobile/App.tsx'],
+    [
+      ...MOBILE_RESTRICTIONS,
+      TEST_CODE,
+      NATIVE_ONLY_LIBRARIES,
+      NATIVE_IMPLEMENTATIONS,
+    ],
+  ),
+  restrictImports(
+    ['mobile/src/native/**/*.{ts,tsx}'],
+    [...MOBILE_RESTRICTIONS, TEST_CODE],
+  ),
+);
