@@ -1,0 +1,70 @@
+import * as z from 'zod';
+import { buildTextSchema, dateSchema, idSchema } from './common';
+import {
+  complianceSchema,
+  reasonCodeSchema,
+  warningCodeSchema,
+} from './compliance';
+import { deviceStatusSchema } from './devices';
+import { platformSchema } from './inventory';
+import { pageQuerySchema } from './pagination';
+
+export const MAX_TARGET_DEVICE_IDS = 10_000;
+
+export const lastSeenSchema = z.enum(['24h', '7d', 'over_7d', 'over_30d']);
+export type LastSeen = z.infer<typeof lastSeenSchema>;
+
+// Strict, because a misspelt key would otherwise widen a bulk action to the whole fleet.
+export const deviceFilterSchema = z
+  .strictObject({
+    search: buildTextSchema(200),
+    compliance: complianceSchema,
+    reason_code: reasonCodeSchema,
+    warning_code: warningCodeSchema,
+    status: deviceStatusSchema.describe(
+      'Without it, retired devices are left out',
+    ),
+    last_seen: lastSeenSchema,
+    platform: platformSchema,
+    model: buildTextSchema(100),
+    os_version: buildTextSchema(100),
+    policy_id: idSchema,
+    user_id: idSchema,
+  })
+  .partial();
+export type DeviceFilter = z.infer<typeof deviceFilterSchema>;
+
+export const deviceListQuerySchema = deviceFilterSchema.extend({
+  ...pageQuerySchema.shape,
+  sort: z.enum(['name', 'last_checkin']).default('name'),
+});
+export type DeviceListQuery = z.infer<typeof deviceListQuerySchema>;
+
+export const deviceExportQuerySchema = deviceFilterSchema.extend({
+  sort: deviceListQuerySchema.shape.sort,
+  as_of: dateSchema.optional(),
+});
+export type DeviceExportQuery = z.infer<typeof deviceExportQuerySchema>;
+
+/** The devices that a bulk action applies to. Retired devices are never included. */
+export const deviceTargetSchema = z
+  .object({
+    device_ids: z
+      .array(idSchema)
+      .min(1, 'Choose at least one device')
+      .max(
+        MAX_TARGET_DEVICE_IDS,
+        'Choose at most 10,000 devices, or use a filter',
+      )
+      .optional(),
+    filter: deviceFilterSchema.optional(),
+  })
+  .refine(
+    target =>
+      (target.device_ids === undefined) !== (target.filter === undefined),
+    {
+      path: ['device_ids'],
+      error: 'Send either device_ids or filter',
+    },
+  );
+export type DeviceTarget = z.infer<typeof deviceTargetSchema>;

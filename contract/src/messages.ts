@@ -1,0 +1,43 @@
+import * as z from 'zod';
+import {
+  buildTextSchema,
+  countSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
+import { deviceTargetSchema } from './deviceFilter';
+import { memberReferenceSchema } from './members';
+
+export const MAX_MESSAGE_TITLE_LENGTH = 80;
+export const MAX_MESSAGE_BODY_LENGTH = 2000;
+
+const prioritySchema = z.enum(['normal', 'urgent']);
+export type MessagePriority = z.infer<typeof prioritySchema>;
+
+export const newMessageSchema = deviceTargetSchema.safeExtend({
+  title: buildTextSchema(MAX_MESSAGE_TITLE_LENGTH).min(1, 'Enter a title'),
+  body: buildTextSchema(MAX_MESSAGE_BODY_LENGTH).min(1, 'Write the message'),
+  priority: prioritySchema.default('normal'),
+});
+export type NewMessage = z.infer<typeof newMessageSchema>;
+
+const messageSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  body: z.string(),
+  priority: prioritySchema,
+  sent_at: timestampSchema,
+});
+
+export const inboxMessageSchema = messageSchema.extend({
+  read_at: timestampSchema.nullable(),
+});
+export type InboxMessage = z.infer<typeof inboxMessageSchema>;
+
+export const sentMessageSchema = messageSchema.extend({
+  sent_by: memberReferenceSchema,
+  recipient_count: countSchema,
+  delivered_count: countSchema,
+  read_count: countSchema,
+});
+export type SentMessage = z.infer<typeof sentMessageSchema>;
