@@ -1,0 +1,110 @@
+import type { LoginRequest, TokenPair } from '@tabard/contract';
+import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../db/database';
+import { ApiError, createNotFoundError } from '../http/ApiError';
+import { createEnrollmentClosedError } from './authenticateToken';
+import type { FailureLimit } from './failureLimits';
+import { verifyPassword } from './passwords';
+import { createTokenPair, getTokenColumns } from './tokens';
+
+interface VerifiedMember {
+  user_id: string;
+  password_hash: string;
+}
+
+function createInvalidCredentialsError(): ApiError {
+  return new ApiError('invalid_credentials', 'Wrong e-mail or password');
+}
+
+function getLoginLimits(email: string, clientAddress: string): FailureLimit[] {
+  return [
+    { key: `login:${email}:${clientAddress}`, maxFailures: 10 },
+    { key: `login-account:${email}`, maxFailures: 100 },
+    // A whole site signs in from one address, so this limit leaves room for its typing errors.
+    { key: `login-address:${clientAddress}`, maxFailures: 2000 },
+  ];
+}
+
+async function verifyCredentials(
+  { db, failureLimiter }: ServerContext,
+  { email, password }: LoginRequest,
+  clientAddress: string,
+): Promise<VerifiedMember> {
+  const limits = getLoginLimits(email, clientAddress);
+  await failureLimiter.assertBelowLimits(limits);
+  const member = await db
+    .selectFrom('members')
+    .select(['user_id', 'password_hash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+  const isPasswordCorrect = await verifyPassword(
+    member?.password_hash,
+    password,
+  );
+  // Concurrent guesses all pass the first check, so the limit is checked again before answering.
+  await failureLimiter.assertBelowLimits(limits);
+  if (!member || !isPasswordCorrect) {
+    await failureLimiter.recordFailure(limits);
+    throw createInvalidCredentialsError();
+  }
+  return member;
+}
+
+async function assertEnrollmentOpen(
+  transaction: DatabaseTransaction,
+  userId: string,
+  enrollmentId: string,
+): Promise<void> {
+  const enrollment = await transaction
+    .selectFrom('enrollments')
+    .select('ended_at')
+    .where('id', '=', enrollmentId)
+    .where('user_id', '=', userId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Enrollment'));
+  if (enrollment.ended_at !== null) {
+    throw createEnrollmentClosedError();
+  }
+}
+
+/** A concurrent deactivation or password reset waits for this lock and then revokes the new session. */
+async function lockActiveMember(
+  transaction: DatabaseTransaction,
+  member: VerifiedMember,
+): Promise<void> {
+  await transaction
+    .selectFrom('members')
+    .select('user_id')
+    .where('user_id', '=', member.user_id)
+    .where('password_hash', '=', member.password_hash)
+    .where('is_active', '=', true)
+    .forShare()
+    .executeTakeFirstOrThrow(() => createInvalidCredentialsError());
+}
+
+export async function logIn(
+  context: ServerContext,
+  request: LoginRequest,
+  clientAddress: string,
+): Promise<TokenPair> {
+  const member = await verifyCredentials(context, request, clientAddress);
+  const tokens = createTokenPair();
+  await context.db.transaction().execute(async transaction => {
+    if (request.enrollment_id) {
+      await assertEnrollmentOpen(
+        transaction,
+        member.user_id,
+        request.enrollment_id,
+      );
+    }
+    await lockActiveMember(transaction, member);
+    await transaction
+      .insertInto('sessions')
+      .values({
+        user_id: member.user_id,
+        enrollment_id: request.enrollment_id,
+        ...getTokenColumns(tokens, context.clock.now()),
+      })
+      .execute();
+  });
+  return tokens;
+}

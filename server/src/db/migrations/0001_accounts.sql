@@ -1,0 +1,48 @@
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE EXTENSION IF NOT EXISTS unaccent;
+
+-- Stored text and search terms both pass through this, so case, accents and punctuation never matter.
+CREATE FUNCTION normalize_search_text(value text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(lower(unaccent('unaccent', coalesce(value, ''))), '[[:punct:][:space:]]', '', 'g');
+
+-- The API's timestamp format, for values that a query nests in JSON.
+CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text
+  LANGUAGE sql STABLE PARALLEL SAFE
+  RETURN to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
+
+CREATE TABLE encryption_key_check (
+  is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
+  fingerprint bytea NOT NULL
+);
+
+CREATE TABLE organisations (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  name text NOT NULL CHECK (name <> ''),
+  time_zone text NOT NULL,
+  created_at timestamptz NOT NULL
+);
+CREATE UNIQUE INDEX organisations_name_key ON organisations (lower(name));
+
+CREATE TABLE members (
+  user_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  email text NOT NULL CONSTRAINT members_email_key UNIQUE,
+  display_name text NOT NULL CHECK (display_name <> ''),
+  role text NOT NULL CHECK (role IN ('employee', 'admin')),
+  password_hash text NOT NULL,
+  is_active boolean NOT NULL DEFAULT true,
+  created_at timestamptz NOT NULL,
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    normalize_search_text(display_name) || ' ' || normalize_search_text(email)
+  ) STORED
+);
+CREATE INDEX members_by_name ON members (org_id, lower(display_name), user_id);
+CREATE INDEX members_by_search_text ON members USING gin (search_text gin_trgm_ops);
+
+-- rate-limiter-flexible defines these columns and their order.
+CREATE TABLE rate_limits (
+  key varchar(255) PRIMARY KEY,
+  points integer NOT NULL DEFAULT 0,
+  expire bigint
+);

@@ -1,0 +1,65 @@
+-- Every check-in updates its device row. The free space, and the absence of an index on
+-- last_checkin or a volatile field, keep that a heap-only update.
+CREATE TABLE devices (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  org_id uuid NOT NULL REFERENCES organisations,
+  user_id uuid NOT NULL REFERENCES members,
+  serial text NOT NULL CHECK (serial <> ''),
+  serial_source text NOT NULL CHECK (serial_source IN ('hardware', 'platform_id')),
+  reported_name text,
+  custom_name text,
+  name text NOT NULL GENERATED ALWAYS AS (coalesce(custom_name, reported_name, model, serial)) STORED,
+  asset_tag text CHECK (asset_tag <> ''),
+  notes text,
+  platform text CHECK (platform IN ('ios', 'android')),
+  manufacturer text,
+  model text,
+  os_version text,
+  app_version text,
+  storage_total_mb integer CHECK (storage_total_mb >= 0),
+  storage_free_mb integer CHECK (storage_free_mb >= 0),
+  memory_total_mb integer CHECK (memory_total_mb >= 0),
+  battery_pct smallint CHECK (battery_pct BETWEEN 0 AND 100),
+  is_charging boolean,
+  is_passcode_set boolean,
+  connection_type text,
+  wifi_ssid text,
+  ip text,
+  carrier text,
+  status text NOT NULL DEFAULT 'enrolled' CHECK (status IN ('enrolled', 'retire_requested', 'retired')),
+  compliance text NOT NULL DEFAULT 'compliant' CHECK (compliance IN ('compliant', 'pending', 'noncompliant')),
+  location_permission text NOT NULL DEFAULT 'undetermined'
+    CHECK (location_permission IN ('granted', 'denied', 'undetermined')),
+  sync_version integer NOT NULL DEFAULT 1,
+  enrolled_at timestamptz NOT NULL,
+  last_checkin timestamptz NOT NULL
+) WITH (fillfactor = 80);
+CREATE UNIQUE INDEX devices_serial_key ON devices (org_id, upper(serial));
+CREATE UNIQUE INDEX devices_asset_tag_key ON devices (org_id, upper(asset_tag)) WHERE asset_tag IS NOT NULL;
+CREATE INDEX devices_by_name ON devices (org_id, lower(name), id);
+CREATE INDEX devices_by_user ON devices (user_id);
+
+CREATE TABLE device_events (
+  device_id uuid NOT NULL REFERENCES devices,
+  id bigint GENERATED ALWAYS AS IDENTITY,
+  type text NOT NULL CHECK (type IN (
+    'enrolled', 'field_changed', 'policy_assigned', 'policy_unassigned', 'payload_installed', 'payload_failed'
+  )),
+  field text CHECK ((field IS NOT NULL) = (type = 'field_changed')),
+  subject text,
+  old_value text,
+  new_value text,
+  actor_user_id uuid REFERENCES members,
+  created_at timestamptz NOT NULL,
+  PRIMARY KEY (device_id, id)
+);
+
+-- The fleet's counts at the end of each day in the organisation's time zone.
+CREATE TABLE compliance_snapshots (
+  org_id uuid NOT NULL REFERENCES organisations,
+  date date NOT NULL,
+  compliant integer NOT NULL,
+  pending integer NOT NULL,
+  noncompliant integer NOT NULL,
+  PRIMARY KEY (org_id, date)
+);

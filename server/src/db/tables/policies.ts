@@ -1,0 +1,69 @@
+import type {
+  ActionState,
+  Certificate,
+  ConfirmationSource,
+  FailureReason,
+  Payload,
+  PolicySettings,
+  ReasonCode,
+} from '@tabard/contract';
+import type { Generated, GeneratedAlways } from 'kysely';
+import type { Timestamp } from './columns';
+
+export interface PolicyTables {
+  policies: Omit<PolicySettings, 'id' | 'version' | 'cert_ids'> & {
+    id: Generated<string>;
+    version: Generated<number>;
+    encrypted_wifi_password: Buffer | null;
+    encrypted_vpn_shared_secret: Buffer | null;
+    updated_at: Timestamp;
+  };
+  certificates: {
+    id: Generated<string>;
+    org_id: string;
+    name: string;
+    type: Certificate['type'];
+    subject: string;
+    issuer: string;
+    fingerprint: string;
+    expires_at: Timestamp;
+    created_at: Timestamp;
+  };
+  policy_certificates: { policy_id: string; certificate_id: string };
+  policy_assignments: {
+    device_id: string;
+    policy_id: string;
+    sequence_number: GeneratedAlways<number>;
+    assigned_at: Timestamp;
+  };
+  payload_files: { file_path: string; encrypted_content: Buffer };
+  payloads: Omit<Payload, 'id' | 'expires_at'> & {
+    id: Generated<string>;
+    org_id: string;
+    policy_id: string | null;
+    policy_version: number | null;
+    certificate_id: string | null;
+    file_path: string | null;
+    expires_at: Timestamp | null;
+  };
+  action_items: {
+    id: Generated<string>;
+    device_id: string;
+    payload_id: string;
+    state: Generated<ActionState>;
+    failure_reason: FailureReason | null;
+    confirmed_by: ConfirmationSource | null;
+    downloaded_at: Timestamp | null;
+    updated_at: Timestamp;
+  };
+  compliance_reasons: {
+    id: GeneratedAlways<number>;
+    device_id: string;
+    code: ReasonCode;
+    action_item_id: string | null;
+    message: string;
+    remediation: string;
+    started_at: Timestamp;
+    resolved_at: Timestamp | null;
+  };
+}

@@ -1,0 +1,3 @@
+import * as z from 'zod';
+
+export const NO_CONTENT_RESPONSE = { 204: z.void() };

@@ -1,0 +1,3 @@
+import type { ScheduledJob } from './startJobs';
+
+export const SCHEDULED_JOBS: readonly ScheduledJob[] = [];

@@ -1,0 +1,40 @@
+import PgBoss from 'pg-boss';
+import type { ServerContext } from '../context';
+
+export interface ScheduledJob {
+  name: string;
+  cron: string;
+  run(context: ServerContext): Promise<void>;
+}
+
+/** Runs each job now and then on its schedule, in one process at a time. Returns the function that stops them. */
+export async function startJobs(
+  context: ServerContext,
+  jobs: readonly ScheduledJob[],
+): Promise<() => Promise<void>> {
+  const { pool, logger } = context;
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => pool.query(text, values) },
+  });
+  boss.on('error', error => logger.error({ err: error }, 'Job queue failed'));
+  await boss.start();
+
+  for (const job of jobs) {
+    // A stately queue holds at most one waiting and one running job.
+    await boss.createQueue(job.name, {
+      name: job.name,
+      policy: 'stately',
+      retryLimit: 0,
+      expireInMinutes: 5,
+    });
+    await boss.schedule(job.name, job.cron);
+    await boss.send(job.name, {});
+    await boss.work(job.name, () =>
+      job.run(context).catch((error: unknown) => {
+        logger.error({ err: error, job: job.name }, 'Job failed');
+        throw error;
+      }),
+    );
+  }
+  return () => boss.stop();
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { expect, it } from 'vitest';
+import { createSignedInClient } from '../support/accounts';
+import { createTestServer } from '../support/createTestServer';
+
+it('accepts the new password at the next sign-in', async () => {
+  const { adminClient, anonymousClient } = await createTestServer();
+  const { email, password } = adminClient.credentials;
+  const newPassword = randomUUID();
+  await adminClient.put('/me/password', {
+    current_password: password,
+    new_password: newPassword,
+  });
+
+  const response = await anonymousClient.post('/auth/login', {
+    email,
+    password: newPassword,
+  });
+
+  expect(response.status).toBe(200);
+});
+
+it('names the field when the current password is wrong', async () => {
+  const { adminClient } = await createTestServer();
+
+  const response = await adminClient.put('/me/password', {
+    current_password: 'wrong',
+    new_password: randomUUID(),
+  });
+
+  expect(response.status).toBe(422);
+  expect(response.data.field_errors).toHaveProperty('current_password');
+});
+
+it('ends every session except the one that changed the password', async () => {
+  const { adminClient } = await createTestServer();
+  const otherClient = await createSignedInClient(
+    adminClient.server,
+    adminClient.credentials,
+  );
+
+  await adminClient.put('/me/password', {
+    current_password: adminClient.credentials.password,
+    new_password: randomUUID(),
+  });
+
+  expect((await otherClient.get('/me')).status).toBe(401);
+  expect((await adminClient.get('/me')).status).toBe(200);
+});

@@ -1,0 +1,62 @@
+import { expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS } from '../../src/time';
+import { createTestServer } from '../support/createTestServer';
+
+it('refuses an access token after one hour', async () => {
+  const { adminClient, clock } = await createTestServer();
+  clock.advanceTime(HOUR_MS);
+
+  const response = await adminClient.get('/me');
+
+  expect(response.status).toBe(401);
+});
+
+it('accepts a refresh token again after its response was lost', async () => {
+  const { adminClient, anonymousClient } = await createTestServer();
+  await anonymousClient.post('/auth/refresh', adminClient.tokens);
+
+  const response = await anonymousClient.post(
+    '/auth/refresh',
+    adminClient.tokens,
+  );
+
+  expect(response.status).toBe(200);
+});
+
+it('counts the 90 days of a refresh token from its last use', async () => {
+  const { adminClient, anonymousClient, clock } = await createTestServer();
+  clock.advanceTime(89 * DAY_MS);
+  await adminClient.refreshTokens();
+  clock.advanceTime(89 * DAY_MS);
+
+  const response = await anonymousClient.post(
+    '/auth/refresh',
+    adminClient.tokens,
+  );
+
+  expect(response.status).toBe(200);
+});
+
+it('refuses a refresh token that was unused for 90 days', async () => {
+  const { adminClient, anonymousClient, clock } = await createTestServer();
+  clock.advanceTime(90 * DAY_MS);
+
+  const response = await anonymousClient.post(
+    '/auth/refresh',
+    adminClient.tokens,
+  );
+
+  expect(response.status).toBe(401);
+});
+
+it('revokes both tokens on logout', async () => {
+  const { adminClient } = await createTestServer();
+
+  const logoutResponse = await adminClient.post('/auth/logout');
+
+  expect(logoutResponse.status).toBe(204);
+  expect((await adminClient.get('/me')).status).toBe(401);
+  expect(
+    (await adminClient.post('/auth/refresh', adminClient.tokens)).status,
+  ).toBe(401);
+});
