@@ -1,0 +1,6 @@
+/** Unencrypted app storage. `setItem` rejects when the disk is full. */
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
