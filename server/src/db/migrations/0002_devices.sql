@@ -32,12 +32,56 @@ CREATE TABLE devices (
     CHECK (location_permission IN ('granted', 'denied', 'undetermined')),
   sync_version integer NOT NULL DEFAULT 1,
   enrolled_at timestamptz NOT NULL,
-  last_checkin timestamptz NOT NULL
+  -- Milliseconds, the precision of the list cursor that holds it.
+  last_checkin timestamptz(3) NOT NULL
 ) WITH (fillfactor = 80);
 CREATE UNIQUE INDEX devices_serial_key ON devices (org_id, upper(serial));
 CREATE UNIQUE INDEX devices_asset_tag_key ON devices (org_id, upper(asset_tag)) WHERE asset_tag IS NOT NULL;
 CREATE INDEX devices_by_name ON devices (org_id, lower(name), id);
 CREATE INDEX devices_by_user ON devices (user_id);
+
+-- The searchable fields of a device and of its assigned user in one value, so that one index serves
+-- words from any of them. A table of its own keeps it out of the row that every check-in rewrites.
+CREATE TABLE device_search_texts (
+  device_id uuid PRIMARY KEY REFERENCES devices,
+  search_text text NOT NULL
+);
+CREATE INDEX device_search_texts_by_trigram ON device_search_texts USING gin (search_text gin_trgm_ops);
+
+CREATE FUNCTION refresh_device_search_text(changed_device_id uuid) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO device_search_texts (device_id, search_text)
+  SELECT id, concat_ws(
+    ' ', normalize_search_text(name), normalize_search_text(serial), normalize_search_text(asset_tag), members.search_text
+  )
+  FROM devices JOIN members USING (user_id)
+  WHERE id = changed_device_id
+  ON CONFLICT (device_id) DO UPDATE SET search_text = excluded.search_text;
+END $$;
+
+CREATE FUNCTION reindex_device() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM refresh_device_search_text(NEW.id);
+  RETURN NULL;
+END $$;
+
+CREATE FUNCTION reindex_member_devices() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  -- Without the locks, a concurrent device rename would write back the member's old name.
+  PERFORM FROM devices WHERE user_id = NEW.user_id ORDER BY id FOR NO KEY UPDATE;
+  PERFORM refresh_device_search_text(id) FROM devices WHERE user_id = NEW.user_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER reindex_after_insert AFTER INSERT ON devices
+  FOR EACH ROW EXECUTE FUNCTION reindex_device();
+CREATE TRIGGER reindex_after_update AFTER UPDATE OF name, serial, asset_tag, user_id ON devices
+  FOR EACH ROW
+  WHEN ((OLD.name, OLD.serial, OLD.asset_tag, OLD.user_id) IS DISTINCT FROM (NEW.name, NEW.serial, NEW.asset_tag, NEW.user_id))
+  EXECUTE FUNCTION reindex_device();
+CREATE TRIGGER reindex_devices_after_update AFTER UPDATE ON members
+  FOR EACH ROW WHEN (OLD.search_text <> NEW.search_text)
+  EXECUTE FUNCTION reindex_member_devices();
 
 CREATE TABLE device_events (
   device_id uuid NOT NULL REFERENCES devices,

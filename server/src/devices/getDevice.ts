@@ -1,0 +1,65 @@
+import type { Device } from '@tabard/contract';
+import type { SelectQueryBuilder } from 'kysely';
+import { selectOpenReasons } from '../compliance/openReasons';
+import type { Database, Tables } from '../db/database';
+import { hasLocationPolicy } from '../policies/locationPolicy';
+
+export type DeviceRow = Omit<Device, 'compliance_reasons'>;
+
+/** Selects what a device's own employee may see, which excludes the admins' notes. */
+export function selectDevices(
+  db: Database,
+): SelectQueryBuilder<Tables, 'devices', DeviceRow> {
+  return db
+    .selectFrom('devices')
+    .select([
+      'devices.id',
+      'devices.org_id',
+      'devices.user_id',
+      'name',
+      'serial',
+      'serial_source',
+      'asset_tag',
+      'platform',
+      'manufacturer',
+      'model',
+      'os_version',
+      'app_version',
+      'storage_total_mb',
+      'storage_free_mb',
+      'memory_total_mb',
+      'battery_pct',
+      'is_charging',
+      'is_passcode_set',
+      'connection_type',
+      'wifi_ssid',
+      'ip',
+      'carrier',
+      'status',
+      'compliance',
+      'location_permission',
+      'last_checkin',
+      'enrolled_at',
+      selectOpenReasons().as('compliance_details'),
+      hasLocationPolicy().as('location_enabled'),
+    ]);
+}
+
+export function addReasonMessages<Row extends DeviceRow>(
+  row: Row,
+): Row & Device {
+  return {
+    ...row,
+    compliance_reasons: row.compliance_details.map(reason => reason.message),
+  };
+}
+
+export async function getDevice(
+  db: Database,
+  deviceId: string,
+): Promise<Device> {
+  const row = await selectDevices(db)
+    .where('devices.id', '=', deviceId)
+    .executeTakeFirstOrThrow();
+  return addReasonMessages(row);
+}

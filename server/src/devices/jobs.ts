@@ -1,0 +1,3 @@
+import type { ScheduledJob } from '../jobs/startJobs';
+
+export const DEVICE_JOBS: readonly ScheduledJob[] = [];
