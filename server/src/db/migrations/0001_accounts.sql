@@ -20,6 +20,8 @@ CREATE TABLE organisations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL CHECK (name <> ''),
   time_zone text NOT NULL,
+  -- Usage periods that started after this time have not been announced to their devices yet.
+  usage_periods_checked_at timestamptz,
   created_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX organisations_name_key ON organisations (lower(name));

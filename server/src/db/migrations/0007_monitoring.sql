@@ -1,3 +1,9 @@
+-- The first day of the usage period that contains instant. start_day is 1 to 28, so every month has it.
+CREATE FUNCTION get_usage_period_start(instant timestamptz, time_zone text, start_day integer) RETURNS date
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN date_trunc('month', (instant AT TIME ZONE time_zone) - make_interval(days => start_day - 1))::date
+    + (start_day - 1);
+
 CREATE TABLE usage_samples (
   device_id uuid NOT NULL REFERENCES devices,
   period_start date NOT NULL,

@@ -10,6 +10,7 @@ export interface MessageTables {
     title: string;
     body: string;
     priority: MessagePriority;
+    recipient_count: number;
     sent_by: string;
     sent_at: Timestamp;
   };

@@ -1,0 +1,43 @@
+import type { NewMessage } from '@tabard/contract';
+import { sql } from 'kysely';
+import type { Session } from '../auth/Session';
+import { queueCommands } from '../commands/queueCommands';
+import type { DatabaseTransaction } from '../db/database';
+import { matchAnyId } from '../db/expressions';
+import { incrementSyncVersion } from '../devices/incrementSyncVersion';
+
+/** `deviceIds` are active devices that the caller has locked. Returns the message's id. */
+export async function queueMessage(
+  transaction: DatabaseTransaction,
+  session: Session,
+  deviceIds: readonly string[],
+  { title, body, priority }: Pick<NewMessage, 'title' | 'body' | 'priority'>,
+  now: Date,
+): Promise<string> {
+  const { id: messageId } = await transaction
+    .insertInto('messages')
+    .values({
+      org_id: session.orgId,
+      title,
+      body,
+      priority,
+      recipient_count: deviceIds.length,
+      sent_by: session.userId,
+      sent_at: now,
+    })
+    .returning('id')
+    .executeTakeFirstOrThrow();
+  await sql`
+    INSERT INTO message_recipients (enrollment_id, message_id)
+    SELECT id, ${messageId} FROM enrollments
+    WHERE ended_at IS NULL AND ${matchAnyId('device_id', deviceIds)}
+  `.execute(transaction);
+  await queueCommands(
+    transaction,
+    deviceIds,
+    { type: 'message', issuedBy: session.userId, messageId },
+    now,
+  );
+  await incrementSyncVersion(transaction, deviceIds);
+  return messageId;
+}

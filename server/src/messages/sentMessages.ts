@@ -1,0 +1,63 @@
+import type { Page, PageQuery, SentMessage } from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
+import { createNotFoundError } from '../http/ApiError';
+import {
+  createPage,
+  decodeCursor,
+  sequenceCursorSchema,
+} from '../http/pagination';
+
+type SentMessageRow = SentMessage & { sequence_number: number };
+
+async function selectSentMessages(
+  db: Database,
+  condition: RawBuilder<unknown>,
+  limit: number,
+): Promise<SentMessageRow[]> {
+  const { rows } = await sql<SentMessageRow>`
+    SELECT
+      id, sequence_number, title, body, priority, sent_at, recipient_count,
+      json_build_object('user_id', user_id, 'display_name', display_name) AS sent_by,
+      recipient_count - undelivered_count AS delivered_count,
+      recipient_count - unread_count AS read_count
+    FROM (SELECT * FROM messages WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${limit}) AS page
+    JOIN members ON members.user_id = page.sent_by
+    CROSS JOIN LATERAL (
+      SELECT count(*) AS unread_count, count(*) - count(delivered_at) AS undelivered_count
+      FROM message_recipients
+      WHERE message_id = page.id AND read_at IS NULL
+    ) AS unread
+    ORDER BY sequence_number DESC
+  `.execute(db);
+  return rows;
+}
+
+export async function getSentMessage(
+  db: Database,
+  messageId: string,
+): Promise<SentMessage> {
+  const [message] = await selectSentMessages(db, sql`id = ${messageId}`, 1);
+  if (!message) {
+    throw createNotFoundError('Message');
+  }
+  return message;
+}
+
+export async function listSentMessages(
+  { db }: ServerContext,
+  orgId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<SentMessage>> {
+  const isAfterCursor =
+    cursor === undefined
+      ? sql`true`
+      : sql`sequence_number < ${decodeCursor(cursor, sequenceCursorSchema)}`;
+  const rows = await selectSentMessages(
+    db,
+    sql`org_id = ${orgId} AND ${isAfterCursor}`,
+    limit + 1,
+  );
+  return createPage(rows, limit, row => row.sequence_number);
+}

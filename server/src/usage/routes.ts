@@ -1,0 +1,28 @@
+import {
+  idParamsSchema,
+  usageSchema,
+  usageTotalsSchema,
+} from '@tabard/contract';
+import type { ServerContext } from '../context';
+import type { ApiServer } from '../http/ApiServer';
+import { setDeviceUsage } from './setDeviceUsage';
+
+export function registerUsageRoutes(
+  app: ApiServer,
+  context: ServerContext,
+): void {
+  app.put(
+    '/devices/:id/usage',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "Enter a device's data use for the current period",
+        params: idParamsSchema,
+        body: usageTotalsSchema,
+        response: { 200: usageSchema },
+      },
+    },
+    request =>
+      setDeviceUsage(context, request.session, request.params.id, request.body),
+  );
+}

@@ -1,0 +1,39 @@
+import type { Usage, UsageTotals } from '@tabard/contract';
+import type { Session } from '../auth/Session';
+import type { ServerContext } from '../context';
+import { lockTargetDevices } from '../devices/lockDevices';
+import { ApiError } from '../http/ApiError';
+import { listAssignedPolicies } from '../policies/listAssignedPolicies';
+import { getUsage } from './getUsage';
+import { saveUsageSamples } from './saveUsageSamples';
+
+export function setDeviceUsage(
+  { db, clock }: ServerContext,
+  { orgId, timeZone }: Session,
+  deviceId: string,
+  totals: UsageTotals,
+): Promise<Usage> {
+  const now = clock.now();
+  return db.transaction().execute(async transaction => {
+    const activeDeviceIds = await lockTargetDevices(
+      transaction,
+      orgId,
+      { device_ids: [deviceId] },
+      now,
+    );
+    if (activeDeviceIds.length === 0) {
+      throw new ApiError('conflict', 'This device is retired');
+    }
+    const policies = await listAssignedPolicies(transaction, [deviceId]);
+    const usage = await getUsage(
+      transaction,
+      deviceId,
+      policies,
+      timeZone,
+      now,
+    );
+    const sample = { ...usage, ...totals, device_id: deviceId };
+    await saveUsageSamples(transaction, [sample], 'admin', now);
+    return getUsage(transaction, deviceId, policies, timeZone, now);
+  });
+}
