@@ -1,0 +1,40 @@
+import type { Inventory } from '@tabard/contract';
+import type {
+  DeviceIdentifiers,
+  InventoryCollector,
+} from '../../src/services/InventoryCollector';
+
+export const IPAD_INVENTORY: Inventory = {
+  platform: 'ios',
+  name: 'Warehouse iPad',
+  manufacturer: 'Apple',
+  model: 'iPad Air',
+  os_version: '18.2',
+  app_version: '1.0.0',
+  storage_total_mb: 64_000,
+  storage_free_mb: 41_200,
+  memory_total_mb: 8_000,
+  battery_pct: 80,
+  is_charging: false,
+  is_passcode_set: true,
+  connection_type: 'wifi',
+  wifi_ssid: 'Warehouse',
+  ip: '192.0.2.10',
+  carrier: null,
+};
+
+export class FakeInventoryCollector implements InventoryCollector {
+  identifiers: DeviceIdentifiers = {
+    hardwareSerial: 'unknown',
+    platformId: 'FCDBD8EF-62FC-4ECB-B2F5-92C9E79AC7F9',
+  };
+  inventory: Inventory = { ...IPAD_INVENTORY };
+
+  async getIdentifiers(): Promise<DeviceIdentifiers> {
+    return this.identifiers;
+  }
+
+  async collectInventory(): Promise<Inventory> {
+    return { ...this.inventory };
+  }
+}

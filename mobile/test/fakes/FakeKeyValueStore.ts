@@ -1,0 +1,21 @@
+import type { KeyValueStore } from '../../src/services/KeyValueStore';
+
+export class FakeKeyValueStore implements KeyValueStore {
+  readonly items = new Map<string, string>();
+  isDiskFull = false;
+
+  async getItem(key: string): Promise<string | null> {
+    return this.items.get(key) ?? null;
+  }
+
+  async setItem(key: string, value: string): Promise<void> {
+    if (this.isDiskFull) {
+      throw new Error('database or disk is full');
+    }
+    this.items.set(key, value);
+  }
+
+  async removeItem(key: string): Promise<void> {
+    this.items.delete(key);
+  }
+}
