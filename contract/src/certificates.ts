@@ -7,9 +7,10 @@ import {
   timestampSchema,
 } from './common';
 import { payloadTypeSchema } from './payloads';
+import { profileTextCheck } from './policyInput';
 
 export const newCertificateSchema = z.object({
-  name: buildTextSchema(60).min(1, 'Enter a name'),
+  name: buildTextSchema(60).min(1, 'Enter a name').check(profileTextCheck),
   content_base64: z
     .base64('The file must be sent as base64')
     .min(1, 'Paste the certificate')

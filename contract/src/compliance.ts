@@ -14,6 +14,7 @@ export const COMPLIANCE_LABELS: Record<Compliance, string> = {
   noncompliant: 'Non-compliant',
 };
 
+/** Most severe first. */
 export const reasonCodeSchema = z.enum([
   'payload_failed',
   'checkin_overdue',

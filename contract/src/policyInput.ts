@@ -13,10 +13,17 @@ const WIFI_PASSWORD_MESSAGE = 'Use 8 to 63 characters';
 export const wifiSecuritySchema = z.enum(['WPA2', 'WPA3', 'open']);
 export const vpnTypeSchema = z.enum(['IKEv2', 'IPSec']);
 
+/** For text that is written into a profile: XML cannot hold these characters. */
+export const profileTextCheck = z.regex(
+  /^[^\p{Cc}\uFFFE\uFFFF]*$/u,
+  'Remove the unreadable character',
+);
+
 const portSchema = buildIntegerSchema(1, 65_535);
 const limitSchema = buildIntegerSchema(0, 1_000_000).nullable().default(null);
 const vpnIdentifierSchema = buildTextSchema(253)
   .min(1, 'Enter an identifier')
+  .check(profileTextCheck)
   .nullable()
   .default(null);
 const hostSchema = buildTextSchema(253).refine(
@@ -28,12 +35,16 @@ const wifiInputSchema = z
   .object({
     ssid: rawTextSchema
       .min(1, 'Enter the network name')
+      .check(profileTextCheck)
       .refine(
         ssid => new TextEncoder().encode(ssid).length <= MAX_SSID_BYTES,
         `A network name holds at most ${MAX_SSID_BYTES} bytes`,
       ),
     security: wifiSecuritySchema,
-    password: rawTextSchema.max(63, WIFI_PASSWORD_MESSAGE).nullish(),
+    password: rawTextSchema
+      .max(63, WIFI_PASSWORD_MESSAGE)
+      .check(profileTextCheck)
+      .nullish(),
   })
   .refine(
     ({ security, password }) =>
@@ -59,11 +70,15 @@ const vpnInputSchema = z.object({
   shared_secret: rawTextSchema
     .min(1, 'Enter the shared secret')
     .max(256, 'Use at most 256 characters')
-    .nullish(),
+    .check(profileTextCheck)
+    .nullish()
+    .describe('Omitted keeps the stored secret. For IKEv2, null removes it'),
 });
 
 export const policyFieldsSchema = z.object({
-  name: buildTextSchema(MAX_POLICY_NAME_LENGTH).min(1, 'Enter a name'),
+  name: buildTextSchema(MAX_POLICY_NAME_LENGTH)
+    .min(1, 'Enter a name')
+    .check(profileTextCheck),
   passcode_required: z.boolean().default(false),
   min_passcode_len: buildIntegerSchema(4, 16).default(6),
   wifi: wifiInputSchema.nullable().default(null),

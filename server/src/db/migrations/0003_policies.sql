@@ -34,18 +34,20 @@ CREATE INDEX certificates_by_name ON certificates (org_id, lower(name), id);
 
 CREATE TABLE policy_certificates (
   policy_id uuid NOT NULL REFERENCES policies ON DELETE CASCADE,
-  certificate_id uuid NOT NULL CONSTRAINT policy_certificates_certificate_fkey REFERENCES certificates,
+  certificate_id uuid NOT NULL REFERENCES certificates,
   PRIMARY KEY (policy_id, certificate_id)
 );
 
 CREATE TABLE policy_assignments (
   device_id uuid NOT NULL REFERENCES devices,
-  policy_id uuid NOT NULL CONSTRAINT policy_assignments_policy_fkey REFERENCES policies,
+  policy_id uuid NOT NULL REFERENCES policies,
   sequence_number bigint GENERATED ALWAYS AS IDENTITY,
   assigned_at timestamptz NOT NULL,
+  -- Stored so that the policy list reads no action items. NULL while the device is retired.
+  rollout_state text DEFAULT 'pending' CHECK (rollout_state IN ('installed', 'pending', 'failed')),
   PRIMARY KEY (device_id, policy_id)
 );
-CREATE INDEX policy_assignments_by_policy ON policy_assignments (policy_id);
+CREATE INDEX policy_assignments_by_policy ON policy_assignments (policy_id, rollout_state);
 
 CREATE TABLE payload_files (
   file_path text PRIMARY KEY,
@@ -74,6 +76,16 @@ CREATE TABLE payloads (
   UNIQUE (certificate_id, platform)
 );
 
+-- The payloads that each policy delivers: the profiles of its current version, and its certificates.
+CREATE VIEW policy_payloads AS
+SELECT policies.id AS policy_id, payloads.id AS payload_id, payloads.platform, payloads.expires_at
+FROM policies
+JOIN payloads ON payloads.policy_id = policies.id AND payloads.policy_version = policies.version
+UNION ALL
+SELECT policy_certificates.policy_id, payloads.id, payloads.platform, payloads.expires_at
+FROM policy_certificates
+JOIN payloads USING (certificate_id);
+
 CREATE TABLE action_items (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   device_id uuid NOT NULL REFERENCES devices,
@@ -85,10 +97,14 @@ CREATE TABLE action_items (
   confirmed_by text CHECK (confirmed_by IN ('user', 'system')),
   -- Set when the server hands out the file, whatever the tablet reports afterwards.
   downloaded_at timestamptz,
+  -- A copy of payloads.expires_at, which lets the expiry job use an index of certificate items only.
+  payload_expires_at timestamptz,
   updated_at timestamptz NOT NULL
 );
 CREATE UNIQUE INDEX action_items_current_key ON action_items (device_id, payload_id) WHERE state <> 'cancelled';
 CREATE INDEX action_items_downloaded ON action_items (device_id) WHERE downloaded_at IS NOT NULL;
+CREATE INDEX action_items_by_expiry ON action_items (payload_expires_at)
+  WHERE payload_expires_at IS NOT NULL AND state <> 'cancelled';
 
 CREATE TABLE compliance_reasons (
   device_id uuid NOT NULL REFERENCES devices,

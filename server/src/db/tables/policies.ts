@@ -4,6 +4,7 @@ import type {
   ConfirmationSource,
   FailureReason,
   Payload,
+  Policy,
   PolicySettings,
   ReasonCode,
 } from '@tabard/contract';
@@ -35,6 +36,7 @@ export interface PolicyTables {
     policy_id: string;
     sequence_number: GeneratedAlways<number>;
     assigned_at: Timestamp;
+    rollout_state: Generated<keyof Policy['rollout'] | null>;
   };
   payload_files: { file_path: string; encrypted_content: Buffer };
   payloads: Omit<Payload, 'id' | 'expires_at'> & {
@@ -54,6 +56,7 @@ export interface PolicyTables {
     failure_reason: FailureReason | null;
     confirmed_by: ConfirmationSource | null;
     downloaded_at: Timestamp | null;
+    payload_expires_at: Timestamp | null;
     updated_at: Timestamp;
   };
   compliance_reasons: {

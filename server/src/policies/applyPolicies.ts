@@ -1,0 +1,15 @@
+import { reconcileActionItems } from '../actions/reconcileActionItems';
+import { recomputeCompliance } from '../compliance/recomputeCompliance';
+import type { DatabaseTransaction } from '../db/database';
+import { incrementSyncVersion } from '../devices/incrementSyncVersion';
+
+/** Updates the locked devices after a change to their policies or to what those deliver. */
+export async function applyPolicies(
+  tx: DatabaseTransaction,
+  deviceIds: readonly string[],
+  now: Date,
+): Promise<void> {
+  await reconcileActionItems(tx, deviceIds, now);
+  await recomputeCompliance(tx, deviceIds, now);
+  await incrementSyncVersion(tx, deviceIds);
+}

@@ -1,0 +1,95 @@
+import { sql } from 'kysely';
+import type { DatabaseTransaction } from '../db/database';
+import { matchAnyId } from '../db/expressions';
+import { recordDeviceEvent } from '../devices/recordDeviceEvents';
+import { createNotFoundError } from '../http/ApiError';
+
+/**
+ * Blocks edits and deletion of `policyIds` until the transaction ends, so that an edit sees every
+ * assignment. Call it before locking devices. Throws 404 for an unknown or foreign id.
+ */
+export async function lockPolicies(
+  tx: DatabaseTransaction,
+  orgId: string,
+  policyIds: readonly string[],
+): Promise<void> {
+  const policies = await tx
+    .selectFrom('policies')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where(matchAnyId('id', policyIds))
+    .orderBy('id')
+    .forShare()
+    .execute();
+  if (policies.length < new Set(policyIds).size) {
+    throw createNotFoundError('Policy');
+  }
+}
+
+async function getPolicyName(
+  tx: DatabaseTransaction,
+  policyId: string,
+): Promise<string> {
+  const { name } = await tx
+    .selectFrom('policies')
+    .select('name')
+    .where('id', '=', policyId)
+    .executeTakeFirstOrThrow();
+  return name;
+}
+
+/** Returns the number of new assignments. The caller reconciles action items and recomputes compliance. */
+export async function assignPolicies(
+  tx: DatabaseTransaction,
+  deviceIds: readonly string[],
+  policyIds: readonly string[],
+  actorUserId: string | null,
+  now: Date,
+): Promise<number> {
+  let addedCount = 0;
+  for (const policyId of policyIds) {
+    const { rows } = await sql<{ device_id: string }>`
+      INSERT INTO policy_assignments (device_id, policy_id, assigned_at)
+      SELECT unnest(${deviceIds}::uuid[]), ${policyId}, ${now}
+      ON CONFLICT DO NOTHING
+      RETURNING device_id
+    `.execute(tx);
+    await recordDeviceEvent(
+      tx,
+      rows.map(row => row.device_id),
+      { type: 'policy_assigned', subject: await getPolicyName(tx, policyId) },
+      actorUserId,
+      now,
+    );
+    addedCount += rows.length;
+  }
+  return addedCount;
+}
+
+/** Returns the number of removed assignments. The caller reconciles action items and recomputes compliance. */
+export async function unassignPolicies(
+  tx: DatabaseTransaction,
+  deviceIds: readonly string[],
+  policyIds: readonly string[],
+  actorUserId: string,
+  now: Date,
+): Promise<number> {
+  let removedCount = 0;
+  for (const policyId of policyIds) {
+    const rows = await tx
+      .deleteFrom('policy_assignments')
+      .where(matchAnyId('device_id', deviceIds))
+      .where('policy_id', '=', policyId)
+      .returning('device_id')
+      .execute();
+    await recordDeviceEvent(
+      tx,
+      rows.map(row => row.device_id),
+      { type: 'policy_unassigned', subject: await getPolicyName(tx, policyId) },
+      actorUserId,
+      now,
+    );
+    removedCount += rows.length;
+  }
+  return removedCount;
+}

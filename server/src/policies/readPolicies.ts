@@ -1,0 +1,51 @@
+import type { Page, PageQuery, Policy } from '@tabard/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../db/database';
+import { createNotFoundError } from '../http/ApiError';
+import { listPageByName } from './listPageByName';
+import { selectPolicySettings } from './policySettings';
+
+type PolicyRow = Omit<Policy, 'device_count'>;
+
+function selectPolicies(
+  db: Database,
+  orgId: string,
+): SelectQueryBuilder<Tables, 'policies', PolicyRow> {
+  const rollout = sql<Policy['rollout']>`(
+    SELECT json_build_object(
+      'installed', count(*) FILTER (WHERE rollout_state = 'installed'),
+      'pending', count(*) FILTER (WHERE rollout_state = 'pending'),
+      'failed', count(*) FILTER (WHERE rollout_state = 'failed')
+    )
+    FROM policy_assignments
+    WHERE policy_id = policies.id
+  )`;
+  return selectPolicySettings(db)
+    .select(['updated_at', rollout.as('rollout')])
+    .where('org_id', '=', orgId);
+}
+
+function addDeviceCount(row: PolicyRow): Policy {
+  const { installed, pending, failed } = row.rollout;
+  return { ...row, device_count: installed + pending + failed };
+}
+
+export async function getPolicy(
+  db: Database,
+  orgId: string,
+  policyId: string,
+): Promise<Policy> {
+  const row = await selectPolicies(db, orgId)
+    .where('id', '=', policyId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Policy'));
+  return addDeviceCount(row);
+}
+
+export async function listPolicies(
+  db: Database,
+  orgId: string,
+  pageQuery: PageQuery,
+): Promise<Page<Policy>> {
+  const page = await listPageByName(selectPolicies(db, orgId), pageQuery);
+  return { ...page, items: page.items.map(addDeviceCount) };
+}

@@ -1,0 +1,61 @@
+import { getData } from './TestClient';
+
+export const WIFI = {
+  ssid: 'Warehouse',
+  security: 'WPA2',
+  password: 'warehouse-passphrase',
+};
+export const MAIL = { server: 'mail.example.com', port: 993, ssl: true };
+export const VPN = {
+  server: 'vpn.example.com',
+  type: 'IKEv2',
+  shared_secret: 'vpn-shared-secret',
+};
+
+/** Creates a Wi-Fi policy. `wifi: null` in `overrides` leaves that section out. */
+export function createPolicy(adminClient, overrides = {}) {
+  return getData(
+    adminClient.post('/policies', {
+      name: 'Warehouse tablets',
+      wifi: WIFI,
+      ...overrides,
+    }),
+  );
+}
+
+/** Saves `policy`, as the API returned it, with `changes`. */
+export function editPolicy(adminClient, policy, changes) {
+  return getData(
+    adminClient.put(`/policies/${policy.id}`, { ...policy, ...changes }),
+  );
+}
+
+export function assignPolicy(adminClient, policyId, deviceId) {
+  return getData(
+    adminClient.post('/policy-assignments', {
+      device_ids: [deviceId],
+      add_policy_ids: [policyId],
+    }),
+  );
+}
+
+export function unassignPolicy(adminClient, policyId, deviceId) {
+  return getData(
+    adminClient.post('/policy-assignments', {
+      device_ids: [deviceId],
+      remove_policy_ids: [policyId],
+    }),
+  );
+}
+
+/** Returns the updated item. */
+export function setActionState(device, itemId, state, extraFields = {}) {
+  return getData(
+    device.client.post(`/actions/${itemId}/state`, { state, ...extraFields }),
+  );
+}
+
+export async function installActionItem(device, itemId) {
+  await setActionState(device, itemId, 'awaiting_confirmation');
+  return setActionState(device, itemId, 'installed');
+}
