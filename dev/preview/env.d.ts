@@ -1,0 +1,4 @@
+interface ImportMetaEnv {
+  readonly SERVER_URL: string;
+  readonly ENROLLMENT_CODE: string;
+}

@@ -1,0 +1,23 @@
+import { App } from '@tabard/mobile/App';
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { ControlPanel } from './panel/ControlPanel';
+import { createPreviewServices } from './services/createPreviewServices';
+import { blockRequestsInAirplaneMode } from './services/network';
+import { tabletControls } from './tablet/controls';
+import { restoreSettings } from './tablet/settings';
+
+function renderRoot(containerId: string, element: ReactElement): void {
+  const container = document.body.appendChild(document.createElement('div'));
+  container.id = containerId;
+  createRoot(container).render(element);
+}
+
+restoreSettings();
+blockRequestsInAirplaneMode();
+window.tabletControls = tabletControls;
+
+renderRoot('app', <App services={createPreviewServices()} />);
+if (new URLSearchParams(window.location.search).get('panel') !== 'hidden') {
+  renderRoot('panel', <ControlPanel />);
+}

@@ -1,0 +1,77 @@
+import { useState, type ReactElement } from 'react';
+import { tabletControls } from '../tablet/controls';
+import { settingsStore } from '../tablet/settings';
+import { useStoreValue } from '../tablet/Store';
+import { CodeForm } from './CodeForm';
+import { CheckboxField, ChoiceField, NumberField } from './fields';
+import { SystemActivity } from './SystemActivity';
+
+function eraseTablet(): void {
+  sessionStorage.clear();
+  window.location.reload();
+}
+
+export function ControlPanel(): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  const { platform } = useStoreValue(settingsStore);
+
+  if (!isOpen) {
+    return (
+      <button className="controls panel-handle" onClick={() => setIsOpen(true)}>
+        Simulator
+      </button>
+    );
+  }
+  return (
+    <aside className="controls panel" aria-label="Simulator">
+      <header className="row">
+        <h2>Simulator</h2>
+        <button onClick={() => setIsOpen(false)}>Hide</button>
+      </header>
+      <ChoiceField
+        name="platform"
+        label="Platform"
+        optionLabels={{ ios: 'iPad', android: 'Android' }}
+      />
+      <CheckboxField name="isAirplaneMode" label="Airplane mode" />
+      <CheckboxField name="isPasscodeSet" label="Passcode set" />
+      <CheckboxField name="isDownloadCorrupted" label="Corrupt downloads" />
+
+      <h3>Permissions</h3>
+      <CheckboxField name="isCameraAllowed" label="Camera" />
+      <CheckboxField name="isLocationAllowed" label="Location" />
+      <CheckboxField name="areNotificationsAllowed" label="Notifications" />
+
+      {platform === 'android' && (
+        <>
+          <CheckboxField name="isUsageAccessAllowed" label="Usage access" />
+          <h3>Android</h3>
+          <NumberField name="homeUsageMb" label="Home data (MB)" />
+          <NumberField name="roamingUsageMb" label="Roaming data (MB)" />
+          <ChoiceField
+            name="dialogResult"
+            label="Dialogs"
+            optionLabels={{
+              installed: 'Accept',
+              cancelled: 'Cancel',
+              failed: 'Fail',
+            }}
+          />
+        </>
+      )}
+
+      <CodeForm
+        label="Enrollment link"
+        submitLabel="Open"
+        onSubmit={tabletControls.openLink}
+      />
+      <SystemActivity />
+      <footer className="row">
+        <button onClick={tabletControls.foregroundApp}>
+          Return to the app
+        </button>
+        <button onClick={eraseTablet}>Erase tablet</button>
+      </footer>
+    </aside>
+  );
+}

@@ -1,0 +1,39 @@
+import type { Services } from '@tabard/mobile/src/services/Services';
+import { FakeHaptics } from '@tabard/mobile/test/fakes/FakeHaptics';
+import { APP_VERSION } from '../../simulation/tabletModels';
+import { getSettings } from '../tablet/settings';
+import { CodeScanner } from './CodeScanner';
+import { fileDownloader } from './fileDownloader';
+import { inventoryCollector } from './inventoryCollector';
+import { linkListener } from './linkListener';
+import { LocationMap } from './LocationMap';
+import { locationTracker } from './locationTracker';
+import { createNetworkMonitor } from './network';
+import { notifier } from './notifier';
+import { payloadInstaller } from './payloadInstaller';
+import { keyValueStore, secureStore } from './storage';
+import { usageCounter } from './usageCounter';
+
+export function createPreviewServices(): Services {
+  return {
+    buildConfig: {
+      appVersion: APP_VERSION,
+      defaultServerUrl: getSettings().defaultServerUrl,
+      isHttpAllowed: true,
+      requestTimeoutMs: 15_000,
+    },
+    secureStore,
+    keyValueStore,
+    networkMonitor: createNetworkMonitor(),
+    linkListener,
+    inventoryCollector,
+    fileDownloader,
+    payloadInstaller,
+    notifier,
+    locationTracker,
+    usageCounter,
+    haptics: new FakeHaptics(),
+    CodeScanner,
+    LocationMap,
+  };
+}

@@ -1,0 +1,3 @@
+import { FakeLinkListener } from '@tabard/mobile/test/fakes/FakeLinkListener';
+
+export const linkListener = new FakeLinkListener();

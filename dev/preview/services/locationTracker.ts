@@ -1,0 +1,28 @@
+import type { LocationTracker } from '@tabard/mobile/src/services/LocationTracker';
+import { recordHandOff } from '../tablet/handOffs';
+import { getSettings } from '../tablet/settings';
+
+const LEEDS_POSITION = {
+  latitude: 53.7946,
+  longitude: -1.5474,
+  accuracyMeters: 18,
+};
+
+let trackingTimer: number | undefined;
+
+export const locationTracker: LocationTracker = {
+  requestPermission: async () => getSettings().isLocationAllowed,
+  hasPermission: async () => getSettings().isLocationAllowed,
+  openPermissionSettings: async () => recordHandOff('Open location settings'),
+  async startTracking(intervalMs, onPosition) {
+    function reportPosition(): void {
+      if (getSettings().isLocationAllowed) {
+        onPosition({ ...LEEDS_POSITION, timestampMs: Date.now() });
+      }
+    }
+    window.clearInterval(trackingTimer);
+    trackingTimer = window.setInterval(reportPosition, intervalMs);
+    reportPosition();
+  },
+  stopTracking: async () => window.clearInterval(trackingTimer),
+};

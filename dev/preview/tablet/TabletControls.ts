@@ -1,0 +1,45 @@
+import type { DevicePlatform } from '@tabard/contract';
+import type { LocalNotification } from '@tabard/mobile/src/services/Notifier';
+import type { DialogResult } from '@tabard/mobile/src/services/PayloadInstaller';
+
+export interface TabletSettings {
+  platform: DevicePlatform;
+  /** The app enrolls with it as the serial. */
+  platformId: string;
+  /** The build default that prefills the server field. */
+  defaultServerUrl: string | null;
+  isAirplaneMode: boolean;
+  isPasscodeSet: boolean;
+  isDownloadCorrupted: boolean;
+  isCameraAllowed: boolean;
+  isLocationAllowed: boolean;
+  areNotificationsAllowed: boolean;
+  isUsageAccessAllowed: boolean;
+  homeUsageMb: number;
+  roamingUsageMb: number;
+  dialogResult: DialogResult;
+}
+
+/** A request that the app passed to the operating system. */
+export interface HandOff {
+  title: string;
+  detail?: string;
+}
+
+/** What the control panel and the browser tests can do to the simulated tablet. */
+export interface TabletControls {
+  updateSettings(changes: Partial<TabletSettings>): void;
+  openLink(url: string): void;
+  foregroundApp(): void;
+  listNotifications(): LocalNotification[];
+  pressNotification(id: string): void;
+  listHandOffs(): HandOff[];
+}
+
+declare global {
+  interface Window {
+    tabletControls: TabletControls;
+    /** A browser test sets it before the page loads. It applies to a tab's first start only. */
+    initialTabletSettings?: Partial<TabletSettings>;
+  }
+}

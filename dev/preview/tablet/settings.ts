@@ -1,0 +1,40 @@
+import { Store } from './Store';
+import type { TabletSettings } from './TabletControls';
+
+const STORAGE_KEY = 'tablet-settings';
+
+const DEFAULT_SETTINGS: TabletSettings = {
+  platform: 'ios',
+  platformId: crypto.randomUUID().toUpperCase(),
+  defaultServerUrl: import.meta.env.SERVER_URL || null,
+  isAirplaneMode: false,
+  isPasscodeSet: true,
+  isDownloadCorrupted: false,
+  isCameraAllowed: true,
+  isLocationAllowed: true,
+  areNotificationsAllowed: true,
+  isUsageAccessAllowed: false,
+  homeUsageMb: 1840,
+  roamingUsageMb: 120,
+  dialogResult: 'installed',
+};
+
+export const settingsStore = new Store(DEFAULT_SETTINGS);
+
+export function getSettings(): TabletSettings {
+  return settingsStore.getValue();
+}
+
+export function updateSettings(changes: Partial<TabletSettings>): void {
+  const settings = { ...getSettings(), ...changes };
+  sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
+  settingsStore.setValue(settings);
+}
+
+/** sessionStorage belongs to one tab and survives a reload, which makes each tab one tablet. */
+export function restoreSettings(): void {
+  updateSettings({
+    ...window.initialTabletSettings,
+    ...JSON.parse(sessionStorage.getItem(STORAGE_KEY) ?? '{}'),
+  });
+}
