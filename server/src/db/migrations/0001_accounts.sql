@@ -41,6 +41,7 @@ CREATE TABLE members (
 );
 CREATE INDEX members_by_name ON members (org_id, lower(display_name), user_id);
 CREATE INDEX members_by_search_text ON members USING gin (search_text gin_trgm_ops);
+CREATE INDEX members_admins ON members (org_id) WHERE role = 'admin';
 
 -- rate-limiter-flexible defines these columns and their order.
 CREATE TABLE rate_limits (

@@ -1,0 +1,61 @@
+import {
+  buildPageSchema,
+  memberListQuerySchema,
+  memberSchema,
+  memberUpdateSchema,
+  newMemberSchema,
+} from '@tabard/contract';
+import type { ServerContext } from '../context';
+import type { ApiServer } from '../http/ApiServer';
+import { createMember } from './createMember';
+import { listMembers } from './listMembers';
+import { updateMember } from './updateMember';
+
+export function registerMemberRoutes(
+  app: ApiServer,
+  context: ServerContext,
+): void {
+  app.get(
+    '/members',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'List members by name',
+        querystring: memberListQuerySchema,
+        response: { 200: buildPageSchema(memberSchema) },
+      },
+    },
+    request => listMembers(context, request.session.orgId, request.query),
+  );
+
+  app.post(
+    '/members',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Add a member',
+        body: newMemberSchema,
+        response: { 201: memberSchema },
+      },
+    },
+    (request, reply) => {
+      reply.status(201);
+      return createMember(context, request.session.orgId, request.body);
+    },
+  );
+
+  app.patch(
+    '/members/:user_id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "Change a member's details, role, password or active state",
+        params: memberSchema.pick({ user_id: true }),
+        body: memberUpdateSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      updateMember(context, session.orgId, params.user_id, body),
+  );
+}
