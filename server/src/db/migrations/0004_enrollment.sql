@@ -14,6 +14,7 @@ CREATE INDEX enrollment_codes_by_organisation ON enrollment_codes (org_id, seque
 CREATE TABLE enrollment_code_policies (
   code text NOT NULL REFERENCES enrollment_codes,
   policy_id uuid NOT NULL REFERENCES policies ON DELETE CASCADE,
+  policy_index integer NOT NULL,
   PRIMARY KEY (code, policy_id)
 );
 

@@ -13,4 +13,6 @@ CREATE TABLE commands (
   failure_reason text
 );
 CREATE INDEX commands_by_device ON commands (device_id, sequence_number);
-CREATE INDEX commands_open ON commands (device_id) WHERE done_at IS NULL;
+-- Nearly every command ends as done, so these two stay small however long the history grows.
+CREATE INDEX commands_open ON commands (device_id, sequence_number) WHERE done_at IS NULL;
+CREATE INDEX commands_by_state ON commands (device_id, state, sequence_number) WHERE state <> 'done';

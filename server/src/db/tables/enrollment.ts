@@ -24,7 +24,11 @@ export interface EnrollmentTables {
     created_by: string;
     created_at: Timestamp;
   };
-  enrollment_code_policies: { code: string; policy_id: string };
+  enrollment_code_policies: {
+    code: string;
+    policy_id: string;
+    policy_index: number;
+  };
   enrollments: {
     id: Generated<string>;
     sequence_number: GeneratedAlways<number>;

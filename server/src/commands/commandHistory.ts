@@ -1,0 +1,87 @@
+import type {
+  Command,
+  CommandListQuery,
+  CommandResult,
+  Page,
+} from '@tabard/contract';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Database, Tables } from '../db/database';
+import { assertDevicesExist } from '../devices/assertDevicesExist';
+import { createNotFoundError } from '../http/ApiError';
+import {
+  createPage,
+  decodeCursor,
+  sequenceCursorSchema,
+} from '../http/pagination';
+
+type CommandRow = Command & { sequence_number: number };
+
+function selectCommands(
+  db: Database,
+  orgId: string,
+): SelectQueryBuilder<Tables, 'commands' | 'devices' | 'members', CommandRow> {
+  return db
+    .selectFrom('commands')
+    .innerJoin('devices', 'devices.id', 'commands.device_id')
+    .innerJoin('members', 'members.user_id', 'commands.issued_by')
+    .select(builder => [
+      'commands.id',
+      'commands.sequence_number',
+      'commands.device_id',
+      'commands.type',
+      'commands.state',
+      'commands.created_at',
+      'commands.delivered_at',
+      'commands.done_at',
+      'commands.failure_reason',
+      // The stored result of an inventory request is incomplete until the command is done.
+      sql<CommandResult | null>`CASE WHEN commands.state = 'done' THEN commands.result END`.as(
+        'result',
+      ),
+      jsonBuildObject({
+        user_id: builder.ref('members.user_id'),
+        display_name: builder.ref('members.display_name'),
+      }).as('issued_by'),
+      builder
+        .selectFrom('messages')
+        .select('title')
+        .whereRef('messages.id', '=', 'commands.message_id')
+        .as('message_title'),
+    ])
+    .where('devices.org_id', '=', orgId);
+}
+
+export function getCommand(
+  db: Database,
+  orgId: string,
+  commandId: string,
+): Promise<Command> {
+  return selectCommands(db, orgId)
+    .where('commands.id', '=', commandId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Command'));
+}
+
+export async function listCommands(
+  db: Database,
+  orgId: string,
+  deviceId: string,
+  { state, cursor, limit }: CommandListQuery,
+): Promise<Page<Command>> {
+  await assertDevicesExist(db, orgId, [deviceId]);
+  let query = selectCommands(db, orgId)
+    .where('device_id', '=', deviceId)
+    .orderBy('sequence_number', 'desc')
+    .limit(limit + 1);
+  if (state) {
+    query = query.where('state', '=', state);
+  }
+  if (cursor) {
+    query = query.where(
+      'sequence_number',
+      '<',
+      decodeCursor(cursor, sequenceCursorSchema),
+    );
+  }
+  return createPage(await query.execute(), limit, row => row.sequence_number);
+}

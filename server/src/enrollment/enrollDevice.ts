@@ -1,0 +1,73 @@
+import type { EnrollRequest, EnrollResponse } from '@tabard/contract';
+import { sql } from 'kysely';
+import { createEnrollmentClosedError } from '../auth/authenticateToken';
+import type { Session } from '../auth/Session';
+import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../db/database';
+import { getDevice } from '../devices/getDevice';
+import { openEnrollment, type Enrollment } from './openEnrollment';
+import { assertCodeActive, consumeCode, getEnteredCode } from './redeemCode';
+
+/** Concurrent repeats of `requestId` wait for the advisory lock and then find the first one's row. */
+async function findEnrollmentByRequestId(
+  transaction: DatabaseTransaction,
+  userId: string,
+  requestId: string,
+): Promise<Enrollment | undefined> {
+  const lockName = `enroll:${userId}:${requestId}`;
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(
+    transaction,
+  );
+  const enrollment = await transaction
+    .selectFrom('enrollments')
+    .select(['id', 'device_id', 'ended_at'])
+    .where('user_id', '=', userId)
+    .where('request_id', '=', requestId)
+    .executeTakeFirst();
+  if (enrollment?.ended_at) {
+    throw createEnrollmentClosedError();
+  }
+  return enrollment;
+}
+
+async function bindSession(
+  transaction: DatabaseTransaction,
+  session: Session,
+  enrollment: Enrollment,
+): Promise<EnrollResponse> {
+  await transaction
+    .updateTable('sessions')
+    .set({ enrollment_id: enrollment.id })
+    .where('id', '=', session.id)
+    .execute();
+  return {
+    enrollment_id: enrollment.id,
+    device: await getDevice(transaction, enrollment.device_id),
+  };
+}
+
+export async function enrollDevice(
+  context: ServerContext,
+  session: Session,
+  request: EnrollRequest,
+): Promise<EnrollResponse> {
+  const enteredCode = await getEnteredCode(context, session, request.code);
+  return context.db.transaction().execute(async transaction => {
+    const earlierEnrollment =
+      request.request_id &&
+      (await findEnrollmentByRequestId(
+        transaction,
+        session.userId,
+        request.request_id,
+      ));
+    if (earlierEnrollment) {
+      return bindSession(transaction, session, earlierEnrollment);
+    }
+    assertCodeActive(enteredCode);
+    const now = context.clock.now();
+    const enrollment = await openEnrollment(transaction, session, request, now);
+    const response = await bindSession(transaction, session, enrollment);
+    await consumeCode(transaction, request.code, now);
+    return response;
+  });
+}

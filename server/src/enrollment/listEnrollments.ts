@@ -1,0 +1,42 @@
+import type { DeviceEnrollment, Page, PageQuery } from '@tabard/contract';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
+import type { Database } from '../db/database';
+import { assertDevicesExist } from '../devices/assertDevicesExist';
+import {
+  createPage,
+  decodeCursor,
+  sequenceCursorSchema,
+} from '../http/pagination';
+
+export async function listEnrollments(
+  db: Database,
+  orgId: string,
+  deviceId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<DeviceEnrollment>> {
+  await assertDevicesExist(db, orgId, [deviceId]);
+  let query = db
+    .selectFrom('enrollments')
+    .innerJoin('members', 'members.user_id', 'enrollments.user_id')
+    .select(builder => [
+      'id',
+      'sequence_number',
+      'started_at',
+      'ended_at',
+      jsonBuildObject({
+        user_id: builder.ref('members.user_id'),
+        display_name: builder.ref('members.display_name'),
+      }).as('member'),
+    ])
+    .where('device_id', '=', deviceId)
+    .orderBy('sequence_number', 'desc')
+    .limit(limit + 1);
+  if (cursor) {
+    query = query.where(
+      'sequence_number',
+      '<',
+      decodeCursor(cursor, sequenceCursorSchema),
+    );
+  }
+  return createPage(await query.execute(), limit, row => row.sequence_number);
+}

@@ -1,0 +1,81 @@
+import {
+  buildPageSchema,
+  deviceEnrollmentSchema,
+  enrollRequestSchema,
+  enrollResponseSchema,
+  idParamsSchema,
+  pageQuerySchema,
+} from '@tabard/contract';
+import type { ServerContext } from '../context';
+import type { ApiServer } from '../http/ApiServer';
+import { NO_CONTENT_RESPONSE } from '../http/responses';
+import { registerCodeRoutes } from './codeRoutes';
+import { enrollDevice } from './enrollDevice';
+import { listEnrollments } from './listEnrollments';
+import { declineUnenroll, requestUnenroll } from './unenrollRequests';
+
+export function registerEnrollmentRoutes(
+  app: ApiServer,
+  context: ServerContext,
+): void {
+  registerCodeRoutes(app, context);
+
+  app.post(
+    '/enroll',
+    {
+      config: { access: 'member' },
+      schema: {
+        summary: "Enroll a tablet and bind the caller's tokens to it",
+        body: enrollRequestSchema,
+        response: { 200: enrollResponseSchema },
+      },
+    },
+    request => enrollDevice(context, request.session, request.body),
+  );
+
+  app.get(
+    '/devices/:id/enrollments',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "List a device's enrollments, newest first",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: buildPageSchema(deviceEnrollmentSchema) },
+      },
+    },
+    ({ session, params, query }) =>
+      listEnrollments(context.db, session.orgId, params.id, query),
+  );
+
+  app.post(
+    '/unenroll-request',
+    {
+      config: { access: 'agent' },
+      schema: {
+        summary: 'Ask the administrators to retire this tablet',
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      await requestUnenroll(context, request.agentSession);
+      reply.status(204);
+    },
+  );
+
+  app.delete(
+    '/devices/:id/unenroll-request',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Decline an unenroll request and tell the employee',
+        params: idParamsSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async (request, reply) => {
+      await declineUnenroll(context, request.session, request.params.id);
+      reply.status(204);
+    },
+  );
+}

@@ -1,0 +1,97 @@
+import { describe, expect, it } from 'vitest';
+import { createAdminClient } from '../support/accounts';
+import { sendCommand } from '../support/commands';
+import { createServerWithDevice } from '../support/devices';
+
+describe('requesting', () => {
+  it('sets the status to retire_requested', async () => {
+    const { device, syncVersion } = await createServerWithDevice();
+
+    const response = await device.client.post('/unenroll-request');
+
+    const view = await device.checkIn({ sync_version: syncVersion });
+    expect(response.status).toBe(204);
+    expect(view.device.status).toBe('retire_requested');
+  });
+
+  it('alerts the admins once, however often it is repeated', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+
+    await device.client.post('/unenroll-request');
+    await device.client.post('/unenroll-request');
+
+    const alerts = await adminClient.get('/alerts');
+    expect(alerts.data.items).toMatchObject([
+      {
+        type: 'unenroll_requested',
+        body: 'Test Employee asked to unenroll Test tablet.',
+      },
+    ]);
+  });
+});
+
+describe('declining', () => {
+  function declineRequest(adminClient, device) {
+    return adminClient.delete(`/devices/${device.id}/unenroll-request`);
+  }
+
+  it('restores the status and tells the employee', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await device.client.post('/unenroll-request');
+
+    await declineRequest(adminClient, device);
+
+    expect(await device.checkIn()).toMatchObject({
+      device: { status: 'enrolled' },
+      messages: [{ title: 'Unenroll request declined' }],
+    });
+  });
+
+  it('records who asked and who declined', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await device.client.post('/unenroll-request');
+
+    await declineRequest(adminClient, device);
+
+    const events = await adminClient.get(`/devices/${device.id}/events`, {
+      limit: 2,
+    });
+    expect(events.data.items).toMatchObject([
+      { new_value: 'enrolled', actor: { display_name: 'Test Admin' } },
+      {
+        new_value: 'retire_requested',
+        actor: { display_name: 'Test Employee' },
+      },
+    ]);
+  });
+
+  it('returns 409 when there is no request', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+
+    const response = await declineRequest(adminClient, device);
+
+    expect(response.status).toBe(409);
+  });
+
+  it('returns 409 while a retire command is queued', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await device.client.post('/unenroll-request');
+    await sendCommand(adminClient, device, 'retire');
+
+    const response = await declineRequest(adminClient, device);
+
+    expect(response.status).toBe(409);
+  });
+
+  it("returns 404 to another organisation's admin", async () => {
+    const server = await createServerWithDevice();
+    await server.device.client.post('/unenroll-request');
+
+    const response = await declineRequest(
+      await createAdminClient(server),
+      server.device,
+    );
+
+    expect(response.status).toBe(404);
+  });
+});
