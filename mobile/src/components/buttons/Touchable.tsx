@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  View,
+  type PressableProps,
+  type ViewProps,
+} from 'react-native';
+import { useStyles, type Palette } from '../../theme';
+
+interface TouchableProps extends ViewProps, Pick<PressableProps, 'disabled'> {
+  /** Buttons fade; rows are highlighted. */
+  feedback?: 'fade' | 'highlight';
+  onPress?: () => void;
+}
+
+/** A button with pressed and disabled states. Without `onPress` it is a plain view. */
+export function Touchable({
+  feedback = 'fade',
+  onPress,
+  disabled,
+  style,
+  ...viewProps
+}: TouchableProps): ReactNode {
+  const styles = useStyles(createStyles);
+  if (!onPress) {
+    return <View {...viewProps} style={style} />;
+  }
+  return (
+    <Pressable
+      role="button"
+      {...viewProps}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        style,
+        pressed && styles[feedback],
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    fade: { opacity: 0.65 },
+    highlight: { backgroundColor: palette.pressed },
+    disabled: { opacity: 0.5 },
+  });
+}

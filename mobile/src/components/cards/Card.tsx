@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getCardStyle, spacing, useStyles, type Palette } from '../../theme';
+import { Touchable } from '../buttons/Touchable';
+import { Icon, type IconName } from '../icons/Icon';
+import { IconTile } from '../icons/IconTile';
+import { AppText } from '../text/AppText';
+
+interface CardProps {
+  title?: string;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  /** At the end of the title line. */
+  trailing?: ReactNode;
+  /** Makes the whole card one button, so it must not contain another. */
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+export function Card({
+  title,
+  subtitle,
+  icon,
+  trailing,
+  onPress,
+  children,
+}: CardProps): ReactNode {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable onPress={onPress} style={styles.card}>
+      {title !== undefined && (
+        <View style={styles.header}>
+          {icon && <IconTile icon={icon} />}
+          <View style={styles.titles}>
+            <AppText role="heading" variant="cardTitle">
+              {title}
+            </AppText>
+            {Boolean(subtitle) && (
+              <AppText variant="caption" color="muted">
+                {subtitle}
+              </AppText>
+            )}
+          </View>
+          {trailing}
+          {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
+        </View>
+      )}
+      {children}
+    </Touchable>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    card: {
+      ...getCardStyle(palette),
+      padding: spacing.lg,
+      gap: spacing.cardGap,
+    },
+    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+    titles: { flex: 1 },
+  });
+}

@@ -1,0 +1,114 @@
+import type { ReactNode } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import {
+  getCardStyle,
+  maxWidths,
+  radii,
+  shadows,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../theme';
+import { Button } from '../buttons/Button';
+import { ButtonRow } from '../buttons/ButtonRow';
+import { Banner } from '../status/Banner';
+import { AppText } from '../text/AppText';
+import { Overlay } from './Overlay';
+import { useConfirmation } from './useConfirmation';
+
+interface ConfirmDialogProps {
+  title: string;
+  /** Names the consequence. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  isConfirmDisabled?: boolean;
+  /** Awaited. If it rejects, the dialog stays open and shows the error. */
+  onConfirm: () => unknown;
+  /** Called on cancellation, and after `onConfirm` succeeds. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** Open while it is mounted. */
+export function ConfirmDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive,
+  isConfirmDisabled,
+  onConfirm,
+  onClose,
+  children,
+}: ConfirmDialogProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const opacity = useAnimatedNumber(1, { initialValue: 0 });
+  const scale = useAnimatedNumber(1, { initialValue: 0.94 });
+  const { confirm, isPending, errorMessage } = useConfirmation(
+    onConfirm,
+    onClose,
+  );
+  return (
+    <Overlay
+      isCentered
+      backdropOpacity={opacity}
+      onRequestClose={() => !isPending && onClose()}
+    >
+      <Animated.View
+        role="alertdialog"
+        aria-label={title}
+        style={[styles.dialog, { transform: [{ scale }] }]}
+      >
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <AppText role="heading" variant="header">
+            {title}
+          </AppText>
+          <AppText color="secondary">{message}</AppText>
+          {children}
+        </ScrollView>
+        <View style={styles.footer}>
+          {errorMessage !== undefined && (
+            <Banner tone="danger" message={errorMessage} />
+          )}
+          <ButtonRow>
+            <Button
+              label={cancelLabel}
+              variant="secondary"
+              isDisabled={isPending}
+              onPress={onClose}
+            />
+            <Button
+              label={confirmLabel}
+              variant={isDestructive ? 'destructive' : 'primary'}
+              isLoading={isPending}
+              isDisabled={isConfirmDisabled}
+              onPress={confirm}
+            />
+          </ButtonRow>
+        </View>
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    dialog: {
+      ...getCardStyle(palette),
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: maxWidths.dialog,
+      borderRadius: radii.dialog,
+      boxShadow: shadows.overlay,
+    },
+    content: { gap: spacing.sm, padding: spacing.xl },
+    footer: { gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
+  });
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import {
+  Animated,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { spacing, useStyles, type Palette } from '../../theme';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
+
+interface OverlayProps extends ModalLayerProps {
+  isCentered: boolean;
+  backdropOpacity: Animated.Value;
+}
+
+/** Dims the screen and places a panel clear of the keyboard and the status bar. */
+export function Overlay({
+  isCentered,
+  backdropOpacity,
+  children,
+  ...layerProps
+}: OverlayProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const paddingBottom = useBottomInset();
+  return (
+    <ModalLayer {...layerProps}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, { opacity: backdropOpacity }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={() => layerProps.onRequestClose()}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <View
+          style={[
+            styles.frame,
+            { paddingTop },
+            isCentered ? [styles.centered, { paddingBottom }] : styles.docked,
+          ]}
+        >
+          {children}
+        </View>
+      </KeyboardAvoidingView>
+    </ModalLayer>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    backdrop: { flex: 1, backgroundColor: palette.backdrop },
+    frame: { flex: 1, pointerEvents: 'box-none' },
+    centered: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: spacing.lg,
+    },
+    docked: { alignItems: 'center', justifyContent: 'flex-end' },
+  });
+}

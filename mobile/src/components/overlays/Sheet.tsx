@@ -1,0 +1,174 @@
+import { useState, type ReactNode } from 'react';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import {
+  getCardStyle,
+  maxWidths,
+  radii,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../theme';
+import { IconButton } from '../buttons/IconButton';
+import {
+  ContentLayoutContext,
+  type ContentLayout,
+} from '../screen/ContentLayoutContext';
+import { AppText } from '../text/AppText';
+import { DiscardDialog } from './DiscardDialog';
+import { Overlay } from './Overlay';
+import { useSwipeDown } from './useSwipeDown';
+
+const MAX_SHEET_HEIGHT = 760;
+
+const CONTENT_LAYOUT: ContentLayout = {
+  heading: null,
+  contentStyle: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+};
+
+export interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Closing then asks first. */
+  hasUnsavedChanges?: boolean;
+  /** For a list, whose height would otherwise change with each result. */
+  isFullHeight?: boolean;
+  /** Stays visible below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** A dialog or another sheet that opens while this sheet stays open. */
+  upperLayer?: ReactNode;
+  /** `ScrollContent` or a list. */
+  children: ReactNode;
+}
+
+/** Open while it is mounted. It is docked to the bottom of a phone and centred on a tablet. */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedChanges,
+  isFullHeight,
+  footer,
+  upperLayer,
+  children,
+}: SheetProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const { isWide } = useWindowLayout();
+  const bottomInset = useBottomInset();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const [isClosing, setIsClosing] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const { dragOffset, responderHandlers } = useSwipeDown(requestClose);
+  const progress = useAnimatedNumber(isClosing ? 0 : 1, {
+    initialValue: 0,
+    onFinish: isClosing ? onClose : undefined,
+  });
+
+  function requestClose(): void {
+    if (hasUnsavedChanges) {
+      setIsConfirmingDiscard(true);
+    } else {
+      setIsClosing(true);
+    }
+  }
+
+  const slideOffset = progress.interpolate({
+    inputRange: [0, 1],
+    outputRange: [height, 0],
+  });
+  const discardDialog = isConfirmingDiscard && (
+    <DiscardDialog
+      onDiscard={() => setIsClosing(true)}
+      onClose={() => setIsConfirmingDiscard(false)}
+    />
+  );
+  return (
+    <Overlay
+      isCentered={isWide}
+      backdropOpacity={progress}
+      onRequestClose={requestClose}
+      upperLayer={discardDialog || upperLayer}
+    >
+      <Animated.View
+        style={[
+          styles.panel,
+          !isWide && styles.dockedPanel,
+          isFullHeight && styles.fullHeightPanel,
+          {
+            paddingBottom:
+              isWide || isKeyboardVisible ? spacing.lg : bottomInset,
+            transform: [
+              { translateY: slideOffset },
+              { translateY: dragOffset },
+            ],
+          },
+        ]}
+      >
+        <View {...responderHandlers} style={styles.header}>
+          {!isWide && <View style={styles.handle} />}
+          <View style={styles.titleLine}>
+            <AppText
+              role="heading"
+              variant="header"
+              numberOfLines={2}
+              style={styles.title}
+            >
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={requestClose} />
+          </View>
+        </View>
+        <ContentLayoutContext value={CONTENT_LAYOUT}>
+          {children}
+        </ContentLayoutContext>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </Overlay>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    panel: {
+      ...getCardStyle(palette),
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: maxWidths.sheet,
+      maxHeight: MAX_SHEET_HEIGHT,
+      borderRadius: radii.sheet,
+      backgroundColor: palette.canvas,
+    },
+    dockedPanel: {
+      borderBottomWidth: 0,
+      borderBottomLeftRadius: 0,
+      borderBottomRightRadius: 0,
+    },
+    fullHeightPanel: { height: MAX_SHEET_HEIGHT },
+    header: {
+      padding: spacing.sm,
+      paddingLeft: spacing.xl,
+      paddingRight: spacing.md,
+    },
+    handle: {
+      alignSelf: 'center',
+      width: 36,
+      height: 4,
+      borderRadius: radii.pill,
+      backgroundColor: palette.controlBorder,
+    },
+    titleLine: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingTop: spacing.xs,
+    },
+    title: { flex: 1 },
+    footer: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.md,
+    },
+  });
+}

@@ -1,0 +1,103 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '../../context/ServicesContext';
+import {
+  useHostedToast,
+  useToast,
+  type Toast,
+} from '../../context/ToastContext';
+import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import {
+  getCardStyle,
+  maxWidths,
+  radii,
+  shadows,
+  sizes,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../theme';
+import { Button } from '../buttons/Button';
+import { Icon } from '../icons/Icon';
+import { TONE_ICONS } from '../status/toneIcons';
+import { AppText } from '../text/AppText';
+
+/** Draws the toast below the header, clear of the keyboard. Without a retry it lets touches through. */
+export function ToastHost(): ReactNode {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const toast = useHostedToast();
+  return (
+    toast && (
+      <View style={[styles.host, { top: insets.top + sizes.header }]}>
+        <ToastCard key={toast.message} {...toast} />
+      </View>
+    )
+  );
+}
+
+function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
+  const styles = useStyles(createStyles);
+  const { haptics } = useServices();
+  const { dismissToast } = useToast();
+  const translateY = useAnimatedNumber(0, { initialValue: -spacing.lg });
+  const iconTone = tone === 'error' ? 'danger' : tone;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+    if (tone !== 'info') {
+      haptics.triggerFeedback(tone);
+    }
+  }, [haptics, message, tone]);
+
+  return (
+    <Animated.View
+      style={[
+        styles.toast,
+        !onRetry && styles.passive,
+        { transform: [{ translateY }] },
+      ]}
+    >
+      <Icon name={TONE_ICONS[iconTone]} size={22} color={iconTone} />
+      <AppText role="alert" variant="section" style={styles.message}>
+        {message}
+      </AppText>
+      {onRetry && (
+        <Button
+          label="Retry"
+          variant="secondary"
+          isCompact
+          onPress={() => {
+            dismissToast();
+            onRetry();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    host: {
+      position: 'absolute',
+      left: spacing.lg,
+      right: spacing.lg,
+      alignItems: 'center',
+      pointerEvents: 'box-none',
+    },
+    toast: {
+      ...getCardStyle(palette),
+      maxWidth: maxWidths.form,
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: spacing.sm,
+      paddingLeft: spacing.cardGap,
+      borderRadius: radii.dialog,
+      boxShadow: shadows.overlay,
+    },
+    passive: { pointerEvents: 'none' },
+    message: { flexShrink: 1, padding: spacing.sm },
+  });
+}

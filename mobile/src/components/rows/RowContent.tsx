@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing, type Tone } from '../../theme';
+import type { IconName } from '../icons/Icon';
+import { IconTile } from '../icons/IconTile';
+import { AppText } from '../text/AppText';
+
+export interface RowContentProps {
+  title: string;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  iconTone?: Tone;
+  /** In place of `icon`: an avatar or an unread dot. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Truncates the title and the subtitle, which otherwise wrap. */
+  numberOfLines?: number;
+  isEmphasized?: boolean;
+  isDestructive?: boolean;
+  /** Below the subtitle. */
+  children?: ReactNode;
+}
+
+/** The layout that list, switch and choice rows share. `control` shows what a press does. */
+export function RowContent({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  numberOfLines,
+  isEmphasized,
+  isDestructive,
+  children,
+  control,
+}: RowContentProps & { control: ReactNode }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {leading}
+      {icon && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />
+      )}
+      <View style={styles.texts}>
+        <AppText
+          variant={isEmphasized ? 'button' : 'row'}
+          color={isDestructive ? 'danger' : 'default'}
+          numberOfLines={numberOfLines}
+        >
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={numberOfLines}
+          >
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1, gap: spacing.xxs },
+});

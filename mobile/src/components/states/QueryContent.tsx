@@ -1,0 +1,34 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { getErrorMessage } from '../../utils/getErrorMessage';
+import { ErrorState } from './ErrorState';
+import { OfflineNotice } from './OfflineNotice';
+import { Skeleton } from './Skeleton';
+
+interface QueryContentProps<Data> {
+  query: UseQueryResult<Data>;
+  children: (data: Data) => ReactNode;
+}
+
+/** A query's loading, error and offline states. Cached data outranks an error. */
+export function QueryContent<Data>({
+  query,
+  children,
+}: QueryContentProps<Data>): ReactNode {
+  if (query.data !== undefined) {
+    return (
+      <>
+        <OfflineNotice lastSyncedAt={query.dataUpdatedAt} />
+        {children(query.data)}
+      </>
+    );
+  }
+  return query.isError ? (
+    <ErrorState
+      message={getErrorMessage(query.error)}
+      onRetry={query.refetch}
+    />
+  ) : (
+    <Skeleton />
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../components/icons/Icon';
+import { AppText } from '../components/text/AppText';
+import { spacing } from '../theme';
+
+interface FieldFrameProps {
+  label: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  errorMessage?: string;
+  /** At the end of the label's line. */
+  counter?: ReactNode;
+  children: ReactNode;
+}
+
+export function FieldFrame({
+  label,
+  hint,
+  errorMessage,
+  counter,
+  children,
+}: FieldFrameProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      <View style={styles.line}>
+        <AppText variant="section" color="secondary" style={styles.text}>
+          {label}
+        </AppText>
+        {counter}
+      </View>
+      {children}
+      {errorMessage !== undefined && (
+        <View style={styles.line}>
+          <Icon name="alert-circle" size={16} color="danger" />
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="caption"
+            color="danger"
+            style={styles.text}
+          >
+            {errorMessage}
+          </AppText>
+        </View>
+      )}
+      {errorMessage === undefined && hint !== undefined && (
+        <AppText variant="caption" color="muted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  line: { flexDirection: 'row', gap: spacing.xs },
+  text: { flex: 1 },
+});

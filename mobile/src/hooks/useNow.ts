@@ -1,0 +1,17 @@
+import { useEffect, useReducer } from 'react';
+import { useServerClock } from './useServerClock';
+
+const REFRESH_INTERVAL_MS = 30_000;
+
+/** The server's time in milliseconds. Re-renders the caller so that relative times stay fresh. */
+export function useNow(): number {
+  const getServerTimeMs = useServerClock();
+  const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);
+
+  useEffect(() => {
+    const timer = setInterval(countTick, REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  return getServerTimeMs();
+}

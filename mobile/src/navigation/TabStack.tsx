@@ -1,0 +1,54 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { renderWithErrorBoundary } from '../components/screen/ScreenErrorBoundary';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { ActionsScreen } from '../screens/agent/actions/ActionsScreen';
+import { InstallStepsScreen } from '../screens/agent/actions/InstallStepsScreen';
+import { DataUseScreen } from '../screens/agent/dataUse/DataUseScreen';
+import { DeviceScreen } from '../screens/agent/device/DeviceScreen';
+import { HomeScreen } from '../screens/agent/home/HomeScreen';
+import { MessageDetailScreen } from '../screens/agent/messages/MessageDetailScreen';
+import { MessagesScreen } from '../screens/agent/messages/MessagesScreen';
+import { AlertsScreen } from '../screens/console/alerts/AlertsScreen';
+import { ComposeScreen } from '../screens/console/compose/ComposeScreen';
+import { DeviceDetailScreen } from '../screens/console/deviceDetail/DeviceDetailScreen';
+import { DeviceListScreen } from '../screens/console/deviceList/DeviceListScreen';
+import { EnrollmentScreen } from '../screens/console/enrollment/EnrollmentScreen';
+import { FleetOverviewScreen } from '../screens/console/fleetOverview/FleetOverviewScreen';
+import { MembersScreen } from '../screens/console/members/MembersScreen';
+import { PoliciesScreen } from '../screens/console/policies/PoliciesScreen';
+import { PolicyEditorScreen } from '../screens/console/policyEditor/PolicyEditorScreen';
+import type { TabStackParamList } from './routes';
+import { TabContext, type Tab } from './tabs';
+
+const Stack = createNativeStackNavigator<TabStackParamList>();
+
+export function TabStack({ tab }: { tab: Tab }): ReactNode {
+  return (
+    <TabContext value={tab}>
+      <Stack.Navigator
+        initialRouteName={tab.rootScreen}
+        screenOptions={{ headerShown: false }}
+        screenLayout={renderWithErrorBoundary}
+      >
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="Actions" component={ActionsScreen} />
+        <Stack.Screen name="InstallSteps" component={InstallStepsScreen} />
+        <Stack.Screen name="Messages" component={MessagesScreen} />
+        <Stack.Screen name="MessageDetail" component={MessageDetailScreen} />
+        <Stack.Screen name="DataUse" component={DataUseScreen} />
+        <Stack.Screen name="Device" component={DeviceScreen} />
+        <Stack.Screen name="DeviceList" component={DeviceListScreen} />
+        <Stack.Screen name="FleetOverview" component={FleetOverviewScreen} />
+        <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+        <Stack.Screen name="Policies" component={PoliciesScreen} />
+        <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
+        <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
+        <Stack.Screen name="Compose" component={ComposeScreen} />
+        <Stack.Screen name="Members" component={MembersScreen} />
+        <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Account" component={AccountScreen} />
+      </Stack.Navigator>
+    </TabContext>
+  );
+}

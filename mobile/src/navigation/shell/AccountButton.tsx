@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { Touchable } from '../../components/buttons/Touchable';
+import { Avatar } from '../../components/icons/Avatar';
+import { useSignedInSession } from '../../context/SessionContext';
+import { sizes } from '../../theme';
+import { useAppNavigation } from '../useAppNavigation';
+
+export function AccountButton(): ReactNode {
+  const navigation = useAppNavigation();
+  const { account } = useSignedInSession();
+  return (
+    <Touchable
+      aria-label="Account"
+      onPress={() => navigation.navigate('Account')}
+    >
+      <Avatar name={account.display_name} size={sizes.touchTarget} />
+    </Touchable>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { TAB_SECTIONS, type TabSection } from '../tabs';
+import { useAppNavigation } from '../useAppNavigation';
+
+export function SectionSwitch({ section }: { section: TabSection }): ReactNode {
+  const navigation = useAppNavigation();
+  return (
+    <View style={styles.container}>
+      <SegmentedControl
+        options={TAB_SECTIONS}
+        value={section}
+        onChange={nextSection =>
+          navigation.navigate(
+            nextSection === 'agent' ? 'HomeTab' : 'DeviceListTab',
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { width: '100%', maxWidth: 200 },
+});
