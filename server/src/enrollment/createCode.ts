@@ -37,7 +37,7 @@ async function insertCode(
 
 export async function createCode(
   context: ServerContext,
-  session: Session,
+  session: Pick<Session, 'orgId' | 'userId'>,
   input: NewEnrollmentCode,
 ): Promise<EnrollmentCode> {
   const now = context.clock.now();

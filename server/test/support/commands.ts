@@ -20,3 +20,10 @@ export async function sendCommand(adminClient, device, type, extraFields = {}) {
   const [command] = await listCommands(adminClient, device);
   return command;
 }
+
+/** Sends a command and checks in, so that the tablet can ack or fail it. */
+export async function deliverCommand(adminClient, device, type) {
+  const command = await sendCommand(adminClient, device, type);
+  await device.checkIn();
+  return command;
+}
