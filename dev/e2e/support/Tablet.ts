@@ -1,0 +1,68 @@
+import type { Page } from '@playwright/test';
+import type { LocalNotification } from '@tabard/mobile/src/services/Notifier';
+import type {
+  HandOff,
+  TabletSettings,
+} from '../../preview/tablet/TabletControls';
+
+/** One browser tab that runs the app, with the controls of its simulated tablet. */
+export class Tablet {
+  private constructor(readonly page: Page) {}
+
+  static async open(
+    page: Page,
+    settings: Partial<TabletSettings>,
+  ): Promise<Tablet> {
+    await page.addInitScript(initialSettings => {
+      window.initialTabletSettings = initialSettings;
+    }, settings);
+    await page.goto('/?panel=hidden');
+    return new Tablet(page);
+  }
+
+  async restartApp(): Promise<void> {
+    await this.page.reload();
+  }
+
+  foregroundApp(): Promise<void> {
+    return this.page.evaluate(() => window.tabletControls.foregroundApp());
+  }
+
+  updateSettings(changes: Partial<TabletSettings>): Promise<void> {
+    return this.page.evaluate(
+      value => window.tabletControls.updateSettings(value),
+      changes,
+    );
+  }
+
+  /** Waits for the camera, then shows it a QR code that holds `text`. */
+  async scanCode(text: string): Promise<void> {
+    const cameraInput = this.page.getByLabel('Simulated camera');
+    await cameraInput.fill(text);
+    await cameraInput.press('Enter');
+  }
+
+  openLink(url: string): Promise<void> {
+    return this.page.evaluate(
+      value => window.tabletControls.openLink(value),
+      url,
+    );
+  }
+
+  /** Oldest first, since the app last started. */
+  listNotifications(): Promise<LocalNotification[]> {
+    return this.page.evaluate(() => window.tabletControls.listNotifications());
+  }
+
+  pressNotification(id: string): Promise<void> {
+    return this.page.evaluate(
+      value => window.tabletControls.pressNotification(value),
+      id,
+    );
+  }
+
+  /** Oldest first, since the app last started. */
+  listHandOffs(): Promise<HandOff[]> {
+    return this.page.evaluate(() => window.tabletControls.listHandOffs());
+  }
+}
