@@ -1,0 +1,15 @@
+import {
+  checkinResponseSchema,
+  type CheckinRequest,
+  type CheckinResponse,
+} from '@tabard/contract';
+import type { ApiClient } from './client';
+import { parseBody } from './responses';
+
+export async function sendCheckin(
+  api: ApiClient,
+  request: CheckinRequest,
+): Promise<CheckinResponse> {
+  const response = await api.post('/checkin', request);
+  return parseBody(checkinResponseSchema, response);
+}

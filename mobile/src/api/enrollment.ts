@@ -1,0 +1,38 @@
+import {
+  codeValidationSchema,
+  enrollResponseSchema,
+  type CodeValidation,
+  type EnrollRequest,
+  type EnrollResponse,
+} from '@tabard/contract';
+import type { ApiClient } from './client';
+import { assertNoContent, parseBody } from './responses';
+
+export async function validateEnrollmentCode(
+  api: ApiClient,
+  code: string,
+): Promise<CodeValidation> {
+  const response = await api.post('/enrollment-codes/validate', { code });
+  return parseBody(codeValidationSchema, response);
+}
+
+export async function enrollDevice(
+  api: ApiClient,
+  request: EnrollRequest,
+): Promise<EnrollResponse> {
+  const response = await api.post('/enroll', request);
+  return parseBody(enrollResponseSchema, response);
+}
+
+export async function requestUnenrollment(api: ApiClient): Promise<void> {
+  const response = await api.post('/unenroll-request');
+  assertNoContent(response);
+}
+
+export async function declineUnenrollment(
+  api: ApiClient,
+  deviceId: string,
+): Promise<void> {
+  const response = await api.delete(`/devices/${deviceId}/unenroll-request`);
+  assertNoContent(response);
+}

@@ -1,0 +1,36 @@
+import {
+  buildPageSchema,
+  sentMessageSchema,
+  type NewMessage,
+  type Page,
+  type PageQuery,
+  type SentMessage,
+} from '@tabard/contract';
+import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
+import { assertNoContent, parseBody } from './responses';
+
+export async function listSentMessages(
+  api: ApiClient,
+  params: Partial<PageQuery>,
+): Promise<Page<SentMessage>> {
+  const response = await api.get('/messages', { params });
+  return parseBody(buildPageSchema(sentMessageSchema), response);
+}
+
+export async function sendMessage(
+  api: ApiClient,
+  message: NewMessage,
+): Promise<SentMessage> {
+  const response = await api.post('/messages', message, {
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
+  return parseBody(sentMessageSchema, response);
+}
+
+export async function sendReadReceipt(
+  api: ApiClient,
+  messageId: string,
+): Promise<void> {
+  const response = await api.post(`/messages/${messageId}/read`);
+  assertNoContent(response);
+}

@@ -1,0 +1,65 @@
+import type { TokenPair } from '@tabard/contract';
+import { createApiClient } from '../api/client';
+import { loadAlertNotifier } from '../notifications/alertNotifier';
+import type { Services } from '../services/Services';
+import type { AppStorage } from '../storage/createStorage';
+import { loadAgent } from '../sync/agent';
+import type { SignedInRecord } from './sessionRecord';
+import type { Connection, SessionEndReason } from './SessionState';
+
+interface ConnectionOptions {
+  services: Services;
+  storage: AppStorage;
+  /** Aborting it closes the connection. */
+  signal: AbortSignal;
+  showError(error: unknown, onRetry?: () => void): void;
+  onTokensRefreshed(tokens: TokenPair): void;
+  endSession(reason: SessionEndReason): Promise<void>;
+}
+
+export async function openConnection(
+  { serverUrl, enrollmentId, login }: SignedInRecord,
+  {
+    services,
+    storage,
+    signal,
+    showError,
+    onTokensRefreshed,
+    endSession,
+  }: ConnectionOptions,
+): Promise<Connection> {
+  const api = createApiClient({
+    serverUrl,
+    timeoutMs: services.buildConfig.requestTimeoutMs,
+    tokens: login.tokens,
+    signal,
+    onTokensRefreshed,
+    onError({ code }) {
+      if (
+        !signal.aborted &&
+        (code === 'unauthorized' || code === 'enrollment_closed')
+      ) {
+        void endSession(code);
+      }
+    },
+  });
+  // While consent is pending, `enrollmentId` can still be the previous member's.
+  const agent =
+    enrollmentId !== null && login.pendingEnrollment === null
+      ? await loadAgent({
+          api,
+          services,
+          signal,
+          showError,
+          storage: storage.openScope(enrollmentId, signal),
+          onRetired: () => endSession('enrollment_closed'),
+        })
+      : null;
+  const accountStorage = storage.openScope(login.account.user_id, signal);
+  const notifyAlerts = await loadAlertNotifier(
+    services.notifier,
+    accountStorage,
+    signal,
+  );
+  return { api, agent, notifyAlerts };
+}

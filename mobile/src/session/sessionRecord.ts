@@ -1,0 +1,82 @@
+import { accountSchema, idSchema, tokenPairSchema } from '@tabard/contract';
+import * as z from 'zod';
+import type { Services } from '../services/Services';
+import { parseRecord, serializeRecord } from '../storage/recordFormat';
+import { StorageError } from '../storage/StorageError';
+import { logError } from '../utils/logError';
+
+/** An uninstall deletes this key but, on iPadOS, not the keystore. */
+const INSTALLATION_KEY = 'installation';
+
+const pendingEnrollmentSchema = z.object({
+  code: z.string(),
+  requestId: z.string(),
+  isLocationEnabled: z.boolean(),
+});
+export type PendingEnrollment = z.infer<typeof pendingEnrollmentSchema>;
+
+const loginSchema = z.object({
+  tokens: tokenPairSchema,
+  account: accountSchema,
+  pendingEnrollment: pendingEnrollmentSchema.nullable(),
+});
+export type Login = z.infer<typeof loginSchema>;
+
+/** One keystore entry holds all of it, so that termination cannot leave half of a transition. */
+const sessionRecordSchema = z.object({
+  serverUrl: z.string(),
+  enrollmentId: idSchema.nullable(),
+  login: loginSchema.nullable(),
+});
+export type SessionRecord = z.infer<typeof sessionRecordSchema>;
+export type SignedInRecord = SessionRecord & { login: Login };
+
+async function hasInstallationKey({
+  keyValueStore,
+}: Services): Promise<boolean> {
+  return (await keyValueStore.getItem(INSTALLATION_KEY)) !== null;
+}
+
+/** Deletes a record that an earlier installation left. */
+export async function loadSessionRecord(
+  services: Services,
+): Promise<SessionRecord | null> {
+  if (!(await hasInstallationKey(services))) {
+    await services.secureStore.deleteSecret();
+    return null;
+  }
+  return parseRecord(
+    sessionRecordSchema,
+    await services.secureStore.readSecret(),
+  );
+}
+
+/** Rejects with `StorageError`. */
+export async function saveSessionRecord(
+  services: Services,
+  record: SessionRecord,
+): Promise<void> {
+  try {
+    if (!(await hasInstallationKey(services))) {
+      await services.keyValueStore.setItem(INSTALLATION_KEY, 'true');
+    }
+    await services.secureStore.writeSecret(serializeRecord(record));
+  } catch (error) {
+    logError(error);
+    throw new StorageError();
+  }
+}
+
+/** Null deletes the record. So does a failed save, because the tokens must not outlast sign-out. */
+export async function saveSignedOutRecord(
+  services: Services,
+  record: SessionRecord | null,
+): Promise<void> {
+  if (record) {
+    await saveSessionRecord(services, record).catch(() =>
+      services.secureStore.deleteSecret(),
+    );
+  } else {
+    await services.secureStore.deleteSecret();
+  }
+}

@@ -1,0 +1,67 @@
+import {
+  actionStateUpdateSchema,
+  locationSampleSchema,
+  timestampSchema,
+} from '@tabard/contract';
+import * as z from 'zod';
+import type { ScopedStorage } from '../storage/createStorage';
+import { createStore, type ReadonlyStore } from '../utils/createStore';
+
+const outboxEntrySchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('action_state'),
+    itemId: z.string(),
+    update: actionStateUpdateSchema,
+  }),
+  z.object({
+    type: z.literal('read_receipt'),
+    messageId: z.string(),
+    readAt: timestampSchema,
+  }),
+  z.object({
+    type: z.literal('command_result'),
+    commandId: z.string(),
+    failureReason: z.string().nullable(),
+  }),
+  z.object({ type: z.literal('location'), sample: locationSampleSchema }),
+]);
+export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+/** An entry that has a route of its own. The others travel in the body of a check-in. */
+export type StandaloneEntry = Extract<
+  OutboxEntry,
+  { type: 'action_state' | 'read_receipt' }
+>;
+
+export function isStandaloneEntry(
+  entry: OutboxEntry,
+): entry is StandaloneEntry {
+  return entry.type === 'action_state' || entry.type === 'read_receipt';
+}
+
+/** Oldest first. Each change is visible at once and resolves when it is persisted. */
+export interface Outbox extends ReadonlyStore<OutboxEntry[]> {
+  addEntry(entry: OutboxEntry): Promise<void>;
+  removeEntries(entries: OutboxEntry[]): Promise<void>;
+}
+
+export async function loadOutbox(storage: ScopedStorage): Promise<Outbox> {
+  const storedEntries = await storage.readRecord(
+    'outbox',
+    z.array(outboxEntrySchema),
+  );
+  const { getState, setState, subscribe } = createStore(storedEntries ?? []);
+
+  function saveEntries(entries: OutboxEntry[]): Promise<void> {
+    setState(entries);
+    return storage.writeRecord('outbox', entries);
+  }
+
+  return {
+    getState,
+    subscribe,
+    addEntry: entry => saveEntries([...getState(), entry]),
+    removeEntries: entries =>
+      saveEntries(getState().filter(entry => !entries.includes(entry))),
+  };
+}
