@@ -4,7 +4,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee))',
   ],
   testTimeout: 60_000,
 };

@@ -1,0 +1,112 @@
+import { buildInboxMessage, buildUsage, TIMESTAMP } from '../support/builders';
+import { launchHeadlessApp } from '../support/launchHeadlessApp';
+
+describe('messages', () => {
+  it('shows a notification that opens the message', async () => {
+    const message = buildInboxMessage({ priority: 'urgent' });
+
+    const { services } = await launchHeadlessApp({
+      view: { messages: [message] },
+    });
+
+    expect(services.notifier.shownNotifications).toMatchObject([
+      {
+        title: message.title,
+        isUrgent: true,
+        target: { screen: 'message', messageId: message.id },
+      },
+    ]);
+  });
+
+  it('notifies once across check-ins and restarts', async () => {
+    const app = await launchHeadlessApp({
+      view: { messages: [buildInboxMessage()] },
+    });
+
+    await app.checkIn();
+    await launchHeadlessApp(app);
+
+    expect(app.services.notifier.shownNotifications).toHaveLength(1);
+  });
+
+  it('does not notify again after a new sign-in', async () => {
+    const app = await launchHeadlessApp({
+      view: { messages: [buildInboxMessage()] },
+    });
+    await app.actions.signOut();
+
+    await app.signIn();
+
+    expect(app.services.notifier.shownNotifications).toEqual([]);
+  });
+
+  it('does not notify for a message that has been read', async () => {
+    const { services } = await launchHeadlessApp({
+      view: { messages: [buildInboxMessage({ read_at: TIMESTAMP })] },
+    });
+
+    expect(services.notifier.shownNotifications).toEqual([]);
+  });
+});
+
+describe('data limits', () => {
+  it.each([
+    ['use below the limit', 0, [{ home_mb: 999 }]],
+    ['growing use above the limit', 1, [{ home_mb: 1000 }, { home_mb: 1200 }]],
+    [
+      'a limit reached twice in one period',
+      1,
+      [{ home_mb: 1000 }, { home_mb: 10 }, { home_mb: 1000 }],
+    ],
+    ['both limits', 2, [{ home_mb: 1000, roaming_mb: 100 }]],
+    [
+      'two periods',
+      2,
+      [{ home_mb: 1000 }, { home_mb: 1000, period_start: '2026-04-01' }],
+    ],
+  ])(
+    'for %s, shows %i notifications',
+    async (_description, expectedCount, usageSequence) => {
+      const app = await launchHeadlessApp();
+
+      for (const usage of usageSequence) {
+        app.server.state.view.usage = buildUsage({
+          home_limit_mb: 1000,
+          roaming_limit_mb: 100,
+          ...usage,
+        });
+        await app.checkIn();
+      }
+
+      expect(app.services.notifier.shownNotifications).toHaveLength(
+        expectedCount,
+      );
+    },
+  );
+});
+
+describe('check-in reminder', () => {
+  it('is scheduled for 5 days after each check-in', async () => {
+    const { services, checkIn } = await launchHeadlessApp();
+    await services.notifier.cancelAllNotifications();
+
+    await checkIn();
+
+    expect(services.notifier.scheduledNotifications).toMatchObject([
+      { delayMs: 5 * 24 * 60 * 60_000 },
+    ]);
+  });
+
+  it('is not postponed by a failed check-in', async () => {
+    const { server, services, checkIn } = await launchHeadlessApp();
+    const scheduleNotification = jest.spyOn(
+      services.notifier,
+      'scheduleNotification',
+    );
+    server.setFault('POST /checkin', 500);
+
+    await checkIn();
+
+    expect(scheduleNotification).not.toHaveBeenCalled();
+  });
+});

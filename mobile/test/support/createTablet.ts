@@ -1,0 +1,42 @@
+import { accountSchema, type DeviceView } from '@tabard/contract';
+import { saveSessionRecord } from '../../src/session/sessionRecord';
+import { StandInServer } from '../fakes/StandInServer';
+import { buildDeviceView } from './builders';
+import { createFakeServices } from './createFakeServices';
+
+export interface TabletOptions {
+  /** `employee`, the default, is enrolled. `admin` is not. */
+  session?: 'signed_out' | 'employee' | 'admin' | 'enrolled_admin';
+  /** What the server returns at check-in. */
+  view?: Partial<DeviceView>;
+}
+
+export type Tablet = Awaited<ReturnType<typeof createTablet>>;
+
+/** A tablet and its server, before the app is launched. */
+export async function createTablet({
+  session = 'employee',
+  view,
+}: TabletOptions = {}) {
+  const server = new StandInServer();
+  const services = createFakeServices(server);
+  const member = server.state.addMember({
+    role: session.endsWith('admin') ? 'admin' : 'employee',
+  });
+  server.state.view = buildDeviceView(view);
+  if (session !== 'signed_out') {
+    const enrollment =
+      session === 'admin' ? null : server.state.addEnrollment(member);
+    const { tokens } = server.state.addSession(member, enrollment);
+    await saveSessionRecord(services, {
+      serverUrl: server.url,
+      enrollmentId: enrollment?.id ?? null,
+      login: {
+        tokens,
+        account: accountSchema.parse(member),
+        pendingEnrollment: null,
+      },
+    });
+  }
+  return { server, services, member };
+}

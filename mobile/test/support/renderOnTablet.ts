@@ -1,0 +1,34 @@
+import { act, render, screen } from '@testing-library/react-native';
+import type { ReactElement } from 'react';
+import { createTablet, type Tablet, type TabletOptions } from './createTablet';
+import { flushPromises } from './flushPromises';
+
+/** Runs `action`, then waits for the requests and renders that it causes. */
+export async function actAndFlush(action?: () => unknown) {
+  await act(async () => {
+    await action?.();
+    await flushPromises();
+  });
+}
+
+/** Resolves once the session is restored and the first requests are answered. */
+export async function renderOnTablet(
+  source: Tablet | TabletOptions,
+  buildElement: (services: Tablet['services']) => ReactElement,
+) {
+  const tablet = 'server' in source ? source : await createTablet(source);
+
+  async function launchApp() {
+    render(buildElement(tablet.services));
+    await actAndFlush();
+  }
+
+  /** Terminates the app and launches it again on the same stores. */
+  async function restartApp() {
+    screen.unmount();
+    await launchApp();
+  }
+
+  await launchApp();
+  return { ...tablet, restartApp };
+}
