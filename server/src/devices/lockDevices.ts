@@ -4,8 +4,7 @@ import { createEnrollmentClosedError } from '../auth/authenticateToken';
 import type { AgentSession } from '../auth/Session';
 import type { DatabaseTransaction, Tables } from '../db/database';
 import { matchAnyId } from '../db/expressions';
-import { assertDevicesExist } from './assertDevicesExist';
-import { matchDeviceFilter } from './matchDeviceFilter';
+import { matchDeviceTarget } from './matchDeviceTarget';
 
 /** Locks in id order, so that concurrent bulk actions cannot deadlock. */
 async function lockMatchingDevices(
@@ -33,17 +32,10 @@ export async function lockDevices(
 export async function lockTargetDevices(
   transaction: DatabaseTransaction,
   orgId: string,
-  { device_ids: deviceIds, filter = {} }: DeviceTarget,
+  target: DeviceTarget,
   now: Date,
 ): Promise<string[]> {
-  if (filter.status === 'retired') {
-    return [];
-  }
-  const conditions = [matchDeviceFilter(orgId, filter, now)];
-  if (deviceIds) {
-    await assertDevicesExist(transaction, orgId, deviceIds);
-    conditions.push(matchAnyId('id', deviceIds));
-  }
+  const conditions = await matchDeviceTarget(transaction, orgId, target, now);
   return lockMatchingDevices(transaction, conditions);
 }
 

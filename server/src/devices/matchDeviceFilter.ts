@@ -2,7 +2,7 @@ import type { DeviceFilter, LastSeen, ReasonCode } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../time';
 import { matchDeviceSearch } from './matchDeviceSearch';
-import { matchWarning } from './warnings';
+import { matchWarning } from './matchWarning';
 
 const EQUALITY_COLUMNS = [
   'compliance',

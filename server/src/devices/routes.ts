@@ -1,1 +1,137 @@
-export function registerDeviceRoutes(): void {}
+import {
+  buildPageSchema,
+  deviceCountSchema,
+  deviceDetailSchema,
+  deviceEventSchema,
+  deviceExportQuerySchema,
+  deviceFilterSchema,
+  deviceListItemSchema,
+  deviceListQuerySchema,
+  deviceUpdateSchema,
+  fleetSummarySchema,
+  idParamsSchema,
+  pageQuerySchema,
+} from '@tabard/contract';
+import type { ServerContext } from '../context';
+import type { ApiServer } from '../http/ApiServer';
+import { MINUTE_MS } from '../time';
+import { countDevices } from './countDevices';
+import { exportDevices } from './export/exportDevices';
+import { getDeviceDetail } from './getDeviceDetail';
+import { getFleetSummary } from './getFleetSummary';
+import { listDeviceEvents } from './listDeviceEvents';
+import { listDevices } from './listDevices';
+import { updateDevice } from './updateDevice';
+
+// An export holds a database connection, so a client that stops reading is disconnected.
+const EXPORT_IDLE_TIMEOUT_MS = MINUTE_MS;
+
+export function registerDeviceRoutes(
+  app: ApiServer,
+  context: ServerContext,
+): void {
+  app.get(
+    '/devices',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'List devices',
+        querystring: deviceListQuerySchema,
+        response: { 200: buildPageSchema(deviceListItemSchema) },
+      },
+    },
+    ({ session, query }) => listDevices(context, session.orgId, query),
+  );
+
+  app.get(
+    '/devices/count',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Count the devices that match a filter',
+        querystring: deviceFilterSchema,
+        response: { 200: deviceCountSchema },
+      },
+    },
+    ({ session, query }) => countDevices(context, session.orgId, query),
+  );
+
+  app.get(
+    '/devices/summary',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Get the fleet counts and the 30-day compliance trend',
+        response: { 200: fleetSummarySchema },
+      },
+    },
+    ({ session }) => getFleetSummary(context, session),
+  );
+
+  app.get(
+    '/devices/export',
+    {
+      config: { access: 'admin' },
+      exposeHeadRoute: false,
+      schema: {
+        summary: 'Export devices as CSV, now or as of a past date',
+        querystring: deviceExportQuerySchema,
+      },
+    },
+    async ({ session, query }, reply) => {
+      const { fileName, content } = await exportDevices(
+        context,
+        session,
+        query,
+      );
+      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
+      return reply
+        .type('text/csv; charset=utf-8')
+        .header('content-disposition', `attachment; filename="${fileName}"`)
+        .send(content);
+    },
+  );
+
+  app.get(
+    '/devices/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Get a device',
+        params: idParamsSchema,
+        response: { 200: deviceDetailSchema },
+      },
+    },
+    ({ session, params }) => getDeviceDetail(context, session, params.id),
+  );
+
+  app.patch(
+    '/devices/:id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "Edit a device's name, asset tag or notes",
+        params: idParamsSchema,
+        body: deviceUpdateSchema,
+        response: { 200: deviceDetailSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      updateDevice(context, session, params.id, body),
+  );
+
+  app.get(
+    '/devices/:id/events',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "List a device's history, newest first",
+        params: idParamsSchema,
+        querystring: pageQuerySchema,
+        response: { 200: buildPageSchema(deviceEventSchema) },
+      },
+    },
+    ({ session, params, query }) =>
+      listDeviceEvents(context, session.orgId, params.id, query),
+  );
+}

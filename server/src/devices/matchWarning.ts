@@ -3,11 +3,15 @@ import { sql, type RawBuilder } from 'kysely';
 import { CERTIFICATE_EXPIRY_WARNING_MS } from '../certificates/validity';
 import { addMilliseconds } from '../time';
 
-const LOW_STORAGE_PERCENT = 10;
+export const LOW_STORAGE_PERCENT = 10;
 
-type CertificateWarningCode = Extract<WarningCode, `certificate_${string}`>;
+export type CertificateWarningCode = Extract<
+  WarningCode,
+  `certificate_${string}`
+>;
 
-function matchCertificateWarning(
+/** A condition on `certificates`. */
+export function matchCertificateWarning(
   code: CertificateWarningCode,
   now: Date,
 ): RawBuilder<boolean> {
