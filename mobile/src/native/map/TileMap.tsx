@@ -1,0 +1,74 @@
+import { useState, type ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+import tileset from '../../../assets/tileset.json';
+import type { LocationMapProps } from '../../services/LocationMap';
+import { usePalette } from '../../theme';
+import { MAP_HEIGHT, MapFrame } from './MapFrame';
+import {
+  getMetersPerPoint,
+  listVisibleTiles,
+  TILE_SIZE_POINTS,
+} from './mercator';
+
+const WORLD_SIZE_POINTS = TILE_SIZE_POINTS * 2 ** tileset.maxZoom;
+
+interface TileMapProps extends LocationMapProps {
+  /** Contains `{z}/{x}/{y}.png`. */
+  tileDirectoryUri: string;
+}
+
+/** Needs no native library, so it runs wherever `Image` does. */
+export function TileMap({
+  latitude,
+  longitude,
+  accuracyMeters,
+  tileDirectoryUri,
+}: TileMapProps): ReactNode {
+  const { scheme } = usePalette();
+  const [width, setWidth] = useState(0);
+  const [isTileMissing, setIsTileMissing] = useState(false);
+
+  if (isTileMissing) {
+    return null;
+  }
+  const tiles = listVisibleTiles({
+    latitude,
+    longitude,
+    zoom: tileset.maxZoom,
+    width,
+    height: MAP_HEIGHT,
+  });
+  return (
+    <MapFrame
+      accuracyMeters={accuracyMeters}
+      metersPerPoint={getMetersPerPoint(latitude, WORLD_SIZE_POINTS)}
+    >
+      <View
+        testID="tile-layer"
+        style={[StyleSheet.absoluteFill, scheme === 'dark' && styles.darkLayer]}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        {tiles.map(({ path, left, top }) => (
+          <Image
+            key={path}
+            testID="tile"
+            source={{ uri: `${tileDirectoryUri}/${path}` }}
+            style={[styles.tile, { left, top }]}
+            onError={() => setIsTileMissing(true)}
+          />
+        ))}
+      </View>
+    </MapFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Inverts lightness and keeps hue, so that one tile set serves both themes.
+  darkLayer: { filter: 'invert(0.92) hue-rotate(180deg)' },
+  // The extra point overlaps the next tile, which hides seams at fractional pixel ratios.
+  tile: {
+    position: 'absolute',
+    width: TILE_SIZE_POINTS + 1,
+    height: TILE_SIZE_POINTS + 1,
+  },
+});

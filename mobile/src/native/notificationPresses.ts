@@ -1,0 +1,47 @@
+import notifee, {
+  EventType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import * as z from 'zod';
+import type { NotificationTarget } from '../services/Notifier';
+import type { Unsubscribe } from '../services/Unsubscribe';
+import { logError } from '../utils/logError';
+
+type PressListener = (target: NotificationTarget) => void;
+
+const targetSchema: z.ZodType<NotificationTarget> = z.union([
+  z.object({ screen: z.literal('message'), messageId: z.string() }),
+  z.object({ screen: z.enum(['home', 'dataUse', 'alerts']) }),
+]);
+
+// Notifee takes one background handler for the whole process, outside React.
+const listeners = new Set<PressListener>();
+
+function emitPress(notification: Notification | undefined): void {
+  // The location service's notification has no target.
+  const { data: target } = targetSchema.safeParse(notification?.data);
+  if (target) {
+    listeners.forEach(listener => listener(target));
+  }
+}
+
+export async function handleNotificationEvent({
+  type,
+  detail,
+}: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    emitPress(detail.notification);
+  }
+}
+
+export function subscribeToPresses(listener: PressListener): Unsubscribe {
+  listeners.add(listener);
+  notifee
+    .getInitialNotification()
+    .then(launch => emitPress(launch?.notification))
+    .catch(logError);
+  return () => {
+    listeners.delete(listener);
+  };
+}

@@ -1,0 +1,74 @@
+import notifee, {
+  AndroidStyle,
+  AuthorizationStatus,
+  TriggerType,
+  type Notification,
+} from '@notifee/react-native';
+import { Platform } from 'react-native';
+import type { LocalNotification, Notifier } from '../services/Notifier';
+import { subscribeToPresses } from './notificationPresses';
+import { prepareAndroidOptions } from './prepareAndroidOptions';
+
+async function hasPermission(): Promise<boolean> {
+  const { authorizationStatus } = await notifee.getNotificationSettings();
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** On Android, Notifee parses the title and the body as HTML. */
+function toHtml(text: string): string {
+  return text
+    .replaceAll('&', '&amp;')
+    .replaceAll('<', '&lt;')
+    .replaceAll('\n', '<br>');
+}
+
+async function buildNotification({
+  id,
+  title,
+  body,
+  isUrgent,
+  target,
+}: LocalNotification): Promise<Notification> {
+  if (Platform.OS === 'ios') {
+    return { id, title, body, data: target, ios: { sound: 'default' } };
+  }
+  return {
+    id,
+    title: toHtml(title),
+    body: toHtml(body),
+    data: target,
+    android: {
+      ...(await prepareAndroidOptions(isUrgent ? 'urgent' : 'general')),
+      style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) },
+    },
+  };
+}
+
+export const notifier: Notifier = {
+  async requestPermission() {
+    await notifee.requestPermission();
+  },
+
+  async showNotification(notification) {
+    if (await hasPermission()) {
+      await notifee.displayNotification(await buildNotification(notification));
+    }
+  },
+
+  async scheduleNotification(notification, delayMs) {
+    if (await hasPermission()) {
+      // Without `alarmManager`, Notifee uses WorkManager, which needs no exact-alarm permission.
+      await notifee.createTriggerNotification(
+        await buildNotification(notification),
+        {
+          type: TriggerType.TIMESTAMP,
+          timestamp: Date.now() + delayMs,
+        },
+      );
+    }
+  },
+
+  cancelAllNotifications: () => notifee.cancelAllNotifications(),
+
+  subscribeToPresses,
+};

@@ -1,0 +1,67 @@
+import notifee, { EventType } from '@notifee/react-native';
+import {
+  handleNotificationEvent,
+  subscribeToPresses,
+} from '../../src/native/notificationPresses';
+import { flushPromises } from './support';
+
+jest.mock('@notifee/react-native', () =>
+  jest.requireActual('@notifee/react-native/jest-mock'),
+);
+
+const listener = jest.fn();
+let unsubscribe;
+
+function emitEvent(type, data) {
+  return handleNotificationEvent({ type, detail: { notification: { data } } });
+}
+
+beforeEach(() => {
+  notifee.getInitialNotification.mockResolvedValue(null);
+});
+
+afterEach(() => unsubscribe());
+
+it.each([
+  { screen: 'message', messageId: '1' },
+  { screen: 'home' },
+  { screen: 'dataUse' },
+  { screen: 'alerts' },
+])('delivers a press that targets $screen', async target => {
+  unsubscribe = subscribeToPresses(listener);
+
+  await emitEvent(EventType.PRESS, target);
+
+  expect(listener.mock.calls).toEqual([[target]]);
+});
+
+it('delivers the press that launched the app', async () => {
+  notifee.getInitialNotification.mockResolvedValue({
+    notification: { data: { screen: 'alerts' } },
+  });
+
+  unsubscribe = subscribeToPresses(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[{ screen: 'alerts' }]]);
+});
+
+it.each([
+  ['a dismissal', EventType.DISMISSED, { screen: 'home' }],
+  ['a press without a target', EventType.PRESS, {}],
+])('ignores %s', async (_description, type, data) => {
+  unsubscribe = subscribeToPresses(listener);
+
+  await emitEvent(type, data);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('delivers nothing after unsubscribing', async () => {
+  unsubscribe = subscribeToPresses(listener);
+
+  unsubscribe();
+  await emitEvent(EventType.PRESS, { screen: 'home' });
+
+  expect(listener).not.toHaveBeenCalled();
+});
