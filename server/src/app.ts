@@ -4,18 +4,47 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { ZodType } from 'zod';
+import { registerActionRoutes } from './actions/routes';
+import { registerAlertRoutes } from './alerts/routes';
 import { registerAccessControl } from './auth/accessControl';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCertificateRoutes } from './certificates/routes';
+import { registerCheckinRoutes } from './checkin/routes';
+import { registerCommandRoutes } from './commands/routes';
+import { registerComplianceRoutes } from './compliance/routes';
 import type { ServerContext } from './context';
+import { registerDeviceRoutes } from './devices/routes';
+import { registerEnrollmentRoutes } from './enrollment/routes';
 import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
 import { convertZodError } from './http/parseInput';
 import { sendError } from './http/sendError';
+import { registerMemberRoutes } from './members/routes';
+import { registerMessageRoutes } from './messages/routes';
+import { registerPayloadRoutes } from './payloads/routes';
+import { registerPolicyRoutes } from './policies/routes';
+import { registerUsageRoutes } from './usage/routes';
 
 const MAX_BODY_BYTES = 1024 * 1024;
 
-const ROUTE_MODULES = [registerHealthRoutes, registerAuthRoutes];
+const ROUTE_MODULES = [
+  registerHealthRoutes,
+  registerAuthRoutes,
+  registerMemberRoutes,
+  registerEnrollmentRoutes,
+  registerCheckinRoutes,
+  registerPolicyRoutes,
+  registerCertificateRoutes,
+  registerPayloadRoutes,
+  registerActionRoutes,
+  registerDeviceRoutes,
+  registerComplianceRoutes,
+  registerCommandRoutes,
+  registerMessageRoutes,
+  registerUsageRoutes,
+  registerAlertRoutes,
+];
 
 /** Registers Fastify plugins before access control and the routes. */
 export type PluginRegistrar = (app: ApiServer) => Promise<void>;
