@@ -25,5 +25,7 @@ export default defineConfig({
   projects: [
     { name: 'phone', use: { viewport: { width: 390, height: 844 } } },
     { name: 'tablet', use: { viewport: { width: 1180, height: 820 } } },
+    // These tests use no browser. Those of one file share a seeded database.
+    { name: 'tools', testDir: 'test', fullyParallel: false, timeout: 180_000 },
   ],
 });

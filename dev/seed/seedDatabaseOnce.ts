@@ -8,8 +8,11 @@ import { seedCompany } from './seedCompany';
 const MARKER_TABLE = 'unfinished_seed';
 
 async function isSeedUnfinished(db: Database): Promise<boolean> {
-  const tables = await db.introspection.getTables();
-  return tables.some(table => table.name === MARKER_TABLE);
+  const { rows } =
+    await sql`SELECT FROM pg_tables WHERE tablename = ${MARKER_TABLE}`.execute(
+      db,
+    );
+  return rows.length > 0;
 }
 
 async function seedUnlessPopulated(
