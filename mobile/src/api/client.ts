@@ -38,6 +38,10 @@ function createHttpClient({
     if (!onlineManager.isOnline()) {
       throw new ApiError('network', 'You are offline. Connect and try again.');
     }
+    if (config.method === 'post') {
+      // An HTTP stack may label an empty POST as a form, which the server refuses with 415.
+      config.data ??= {};
+    }
     return config;
   });
   return client;

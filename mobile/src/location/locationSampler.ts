@@ -54,11 +54,18 @@ export function createLocationSampler({
       await tracker.stopTracking();
       activeIntervalMs = null;
     }
-    if (intervalMs !== null) {
+    if (intervalMs === null) {
+      return;
+    }
+    try {
       await tracker.startTracking(intervalMs, position =>
         recordPosition(position, intervalMs),
       );
       activeIntervalMs = intervalMs;
+    } catch (error) {
+      // A start that failed halfway may already be delivering positions.
+      await tracker.stopTracking();
+      throw error;
     }
   }
 

@@ -54,11 +54,12 @@ export function usePagedList<Item>(
     if (!query.hasNextPage) {
       return;
     }
-    // A list reports its end only once, so a refetch in progress is awaited, not a reason to skip.
-    if (query.isRefetching) {
-      await query.refetch({ cancelRefetch: false });
+    const pageCount = query.data?.pages.length;
+    let result = await query.fetchNextPage({ cancelRefetch: false });
+    // During a refetch that call only joins it, and a list reports its end only once.
+    if (result.isSuccess && result.data.pages.length === pageCount) {
+      result = await query.fetchNextPage({ cancelRefetch: false });
     }
-    const result = await query.fetchNextPage({ cancelRefetch: false });
     if (result.isFetchNextPageError && !isSessionError(result.error)) {
       // Replaces the query client's toast, whose retry reloads only the pages already shown.
       showToast({

@@ -4,6 +4,7 @@ import { loadAlertNotifier } from '../notifications/alertNotifier';
 import type { Services } from '../services/Services';
 import type { AppStorage } from '../storage/createStorage';
 import { loadAgent } from '../sync/agent';
+import { logError } from '../utils/logError';
 import type { SignedInRecord } from './sessionRecord';
 import type { Connection, SessionEndReason } from './SessionState';
 
@@ -28,6 +29,8 @@ export async function openConnection(
     endSession,
   }: ConnectionOptions,
 ): Promise<Connection> {
+  // Termination during an install can leave a payload file, which holds secrets.
+  await services.fileDownloader.deleteAllFiles().catch(logError);
   const api = createApiClient({
     serverUrl,
     timeoutMs: services.buildConfig.requestTimeoutMs,

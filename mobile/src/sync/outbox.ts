@@ -27,6 +27,11 @@ const outboxEntrySchema = z.discriminatedUnion('type', [
 ]);
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
 
+/** An invalid entry is dropped alone. */
+const storedEntriesSchema = z
+  .array(outboxEntrySchema.nullable().catch(null))
+  .transform(entries => entries.filter(entry => entry !== null));
+
 /** An entry that has a route of its own. The others travel in the body of a check-in. */
 export type StandaloneEntry = Extract<
   OutboxEntry,
@@ -46,10 +51,7 @@ export interface Outbox extends ReadonlyStore<OutboxEntry[]> {
 }
 
 export async function loadOutbox(storage: ScopedStorage): Promise<Outbox> {
-  const storedEntries = await storage.readRecord(
-    'outbox',
-    z.array(outboxEntrySchema),
-  );
+  const storedEntries = await storage.readRecord('outbox', storedEntriesSchema);
   const { getState, setState, subscribe } = createStore(storedEntries ?? []);
 
   function saveEntries(entries: OutboxEntry[]): Promise<void> {

@@ -88,6 +88,15 @@ it('deletes a file that arrives after sign-out', async () => {
   expect(files.size).toBe(0);
 });
 
+it('deletes a file that termination left behind at the next launch', async () => {
+  const app = await launchWithPayload();
+  await app.downloadPayload();
+
+  await launchHeadlessApp(app);
+
+  expect(app.files.size).toBe(0);
+});
+
 it('sends the export filter in the query string', async () => {
   const { server, services, getApi } = await launchHeadlessApp({
     session: 'admin',

@@ -2,6 +2,7 @@ import { setAppState } from '../support/appState';
 import { buildAssignedPolicy } from '../support/builders';
 import { flushPromises } from '../support/flushPromises';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 const MINUTE_MS = 60_000;
 
@@ -108,6 +109,40 @@ describe('tracking', () => {
       status: 'on',
       intervalMs: 10 * MINUTE_MS,
     });
+  });
+});
+
+describe('when tracking fails halfway through its start', () => {
+  silenceWarnings();
+
+  async function launchAndFailToStart() {
+    const app = await launchWithPolicy();
+    const { locationTracker } = app.services;
+    jest
+      .spyOn(locationTracker, 'startTracking')
+      .mockImplementationOnce(async intervalMs => {
+        locationTracker.intervalMs = intervalMs;
+        throw new Error('Foreground service not allowed');
+      });
+    setAppState('background');
+    await app.getAgent().actions.requestLocationPermission();
+    await flushPromises();
+    return app;
+  }
+
+  it('stops the tracker', async () => {
+    const app = await launchAndFailToStart();
+
+    expect(getTracking(app).intervalMs).toBeNull();
+  });
+
+  it('starts again on foreground', async () => {
+    const app = await launchAndFailToStart();
+
+    setAppState('active');
+    await flushPromises();
+
+    expect(getTracking(app).intervalMs).toBe(10 * MINUTE_MS);
   });
 });
 

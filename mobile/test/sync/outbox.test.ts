@@ -43,6 +43,19 @@ it('shows queued changes while offline, also after a restart', async () => {
   });
 });
 
+it('keeps the other entries when a stored one is invalid', async () => {
+  const firstRun = await launchWithItem();
+  firstRun.services.networkMonitor.setOnline(false);
+  await firstRun.readMessage();
+  await firstRun.setItemState('installed');
+  const { items } = firstRun.services.keyValueStore;
+  items.set('outbox', items.get('outbox').replace('read_receipt', 'unknown'));
+
+  const app = await launchHeadlessApp(firstRun);
+
+  expect(app.getView().action_items[0].state).toBe('installed');
+});
+
 it('sends entries in order, then checks in', async () => {
   const app = await launchWithItem('pending');
   app.services.networkMonitor.setOnline(false);
