@@ -13,6 +13,7 @@ export async function reconcileActionItems(
   now: Date,
 ): Promise<void> {
   // A FULL JOIN is never planned as a nested loop, so stale statistics cannot make this quadratic.
+  // ORDER BY makes the writes follow the index on device_id.
   await sql`
     WITH expected_items AS (
       SELECT DISTINCT policy_assignments.device_id, policy_payloads.payload_id, policy_payloads.expires_at
@@ -33,6 +34,7 @@ export async function reconcileActionItems(
       FROM expected_items
       FULL JOIN current_items USING (device_id, payload_id)
       WHERE expected_items.device_id IS NULL OR current_items.id IS NULL
+      ORDER BY device_id
     ),
     cancelled_items AS (
       UPDATE action_items SET state = 'cancelled', updated_at = ${now}
@@ -43,6 +45,5 @@ export async function reconcileActionItems(
     SELECT device_id, payload_id, expires_at, ${now}
     FROM differences
     WHERE obsolete_item_id IS NULL
-    ORDER BY device_id
   `.execute(tx);
 }

@@ -33,6 +33,18 @@ function isWrongPasswordError(error: unknown): boolean {
   );
 }
 
+/**
+ * An AES file derives its MAC from the password as UTF-16 and its keys from the password as UTF-8.
+ * node-forge uses one form for both, so a non-ASCII password needs a second pass without the MAC.
+ */
+function decryptWithUtf8Password(
+  pfx: forge.asn1.Asn1,
+  password: string,
+): forge.pkcs12.Pkcs12Pfx {
+  const pfxWithoutMac = { ...pfx, value: pfx.value.slice(0, 2) };
+  return pkcs12.pkcs12FromAsn1(pfxWithoutMac, forge.util.encodeUtf8(password));
+}
+
 function decryptPkcs12(
   content: Buffer,
   password: string,
@@ -49,7 +61,7 @@ function decryptPkcs12(
             : 'Wrong password for this file',
       });
     }
-    throw error;
+    return decryptWithUtf8Password(pfx, password);
   }
 }
 

@@ -1,6 +1,6 @@
 import type { ComplianceHistoryEntry, Page, PageQuery } from '@tabard/contract';
 import type { Database } from '../db/database';
-import { createNotFoundError } from '../http/ApiError';
+import { assertDevicesExist } from '../devices/assertDevicesExist';
 import {
   createPage,
   decodeCursor,
@@ -13,12 +13,7 @@ export async function listComplianceHistory(
   deviceId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<ComplianceHistoryEntry>> {
-  await db
-    .selectFrom('devices')
-    .select('id')
-    .where('org_id', '=', orgId)
-    .where('id', '=', deviceId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Device'));
+  await assertDevicesExist(db, orgId, [deviceId]);
   let query = db
     .selectFrom('compliance_reasons')
     .selectAll()

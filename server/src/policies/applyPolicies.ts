@@ -10,6 +10,9 @@ export async function applyPolicies(
   now: Date,
 ): Promise<void> {
   await reconcileActionItems(tx, deviceIds, now);
-  await recomputeCompliance(tx, deviceIds, now);
-  await incrementSyncVersion(tx, deviceIds);
+  const incrementedIds = new Set(await recomputeCompliance(tx, deviceIds, now));
+  await incrementSyncVersion(
+    tx,
+    deviceIds.filter(id => !incrementedIds.has(id)),
+  );
 }

@@ -9,25 +9,35 @@ export async function updateRolloutStates(
   deviceIds: readonly string[],
   now: Date,
 ): Promise<void> {
+  // The FULL JOIN rules out a nested loop, as in reconcileActionItems.
   await sql`
-    WITH expected_states AS MATERIALIZED (
-      SELECT device_id, policy_id, rollout_state AS stored_state, (
-        SELECT CASE
-          WHEN devices.status = 'retired' THEN NULL
-          WHEN bool_or(action_items.state = 'failed') THEN 'failed'
-          WHEN bool_or(action_items.state <> 'installed') OR devices.platform IS NULL THEN 'pending'
-          ELSE 'installed'
-        END
-        FROM action_items
-        JOIN policy_payloads USING (payload_id)
-        WHERE action_items.device_id = devices.id
-          AND action_items.state <> 'cancelled'
-          AND policy_payloads.policy_id = policy_assignments.policy_id
-          AND ${isUnexpired('policy_payloads', now)}
-      ) AS expected_state
+    WITH assignments AS MATERIALIZED (
+      SELECT device_id, policy_id, rollout_state, devices.status, devices.platform, ARRAY(
+        SELECT payload_id FROM policy_payloads
+        WHERE policy_id = policy_assignments.policy_id AND ${isUnexpired('policy_payloads', now)}
+      ) AS payload_ids
       FROM policy_assignments
       JOIN devices ON devices.id = policy_assignments.device_id
-      WHERE ${matchAnyId('policy_assignments.device_id', deviceIds)}
+      WHERE ${matchAnyId('device_id', deviceIds)}
+    ),
+    open_items AS (
+      SELECT
+        device_id,
+        array_agg(payload_id) AS open_payload_ids,
+        array_agg(payload_id) FILTER (WHERE state = 'failed') AS failed_payload_ids
+      FROM action_items
+      WHERE ${matchAnyId('device_id', deviceIds)} AND state NOT IN ('installed', 'cancelled')
+      GROUP BY device_id
+    ),
+    expected_states AS MATERIALIZED (
+      SELECT device_id, policy_id, rollout_state AS stored_state, CASE
+        WHEN status = 'retired' THEN NULL
+        WHEN payload_ids && failed_payload_ids THEN 'failed'
+        WHEN payload_ids && open_payload_ids OR platform IS NULL THEN 'pending'
+        ELSE 'installed'
+      END AS expected_state
+      FROM assignments
+      FULL JOIN open_items USING (device_id)
     )
     UPDATE policy_assignments SET rollout_state = expected_state
     FROM expected_states

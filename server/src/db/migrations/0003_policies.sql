@@ -112,7 +112,8 @@ CREATE TABLE compliance_reasons (
   code text NOT NULL CHECK (code IN (
     'payload_failed', 'checkin_overdue', 'location_permission_denied', 'action_pending'
   )),
-  action_item_id uuid REFERENCES action_items,
+  -- No foreign key: items are never deleted, and the check costs a tenth of a fleet-wide edit.
+  action_item_id uuid,
   message text NOT NULL,
   remediation text NOT NULL,
   started_at timestamptz NOT NULL,
