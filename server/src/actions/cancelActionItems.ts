@@ -3,12 +3,12 @@ import { matchAnyId } from '../db/expressions';
 
 /** Cancels the devices' current items: all of them, or only those for `payloadIds`. */
 export async function cancelActionItems(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
   payloadIds?: readonly string[],
 ): Promise<void> {
-  let update = tx
+  let update = transaction
     .updateTable('action_items')
     .set({ state: 'cancelled', updated_at: now })
     .where(matchAnyId('device_id', deviceIds))

@@ -4,17 +4,17 @@ import { saveActionState } from './saveActionState';
 
 /** Fails the confirmed passcode items of a tablet that reports no passcode. The caller recomputes compliance. */
 export async function failPasscodeItems(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceId: string,
   now: Date,
 ): Promise<void> {
-  const items = await listActionItems(tx, deviceId, now);
+  const items = await listActionItems(transaction, deviceId, now);
   const confirmedItems = items.filter(
     item => item.payload.type === 'passcode' && item.state === 'installed',
   );
   for (const item of confirmedItems) {
     await saveActionState(
-      tx,
+      transaction,
       deviceId,
       {
         ...item,

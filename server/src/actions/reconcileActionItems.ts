@@ -8,7 +8,7 @@ import { matchAnyId } from '../db/expressions';
  * other items. The caller has locked `deviceIds` and recomputes their compliance afterwards.
  */
 export async function reconcileActionItems(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
 ): Promise<void> {
@@ -45,5 +45,5 @@ export async function reconcileActionItems(
     SELECT device_id, payload_id, expires_at, ${now}
     FROM differences
     WHERE obsolete_item_id IS NULL
-  `.execute(tx);
+  `.execute(transaction);
 }

@@ -5,22 +5,22 @@ import { recordDeviceEvent } from '../devices/recordDeviceEvents';
 
 /** Stores the state that `item` carries, and records an install result as a device event. */
 export async function saveActionState(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceId: string,
   item: ActionItem,
   actorUserId: string | null,
   now: Date,
 ): Promise<void> {
   const { state, failure_reason, confirmed_by } = item;
-  await tx
+  await transaction
     .updateTable('action_items')
     .set({ state, failure_reason, confirmed_by, updated_at: now })
     .where('id', '=', item.id)
     .execute();
-  await incrementSyncVersion(tx, [deviceId]);
+  await incrementSyncVersion(transaction, [deviceId]);
   if (state === 'installed' || state === 'failed') {
     await recordDeviceEvent(
-      tx,
+      transaction,
       [deviceId],
       {
         type: `payload_${state}`,

@@ -61,10 +61,10 @@ export function updateActionState(
   update: ActionStateUpdate,
 ): Promise<ActionItem> {
   const { deviceId, userId } = session;
-  return db.transaction().execute(async tx => {
-    await lockAgentDevice(tx, session);
+  return db.transaction().execute(async transaction => {
+    await lockAgentDevice(transaction, session);
     const now = clock.now();
-    const item = await getCurrentItem(tx, deviceId, itemId, now);
+    const item = await getCurrentItem(transaction, deviceId, itemId, now);
     const updatedItem = applyUpdate(item, update, now);
     const isSameState = updatedItem.state === item.state;
     if (isSameState && updatedItem.failure_reason === item.failure_reason) {
@@ -78,8 +78,8 @@ export function updateActionState(
           : 'Open this item before confirming it',
       );
     }
-    await saveActionState(tx, deviceId, updatedItem, userId, now);
-    await recomputeCompliance(tx, [deviceId], now);
+    await saveActionState(transaction, deviceId, updatedItem, userId, now);
+    await recomputeCompliance(transaction, [deviceId], now);
     return updatedItem;
   });
 }

@@ -16,15 +16,15 @@ export async function addCertificate(
     Buffer.from(input.content_base64, 'base64'),
     input.password ?? '',
   );
-  return db.transaction().execute(async tx => {
-    const certificate = await tx
+  return db.transaction().execute(async transaction => {
+    const certificate = await transaction
       .insertInto('certificates')
       .values({ ...fields, org_id: orgId, name: input.name, created_at: now })
       .returningAll()
       .executeTakeFirstOrThrow();
     const { id, expires_at } = certificate;
     await storePayload(
-      tx,
+      transaction,
       config.encryptionKey,
       { org_id: orgId, certificate_id: id, expires_at },
       renderCertificate(certificate, content),

@@ -7,15 +7,15 @@ export function deleteCertificate(
   orgId: string,
   certificateId: string,
 ): Promise<void> {
-  return db.transaction().execute(async tx => {
-    await tx
+  return db.transaction().execute(async transaction => {
+    await transaction
       .selectFrom('certificates')
       .select('id')
       .where('org_id', '=', orgId)
       .where('id', '=', certificateId)
       .forUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('Certificate'));
-    const references = await tx
+    const references = await transaction
       .selectFrom('policy_certificates')
       .select('policy_id')
       .where('certificate_id', '=', certificateId)
@@ -23,8 +23,8 @@ export function deleteCertificate(
     if (references.length > 0) {
       throw new ApiError('certificate_in_use', 'Certificate in use');
     }
-    await deletePayloadFiles(tx, 'certificate_id', certificateId);
-    await tx
+    await deletePayloadFiles(transaction, 'certificate_id', certificateId);
+    await transaction
       .deleteFrom('certificates')
       .where('id', '=', certificateId)
       .execute();

@@ -37,8 +37,8 @@ export async function alertExpiringCertificates({
 }: ServerContext): Promise<void> {
   const now = clock.now();
   const warningCutoff = addMilliseconds(now, CERTIFICATE_EXPIRY_WARNING_MS);
-  await db.transaction().execute(async tx => {
-    const certificates = await tx
+  await db.transaction().execute(async transaction => {
+    const certificates = await transaction
       .selectFrom('certificates')
       .innerJoin('organisations', 'organisations.id', 'certificates.org_id')
       .selectAll('certificates')
@@ -48,7 +48,7 @@ export async function alertExpiringCertificates({
       .forKeyShare('certificates')
       .execute();
     await createAlerts(
-      tx,
+      transaction,
       certificates.map(({ id, org_id, name, expires_at, time_zone }) => ({
         org_id,
         type: 'certificate_expiring',

@@ -1,8 +1,16 @@
+import type { Compliance } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { updateRolloutStates } from '../policies/updateRolloutStates';
 import { selectExpectedReasons } from './expectedReasons';
+
+/** An aggregate over the `code` column of one device's open reasons. */
+export const COMPLIANCE_OF_REASONS = sql<Compliance>`CASE
+  WHEN bool_or(code <> 'action_pending') THEN 'noncompliant'
+  WHEN bool_or(code = 'action_pending') THEN 'pending'
+  ELSE 'compliant'
+END`;
 
 /**
  * Join these rows with FULL JOIN, which is never planned as a nested loop. A bulk transaction
@@ -20,7 +28,7 @@ function selectOpenReasonRows(
 
 /** Opens the reasons that began and resolves those that ended. Returns the ids of their devices. */
 async function reconcileReasons(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
 ): Promise<string[]> {
@@ -53,21 +61,17 @@ async function reconcileReasons(
       WHERE obsolete_reason_id IS NULL
     )
     SELECT DISTINCT device_id FROM differences
-  `.execute(tx);
+  `.execute(transaction);
   return rows.map(row => row.device_id);
 }
 
 async function updateDeviceCompliance(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
 ): Promise<void> {
   await sql`
     WITH results AS MATERIALIZED (
-      SELECT device_id, CASE
-        WHEN bool_or(code <> 'action_pending') THEN 'noncompliant'
-        WHEN bool_or(code = 'action_pending') THEN 'pending'
-        ELSE 'compliant'
-      END AS compliance
+      SELECT device_id, ${COMPLIANCE_OF_REASONS} AS compliance
       FROM unnest(${deviceIds}::uuid[]) AS device_id
       FULL JOIN (${selectOpenReasonRows(deviceIds)}) AS open_reasons USING (device_id)
       GROUP BY device_id
@@ -75,7 +79,7 @@ async function updateDeviceCompliance(
     UPDATE devices SET compliance = results.compliance, sync_version = sync_version + 1
     FROM results
     WHERE devices.id = results.device_id
-  `.execute(tx);
+  `.execute(transaction);
 }
 
 /**
@@ -83,14 +87,14 @@ async function updateDeviceCompliance(
  * `sync_version` of each device whose reasons changed, and returns the ids of those devices.
  */
 export async function recomputeCompliance(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
 ): Promise<string[]> {
-  const changedDeviceIds = await reconcileReasons(tx, deviceIds, now);
+  const changedDeviceIds = await reconcileReasons(transaction, deviceIds, now);
   if (changedDeviceIds.length > 0) {
-    await updateDeviceCompliance(tx, changedDeviceIds);
+    await updateDeviceCompliance(transaction, changedDeviceIds);
   }
-  await updateRolloutStates(tx, deviceIds, now);
+  await updateRolloutStates(transaction, deviceIds, now);
   return changedDeviceIds;
 }

@@ -9,16 +9,16 @@ export async function updateDevicesInBatches(
   { db, clock }: ServerContext,
   deviceIds: readonly string[],
   updateDevices: (
-    tx: DatabaseTransaction,
+    transaction: DatabaseTransaction,
     batchIds: readonly string[],
     now: Date,
   ) => Promise<unknown>,
 ): Promise<void> {
   for (let offset = 0; offset < deviceIds.length; offset += BATCH_SIZE) {
     const batchIds = deviceIds.slice(offset, offset + BATCH_SIZE);
-    await db.transaction().execute(async tx => {
-      await lockDevices(tx, batchIds);
-      await updateDevices(tx, batchIds, clock.now());
+    await db.transaction().execute(async transaction => {
+      await lockDevices(transaction, batchIds);
+      await updateDevices(transaction, batchIds, clock.now());
     });
   }
 }

@@ -20,9 +20,9 @@ export async function getPayloadItemId(
   session: AgentSession,
   payloadId: string,
 ): Promise<string> {
-  const items = await db.transaction().execute(async tx => {
-    await lockAgentDevice(tx, session);
-    return listActionItems(tx, session.deviceId, clock.now());
+  const items = await db.transaction().execute(async transaction => {
+    await lockAgentDevice(transaction, session);
+    return listActionItems(transaction, session.deviceId, clock.now());
   });
   const item = items.find(({ payload }) => payload.id === payloadId);
   if (!item) {

@@ -11,7 +11,7 @@ type PayloadSource =
 
 /** Stores one payload and its encrypted file for each platform. */
 export async function storePayload(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   encryptionKey: Buffer,
   source: PayloadSource,
   { contents, ...payload }: RenderedPayload,
@@ -20,14 +20,14 @@ export async function storePayload(
     const id = randomUUID();
     const fileName = buildFileName({ ...payload, platform });
     const filePath = `${id}/${fileName}`;
-    await tx
+    await transaction
       .insertInto('payload_files')
       .values({
         file_path: filePath,
         encrypted_content: encryptBytes(encryptionKey, contents[platform]),
       })
       .execute();
-    await tx
+    await transaction
       .insertInto('payloads')
       .values({
         ...source,
@@ -44,11 +44,11 @@ export async function storePayload(
 
 /** Deletes the files, which hold secrets. Their payload rows stay for the items that name them. */
 export async function deletePayloadFiles(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   sourceColumn: 'policy_id' | 'certificate_id',
   sourceId: string,
 ): Promise<void> {
-  await tx
+  await transaction
     .deleteFrom('payload_files')
     .using('payloads')
     .whereRef('payloads.file_path', '=', 'payload_files.file_path')

@@ -5,14 +5,16 @@ import { incrementSyncVersion } from '../devices/incrementSyncVersion';
 
 /** Updates the locked devices after a change to their policies or to what those deliver. */
 export async function applyPolicies(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
 ): Promise<void> {
-  await reconcileActionItems(tx, deviceIds, now);
-  const incrementedIds = new Set(await recomputeCompliance(tx, deviceIds, now));
+  await reconcileActionItems(transaction, deviceIds, now);
+  const incrementedIds = new Set(
+    await recomputeCompliance(transaction, deviceIds, now),
+  );
   await incrementSyncVersion(
-    tx,
+    transaction,
     deviceIds.filter(id => !incrementedIds.has(id)),
   );
 }

@@ -9,11 +9,11 @@ import { createNotFoundError } from '../http/ApiError';
  * assignment. Call it before locking devices. Throws 404 for an unknown or foreign id.
  */
 export async function lockPolicies(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   orgId: string,
   policyIds: readonly string[],
 ): Promise<void> {
-  const policies = await tx
+  const policies = await transaction
     .selectFrom('policies')
     .select('id')
     .where('org_id', '=', orgId)
@@ -27,10 +27,10 @@ export async function lockPolicies(
 }
 
 async function getPolicyName(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   policyId: string,
 ): Promise<string> {
-  const { name } = await tx
+  const { name } = await transaction
     .selectFrom('policies')
     .select('name')
     .where('id', '=', policyId)
@@ -40,7 +40,7 @@ async function getPolicyName(
 
 /** Returns the number of new assignments. The caller reconciles action items and recomputes compliance. */
 export async function assignPolicies(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   policyIds: readonly string[],
   actorUserId: string | null,
@@ -53,11 +53,14 @@ export async function assignPolicies(
       SELECT unnest(${deviceIds}::uuid[]), ${policyId}, ${now}
       ON CONFLICT DO NOTHING
       RETURNING device_id
-    `.execute(tx);
+    `.execute(transaction);
     await recordDeviceEvent(
-      tx,
+      transaction,
       rows.map(row => row.device_id),
-      { type: 'policy_assigned', subject: await getPolicyName(tx, policyId) },
+      {
+        type: 'policy_assigned',
+        subject: await getPolicyName(transaction, policyId),
+      },
       actorUserId,
       now,
     );
@@ -68,7 +71,7 @@ export async function assignPolicies(
 
 /** Returns the number of removed assignments. The caller reconciles action items and recomputes compliance. */
 export async function unassignPolicies(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   policyIds: readonly string[],
   actorUserId: string,
@@ -76,16 +79,19 @@ export async function unassignPolicies(
 ): Promise<number> {
   let removedCount = 0;
   for (const policyId of policyIds) {
-    const rows = await tx
+    const rows = await transaction
       .deleteFrom('policy_assignments')
       .where(matchAnyId('device_id', deviceIds))
       .where('policy_id', '=', policyId)
       .returning('device_id')
       .execute();
     await recordDeviceEvent(
-      tx,
+      transaction,
       rows.map(row => row.device_id),
-      { type: 'policy_unassigned', subject: await getPolicyName(tx, policyId) },
+      {
+        type: 'policy_unassigned',
+        subject: await getPolicyName(transaction, policyId),
+      },
       actorUserId,
       now,
     );

@@ -14,27 +14,35 @@ export function changeAssignments(
   { orgId, userId }: Session,
   { add_policy_ids, remove_policy_ids, ...target }: AssignmentChange,
 ): Promise<AssignmentResult> {
-  return db.transaction().execute(async tx => {
-    await lockPolicies(tx, orgId, [...add_policy_ids, ...remove_policy_ids]);
-    const deviceIds = await lockTargetDevices(tx, orgId, target, clock.now());
+  return db.transaction().execute(async transaction => {
+    await lockPolicies(transaction, orgId, [
+      ...add_policy_ids,
+      ...remove_policy_ids,
+    ]);
+    const deviceIds = await lockTargetDevices(
+      transaction,
+      orgId,
+      target,
+      clock.now(),
+    );
     // Read after the locks are held, so that no reason is resolved before it started.
     const now = clock.now();
     const removedCount = await unassignPolicies(
-      tx,
+      transaction,
       deviceIds,
       remove_policy_ids,
       userId,
       now,
     );
     const addedCount = await assignPolicies(
-      tx,
+      transaction,
       deviceIds,
       add_policy_ids,
       userId,
       now,
     );
     if (addedCount + removedCount > 0) {
-      await applyPolicies(tx, deviceIds, now);
+      await applyPolicies(transaction, deviceIds, now);
     }
     return {
       device_count: deviceIds.length,

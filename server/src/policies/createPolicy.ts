@@ -11,8 +11,8 @@ export async function createPolicy(
   input: PolicyInput,
 ): Promise<Policy> {
   const fields = resolvePolicyInput(input, null);
-  return db.transaction().execute(async tx => {
-    const row = await tx
+  return db.transaction().execute(async transaction => {
+    const row = await transaction
       .insertInto('policies')
       .values({
         ...encodePolicyColumns(encryptionKey, fields),
@@ -21,7 +21,10 @@ export async function createPolicy(
       })
       .returning(['id', 'org_id', 'version'])
       .executeTakeFirstOrThrow();
-    await replacePolicyPayloads(tx, encryptionKey, { ...fields, ...row });
-    return getPolicy(tx, orgId, row.id);
+    await replacePolicyPayloads(transaction, encryptionKey, {
+      ...fields,
+      ...row,
+    });
+    return getPolicy(transaction, orgId, row.id);
   });
 }

@@ -5,7 +5,7 @@ import { deletePayloadFiles } from '../payloads/payloadStorage';
 
 /** The lock re-reads `status`, so a device that re-enrolls meanwhile keeps its assignment. */
 async function unassignRetiredDevices(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   policyId: string,
 ): Promise<void> {
   await sql`
@@ -18,7 +18,7 @@ async function unassignRetiredDevices(
       ORDER BY devices.id
       FOR NO KEY UPDATE OF devices
     )
-  `.execute(tx);
+  `.execute(transaction);
 }
 
 export function deletePolicy(
@@ -26,16 +26,16 @@ export function deletePolicy(
   orgId: string,
   policyId: string,
 ): Promise<void> {
-  return db.transaction().execute(async tx => {
-    await tx
+  return db.transaction().execute(async transaction => {
+    await transaction
       .selectFrom('policies')
       .select('id')
       .where('org_id', '=', orgId)
       .where('id', '=', policyId)
       .forNoKeyUpdate()
       .executeTakeFirstOrThrow(() => createNotFoundError('Policy'));
-    await unassignRetiredDevices(tx, policyId);
-    const assignment = await tx
+    await unassignRetiredDevices(transaction, policyId);
+    const assignment = await transaction
       .selectFrom('policy_assignments')
       .select('device_id')
       .where('policy_id', '=', policyId)
@@ -44,7 +44,10 @@ export function deletePolicy(
     if (assignment) {
       throw new ApiError('policy_in_use', 'Policy in use');
     }
-    await deletePayloadFiles(tx, 'policy_id', policyId);
-    await tx.deleteFrom('policies').where('id', '=', policyId).execute();
+    await deletePayloadFiles(transaction, 'policy_id', policyId);
+    await transaction
+      .deleteFrom('policies')
+      .where('id', '=', policyId)
+      .execute();
   });
 }

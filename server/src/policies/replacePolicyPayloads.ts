@@ -10,10 +10,10 @@ type PolicyWithSecrets = PolicyInput &
   Pick<PolicySettings, 'id' | 'org_id' | 'version'>;
 
 async function replaceCertificates(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   { id, org_id, cert_ids }: PolicyWithSecrets,
 ): Promise<void> {
-  await tx
+  await transaction
     .deleteFrom('policy_certificates')
     .where('policy_id', '=', id)
     .execute();
@@ -22,7 +22,7 @@ async function replaceCertificates(
     INSERT INTO policy_certificates (policy_id, certificate_id)
     SELECT ${id}, id FROM certificates WHERE org_id = ${org_id} AND ${matchAnyId('id', cert_ids)} FOR KEY SHARE
     RETURNING certificate_id
-  `.execute(tx);
+  `.execute(transaction);
   if (rows.length < cert_ids.length) {
     throw createNotFoundError('Certificate');
   }
@@ -30,15 +30,15 @@ async function replaceCertificates(
 
 /** Replaces what a policy delivers with the certificates and profiles of its new version. */
 export async function replacePolicyPayloads(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   encryptionKey: Buffer,
   policy: PolicyWithSecrets,
 ): Promise<void> {
   const { id, org_id, version } = policy;
-  await replaceCertificates(tx, policy);
-  await deletePayloadFiles(tx, 'policy_id', id);
+  await replaceCertificates(transaction, policy);
+  await deletePayloadFiles(transaction, 'policy_id', id);
   const source = { org_id, policy_id: id, policy_version: version };
   for (const profile of renderProfiles(id, policy)) {
-    await storePayload(tx, encryptionKey, source, profile);
+    await storePayload(transaction, encryptionKey, source, profile);
   }
 }

@@ -14,22 +14,22 @@ import { replacePolicyPayloads } from './replacePolicyPayloads';
 import { resolvePolicyInput } from './resolvePolicyInput';
 
 async function requeuePayloads(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   policyId: string,
   clock: Clock,
 ): Promise<void> {
   // Retired devices are locked too, so that a concurrent re-enrollment ends with the new version.
-  const assignments = await tx
+  const assignments = await transaction
     .selectFrom('policy_assignments')
     .select('device_id')
     .where('policy_id', '=', policyId)
     .execute();
   const deviceIds = assignments.map(assignment => assignment.device_id);
-  await lockDevices(tx, deviceIds);
+  await lockDevices(transaction, deviceIds);
   const now = clock.now();
 
   // A certificate keeps its payload across policy versions, so reconciling alone would keep its item.
-  const certificatePayloads = await tx
+  const certificatePayloads = await transaction
     .selectFrom('policy_certificates')
     .innerJoin(
       'payloads',
@@ -40,8 +40,8 @@ async function requeuePayloads(
     .where('policy_certificates.policy_id', '=', policyId)
     .execute();
   const payloadIds = certificatePayloads.map(payload => payload.id);
-  await cancelActionItems(tx, deviceIds, now, payloadIds);
-  await applyPolicies(tx, deviceIds, now);
+  await cancelActionItems(transaction, deviceIds, now, payloadIds);
+  await applyPolicies(transaction, deviceIds, now);
 }
 
 /** Saves a new version and queues its payloads on every assigned device. An unchanged save does neither. */
@@ -51,8 +51,8 @@ export function updatePolicy(
   policyId: string,
   { version, ...input }: PolicyUpdate,
 ): Promise<Policy> {
-  return db.transaction().execute(async tx => {
-    const storedRow = await selectPolicySettings(tx)
+  return db.transaction().execute(async transaction => {
+    const storedRow = await selectPolicySettings(transaction)
       .select(['encrypted_wifi_password', 'encrypted_vpn_shared_secret'])
       .where('org_id', '=', orgId)
       .where('id', '=', policyId)
@@ -67,7 +67,7 @@ export function updatePolicy(
     const storedFields = decodePolicyColumns(encryptionKey, storedRow);
     const fields = resolvePolicyInput(input, storedFields);
     if (!isDeepStrictEqual(fields, storedFields)) {
-      const row = await tx
+      const row = await transaction
         .updateTable('policies')
         .set({
           ...encodePolicyColumns(encryptionKey, fields),
@@ -77,9 +77,12 @@ export function updatePolicy(
         .where('id', '=', policyId)
         .returning(['id', 'org_id', 'version'])
         .executeTakeFirstOrThrow();
-      await replacePolicyPayloads(tx, encryptionKey, { ...fields, ...row });
-      await requeuePayloads(tx, policyId, clock);
+      await replacePolicyPayloads(transaction, encryptionKey, {
+        ...fields,
+        ...row,
+      });
+      await requeuePayloads(transaction, policyId, clock);
     }
-    return getPolicy(tx, orgId, policyId);
+    return getPolicy(transaction, orgId, policyId);
   });
 }

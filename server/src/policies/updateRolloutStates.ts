@@ -5,7 +5,7 @@ import { matchAnyId } from '../db/expressions';
 
 /** Stores, on each assignment, the worst state among the items that its policy delivers. */
 export async function updateRolloutStates(
-  tx: DatabaseTransaction,
+  transaction: DatabaseTransaction,
   deviceIds: readonly string[],
   now: Date,
 ): Promise<void> {
@@ -44,5 +44,5 @@ export async function updateRolloutStates(
     WHERE policy_assignments.device_id = expected_states.device_id
       AND policy_assignments.policy_id = expected_states.policy_id
       AND expected_state IS DISTINCT FROM stored_state
-  `.execute(tx);
+  `.execute(transaction);
 }

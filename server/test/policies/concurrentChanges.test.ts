@@ -21,8 +21,8 @@ async function interleaveRequests({ db }, firstRequest, secondRequest) {
     return rows.length;
   }
   const pendingResponses = [];
-  await db.transaction().execute(async tx => {
-    await sql`LOCK TABLE action_items IN SHARE MODE`.execute(tx);
+  await db.transaction().execute(async transaction => {
+    await sql`LOCK TABLE action_items IN SHARE MODE`.execute(transaction);
     for (const sendRequest of [firstRequest, secondRequest]) {
       pendingResponses.push(sendRequest());
       await expect

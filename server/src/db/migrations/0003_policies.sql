@@ -121,3 +121,5 @@ CREATE TABLE compliance_reasons (
   PRIMARY KEY (device_id, id)
 );
 CREATE INDEX compliance_reasons_open ON compliance_reasons (device_id, code) WHERE resolved_at IS NULL;
+CREATE INDEX compliance_reasons_open_by_code ON compliance_reasons (code, device_id)
+  WHERE resolved_at IS NULL AND code <> 'action_pending';
