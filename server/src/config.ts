@@ -3,7 +3,31 @@ import { OperatorError } from './OperatorError';
 
 const ENCRYPTION_KEY_BYTES = 32;
 
+const LOG_LEVELS = [
+  'fatal',
+  'error',
+  'warn',
+  'info',
+  'debug',
+  'trace',
+  'silent',
+];
+
 const requiredVariableSchema = z.string('is required');
+
+const proxyAddressSchema = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+function isProxyAddressList(text: string): boolean {
+  return text
+    .split(',')
+    .every(address => proxyAddressSchema.safeParse(address.trim()).success);
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: requiredVariableSchema.regex(
@@ -29,9 +53,15 @@ const environmentSchema = z.object({
     .min(0)
     .max(65_535)
     .default(8080),
-  TRUST_PROXY: z.string().default(''),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      isProxyAddressList,
+      'must be a comma-separated list of IP addresses or CIDR ranges',
+    )
+    .optional(),
   LOG_LEVEL: z
-    .enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'])
+    .enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(', ')}`)
     .default('info'),
 });
 
@@ -47,7 +77,12 @@ export interface Config {
 }
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  const { data: variables, error } = environmentSchema.safeParse(environment);
+  // An empty variable counts as unset. An empty HOST would otherwise listen on every interface.
+  const nonEmptyVariables = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  const { data: variables, error } =
+    environmentSchema.safeParse(nonEmptyVariables);
   if (error) {
     throw new OperatorError(
       error.issues
@@ -61,7 +96,7 @@ export function loadConfig(environment: NodeJS.ProcessEnv): Config {
     publicUrl: variables.PUBLIC_URL.replace(/\/+$/, ''),
     host: variables.HOST,
     port: variables.PORT,
-    trustProxy: variables.TRUST_PROXY || false,
+    trustProxy: variables.TRUST_PROXY ?? false,
     logLevel: variables.LOG_LEVEL,
   };
 }

@@ -11,9 +11,9 @@ const SHUTDOWN_TIMEOUT_MS = 30_000;
 async function main(): Promise<void> {
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
-  const server = await startServer(
-    await openContext(config, systemClock, logger),
-  );
+  const context = await openContext(config, systemClock, logger);
+  // The server accepts requests before its jobs have started, so signals are handled from here on.
+  const pendingServer = startServer(context).catch(exitWithError);
   closeWithGrace(
     { delay: SHUTDOWN_TIMEOUT_MS, logger },
     async ({ err, signal }) => {
@@ -22,6 +22,7 @@ async function main(): Promise<void> {
       } else {
         logger.info({ signal }, 'Shutting down');
       }
+      const server = await pendingServer;
       await server.stop();
     },
   );

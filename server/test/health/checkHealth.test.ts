@@ -1,0 +1,51 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { createTestServer } from '../support/createTestServer';
+import { runMaintenanceQuery } from '../support/temporaryDatabase';
+
+/** Ends and refuses connections to the test's own database. Returns the function that allows them again. */
+async function blockDatabase({ DATABASE_URL }) {
+  const databaseName = new URL(DATABASE_URL).pathname.slice(1);
+  const setConnectionsAllowed = isAllowed =>
+    runMaintenanceQuery(
+      `ALTER DATABASE ${databaseName} ALLOW_CONNECTIONS ${isAllowed}`,
+    );
+  const unblockDatabase = () => setConnectionsAllowed(true);
+  onTestFinished(unblockDatabase);
+  await setConnectionsAllowed(false);
+  await runMaintenanceQuery(
+    `SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity
+     WHERE datname = $1 AND application_name = 'tabard'`,
+    [databaseName],
+  );
+  return unblockDatabase;
+}
+
+it('returns 200 without a token while the database answers', async () => {
+  const { anonymousClient } = await createTestServer();
+
+  const response = await anonymousClient.get('/health');
+
+  expect(response).toMatchObject({ status: 200, data: { status: 'ok' } });
+});
+
+it('returns 503 while the database refuses connections', async () => {
+  const { anonymousClient, environment } = await createTestServer();
+  await blockDatabase(environment);
+
+  const response = await anonymousClient.get('/health');
+
+  expect(response).toMatchObject({
+    status: 503,
+    data: { code: 'unavailable' },
+  });
+});
+
+it('returns 200 again when the database is back', async () => {
+  const { anonymousClient, environment } = await createTestServer();
+  const unblockDatabase = await blockDatabase(environment);
+  await anonymousClient.get('/health');
+
+  await unblockDatabase();
+
+  expect((await anonymousClient.get('/health')).status).toBe(200);
+});
