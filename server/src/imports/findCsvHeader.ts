@@ -2,7 +2,7 @@ import { OperatorError } from '../OperatorError';
 import { parseCsvRecords, type CsvRecord } from './parseCsvRecords';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_ROW_NUMBER = 100;
+const MAX_HEADER_LINE_NUMBER = 100;
 
 export interface CsvColumn {
   name: string;
@@ -76,7 +76,7 @@ export function findCsvHeader(
     .flatMap(delimiter =>
       parseCsvRecords(text, {
         delimiter,
-        to: MAX_HEADER_ROW_NUMBER,
+        to_line: MAX_HEADER_LINE_NUMBER,
         // Quoted cells are malformed under a wrong delimiter.
         skip_records_with_error: true,
       }).map(record => ({

@@ -9,7 +9,19 @@ const DECIMAL_POINT_PATTERN =
 const DECIMAL_COMMA_PATTERN =
   /^(\d+|[1-9]\d{0,2}(?:[.'’\s]\d{3})+)(?:,(\d+))?$/;
 
+const SCIENTIFIC_NOTATION_PATTERN = /^\d(?:[.,](\d+))?E([+-]?\d+)$/i;
+
+/** 1.234E+03 is exact. In 1.23E+03 a spreadsheet may have rounded away the last digit. */
+function isExactScientificNotation(text: string): boolean {
+  const [, fraction = '', exponent] =
+    SCIENTIFIC_NOTATION_PATTERN.exec(text) ?? [];
+  return exponent !== undefined && fraction.length >= Number(exponent);
+}
+
 function parseNumber(text: string): number | null {
+  if (isExactScientificNotation(text)) {
+    return Number(text.replace(',', '.'));
+  }
   const [, integerPart, fraction = '0'] =
     DECIMAL_POINT_PATTERN.exec(text) ?? DECIMAL_COMMA_PATTERN.exec(text) ?? [];
   return integerPart === undefined
@@ -31,6 +43,6 @@ export const megabytesCellSchema = z
     'Ambiguous number: the separator could mark thousands or decimals. Remove the thousands separator, or round to 2 decimals',
   )
   .transform(parseNumber)
-  .pipe(z.number('Enter an amount in MB, such as 850 or 0'))
+  .pipe(z.number('Enter an amount in MB as a plain number, such as 850 or 0'))
   .transform(roundMegabytes)
   .pipe(usedMegabytesSchema);

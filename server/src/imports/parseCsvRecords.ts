@@ -1,9 +1,6 @@
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { OperatorError } from '../OperatorError';
 
-export const UNCLOSED_QUOTE_MESSAGE =
-  'a quotation mark is misplaced or not closed';
-
 export interface CsvRecord {
   /** The line on which the record starts. A quoted cell can span several. */
   lineNumber: number;
@@ -13,7 +10,7 @@ export interface CsvRecord {
 /** Returns the records that are not blank, with trimmed cells. */
 export function parseCsvRecords(
   text: string,
-  options: Pick<Options, 'delimiter' | 'to' | 'skip_records_with_error'>,
+  options: Pick<Options, 'delimiter' | 'to_line' | 'skip_records_with_error'>,
 ): CsvRecord[] {
   const records: CsvRecord[] = [];
   let lineNumber = 1;
@@ -32,9 +29,12 @@ export function parseCsvRecords(
     });
   } catch (error) {
     throw error instanceof CsvError
-      ? new OperatorError(`Line ${lineNumber}: ${UNCLOSED_QUOTE_MESSAGE}`, {
-          cause: error,
-        })
+      ? new OperatorError(
+          `Line ${lineNumber}: a quotation mark is misplaced or not closed`,
+          {
+            cause: error,
+          },
+        )
       : error;
   }
   return records.filter(record => record.cells.some(cell => cell !== ''));

@@ -2,11 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { ZodType } from 'zod';
 import { OperatorError } from '../OperatorError';
 import { findCsvHeader, type CsvColumn, type CsvHeader } from './findCsvHeader';
-import {
-  parseCsvRecords,
-  UNCLOSED_QUOTE_MESSAGE,
-  type CsvRecord,
-} from './parseCsvRecords';
+import { parseCsvRecords, type CsvRecord } from './parseCsvRecords';
 import type { RowError } from './rowErrors';
 
 export type CsvRow<Fields> = Fields & { lineNumber: number };
@@ -39,21 +35,6 @@ function getMaxCellCount(
   return hasTrailingDelimiter ? headingCount + 1 : headingCount;
 }
 
-function findStructureError(
-  cells: readonly string[],
-  maxCellCount: number,
-  delimiter: string,
-): string | null {
-  // An unclosed quotation mark takes the following lines into its cell, up to the next mark.
-  if (cells.some(cell => cell.startsWith('"') && cell.includes('\n'))) {
-    return UNCLOSED_QUOTE_MESSAGE;
-  }
-  if (cells.length > maxCellCount) {
-    return `the row has more cells than the header. Put quotation marks around a value that contains ${JSON.stringify(delimiter)}`;
-  }
-  return null;
-}
-
 function getCellsByColumnName(
   header: CsvHeader,
   cells: readonly string[],
@@ -82,13 +63,11 @@ export function readCsv<Fields extends object>(
 
   const content: CsvContent<Fields> = { rows: [], errors: [] };
   for (const { lineNumber, cells } of records) {
-    const structureError = findStructureError(
-      cells,
-      maxCellCount,
-      header.delimiter,
-    );
-    if (structureError) {
-      content.errors.push({ lineNumber, message: structureError });
+    if (cells.length > maxCellCount) {
+      content.errors.push({
+        lineNumber,
+        message: `the row has more cells than the header. Put quotation marks around a value that contains ${JSON.stringify(header.delimiter)}`,
+      });
       continue;
     }
     const values = getCellsByColumnName(header, cells);

@@ -13,7 +13,9 @@ export function assertNoRowErrors(errors: readonly RowError[]): void {
   const lines = errors
     .toSorted((first, second) => first.lineNumber - second.lineNumber)
     .map(error => `Line ${error.lineNumber}: ${error.message}`);
-  throw new OperatorError([...lines, 'Nothing was imported'].join('\n'));
+  throw new OperatorError(
+    ['Nothing was imported. Correct these rows:', ...lines].join('\n'),
+  );
 }
 
 /** Reports each row whose value in `columnName` repeats an earlier row's, whatever the case. */
