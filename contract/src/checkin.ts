@@ -34,8 +34,11 @@ export const checkinRequestSchema = z.object({
   sync_version: z.int32().nullish(),
   acked_command_ids: buildBatchSchema(idSchema),
   failed_commands: buildBatchSchema(failedCommandSchema),
-  usage: usageReportSchema.nullable().catch(null),
-  location_permission: locationPermissionSchema.nullable().catch(null),
+  usage: usageReportSchema.nullable().catch(null).default(null),
+  location_permission: locationPermissionSchema
+    .nullable()
+    .catch(null)
+    .default(null),
   locations: buildBatchSchema(locationSampleSchema),
 });
 export type CheckinRequest = z.infer<typeof checkinRequestSchema>;

@@ -1,22 +1,10 @@
 import type { CheckinRequest, CheckinResponse } from '@tabard/contract';
 import DataLoader from 'dataloader';
-import { sql, type RawBuilder } from 'kysely';
-import { hashToken } from '../auth/tokens';
-import { buildAckStatement } from '../commands/finishCommands';
 import type { ServerContext } from '../context';
+import { buildBatchStatement, type Checkin } from './batchStatement';
 import { buildUnchangedResponse } from './checkinResponses';
-import {
-  getInventoryColumns,
-  VERSIONED_COLUMNS,
-  VOLATILE_COLUMNS,
-} from './inventoryColumns';
 
 const MAX_BATCH_SIZE = 100;
-
-interface Checkin {
-  accessToken: string;
-  request: CheckinRequest;
-}
 
 interface SavedCheckin {
   request_index: number;
@@ -28,64 +16,12 @@ type UnchangedCheckinHandler = (
   checkin: Checkin,
 ) => Promise<CheckinResponse | null>;
 
-const IS_INVENTORY_UNCHANGED = sql.raw(
-  VERSIONED_COLUMNS.map(
-    column =>
-      `devices.${column} IS NOT DISTINCT FROM (requests.inventory).${column}`,
-  ).join(' AND '),
-);
-const VOLATILE_ASSIGNMENTS = sql.raw(
-  VOLATILE_COLUMNS.map(
-    column => `${column} = (unchanged.inventory).${column}`,
-  ).join(', '),
-);
-
-function buildBatchStatement(
-  checkins: readonly Checkin[],
-  now: Date,
-): RawBuilder<unknown> {
-  const requests = checkins.map(({ accessToken, request }, index) => ({
-    request_index: index,
-    token_hash: hashToken(accessToken).toString('hex'),
-    sync_version: request.sync_version,
-    inventory: getInventoryColumns(request.inventory),
-    location_permission: request.location_permission,
-    acked_command_ids: request.acked_command_ids,
-    ...request.usage,
-  }));
-  // SKIP LOCKED keeps a batch from waiting for, or deadlocking with, a transaction that holds one of its devices.
-  return sql`
-    WITH unchanged AS (
-      SELECT requests.*, devices.id AS device_id
-      FROM jsonb_to_recordset(${JSON.stringify(requests)}) AS requests (
-        request_index integer, token_hash text, sync_version integer, inventory devices,
-        location_permission text, acked_command_ids uuid[],
-        period_start date, home_mb integer, roaming_mb integer
-      )
-      JOIN session_details ON access_token_hash = decode(requests.token_hash, 'hex')
-      JOIN devices ON devices.id = session_details.device_id
-      WHERE NOT is_enrollment_closed AND NOT is_revoked AND access_expires_at > ${now}
-        AND devices.sync_version = requests.sync_version
-        AND ${IS_INVENTORY_UNCHANGED}
-        AND (requests.location_permission IS NULL OR requests.location_permission = devices.location_permission)
-        AND (requests.period_start IS NULL OR (requests.home_mb, requests.roaming_mb) = (
-          SELECT home_mb, roaming_mb FROM usage_samples
-          WHERE device_id = devices.id AND period_start = requests.period_start
-        ))
-        AND NOT EXISTS (
-          SELECT FROM commands
-          WHERE device_id = devices.id AND done_at IS NULL
-            AND NOT (state = 'delivered' AND id = ANY(requests.acked_command_ids))
-        )
-      FOR NO KEY UPDATE OF devices SKIP LOCKED
-    ), acked_commands AS (
-      ${buildAckStatement(sql`SELECT device_id, unnest(acked_command_ids) AS command_id FROM unchanged`, now)}
-    )
-    UPDATE devices SET last_checkin = ${now}, ${VOLATILE_ASSIGNMENTS}
-    FROM unchanged
-    WHERE devices.id = unchanged.device_id
-    RETURNING unchanged.request_index, devices.sync_version
-  `;
+function isBatchable(request: CheckinRequest): boolean {
+  return (
+    typeof request.sync_version === 'number' &&
+    request.failed_commands.length === 0 &&
+    request.locations.length === 0
+  );
 }
 
 async function saveBatch(
@@ -124,10 +60,6 @@ export function createUnchangedCheckinHandler(
       batchScheduleFn: setImmediate,
     },
   );
-  return async checkin => {
-    const { failed_commands: failures, locations } = checkin.request;
-    return failures.length > 0 || locations.length > 0
-      ? null
-      : loader.load(checkin);
-  };
+  return async checkin =>
+    isBatchable(checkin.request) ? loader.load(checkin) : null;
 }

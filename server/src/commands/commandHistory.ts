@@ -25,7 +25,7 @@ function selectCommands(
     .selectFrom('commands')
     .innerJoin('devices', 'devices.id', 'commands.device_id')
     .innerJoin('members', 'members.user_id', 'commands.issued_by')
-    .select(builder => [
+    .select(eb => [
       'commands.id',
       'commands.sequence_number',
       'commands.device_id',
@@ -40,10 +40,10 @@ function selectCommands(
         'result',
       ),
       jsonBuildObject({
-        user_id: builder.ref('members.user_id'),
-        display_name: builder.ref('members.display_name'),
+        user_id: eb.ref('members.user_id'),
+        display_name: eb.ref('members.display_name'),
       }).as('issued_by'),
-      builder
+      eb
         .selectFrom('messages')
         .select('title')
         .whereRef('messages.id', '=', 'commands.message_id')

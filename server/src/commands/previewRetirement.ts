@@ -3,7 +3,7 @@ import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { matchAnyId } from '../db/expressions';
-import { lockTargetDevices } from '../devices/lockDevices';
+import { matchDeviceTarget } from '../devices/matchDeviceTarget';
 
 /** Includes cancelled items, because a file stays on the tablet when its policy is edited or removed. */
 function listDownloadedCredentials(
@@ -28,11 +28,18 @@ export async function previewRetirement(
   session: Session,
   target: DeviceTarget,
 ): Promise<RetirementPreview> {
-  const deviceIds = await db
-    .transaction()
-    .execute(transaction =>
-      lockTargetDevices(transaction, session.orgId, target, clock.now()),
-    );
+  const conditions = await matchDeviceTarget(
+    db,
+    session.orgId,
+    target,
+    clock.now(),
+  );
+  const devices = await db
+    .selectFrom('devices')
+    .select('id')
+    .where(eb => eb.and(conditions))
+    .execute();
+  const deviceIds = devices.map(device => device.id);
   return {
     device_count: deviceIds.length,
     includes_own_device: deviceIds.some(id => id === session.deviceId),

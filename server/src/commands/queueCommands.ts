@@ -1,9 +1,12 @@
 import type { CommandResult, CommandType } from '@tabard/contract';
 import { sql } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
+import { matchAnyId } from '../db/expressions';
 
 /** A device has at most one open command of these types. A second request joins the open one. */
 const SINGLETON_TYPES: readonly CommandType[] = ['inventory', 'retire'];
+
+const BULK_COMMAND_COUNT = 5000;
 
 interface CommandRequest {
   type: CommandType;
@@ -31,8 +34,13 @@ export async function queueCommands(
       EXCEPT
       SELECT device_id FROM commands
       WHERE ${SINGLETON_TYPES.includes(type)}
-        AND device_id = ANY(${deviceIds}::uuid[]) AND type = ${type} AND done_at IS NULL
+        AND ${matchAnyId('device_id', deviceIds)} AND type = ${type} AND done_at IS NULL
     ) AS recipients
   `.execute(transaction);
-  return Number(numAffectedRows);
+  const createdCount = Number(numAffectedRows);
+  if (createdCount >= BULK_COMMAND_COUNT) {
+    // Check-in's prepared statement would keep a small table's sequential scan until autovacuum runs.
+    await sql`ANALYZE (SKIP_LOCKED) commands`.execute(transaction);
+  }
+  return createdCount;
 }

@@ -18,14 +18,14 @@ export async function listEnrollments(
   let query = db
     .selectFrom('enrollments')
     .innerJoin('members', 'members.user_id', 'enrollments.user_id')
-    .select(builder => [
+    .select(eb => [
       'id',
       'sequence_number',
       'started_at',
       'ended_at',
       jsonBuildObject({
-        user_id: builder.ref('members.user_id'),
-        display_name: builder.ref('members.display_name'),
+        user_id: eb.ref('members.user_id'),
+        display_name: eb.ref('members.display_name'),
       }).as('member'),
     ])
     .where('device_id', '=', deviceId)
