@@ -1,9 +1,10 @@
 import type { DeviceListItem, DeviceListQuery, Page } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
+import { matchAnyId } from '../db/expressions';
 import { createPage } from '../http/pagination';
 import { addReasonMessages, selectDevices } from './getDevice';
-import { matchDeviceFilter } from './matchDeviceFilter';
+import { listPageIds } from './listPageIds';
 import { SORT_ORDERS } from './sortOrders';
 
 /** A JSON subquery that is correlated with `devices`. */
@@ -19,23 +20,14 @@ export function selectAssignedUser(): RawBuilder<
 export async function listDevices(
   { db, clock }: ServerContext,
   orgId: string,
-  { sort, cursor, limit, ...filter }: DeviceListQuery,
+  query: DeviceListQuery,
 ): Promise<Page<DeviceListItem>> {
-  const sortOrder = SORT_ORDERS[sort];
-  // The page is chosen by id first, so that sorting a whole fleet moves narrow rows.
-  let pageIds = db
-    .selectFrom('devices')
-    .select('id')
-    .where(matchDeviceFilter(orgId, filter, clock.now()))
-    .orderBy(sortOrder.orderBy)
-    .limit(limit + 1);
-  if (cursor) {
-    pageIds = pageIds.where(sortOrder.matchRowsAfter(cursor));
-  }
+  const { orderBy, getSortKey } = SORT_ORDERS[query.sort];
+  const deviceIds = await listPageIds(db, orgId, query, clock.now());
   const rows = await selectDevices(db)
     .select(selectAssignedUser().as('assigned_user'))
-    .where('id', 'in', pageIds)
-    .orderBy(sortOrder.orderBy)
+    .where(matchAnyId('id', deviceIds))
+    .orderBy(orderBy)
     .execute();
-  return createPage(rows.map(addReasonMessages), limit, sortOrder.getSortKey);
+  return createPage(rows.map(addReasonMessages), query.limit, getSortKey);
 }

@@ -10,6 +10,7 @@ import { decodeCursor, nameCursorSchema } from '../http/pagination';
 
 interface SortOrder {
   orderBy: RawBuilder<unknown>;
+  isIndexed: boolean;
   getSortKey(device: Device): unknown;
   matchRowsAfter(cursor: string): RawBuilder<boolean>;
 }
@@ -19,6 +20,7 @@ const checkinCursorSchema = z.tuple([timestampInputSchema, idSchema]);
 export const SORT_ORDERS: Record<DeviceListQuery['sort'], SortOrder> = {
   name: {
     orderBy: sql`lower(devices.name), devices.id`,
+    isIndexed: true,
     getSortKey: device => [device.name, device.id],
     matchRowsAfter(cursor) {
       const [name, id] = decodeCursor(cursor, nameCursorSchema);
@@ -27,6 +29,7 @@ export const SORT_ORDERS: Record<DeviceListQuery['sort'], SortOrder> = {
   },
   last_checkin: {
     orderBy: sql`devices.last_checkin DESC, devices.id DESC`,
+    isIndexed: false,
     getSortKey: device => [device.last_checkin, device.id],
     matchRowsAfter(cursor) {
       const [lastCheckin, id] = decodeCursor(cursor, checkinCursorSchema);

@@ -83,10 +83,14 @@ export async function exportRecords(adminClient, query) {
 }
 
 /** Inserts bare rows, for tests that need many devices and none of their behaviour. */
-export async function insertDevices({ server, account }, deviceCount) {
+export async function insertDevices(
+  { server, account },
+  deviceCount,
+  notes = null,
+) {
   await server.context.pool.query(
     `INSERT INTO devices (org_id, user_id, serial, serial_source, notes, enrolled_at, last_checkin)
-     SELECT $1, $2, 'BULK' || index, 'hardware', repeat('n', 2000), $3, $3 FROM generate_series(1, $4) AS index`,
-    [account.org_id, account.user_id, server.clock.now(), deviceCount],
+     SELECT $1, $2, 'BULK' || index, 'hardware', $5, $3, $3 FROM generate_series(1, $4) AS index`,
+    [account.org_id, account.user_id, server.clock.now(), deviceCount, notes],
   );
 }

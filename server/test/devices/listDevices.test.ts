@@ -123,6 +123,30 @@ it('continues after the cursor when an earlier device is added', async () => {
   expect(names).toEqual(['Charlie']);
 });
 
+it('finds a match that sorts after thousands of other devices', async () => {
+  const { adminClient } = await createTestServer();
+  await insertDevices(adminClient, 2001);
+  await createNamedDevice(adminClient, 'Workshop');
+
+  const names = await listDeviceNames(adminClient, { platform: 'ios' });
+
+  expect(names).toEqual(['Workshop']);
+});
+
+it('pages through a filtered list without repeating or skipping', async () => {
+  const { adminClient } = await createTestServer();
+  await insertDevices(adminClient, 7);
+  await createNamedDevice(adminClient, 'Alpha');
+
+  const ids = await listIdsOfAllPages(adminClient, {
+    search: 'bulk',
+    limit: 2,
+  });
+
+  expect(ids).toHaveLength(7);
+  expect(new Set(ids).size).toBe(7);
+});
+
 it('refuses a cursor of the other sort order', async () => {
   const { adminClient } = await createTestServer();
   await insertDevices(adminClient, 2);

@@ -21,10 +21,8 @@ function selectLocalTime(column: string, timeZone: string): RawBuilder<string> {
   return sql`to_char(${sql.ref(column)} AT TIME ZONE ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
 }
 
-/** The columns whose past values are known. `isReasonOpen` is a condition on `compliance_reasons`. */
-export function getHistoricalColumns(
-  isReasonOpen: RawBuilder<boolean>,
-): ExportColumns {
+/** The columns whose past values are known. */
+function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
   return {
     Serial: sql`serial`,
     'Asset tag': sql`asset_tag`,
@@ -32,20 +30,25 @@ export function getHistoricalColumns(
     'E-mail': sql`email`,
     Status: selectLabel('status', DEVICE_STATUS_LABELS),
     Compliance: selectLabel('compliance', COMPLIANCE_LABELS),
-    'Compliance reasons': sql`(
-      SELECT string_agg(message, '; ' ORDER BY started_at, id) FROM compliance_reasons
-      WHERE device_id = devices.id AND ${isReasonOpen}
-    )`,
+    'Compliance reasons': reasonMessages,
     Platform: selectLabel('platform', PLATFORM_LABELS),
     'OS version': sql`os_version`,
     Model: sql`model`,
   };
 }
 
+export const HISTORICAL_COLUMNS: ExportColumns = {
+  'Current name': sql`name`,
+  ...getTrackedColumns(sql`reason_messages`),
+};
+
 export function getCurrentColumns(timeZone: string): ExportColumns {
   return {
     Name: sql`name`,
-    ...getHistoricalColumns(sql`resolved_at IS NULL`),
+    ...getTrackedColumns(sql`(
+      SELECT string_agg(message, '; ' ORDER BY id) FROM compliance_reasons
+      WHERE device_id = devices.id AND resolved_at IS NULL
+    )`),
     Manufacturer: sql`manufacturer`,
     'App version': sql`app_version`,
     'Storage (MB)': sql`storage_total_mb`,
@@ -57,9 +60,8 @@ export function getCurrentColumns(timeZone: string): ExportColumns {
     'IP address': sql`ip`,
     Carrier: sql`carrier`,
     Policies: sql`(
-      SELECT string_agg(policies.name, '; ' ORDER BY sequence_number)
-      FROM policy_assignments JOIN policies ON policies.id = policy_id
-      WHERE device_id = devices.id
+      SELECT string_agg((SELECT name FROM policies WHERE id = policy_id), '; ' ORDER BY sequence_number)
+      FROM policy_assignments WHERE device_id = devices.id
     )`,
     [`Last check-in (${timeZone})`]: selectLocalTime('last_checkin', timeZone),
     [`Enrolled (${timeZone})`]: selectLocalTime('enrolled_at', timeZone),

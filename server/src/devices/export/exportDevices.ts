@@ -8,13 +8,10 @@ import { matchDeviceFilter } from '../matchDeviceFilter';
 import { SORT_ORDERS } from '../sortOrders';
 import {
   getCurrentColumns,
-  getHistoricalColumns,
+  HISTORICAL_COLUMNS,
   type ExportColumns,
 } from './columns';
-import {
-  matchReasonOpenBefore,
-  selectDevicesBefore,
-} from './historicalDevices';
+import { selectDevicesBefore } from './historicalDevices';
 import { streamCsv, type CsvRow } from './streamCsv';
 
 interface ExportSource {
@@ -49,11 +46,8 @@ function getHistoricalSource(
 ): ExportSource {
   const condition = matchDeviceFilter(orgId, filter, now);
   return {
-    columns: {
-      'Current name': sql`name`,
-      ...getHistoricalColumns(matchReasonOpenBefore(cutoff)),
-    },
-    devices: selectDevicesBefore(cutoff),
+    columns: HISTORICAL_COLUMNS,
+    devices: selectDevicesBefore(orgId, cutoff),
     condition: reasonCode
       ? sql`${condition} AND ${reasonCode} = ANY(reason_codes)`
       : condition,

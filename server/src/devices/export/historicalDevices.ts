@@ -1,5 +1,6 @@
 import type { TrackedField } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { COMPLIANCE_OF_REASONS } from '../../compliance/recomputeCompliance';
 
 const REPLAYED_FIELDS: readonly TrackedField[] = [
   'asset_tag',
@@ -10,51 +11,49 @@ const REPLAYED_FIELDS: readonly TrackedField[] = [
 ];
 
 /** The value that the first later change replaced, or the current value when nothing has changed since. */
-function selectValueBefore(
-  field: TrackedField,
-  cutoff: string,
-): RawBuilder<unknown> {
-  const laterChanges = sql`
-    FROM device_events WHERE device_id = devices.id AND field = ${field} AND created_at >= ${cutoff}
-  `;
-  return sql`
-    CASE WHEN EXISTS (SELECT ${laterChanges})
-      THEN (SELECT old_value ${laterChanges} ORDER BY id LIMIT 1)
-      ELSE ${sql.ref(field)}
-    END AS ${sql.id(field)}
-  `;
-}
-
-/** A condition on `compliance_reasons`. */
-export function matchReasonOpenBefore(cutoff: string): RawBuilder<boolean> {
-  return sql`(started_at < ${cutoff} AND (resolved_at IS NULL OR resolved_at >= ${cutoff}))`;
+function selectPastValue(field: TrackedField): RawBuilder<unknown> {
+  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${sql.ref(field)} END AS ${sql.id(field)}`;
 }
 
 /**
  * A subquery with the column names of `devices` and the values just before `cutoff`, so that the
- * list's filters and sort orders apply to it. The name, storage and last check-in have no history.
+ * list's filters and sort orders apply to it. The name, storage and last check-in are current values.
  */
-export function selectDevicesBefore(cutoff: string): RawBuilder<unknown> {
+export function selectDevicesBefore(
+  orgId: string,
+  cutoff: string,
+): RawBuilder<unknown> {
+  const isInOrganisation = sql`device_id IN (SELECT id FROM devices WHERE org_id = ${orgId})`;
   return sql`(
+    WITH past_enrollments AS (
+      SELECT DISTINCT ON (device_id) device_id, user_id
+      FROM enrollments
+      WHERE ${isInOrganisation} AND started_at < ${cutoff}
+      ORDER BY device_id, sequence_number DESC
+    ), later_changes AS (
+      -- jsonb keeps the last value of a repeated key, which in this order is the earliest change's.
+      SELECT device_id, jsonb_object_agg(field, old_value ORDER BY id DESC) AS old_values
+      FROM device_events
+      WHERE ${isInOrganisation} AND field = ANY(${REPLAYED_FIELDS}) AND created_at >= ${cutoff}
+      GROUP BY device_id
+    ), past_reasons AS (
+      SELECT
+        device_id,
+        ${COMPLIANCE_OF_REASONS} AS compliance,
+        array_agg(code) AS reason_codes,
+        string_agg(message, '; ' ORDER BY id) AS reason_messages
+      FROM compliance_reasons
+      WHERE ${isInOrganisation} AND started_at < ${cutoff} AND (resolved_at IS NULL OR resolved_at >= ${cutoff})
+      GROUP BY device_id
+    )
     SELECT
       id, org_id, serial, name, storage_total_mb, storage_free_mb, last_checkin,
-      enrollment.user_id,
-      ${sql.join(REPLAYED_FIELDS.map(field => selectValueBefore(field, cutoff)))},
-      reason_codes,
-      CASE
-        WHEN reason_codes IS NULL THEN 'compliant'
-        WHEN 'action_pending' = ALL(reason_codes) THEN 'pending'
-        ELSE 'noncompliant'
-      END AS compliance
-    FROM devices
-    CROSS JOIN LATERAL (
-      SELECT user_id FROM enrollments
-      WHERE device_id = devices.id AND started_at < ${cutoff}
-      ORDER BY sequence_number DESC LIMIT 1
-    ) AS enrollment
-    CROSS JOIN LATERAL (
-      SELECT array_agg(code) AS reason_codes FROM compliance_reasons
-      WHERE device_id = devices.id AND ${matchReasonOpenBefore(cutoff)}
-    ) AS reasons
+      past_enrollments.user_id,
+      ${sql.join(REPLAYED_FIELDS.map(selectPastValue))},
+      coalesce(past_reasons.compliance, 'compliant') AS compliance, reason_codes, reason_messages
+    FROM past_enrollments
+    JOIN devices ON id = device_id
+    LEFT JOIN later_changes USING (device_id)
+    LEFT JOIN past_reasons USING (device_id)
   )`;
 }

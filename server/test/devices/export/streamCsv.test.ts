@@ -7,9 +7,9 @@ import { insertDevices } from '../fixtures';
 
 const POLL_OPTIONS = { timeout: 30_000 };
 
-/** The file is 20 MB, more than the socket buffers hold, so the export waits for the client. */
+/** The file is 30 MB, more than the socket buffers hold, so the export waits for the client. */
 async function startUnreadExport({ app, adminClient }) {
-  await insertDevices(adminClient, 10_000);
+  await insertDevices(adminClient, 5000, '€'.repeat(2000));
   const address = await app.listen({ host: '127.0.0.1', port: 0 });
   const request = get(`${address}/devices/export`, {
     headers: { authorization: `Bearer ${adminClient.tokens.access_token}` },
