@@ -21,6 +21,7 @@ export interface Palette {
   border: string;
   separator: string;
   controlBorder: string;
+  switchThumb: string;
   text: { default: string; secondary: string; muted: string; inverse: string };
   primary: string;
   tones: Record<Tone, ToneColors>;
@@ -38,6 +39,7 @@ export const lightPalette: Palette = {
   border: '#e5e7eb',
   separator: '#eceef1',
   controlBorder: '#c4c9d2',
+  switchThumb: '#ffffff',
   text: {
     default: '#111827',
     secondary: '#374151',
@@ -66,6 +68,7 @@ export const darkPalette: Palette = {
   border: '#3f3f46',
   separator: '#303034',
   controlBorder: '#52525b',
+  switchThumb: '#d1d5db',
   text: {
     default: '#f3f4f6',
     secondary: '#d1d5db',

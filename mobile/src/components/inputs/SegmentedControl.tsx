@@ -15,6 +15,8 @@ import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../text/AppText';
 import type { Option } from './Option';
 
+const MAX_SEGMENT_WIDTH = 220;
+
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
@@ -37,7 +39,10 @@ export function SegmentedControl<Value extends string>({
   }
 
   return (
-    <View role="tablist" style={styles.track}>
+    <View
+      role="tablist"
+      style={[styles.track, { maxWidth: options.length * MAX_SEGMENT_WIDTH }]}
+    >
       {options.map(option => (
         <Segment
           key={option.value}

@@ -1,9 +1,9 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { typography, usePalette, useStyles, type Palette } from '../../theme';
 
-export interface ThemedInputProps extends TextInputProps {
-  ref?: Ref<TextInput>;
+interface ThemedInputProps extends TextInputProps {
+  ref?: (input: TextInput | null) => void;
 }
 
 /** A text input with the theme's colours, keyboard and focus ring. */

@@ -1,5 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  Animated,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -9,7 +15,6 @@ import {
 } from '../../context/ToastContext';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import {
-  getCardStyle,
   maxWidths,
   radii,
   shadows,
@@ -59,14 +64,20 @@ function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
         { transform: [{ translateY }] },
       ]}
     >
-      <Icon name={TONE_ICONS[iconTone]} size={22} color={iconTone} />
-      <AppText role="alert" variant="section" style={styles.message}>
-        {message}
-      </AppText>
+      <Icon name={TONE_ICONS[iconTone]} size={22} color="inverse" />
+      <Pressable
+        accessible={false}
+        onPress={dismissToast}
+        style={styles.message}
+      >
+        <AppText role="alert" variant="section" color="inverse">
+          {message}
+        </AppText>
+      </Pressable>
       {onRetry && (
         <Button
           label="Retry"
-          variant="secondary"
+
           isCompact
           onPress={() => {
             dismissToast();
@@ -88,13 +99,13 @@ function createStyles(palette: Palette) {
       pointerEvents: 'box-none',
     },
     toast: {
-      ...getCardStyle(palette),
       maxWidth: maxWidths.form,
       flexDirection: 'row',
       alignItems: 'center',
       padding: spacing.sm,
       paddingLeft: spacing.cardGap,
       borderRadius: radii.dialog,
+      backgroundColor: palette.primary,
       boxShadow: shadows.overlay,
     },
     passive: { pointerEvents: 'none' },

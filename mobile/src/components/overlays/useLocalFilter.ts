@@ -11,7 +11,7 @@ export function useLocalFilter<Item extends { name: string }>(
 
   useEffect(() => {
     if (term !== undefined) {
-      loadNextPage();
+      void loadNextPage();
     }
   }, [term, loadedCount]);
 

@@ -12,6 +12,8 @@ export interface RowContentProps {
   iconTone?: Tone;
   /** In place of `icon`: an avatar or an unread dot. */
   leading?: ReactNode;
+  /** Cells of equal width after the title, which make a table of a list in a wide window. */
+  columns?: ReactNode[];
   trailing?: ReactNode;
   /** Truncates the title and the subtitle, which otherwise wrap. */
   numberOfLines?: number;
@@ -28,6 +30,7 @@ export function RowContent({
   icon,
   iconTone,
   leading,
+  columns,
   trailing,
   numberOfLines,
   isEmphasized,
@@ -60,6 +63,11 @@ export function RowContent({
         )}
         {children}
       </View>
+      {columns?.map((cell, index) => (
+        <View key={index} style={styles.column}>
+          {cell}
+        </View>
+      ))}
       {trailing}
       {control}
     </View>
@@ -75,5 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1, gap: spacing.xxs },
+  texts: { flex: 3, gap: spacing.xxs },
+  column: { flex: 2, gap: spacing.xxs },
 });

@@ -43,7 +43,11 @@ export function SwitchRow({
         control={
           <View style={[styles.track, isOn && styles.activeTrack]}>
             <Animated.View
-              style={[styles.thumb, { transform: [{ translateX }] }]}
+              style={[
+                styles.thumb,
+                isOn && styles.activeThumb,
+                { transform: [{ translateX }] },
+              ]}
             />
           </View>
         }
@@ -65,7 +69,8 @@ function createStyles(palette: Palette) {
       width: THUMB_SIZE,
       height: THUMB_SIZE,
       borderRadius: radii.pill,
-      backgroundColor: palette.surface,
+      backgroundColor: palette.switchThumb,
     },
+    activeThumb: { backgroundColor: palette.text.inverse },
   });
 }

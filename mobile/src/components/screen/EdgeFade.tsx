@@ -22,7 +22,7 @@ export function EdgeFade({ edge, height }: EdgeFadeProps): ReactNode {
               stopColor={canvas}
               stopOpacity={edge === 'top' ? 1 : 0}
             />
-            <Stop offset="0.5" stopColor={canvas} stopOpacity={0.8} />
+            <Stop offset="0.5" stopColor={canvas} stopOpacity={0.94} />
             <Stop
               offset="1"
               stopColor={canvas}

@@ -42,8 +42,8 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { isWide } = useWindowLayout();
-  const { switchableSection, isBesideSidebar, bottomClearance } =
+  const { isNarrow, isWide } = useWindowLayout();
+  const { switchableSection, hasTabBar, isBesideSidebar, bottomClearance } =
     useScreenChrome();
 
   const paddingHorizontal = isWide ? spacing.xl : spacing.lg;
@@ -85,7 +85,11 @@ export function Screen({
         <View
           style={[
             styles.header,
-            isBesideSidebar ? columnStyle : { paddingHorizontal },
+            isBesideSidebar
+              ? columnStyle
+              : {
+                  paddingHorizontal: isNarrow ? spacing.sm : paddingHorizontal,
+                },
           ]}
         >
           <ScreenHeader
@@ -106,6 +110,7 @@ export function Screen({
             style={[
               columnStyle,
               styles.floatingControls,
+              hasTabBar && styles.controlsAboveTabBar,
               { bottom: controlsBottom },
             ]}
           >
@@ -143,6 +148,7 @@ function createStyles(palette: Palette) {
       gap: spacing.sm,
       pointerEvents: 'box-none',
     },
-    footer: { gap: spacing.sm },
+    controlsAboveTabBar: { maxWidth: maxWidths.sheet + 2 * spacing.xl },
+    footer: { gap: spacing.sm, paddingTop: spacing.xs },
   });
 }

@@ -82,9 +82,9 @@ const styles = StyleSheet.create({
     height: sizes.header,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: spacing.xs,
   },
-  paneHeader: { marginTop: spacing.sm },
+  paneHeader: { gap: spacing.sm, marginTop: spacing.sm },
   paneTitle: { flex: 1, paddingHorizontal: spacing.xs },
   leading: {
     flexShrink: 100,

@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { hasErrorCode } from '../../api/ApiError';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 import { ErrorState } from './ErrorState';
 import { OfflineNotice } from './OfflineNotice';
@@ -10,12 +11,12 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's loading, error and offline states. Cached data outranks an error. */
+/** A query's loading, error and offline states. Cached data outranks an error, unless the record is gone. */
 export function QueryContent<Data>({
   query,
   children,
 }: QueryContentProps<Data>): ReactNode {
-  if (query.data !== undefined) {
+  if (query.data !== undefined && !hasErrorCode(query.error, 'not_found')) {
     return (
       <>
         <OfflineNotice lastSyncedAt={query.dataUpdatedAt} />

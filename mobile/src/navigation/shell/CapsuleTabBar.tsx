@@ -113,8 +113,8 @@ function createStyles(palette: Palette) {
     selection: { borderRadius: radii.pill, backgroundColor: palette.pressed },
     count: {
       position: 'absolute',
-      top: -3,
-      left: 14,
+      top: -4,
+      left: 16,
       width: 36,
       alignItems: 'flex-start',
     },

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { spacing } from '../../theme';
 import { TAB_SECTIONS, type TabSection } from '../tabs';
 import { useAppNavigation } from '../useAppNavigation';
 
@@ -22,5 +23,5 @@ export function SectionSwitch({ section }: { section: TabSection }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 200 },
+  container: { width: '100%', maxWidth: 200, paddingHorizontal: spacing.xxs },
 });
