@@ -1,0 +1,85 @@
+import { screen } from '@testing-library/react-native';
+import { MultiSelectSheet } from '../../../src/components/overlays/MultiSelectSheet';
+import { usePagedList } from '../../../src/queries/usePagedList';
+import {
+  fillField,
+  pressButton,
+  pressControl,
+} from '../../support/interactions';
+import { renderComponent } from '../../support/renderComponent';
+import { actAndFlush } from '../../support/renderOnTablet';
+
+jest.useFakeTimers();
+
+const FIRST_PAGE = {
+  items: [
+    { id: 'baseline', name: 'Baseline' },
+    { id: 'drivers', name: 'Drivers' },
+  ],
+  next_cursor: 'second',
+};
+const SECOND_PAGE = {
+  items: [{ id: 'warehouse', name: 'Warehouse' }],
+  next_cursor: null,
+};
+
+function PolicySheet({ onConfirm = jest.fn() }) {
+  const list = usePagedList(['policies'], async cursor =>
+    cursor ? SECOND_PAGE : FIRST_PAGE,
+  );
+  return (
+    <MultiSelectSheet
+      title="Policies"
+      searchLabel="Search policies"
+      list={list}
+      getSubtitle={() => 'Version 1'}
+      emptyState={null}
+      initialIds={['baseline']}
+      onConfirm={onConfirm}
+      onClose={jest.fn()}
+    />
+  );
+}
+
+async function searchPolicies(text: string) {
+  await fillField('Search policies', text);
+  await actAndFlush(() => jest.runOnlyPendingTimers());
+  await actAndFlush();
+}
+
+it('confirms without an item that was unchecked', async () => {
+  const onConfirm = jest.fn();
+  await renderComponent(<PolicySheet onConfirm={onConfirm} />);
+  await pressControl('checkbox', /Baseline/);
+
+  await pressButton('Done');
+
+  expect(onConfirm).toHaveBeenCalledWith([]);
+});
+
+it('keeps a selected item that the search hides', async () => {
+  const onConfirm = jest.fn();
+  await renderComponent(<PolicySheet onConfirm={onConfirm} />);
+  await searchPolicies('driv');
+  await pressControl('checkbox', /Drivers/);
+
+  await pressButton('Done');
+
+  expect(onConfirm).toHaveBeenCalledWith(['baseline', 'drivers']);
+});
+
+it('finds an item on a page that was not loaded', async () => {
+  await renderComponent(<PolicySheet />);
+
+  await searchPolicies('WARE');
+
+  expect(screen.getByRole('checkbox')).toHaveTextContent(/Warehouse/);
+});
+
+it('says when nothing matches the search', async () => {
+  await renderComponent(<PolicySheet />);
+
+  await searchPolicies('kiosk');
+
+  expect(screen.getByText('No matches')).toBeOnTheScreen();
+});

@@ -1,0 +1,51 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Text } from 'react-native';
+import { ToastHost } from '../../src/components/overlays/ToastHost';
+import { renderWithErrorBoundary } from '../../src/components/screen/ScreenErrorBoundary';
+import { AppearanceProvider } from '../../src/context/AppearanceContext';
+import { ServicesContext } from '../../src/context/ServicesContext';
+import { useSession } from '../../src/context/SessionContext';
+import { SessionProvider } from '../../src/context/SessionProvider';
+import { ToastProvider } from '../../src/context/ToastContext';
+import type { Tablet, TabletOptions } from './createTablet';
+import { renderOnTablet } from './renderOnTablet';
+
+const Stack = createNativeStackNavigator();
+const INITIAL_STATE = { routes: [{ name: 'Previous' }, { name: 'Subject' }] };
+
+function LoadedSession({ children }: PropsWithChildren) {
+  return useSession().status === 'loading' ? null : children;
+}
+
+/** Renders `element` under the app's providers, as a screen pushed over "Previous screen". */
+export function renderComponent(
+  element: ReactNode,
+  source: Tablet | TabletOptions = { session: 'signed_out' },
+) {
+  return renderOnTablet(source, services => (
+    <ServicesContext value={services}>
+      <AppearanceProvider>
+        <ToastProvider>
+          <SessionProvider>
+            <LoadedSession>
+              <NavigationContainer initialState={INITIAL_STATE}>
+                <Stack.Navigator
+                  screenOptions={{ headerShown: false }}
+                  screenLayout={renderWithErrorBoundary}
+                >
+                  <Stack.Screen name="Previous">
+                    {() => <Text>Previous screen</Text>}
+                  </Stack.Screen>
+                  <Stack.Screen name="Subject">{() => element}</Stack.Screen>
+                </Stack.Navigator>
+              </NavigationContainer>
+            </LoadedSession>
+          </SessionProvider>
+          <ToastHost />
+        </ToastProvider>
+      </AppearanceProvider>
+    </ServicesContext>
+  ));
+}
