@@ -4,7 +4,9 @@ import {
   useCameraPermission,
 } from 'react-native-vision-camera';
 import { CodeScanner } from '../../src/native/CodeScanner';
-import { captureWarnings, changeAppState, flushPromises } from './support';
+import { setAppState } from '../support/appState';
+import { flushPromises } from '../support/flushPromises';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
@@ -25,7 +27,6 @@ async function renderScanner({
     cameraPositions.includes(position) ? { position } : undefined,
   );
   useCameraPermission.mockReturnValue({ hasPermission, requestPermission });
-  changeAppState('active');
   render(
     <CodeScanner onCodeScanned={onCodeScanned} onUnavailable={onUnavailable} />,
   );
@@ -35,6 +36,9 @@ async function renderScanner({
 function getCameraProps() {
   return screen.root.props;
 }
+
+silenceWarnings();
+afterEach(() => jest.clearAllMocks());
 
 it('delivers the text of each readable code', async () => {
   await renderScanner();
@@ -94,7 +98,6 @@ it('does not ask again when its callbacks change', async () => {
 });
 
 it('reports a camera that fails to start', async () => {
-  captureWarnings();
   await renderScanner();
 
   getCameraProps().onError(new Error('device/camera-already-in-use'));
@@ -105,7 +108,7 @@ it('reports a camera that fails to start', async () => {
 it('releases the camera in the background', async () => {
   await renderScanner();
 
-  act(() => changeAppState('background'));
+  act(() => setAppState('background'));
 
   expect(getCameraProps().isActive).toBe(false);
 });

@@ -2,7 +2,8 @@ import notifee from '@notifee/react-native';
 import { Linking } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { createLocationTracker } from '../../src/native/createLocationTracker';
-import { captureWarnings, changeAppState, setPlatform } from './support';
+import { silenceWarnings } from '../support/silenceWarnings';
+import { setPlatform } from './setPlatform';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
@@ -18,13 +19,15 @@ const onPosition = jest.fn();
 
 async function startTracker(platform = 'android') {
   setPlatform(platform);
-  changeAppState('active');
   const tracker = createLocationTracker();
   await tracker.startTracking(INTERVAL_MS, onPosition);
   const [emitPosition, emitError, options] =
     Geolocation.watchPosition.mock.lastCall;
   return { tracker, emitPosition, emitError, options };
 }
+
+silenceWarnings();
+afterEach(() => jest.clearAllMocks());
 
 it('delivers each position', async () => {
   const { emitPosition } = await startTracker();
@@ -55,12 +58,11 @@ it('does not use Google Play services', async () => {
 });
 
 it('logs a position error', async () => {
-  const warn = captureWarnings();
   const { emitError } = await startTracker();
 
   emitError({ code: 2, message: 'No location provider available.' });
 
-  expect(warn).toHaveBeenCalledWith(
+  expect(console.warn).toHaveBeenCalledWith(
     'Location error 2: No location provider available.',
   );
 });

@@ -1,7 +1,7 @@
 import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
 import { handleNotificationEvent } from '../../src/native/notificationPresses';
-import { flushPromises } from './support';
+import { flushPromises } from '../support/flushPromises';
 
 jest.mock('../../App', () => ({ App: 'App' }));
 jest.mock('@notifee/react-native', () =>

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import DeviceInfo from 'react-native-device-info';
 import { inventoryCollector } from '../../src/native/inventoryCollector';
-import { captureWarnings, setPlatform } from './support';
+import { silenceWarnings } from '../support/silenceWarnings';
+import { setPlatform } from './setPlatform';
 
 jest.mock('@react-native-community/netinfo', () => ({ refresh: jest.fn() }));
 jest.mock('react-native-device-info', () =>
@@ -9,6 +10,8 @@ jest.mock('react-native-device-info', () =>
     'react-native-device-info/jest/react-native-device-info-mock',
   ),
 );
+
+silenceWarnings();
 
 beforeEach(() => {
   DeviceInfo.getDeviceName.mockResolvedValue('Bay 2');
@@ -101,7 +104,6 @@ it.each([
 );
 
 it('keeps the other fields when one reading rejects', async () => {
-  captureWarnings();
   DeviceInfo.getCarrier.mockRejectedValue(new Error('SecurityException'));
 
   const inventory = await inventoryCollector.collectInventory();

@@ -1,10 +1,12 @@
 import { Linking } from 'react-native';
 import { linkListener } from '../../src/native/linkListener';
-import { flushPromises } from './support';
+import { flushPromises } from '../support/flushPromises';
 
 const LINK =
   'tabard://enroll?server=https%3A%2F%2Fmdm.example.com&code=K7M2Q9XA';
 const listener = jest.fn();
+
+afterEach(() => jest.clearAllMocks());
 
 it('delivers the link that launched the app', async () => {
   Linking.getInitialURL.mockResolvedValueOnce(LINK);

@@ -4,7 +4,7 @@ import {
   hasLocationPermission,
   requestLocationPermission,
 } from '../../src/native/locationPermission';
-import { setPlatform } from './support';
+import { setPlatform } from './setPlatform';
 
 jest.mock('react-native-geolocation-service', () => ({
   requestAuthorization: jest.fn(),
@@ -12,6 +12,8 @@ jest.mock('react-native-geolocation-service', () => ({
 
 const { ACCESS_FINE_LOCATION, ACCESS_COARSE_LOCATION } =
   PermissionsAndroid.PERMISSIONS;
+
+afterEach(() => jest.clearAllMocks());
 
 describe('on iPadOS', () => {
   beforeEach(() => setPlatform('ios'));

@@ -1,12 +1,13 @@
 import notifee, { AndroidForegroundServiceType } from '@notifee/react-native';
 import { createLocationService } from '../../src/native/locationService';
-import { changeAppState, flushPromises } from './support';
+import { setAppState } from '../support/appState';
+import { flushPromises } from '../support/flushPromises';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
 
-beforeEach(() => changeAppState('active'));
+afterEach(() => jest.clearAllMocks());
 
 it('starts a foreground service of the location type', async () => {
   await createLocationService().setEnabled(true);
@@ -21,7 +22,7 @@ it('starts a foreground service of the location type', async () => {
 });
 
 it('does not start from the background', async () => {
-  changeAppState('background');
+  setAppState('background');
 
   await createLocationService().setEnabled(true);
 
@@ -29,22 +30,22 @@ it('does not start from the background', async () => {
 });
 
 it('performs a deferred start on the next foreground', async () => {
-  changeAppState('background');
+  setAppState('background');
   await createLocationService().setEnabled(true);
 
-  changeAppState('active');
+  setAppState('active');
   await flushPromises();
 
   expect(notifee.displayNotification).toHaveBeenCalledTimes(1);
 });
 
 it('drops a deferred start once it is disabled', async () => {
-  changeAppState('background');
+  setAppState('background');
   const service = createLocationService();
   await service.setEnabled(true);
   await service.setEnabled(false);
 
-  changeAppState('active');
+  setAppState('active');
   await flushPromises();
 
   expect(notifee.displayNotification).not.toHaveBeenCalled();

@@ -3,7 +3,7 @@ import {
   handleNotificationEvent,
   subscribeToPresses,
 } from '../../src/native/notificationPresses';
-import { flushPromises } from './support';
+import { flushPromises } from '../support/flushPromises';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
@@ -15,6 +15,8 @@ let unsubscribe;
 function emitEvent(type, data) {
   return handleNotificationEvent({ type, detail: { notification: { data } } });
 }
+
+afterEach(() => jest.clearAllMocks());
 
 beforeEach(() => {
   notifee.getInitialNotification.mockResolvedValue(null);

@@ -3,7 +3,7 @@ import notifee, {
   TriggerType,
 } from '@notifee/react-native';
 import { notifier } from '../../src/native/notifier';
-import { setPlatform } from './support';
+import { setPlatform } from './setPlatform';
 
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
@@ -24,6 +24,8 @@ function setAuthorizationStatus(authorizationStatus) {
 function getDisplayedNotification() {
   return notifee.displayNotification.mock.lastCall[0];
 }
+
+afterEach(() => jest.clearAllMocks());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: 1_000_000 });

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { payloadInstaller } from '../../src/native/payloadInstaller';
-import { captureWarnings } from './support';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 jest.mock('../../specs/NativeDeviceSetup', () => ({
   __esModule: true,
@@ -14,6 +14,9 @@ const NETWORK = {
   password: 'a&b&amp;"c<9>',
 };
 const VPN = { server: 'vpn.example.com', localIdentifier: 'tablets' };
+
+silenceWarnings();
+afterEach(() => jest.clearAllMocks());
 
 describe('on iPadOS', () => {
   beforeEach(() => {
@@ -70,7 +73,6 @@ describe('on Android', () => {
   );
 
   it('fails a network that Android refuses', async () => {
-    captureWarnings();
     deviceSetup.addWifiNetwork.mockRejectedValueOnce(
       new Error('passphrase not ASCII encodable'),
     );
@@ -106,7 +108,6 @@ describe('on Android', () => {
   });
 
   it('fails a VPN on a tablet without IPsec tunnels', async () => {
-    captureWarnings();
     deviceSetup.provisionVpnWithSharedSecret.mockRejectedValueOnce(
       new Error('FEATURE_IPSEC_TUNNELS is required'),
     );

@@ -2,7 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import { AppearanceProvider } from '../../../src/context/AppearanceContext';
 import { ServicesContext } from '../../../src/context/ServicesContext';
 import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';
-import { flushPromises } from '../support';
+import { flushPromises } from '../../support/flushPromises';
 
 export const BERLIN = {
   latitude: 52.52,
