@@ -23,11 +23,7 @@ body {
   flex-direction: column;
 }
 
-/* A tablet's scroll indicators take no width, and its text fields have no focus ring. */
+/* A tablet's scroll indicators take no width. */
 * {
   scrollbar-width: none;
-}
-
-:is(input, textarea):not(.controls *) {
-  outline: none;
 }

@@ -1,6 +1,9 @@
 import type { BrowserContext, ConsoleMessage } from '@playwright/test';
 
-/** Chromium logs every refused API request, and the app logs a request that airplane mode blocked. */
+// The app animates with the native driver, which a browser lacks.
+const NATIVE_DRIVER_WARNING = 'Animated: `useNativeDriver` is not supported';
+
+/** Chromium logs every refused API request, and the app logs a background request that found no connection. */
 function isExpectedNetworkFailure(
   message: ConsoleMessage,
   serverUrl: string,
@@ -8,7 +11,7 @@ function isExpectedNetworkFailure(
   const isApiRequest = message.location().url.startsWith(`${serverUrl}/`);
   return isApiRequest
     ? /status of 4\d\d|net::ERR_/.test(message.text())
-    : message.text() === 'Network Error';
+    : /^(You are offline|Cannot reach the company server)/.test(message.text());
 }
 
 /** The returned array grows with each uncaught error, console error and console warning of any tab. */
@@ -24,6 +27,7 @@ export function collectPageProblems(
   context.on('console', message => {
     if (
       ['error', 'warning'].includes(message.type()) &&
+      !message.text().startsWith(NATIVE_DRIVER_WARNING) &&
       !isExpectedNetworkFailure(message, serverUrl)
     ) {
       problems.push(`${message.text()} (${message.location().url})`);
