@@ -1,0 +1,65 @@
+import { PAYLOAD_TYPE_LABELS, type RetirementPreview } from '@tabard/contract';
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { Banner } from '../../../components/status/Banner';
+import { getErrorMessage } from '../../../utils/getErrorMessage';
+
+interface RetirementImpactProps {
+  preview: UseQueryResult<RetirementPreview>;
+}
+
+export function RetirementImpact({
+  preview,
+}: RetirementImpactProps): ReactNode {
+  if (preview.isPending) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="key-outline"
+        message="Checking for downloaded credentials…"
+      />
+    );
+  }
+  if (preview.isLoadingError) {
+    return (
+      <>
+        <Banner tone="danger" message={getErrorMessage(preview.error)} />
+        <Button
+          label="Try again"
+          variant="secondary"
+          isCompact
+          onPress={preview.refetch}
+        />
+      </>
+    );
+  }
+  const credentialLines = preview.data.downloaded_credentials.map(
+    ({ type, subject }) => `${PAYLOAD_TYPE_LABELS[type]}: ${subject}`,
+  );
+  return (
+    <>
+      {preview.data.includes_own_device && (
+        <Banner
+          tone="danger"
+          title="This includes the tablet you are using"
+          message="You will be signed out."
+        />
+      )}
+      {credentialLines.length > 0 ? (
+        <Banner
+          tone="warning"
+          icon="key-outline"
+          title="Rotate these credentials"
+          message={credentialLines.join('\n')}
+        />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon="key-outline"
+          message="No credentials were downloaded."
+        />
+      )}
+    </>
+  );
+}
