@@ -3,6 +3,7 @@ import {
   useInfiniteQuery,
   type InfiniteData,
   type QueryKey,
+  type QueryStatus,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { isSessionError } from '../api/ApiError';
@@ -10,6 +11,11 @@ import { useToast } from '../context/ToastContext';
 import { getErrorMessage } from '../utils/getErrorMessage';
 
 type Cursor = string | undefined;
+
+/** Returns the milliseconds until the next refetch, or false for none. */
+export type RefetchInterval = (query: {
+  state: { status: QueryStatus };
+}) => number | false;
 
 export interface PagedList<Item> {
   items: Item[];
@@ -27,6 +33,7 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
+  refetchInterval?: RefetchInterval,
 ): PagedList<Item> {
   const { showToast } = useToast();
   const query = useInfiniteQuery<
@@ -40,6 +47,7 @@ export function usePagedList<Item>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: page => page.next_cursor,
+    refetchInterval,
   });
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],

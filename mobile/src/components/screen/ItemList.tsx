@@ -14,9 +14,12 @@ import { useRefreshControl } from './useRefreshControl';
 export interface ItemListProps<Item> {
   items: readonly Item[];
   getKey: (item: Item) => string;
-  renderItem: (item: Item) => ReactNode;
-  /** Rows share one card. Cards draw their own, in two columns where there is room. */
-  layout?: 'rows' | 'cards';
+  renderItem: (item: Item, index: number) => ReactNode;
+  /**
+   * Rows share one card, and so does a timeline, which has no dividers.
+   * Cards draw their own, in two columns where there is room.
+   */
+  layout?: 'rows' | 'timeline' | 'cards';
   header?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
@@ -42,10 +45,10 @@ export function ItemList<Item>({
   const refreshControl = useRefreshControl(onRefresh);
   const isGrid = layout === 'cards' && isWide;
 
-  function renderCard({ item }: ListRenderItemInfo<Item>): ReactElement {
+  function renderCard({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     return (
       <View style={[styles.card, isGrid && styles.gridCard]}>
-        {renderItem(item)}
+        {renderItem(item, index)}
       </View>
     );
   }
@@ -59,8 +62,8 @@ export function ItemList<Item>({
           index === items.length - 1 && styles.lastRow,
         ]}
       >
-        {index > 0 && <Divider />}
-        {renderItem(item)}
+        {layout === 'rows' && index > 0 && <Divider />}
+        {renderItem(item, index)}
       </View>
     );
   }
