@@ -49,14 +49,17 @@ export type TabParamList = Record<
   NavigatorScreenParams<TabStackParamList> | undefined
 >;
 
+/** What the scanner or an enrollment link gives a screen that has a code field. */
+export type CodeParams = { code?: string; scannerFailure?: ScannerFailure };
+
 export type RootStackParamList = {
-  Welcome: { scannerFailure: ScannerFailure } | undefined;
-  Scanner: undefined;
-  /** Without parameters: signing in again on the session's server. */
-  SignIn: { serverUrl: string; code: string | null } | undefined;
+  Welcome: CodeParams | undefined;
+  Scanner: { fallbackScreen: 'Welcome' | 'SignIn' | 'EnrollDevice' };
+  /** Without `serverUrl`: signing in again on the session's server. */
+  SignIn: (CodeParams & { serverUrl?: string }) | undefined;
   Consent: undefined;
   /** For an admin who signed in without enrolling. */
-  EnrollDevice: { code?: string; scannerFailure?: ScannerFailure } | undefined;
+  EnrollDevice: CodeParams | undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;
 };
 

@@ -1,11 +1,74 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { hasErrorCode, isSessionError } from '../../../api/ApiError';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { useSession, useSessionActions } from '../../../context/SessionContext';
+import { useToast } from '../../../context/ToastContext';
+import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { Introduction } from '../Introduction';
+import { ConsentDetails } from './ConsentDetails';
+import { ReplaceCodeSheet } from './ReplaceCodeSheet';
 
 export function ConsentScreen(): ReactNode {
+  const session = useSession();
+  const { acceptConsent, signOut } = useSessionActions();
+  const { showToast } = useToast();
+  const acceptance = useMutation({
+    mutationFn: acceptConsent,
+    onError(error) {
+      if (!hasErrorCode(error, 'invalid') && !isSessionError(error)) {
+        showToast({
+          message: getErrorMessage(error),
+          tone: 'error',
+          onRetry: submitConsent,
+        });
+      }
+    },
+  });
+  if (session.status !== 'awaiting_consent') {
+    throw new Error(
+      `Expected session status awaiting_consent, got ${session.status}`,
+    );
+  }
+  const { account, isLocationEnabled } = session;
+
+  function submitConsent(): void {
+    acceptance.mutate();
+  }
+
   return (
-    <Screen title="Consent">
-      <ScrollContent />
+    <Screen
+      title="Before you enroll"
+      width="text"
+      footer={
+        <ButtonRow>
+          <Button
+            label="Decline"
+            variant="secondary"
+            isDisabled={acceptance.isPending}
+            onPress={signOut}
+          />
+          <Button
+            label="Accept"
+            isLoading={acceptance.isPending}
+            onPress={submitConsent}
+          />
+        </ButtonRow>
+      }
+    >
+      <ScrollContent>
+        <Introduction
+          title={`${account.organisation.name} will manage this tablet`}
+          description={`It will be assigned to you, ${account.display_name}. Declining signs you out and collects nothing.`}
+        />
+        <ConsentDetails isLocationEnabled={isLocationEnabled} />
+      </ScrollContent>
+      {hasErrorCode(acceptance.error, 'invalid') && (
+        <ReplaceCodeSheet onClose={acceptance.reset} />
+      )}
     </Screen>
   );
 }

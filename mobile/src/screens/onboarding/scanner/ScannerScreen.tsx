@@ -1,11 +1,65 @@
-import type { ReactNode } from 'react';
-import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { useState, type ReactNode } from 'react';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useServices } from '../../../context/ServicesContext';
+import { useSession } from '../../../context/SessionContext';
+import type { OnboardingScreenProps } from '../../../navigation/routes';
+import type { ScannerFailure } from '../../../services/CodeScanner';
+import { resolveEnrollmentLink } from '../../../session/resolveEnrollmentLink';
+import { darkPalette } from '../../../theme';
+import { ScannerOverlay } from './ScannerOverlay';
 
-export function ScannerScreen(): ReactNode {
+export function ScannerScreen({
+  navigation,
+  route,
+}: OnboardingScreenProps<'Scanner'>): ReactNode {
+  const { CodeScanner, buildConfig, haptics } = useServices();
+  const session = useSession();
+  const [refusal, setRefusal] = useState<string | null>(null);
+
+  function handleScannedText(text: string): void {
+    // The camera keeps reporting a code while this screen closes.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    const resolution = resolveEnrollmentLink(
+      text,
+      session,
+      buildConfig.isHttpAllowed,
+    );
+    if ('refusal' in resolution) {
+      setRefusal(resolution.refusal);
+      return;
+    }
+    haptics.triggerFeedback('success');
+    if (session.status === 'signed_in') {
+      navigation.popTo('EnrollDevice', { code: resolution.link.code });
+    } else {
+      navigation.popTo('SignIn', resolution.link);
+    }
+  }
+
+  function openManualEntry(scannerFailure: ScannerFailure): void {
+    if (navigation.isFocused()) {
+      navigation.popTo(
+        route.params.fallbackScreen,
+        { scannerFailure },
+        { merge: true },
+      );
+    }
+  }
+
   return (
-    <Screen title="Scan enrollment code">
-      <ScrollContent />
-    </Screen>
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <CodeScanner
+        onCodeScanned={handleScannedText}
+        onUnavailable={openManualEntry}
+      />
+      <ScannerOverlay refusal={refusal} onClose={navigation.goBack} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: darkPalette.canvas },
+});

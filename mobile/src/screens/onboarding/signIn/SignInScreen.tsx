@@ -1,11 +1,60 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { AppText } from '../../../components/text/AppText';
+import { useSession, useSessionActions } from '../../../context/SessionContext';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import type { OnboardingScreenProps } from '../../../navigation/routes';
+import { BrandedLayout } from '../BrandedLayout';
+import { BrandHero } from '../BrandHero';
+import { Introduction } from '../Introduction';
+import { describeSignIn } from './describeSignIn';
+import { ServerCard } from './ServerCard';
+import { SignInForm } from './SignInForm';
 
-export function SignInScreen(): ReactNode {
+export function SignInScreen({
+  navigation,
+  route,
+}: OnboardingScreenProps<'SignIn'>): ReactNode {
+  const session = useSession();
+  const { signOut } = useSessionActions();
+  const { isWide, hasSidebar } = useWindowLayout();
+  const isReturning = session.status === 'sign_in_required';
+  const serverUrl =
+    route.params?.serverUrl ?? (isReturning ? session.serverUrl : null);
+  if (serverUrl === null) {
+    throw new Error(
+      `SignIn needs params.serverUrl when the session status is ${session.status}`,
+    );
+  }
+  const isEnrolled = isReturning && session.isEnrolled;
+  const openWelcome = isReturning ? signOut : navigation.goBack;
+
   return (
-    <Screen title="Sign in">
-      <ScrollContent />
-    </Screen>
+    <BrandedLayout>
+      <Screen title="Sign in" width="form">
+        <ScrollContent isCentered={isWide}>
+          {isWide && !hasSidebar && <BrandHero />}
+          <Introduction {...describeSignIn(session, route.params?.code)} />
+          <ServerCard
+            serverUrl={serverUrl}
+            onChange={isEnrolled ? undefined : openWelcome}
+          />
+          {/* The key clears a typed password when a link names another server. */}
+          <SignInForm
+            key={serverUrl}
+            serverUrl={serverUrl}
+            codeParams={route.params}
+            onScan={() =>
+              navigation.navigate('Scanner', { fallbackScreen: route.name })
+            }
+          />
+          <AppText variant="caption" color="muted" align="center">
+            Can’t sign in? Your IT administrator can reset your password or
+            reactivate your account.
+          </AppText>
+        </ScrollContent>
+      </Screen>
+    </BrandedLayout>
   );
 }

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Wordmark } from '../../components/brand/Wordmark';
+import { AppText } from '../../components/text/AppText';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { maxWidths, spacing } from '../../theme';
+import { SetupIllustration } from './SetupIllustration';
+
+const PHONE_ILLUSTRATION_WIDTH = 300;
+
+export function BrandHero(): ReactNode {
+  const { isNarrow, isWide, hasSidebar } = useWindowLayout();
+  return (
+    <View style={[styles.hero, isWide && styles.wideHero]}>
+      <Wordmark />
+      {!isNarrow && (
+        <SetupIllustration
+          width={isWide ? maxWidths.form : PHONE_ILLUSTRATION_WIDTH}
+        />
+      )}
+      {hasSidebar && (
+        <AppText
+          variant="row"
+          color="secondary"
+          align="center"
+          style={styles.tagline}
+        >
+          Wi-Fi, mail, VPN and certificates from your company, set up over the
+          air.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: spacing.lg },
+  wideHero: { gap: spacing.xxl + spacing.sm, paddingBottom: spacing.lg },
+  tagline: { maxWidth: maxWidths.dialog },
+});

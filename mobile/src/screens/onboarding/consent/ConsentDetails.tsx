@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { CardColumns } from '../../../components/cards/CardColumns';
+import { Icon } from '../../../components/icons/Icon';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { Banner } from '../../../components/status/Banner';
+import { listCollectedCategories, NEVER_COLLECTED } from './dataCategories';
+
+const BATTERY_WARNING = 'GPS in the background can drain the battery heavily.';
+
+export function ConsentDetails({
+  isLocationEnabled,
+}: {
+  isLocationEnabled: boolean;
+}): ReactNode {
+  return (
+    <>
+      {/* First on the screen, because Accept leads straight to the permission request. */}
+      {isLocationEnabled && (
+        <Banner
+          tone="warning"
+          icon="battery-half-outline"
+          title="Location uses the battery"
+          message={`${BATTERY_WARNING} After you accept, the tablet asks you to allow location.`}
+        />
+      )}
+      <CardColumns
+        left={
+          <RowGroup title="What is collected">
+            {listCollectedCategories(isLocationEnabled).map(category => (
+              <ListRow key={category.title} {...category} />
+            ))}
+          </RowGroup>
+        }
+        right={
+          <>
+            <RowGroup title="What Tabard never collects">
+              {NEVER_COLLECTED.map(title => (
+                <ListRow
+                  key={title}
+                  title={title}
+                  leading={<Icon name="eye-off-outline" color="muted" />}
+                />
+              ))}
+            </RowGroup>
+            {!isLocationEnabled && (
+              <Banner
+                tone="neutral"
+                icon="battery-half-outline"
+                title="Your company can turn on location"
+                message={`This code does not, and location needs your permission. ${BATTERY_WARNING}`}
+              />
+            )}
+          </>
+        }
+      />
+    </>
+  );
+}
