@@ -5,7 +5,7 @@ import { RowGroup } from '../rows/RowGroup';
 import { ScrollContent } from '../screen/ScrollContent';
 import { Sheet, type SheetProps } from './Sheet';
 
-interface MenuAction extends IconAction {
+export interface MenuAction extends IconAction {
   subtitle?: string;
   isDestructive?: boolean;
 }
