@@ -1,5 +1,6 @@
 import PgBoss from 'pg-boss';
 import type { ServerContext } from '../context';
+import { createTaskTracker } from './taskTracker';
 
 export interface ScheduledJob {
   name: string;
@@ -13,8 +14,10 @@ export async function startJobs(
   jobs: readonly ScheduledJob[],
 ): Promise<() => Promise<void>> {
   const { pool, logger } = context;
+  // boss.stop() resolves while a worker may still be fetching a job, which then runs and needs the pool.
+  const { trackTask, waitUntilIdle } = createTaskTracker();
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => pool.query(text, values) },
+    db: { executeSql: (text, values) => trackTask(pool.query(text, values)) },
   });
   boss.on('error', error => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
@@ -30,11 +33,14 @@ export async function startJobs(
     await boss.schedule(job.name, job.cron);
     await boss.send(job.name, {});
     await boss.work(job.name, () =>
-      job.run(context).catch((error: unknown) => {
+      trackTask(job.run(context)).catch((error: unknown) => {
         logger.error({ err: error, job: job.name }, 'Job failed');
         throw error;
       }),
     );
   }
-  return () => boss.stop();
+  return async () => {
+    await boss.stop();
+    await waitUntilIdle();
+  };
 }
