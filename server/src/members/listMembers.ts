@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { createPage, decodeCursor, nameCursorSchema } from '../http/pagination';
 import { matchSearchWords } from './matchSearchWords';
-import { selectMembers } from './selectMembers';
+import { countDevicesByMember, selectMembers } from './selectMembers';
 
 export async function listMembers(
   { db }: ServerContext,
@@ -29,8 +29,14 @@ export async function listMembers(
       sql<boolean>`(lower(display_name), user_id) > (${sortName}, ${userId})`,
     );
   }
-  return createPage(await query.execute(), limit, row => [
-    row.sort_name,
-    row.user_id,
-  ]);
+  const rows = await query.execute();
+  const deviceCounts = await countDevicesByMember(
+    db,
+    rows.map(row => row.user_id),
+  );
+  const members = rows.map(row => ({
+    ...row,
+    device_count: deviceCounts.get(row.user_id) ?? 0,
+  }));
+  return createPage(members, limit, row => [row.sort_name, row.user_id]);
 }

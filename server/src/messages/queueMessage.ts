@@ -4,9 +4,11 @@ import type { Session } from '../auth/Session';
 import { queueCommands } from '../commands/queueCommands';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
-import { incrementSyncVersion } from '../devices/incrementSyncVersion';
 
-/** `deviceIds` are active devices that the caller has locked. Returns the message's id. */
+/**
+ * `deviceIds` are active devices that the caller has locked. Returns the message's id.
+ * `sync_version` stays as it is: until the command is acked, every check-in returns the inbox.
+ */
 export async function queueMessage(
   transaction: DatabaseTransaction,
   session: Session,
@@ -31,6 +33,7 @@ export async function queueMessage(
     INSERT INTO message_recipients (enrollment_id, message_id)
     SELECT id, ${messageId} FROM enrollments
     WHERE ended_at IS NULL AND ${matchAnyId('device_id', deviceIds)}
+    ORDER BY id
   `.execute(transaction);
   await queueCommands(
     transaction,
@@ -38,6 +41,5 @@ export async function queueMessage(
     { type: 'message', issuedBy: session.userId, messageId },
     now,
   );
-  await incrementSyncVersion(transaction, deviceIds);
   return messageId;
 }
