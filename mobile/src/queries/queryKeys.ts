@@ -37,4 +37,8 @@ export const queryKeys = {
   sentMessageList: ['sentMessageList'],
   memberList: (search: string): QueryKey => ['memberList', search],
   alertList: ['alertList'],
+  manualSettings: (payloadId: string): QueryKey => [
+    'manualSettings',
+    payloadId,
+  ],
 };
