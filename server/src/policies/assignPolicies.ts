@@ -26,16 +26,30 @@ export async function lockPolicies(
   }
 }
 
-async function getPolicyName(
+interface ChangedAssignments {
+  type: 'policy_assigned' | 'policy_unassigned';
+  policyId: string;
+  rows: { device_id: string }[];
+}
+
+async function recordAssignmentEvents(
   transaction: DatabaseTransaction,
-  policyId: string,
-): Promise<string> {
+  { type, policyId, rows }: ChangedAssignments,
+  actorUserId: string | null,
+  now: Date,
+): Promise<void> {
   const { name } = await transaction
     .selectFrom('policies')
     .select('name')
     .where('id', '=', policyId)
     .executeTakeFirstOrThrow();
-  return name;
+  await recordDeviceEvent(
+    transaction,
+    rows.map(row => row.device_id),
+    { type, subject: name },
+    actorUserId,
+    now,
+  );
 }
 
 /** Returns the number of new assignments. The caller reconciles action items and recomputes compliance. */
@@ -54,13 +68,9 @@ export async function assignPolicies(
       ON CONFLICT DO NOTHING
       RETURNING device_id
     `.execute(transaction);
-    await recordDeviceEvent(
+    await recordAssignmentEvents(
       transaction,
-      rows.map(row => row.device_id),
-      {
-        type: 'policy_assigned',
-        subject: await getPolicyName(transaction, policyId),
-      },
+      { type: 'policy_assigned', policyId, rows },
       actorUserId,
       now,
     );
@@ -85,13 +95,9 @@ export async function unassignPolicies(
       .where('policy_id', '=', policyId)
       .returning('device_id')
       .execute();
-    await recordDeviceEvent(
+    await recordAssignmentEvents(
       transaction,
-      rows.map(row => row.device_id),
-      {
-        type: 'policy_unassigned',
-        subject: await getPolicyName(transaction, policyId),
-      },
+      { type: 'policy_unassigned', policyId, rows },
       actorUserId,
       now,
     );
