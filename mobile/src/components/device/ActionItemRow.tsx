@@ -25,7 +25,7 @@ const STATE_BADGES: Record<ActionState, StatusBadgeProps> = {
   cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'close-circle' },
 };
 
-const CONFIRMATION_LABELS: Record<ConfirmationSource, string> = {
+export const CONFIRMATION_LABELS: Record<ConfirmationSource, string> = {
   user: 'Confirmed by the user',
   system: 'Confirmed by the system',
 };

@@ -1,11 +1,32 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { CardColumns } from '../../../components/cards/CardColumns';
+import { AssignedPolicies } from '../../../components/device/AssignedPolicies';
+import { InventoryGroups } from '../../../components/device/InventoryGroups';
+import { useInventory } from '../../../hooks/agentHooks';
+import { AgentScreen } from '../AgentScreen';
+import { LocationRequestCard } from '../LocationRequestCard';
+import { DeviceSummary } from './DeviceSummary';
+import { EnrollmentGroup } from './EnrollmentGroup';
+import { VpnCard } from './VpnCard';
 
 export function DeviceScreen(): ReactNode {
+  const inventory = useInventory();
   return (
-    <Screen title="Device">
-      <ScrollContent />
-    </Screen>
+    <AgentScreen title="Device">
+      {({ device, policies, action_items: items }) => (
+        <>
+          <DeviceSummary name={device.name} />
+          <LocationRequestCard />
+          <VpnCard items={items} />
+          <InventoryGroups
+            device={{ ...device, ...inventory, name: device.name }}
+          />
+          <CardColumns
+            left={<AssignedPolicies policies={policies} />}
+            right={<EnrollmentGroup device={device} />}
+          />
+        </>
+      )}
+    </AgentScreen>
   );
 }

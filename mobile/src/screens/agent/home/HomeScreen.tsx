@@ -1,11 +1,25 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { AgentScreen } from '../AgentScreen';
+import { LocationRequestCard } from '../LocationRequestCard';
+import { CheckinCard } from './CheckinCard';
+import { HomeTiles } from './HomeTiles';
+import { StatusCard } from './StatusCard';
+import { UrgentBanners } from './UrgentBanners';
+import { WorkSetupGroup } from './WorkSetupGroup';
 
 export function HomeScreen(): ReactNode {
   return (
-    <Screen title="Home">
-      <ScrollContent />
-    </Screen>
+    <AgentScreen title="Home">
+      {view => (
+        <>
+          <UrgentBanners messages={view.messages} />
+          <LocationRequestCard />
+          <StatusCard device={view.device} items={view.action_items} />
+          <CheckinCard />
+          <HomeTiles usage={view.usage} />
+          <WorkSetupGroup items={view.action_items} />
+        </>
+      )}
+    </AgentScreen>
   );
 }

@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../../components/status/Banner';
+import { useAgentActions, useLocationStatus } from '../../hooks/agentHooks';
+import { BATTERY_WARNING } from '../../location/batteryWarning';
+import { ButtonCard } from './ButtonCard';
+
+/** Shown when a policy asks for location after enrollment: the battery warning precedes the system prompt. */
+export function LocationRequestCard(): ReactNode {
+  const locationStatus = useLocationStatus();
+  const { requestLocationPermission } = useAgentActions();
+  if (locationStatus !== 'needs_permission') {
+    return null;
+  }
+  return (
+    <ButtonCard
+      icon="location-outline"
+      title="Your company asks for this tablet's location"
+      subtitle="It is recorded even while Tabard is in the background."
+      button={{ label: 'Turn on location', onPress: requestLocationPermission }}
+    >
+      <Banner tone="warning" icon="battery-half" message={BATTERY_WARNING} />
+    </ButtonCard>
+  );
+}

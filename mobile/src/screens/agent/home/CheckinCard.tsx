@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { Banner } from '../../../components/status/Banner';
+import { useAgentActions, useSyncStatus } from '../../../hooks/agentHooks';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
+import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
+import { ButtonCard } from '../ButtonCard';
+
+export function CheckinCard(): ReactNode {
+  const { isSyncing, lastSyncedAt, nextRetryAt } = useSyncStatus();
+  const { checkIn } = useAgentActions();
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const reconnectHint = isOnline ? '' : ', or as soon as you reconnect';
+  return (
+    <ButtonCard
+      icon="sync-outline"
+      title="Last check-in"
+      subtitle={
+        lastSyncedAt === null
+          ? 'Not yet'
+          : formatRelativeTime(lastSyncedAt, nowMs)
+      }
+      button={{ label: 'Check in now', isLoading: isSyncing, onPress: checkIn }}
+    >
+      {nextRetryAt !== null && (
+        <Banner
+          tone="warning"
+          icon="time"
+          title="Check-in queued"
+          message={`Next retry in ${formatDuration(nowMs, nextRetryAt)}${reconnectHint}.`}
+        />
+      )}
+    </ButtonCard>
+  );
+}

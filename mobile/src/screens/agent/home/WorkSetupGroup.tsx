@@ -1,0 +1,27 @@
+import { PAYLOAD_TYPE_LABELS, type ActionItem } from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
+import { Icon } from '../../../components/icons/Icon';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowGroup } from '../../../components/rows/RowGroup';
+
+export function WorkSetupGroup({ items }: { items: ActionItem[] }): ReactNode {
+  const installedItems = items.filter(item => item.state === 'installed');
+  if (installedItems.length === 0) {
+    return null;
+  }
+  return (
+    <RowGroup title="Set up for work">
+      {installedItems.map(({ id, payload }) => (
+        <ListRow
+          key={id}
+          icon={PAYLOAD_ICONS[payload.type]}
+          title={PAYLOAD_TYPE_LABELS[payload.type]}
+          subtitle={payload.subject}
+          numberOfLines={1}
+          trailing={<Icon name="checkmark-circle" color="success" />}
+        />
+      ))}
+    </RowGroup>
+  );
+}
