@@ -6,7 +6,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { maxWidths, spacing } from '../../theme';
 import { SetupIllustration } from './SetupIllustration';
 
-const PHONE_ILLUSTRATION_WIDTH = 300;
+const ILLUSTRATION_WIDTHS = { phone: 320, tablet: 480 };
 
 export function BrandHero(): ReactNode {
   const { isNarrow, isWide, hasSidebar } = useWindowLayout();
@@ -15,7 +15,7 @@ export function BrandHero(): ReactNode {
       <Wordmark />
       {!isNarrow && (
         <SetupIllustration
-          width={isWide ? maxWidths.form : PHONE_ILLUSTRATION_WIDTH}
+          width={ILLUSTRATION_WIDTHS[isWide ? 'tablet' : 'phone']}
         />
       )}
       {hasSidebar && (

@@ -1,11 +1,62 @@
-import type { ReactNode } from 'react';
+import type { Member } from '@tabard/contract';
+import { useState, type ReactNode } from 'react';
+import { listMembers } from '../../../api/members';
+import { FloatingActionButton } from '../../../components/buttons/FloatingActionButton';
+import { SearchPill } from '../../../components/inputs/SearchPill';
+import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { NoMatchState } from '../../../components/states/NoMatchState';
+import { useApi, useSignedInSession } from '../../../context/SessionContext';
+import { useSearch } from '../../../hooks/useSearch';
+import { queryKeys } from '../../../queries/queryKeys';
+import { usePagedList } from '../../../queries/usePagedList';
+import { MemberActions } from './MemberActions';
+import { MemberRow } from './MemberRow';
+import { NewMemberSheet } from './NewMemberSheet';
 
 export function MembersScreen(): ReactNode {
+  const api = useApi();
+  const { account } = useSignedInSession();
+  const search = useSearch();
+  const list = usePagedList(queryKeys.memberList(search.term ?? ''), cursor =>
+    listMembers(api, { cursor, search: search.term }),
+  );
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   return (
-    <Screen title="Members">
-      <ScrollContent />
+    <Screen
+      title="Members"
+      floatingControls={
+        <>
+          <SearchPill label="Search members" search={search} />
+          <FloatingActionButton
+            label="New member"
+            onPress={() => setIsAdding(true)}
+          />
+        </>
+      }
+    >
+      <PagedItemList
+        list={list}
+        getKey={member => member.user_id}
+        renderItem={member => (
+          <MemberRow
+            member={member}
+            isCurrentUser={member.user_id === account.user_id}
+            onPress={setSelectedMember}
+          />
+        )}
+        // The signed-in admin is a member, so only a search can empty the list.
+        emptyState={<NoMatchState onClear={() => search.setText('')} />}
+      />
+      {isAdding && <NewMemberSheet onClose={() => setIsAdding(false)} />}
+      {selectedMember && (
+        <MemberActions
+          member={selectedMember}
+          isCurrentUser={selectedMember.user_id === account.user_id}
+          onClose={() => setSelectedMember(null)}
+        />
+      )}
     </Screen>
   );
 }

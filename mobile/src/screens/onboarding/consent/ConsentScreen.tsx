@@ -1,13 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { hasErrorCode, isSessionError } from '../../../api/ApiError';
+import { hasErrorCode } from '../../../api/ApiError';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { useSession, useSessionActions } from '../../../context/SessionContext';
-import { useToast } from '../../../context/ToastContext';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { useErrorToast } from '../../../hooks/useErrorToast';
 import { Introduction } from '../Introduction';
 import { ConsentDetails } from './ConsentDetails';
 import { ReplaceCodeSheet } from './ReplaceCodeSheet';
@@ -15,16 +14,12 @@ import { ReplaceCodeSheet } from './ReplaceCodeSheet';
 export function ConsentScreen(): ReactNode {
   const session = useSession();
   const { acceptConsent, signOut } = useSessionActions();
-  const { showToast } = useToast();
+  const showError = useErrorToast();
   const acceptance = useMutation({
     mutationFn: acceptConsent,
     onError(error) {
-      if (!hasErrorCode(error, 'invalid') && !isSessionError(error)) {
-        showToast({
-          message: getErrorMessage(error),
-          tone: 'error',
-          onRetry: submitConsent,
-        });
+      if (!hasErrorCode(error, 'invalid')) {
+        showError(error, submitConsent);
       }
     },
   });

@@ -15,8 +15,8 @@ import { BrandHero } from '../BrandHero';
 import { codeFormSchema } from '../codeFormSchema';
 import { EnrollmentCodeField } from '../EnrollmentCodeField';
 import { Introduction } from '../Introduction';
-import { useCodeParams } from '../useCodeParams';
 import { OrDivider } from '../OrDivider';
+import { useCodeParams } from '../useCodeParams';
 
 export function WelcomeScreen({
   navigation,

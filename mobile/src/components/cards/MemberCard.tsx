@@ -1,0 +1,28 @@
+import type { Member } from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { ROLE_LABELS } from '../../utils/roleLabels';
+import { Avatar } from '../icons/Avatar';
+import { ListRow } from '../rows/ListRow';
+import { RowGroup } from '../rows/RowGroup';
+import { ValueRow } from '../rows/ValueRow';
+
+interface MemberCardProps {
+  member: Pick<Member, 'display_name' | 'email' | 'role'>;
+  /** Further rows. */
+  children?: ReactNode;
+}
+
+export function MemberCard({ member, children }: MemberCardProps): ReactNode {
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<Avatar name={member.display_name} size={56} />}
+        title={member.display_name}
+        subtitle={member.email}
+        isEmphasized
+      />
+      <ValueRow label="Role" value={ROLE_LABELS[member.role]} />
+      {children}
+    </RowGroup>
+  );
+}

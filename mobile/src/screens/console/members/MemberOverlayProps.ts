@@ -1,0 +1,6 @@
+import type { Member } from '@tabard/contract';
+
+export interface MemberOverlayProps {
+  member: Member;
+  onClose: () => void;
+}

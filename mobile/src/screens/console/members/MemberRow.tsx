@@ -1,0 +1,72 @@
+import type { Member } from '@tabard/contract';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/icons/Avatar';
+import { ListRow } from '../../../components/rows/ListRow';
+import { StatusBadge } from '../../../components/status/StatusBadge';
+import { AppText } from '../../../components/text/AppText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatNumber';
+import { ROLE_LABELS } from '../../../utils/roleLabels';
+
+interface MemberRowProps {
+  member: Member;
+  isCurrentUser: boolean;
+  onPress: (member: Member) => void;
+}
+
+/** Only the exceptions get a badge, so that they stand out in a long list. */
+function AccessLabel({ member }: { member: Member }): ReactNode {
+  if (!member.is_active) {
+    return <StatusBadge label="Deactivated" tone="neutral" icon="ban" />;
+  }
+  if (member.role === 'admin') {
+    return <StatusBadge label={ROLE_LABELS.admin} tone="info" icon="shield" />;
+  }
+  return (
+    <AppText variant="caption" color="secondary">
+      {ROLE_LABELS.employee}
+    </AppText>
+  );
+}
+
+export const MemberRow = memo(function MemberRowView({
+  member,
+  isCurrentUser,
+  onPress,
+}: MemberRowProps): ReactNode {
+  const { isWide } = useWindowLayout();
+  const cells = [
+    <AccessLabel key="access" member={member} />,
+    <AppText key="devices" variant="caption" color="muted">
+      {member.device_count === 0
+        ? 'No devices'
+        : formatCount(member.device_count, 'device')}
+    </AppText>,
+  ];
+  return (
+    <ListRow
+      leading={<Avatar name={member.display_name} />}
+      title={
+        isCurrentUser ? `${member.display_name} (you)` : member.display_name
+      }
+      subtitle={member.email}
+      numberOfLines={1}
+      isEmphasized
+      columns={isWide ? cells : undefined}
+      onPress={() => onPress(member)}
+    >
+      {!isWide && <View style={styles.cells}>{cells}</View>}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  cells: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+});
