@@ -1,0 +1,72 @@
+import { commandStateSchema, type CommandState } from '@tabard/contract';
+import { useState, type ReactNode } from 'react';
+import { Chip } from '../../../../components/inputs/Chip';
+import { ChipRow } from '../../../../components/inputs/ChipRow';
+import type { Option } from '../../../../components/inputs/Option';
+import { EmptyState } from '../../../../components/states/EmptyState';
+import type { ListSegmentProps } from '../DeviceSectionProps';
+import { TimelineList } from '../timeline/TimelineList';
+import { CommandEntry } from './CommandEntry';
+import { COMMAND_STATE_BADGES } from './describeCommand';
+import { useCommandList } from './useCommandList';
+
+const STATE_OPTIONS: Option<CommandState | undefined>[] = [
+  { value: undefined, label: 'All' },
+  ...commandStateSchema.options.map(state => ({
+    value: state,
+    label: COMMAND_STATE_BADGES[state].label,
+  })),
+];
+
+export function CommandsSegment({
+  device,
+  header,
+  onRefreshHeader,
+}: ListSegmentProps): ReactNode {
+  const [state, setState] = useState<CommandState>();
+  const list = useCommandList(device.id, state);
+  const emptyState = state ? (
+    <EmptyState
+      icon="funnel-outline"
+      title={`No ${COMMAND_STATE_BADGES[state].label.toLowerCase()} commands`}
+      description="None of this tablet's commands is in that state."
+      action={{ label: 'Show all', onPress: () => setState(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      icon="paper-plane-outline"
+      title="No commands yet"
+      description="Messages and requests for this tablet appear here, with who sent them and what came of them."
+    />
+  );
+  return (
+    <TimelineList
+      list={list}
+      header={
+        <>
+          {header}
+          <ChipRow>
+            {STATE_OPTIONS.map(({ value, label }) => (
+              <Chip
+                key={label}
+                role="radio"
+                label={label}
+                isSelected={value === state}
+                onPress={() => setState(value)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+      onRefreshHeader={onRefreshHeader}
+      getTimestamp={command => command.created_at}
+      renderEntry={command => (
+        <CommandEntry
+          command={command}
+          isDeviceRetired={device.status === 'retired'}
+        />
+      )}
+      emptyState={emptyState}
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../../components/buttons/Button';
+import { ButtonRow } from '../../../../components/buttons/ButtonRow';
+import { Card } from '../../../../components/cards/Card';
+import { Banner } from '../../../../components/status/Banner';
+import { CancelCommandButton } from '../commands/CancelCommandButton';
+import { useCommandList } from '../commands/useCommandList';
+import type { DeviceSectionProps } from '../DeviceSectionProps';
+
+export function QueuedRetirementCard({
+  device,
+  onOpenOverlay,
+}: DeviceSectionProps): ReactNode {
+  const queuedCommands = useCommandList(device.id, 'queued').items;
+  const retireCommand = queuedCommands.find(
+    command => command.type === 'retire',
+  );
+  return (
+    <Card>
+      <Banner
+        tone="warning"
+        icon="hourglass-outline"
+        title="Retirement is queued"
+        message="The tablet retires at its next check-in. If it is lost, retire it now."
+      />
+      <ButtonRow>
+        {retireCommand && (
+          <CancelCommandButton label="Keep enrolled" command={retireCommand} />
+        )}
+        <Button
+          label="Retire now"
+          variant="destructive"
+          isCompact
+          onPress={() => onOpenOverlay('retire')}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

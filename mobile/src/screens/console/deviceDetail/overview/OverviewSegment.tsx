@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { Button } from '../../../../components/buttons/Button';
+import { CardColumns } from '../../../../components/cards/CardColumns';
+import { Section } from '../../../../components/cards/Section';
+import { AssignedPolicies } from '../../../../components/device/AssignedPolicies';
+import { UsageCards } from '../../../../components/device/UsageCards';
+import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import type { DeviceSectionProps } from '../DeviceSectionProps';
+import { LocationSection } from './LocationSection';
+import { ProfileGroup } from './ProfileGroup';
+import { ReasonGroup } from './ReasonGroup';
+import { WarningGroup } from './WarningGroup';
+
+export function OverviewSegment({
+  device,
+  onOpenOverlay,
+}: DeviceSectionProps): ReactNode {
+  const navigation = useAppNavigation();
+  const isManaged = device.status !== 'retired';
+  return (
+    <CardColumns
+      left={
+        <>
+          {isManaged && <ReasonGroup reasons={device.compliance_details} />}
+          {device.warnings.length > 0 && (
+            <WarningGroup device={device} onOpenOverlay={onOpenOverlay} />
+          )}
+          {device.action_items.length > 0 && (
+            <ProfileGroup items={device.action_items} />
+          )}
+          <AssignedPolicies
+            policies={device.policies}
+            onPolicyPress={policyId =>
+              navigation.push('PolicyEditor', { policyId })
+            }
+          />
+        </>
+      }
+      right={
+        <>
+          <LocationSection device={device} />
+          <Section title="Data use">
+            <UsageCards usage={device.usage} policies={device.policies} />
+            {isManaged && (
+              <Button
+                label="Enter data use"
+                variant="secondary"
+                icon="create-outline"
+                onPress={() => onOpenOverlay('enterUsage')}
+              />
+            )}
+          </Section>
+        </>
+      }
+    />
+  );
+}

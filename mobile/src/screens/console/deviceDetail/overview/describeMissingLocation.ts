@@ -1,0 +1,36 @@
+import { LOCATION_DENIED_LABEL, type Device } from '@tabard/contract';
+
+export function describeMissingLocation(device: Device): {
+  title: string;
+  subtitle: string;
+} {
+  if (device.status === 'retired') {
+    return {
+      title: 'Location is off',
+      subtitle: 'A retired tablet does not report its location.',
+    };
+  }
+  if (!device.location_enabled) {
+    return {
+      title: 'Location is off',
+      subtitle: 'Assign a policy that reports location to turn it on.',
+    };
+  }
+  switch (device.location_permission) {
+    case 'denied':
+      return {
+        title: LOCATION_DENIED_LABEL,
+        subtitle: "The user can allow it in the tablet's settings.",
+      };
+    case 'undetermined':
+      return {
+        title: 'Waiting for permission',
+        subtitle: 'The user has not allowed location access yet.',
+      };
+    case 'granted':
+      return {
+        title: 'No location yet',
+        subtitle: 'It arrives with the next check-in.',
+      };
+  }
+}

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconName } from '../../../../components/icons/Icon';
+import { IconTile } from '../../../../components/icons/IconTile';
+import {
+  StatusBadge,
+  type StatusBadgeProps,
+} from '../../../../components/status/StatusBadge';
+import { AppText } from '../../../../components/text/AppText';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
+import { spacing, type Tone } from '../../../../theme';
+
+export const MARKER_SIZE = 34;
+
+export interface EntrySummary {
+  icon: IconName;
+  tone?: Tone;
+  title: string;
+}
+
+interface TimelineEntryProps extends EntrySummary {
+  caption: string;
+  badge?: StatusBadgeProps;
+  /** Below the summary, or beside it in a wide window. */
+  children?: ReactNode;
+}
+
+export function TimelineEntry({
+  icon,
+  tone,
+  title,
+  caption,
+  badge,
+  children,
+}: TimelineEntryProps): ReactNode {
+  const { isWide } = useWindowLayout();
+  return (
+    <View style={styles.entry}>
+      <IconTile icon={icon} tone={tone} size={MARKER_SIZE} />
+      <View style={[styles.content, isWide && styles.columns]}>
+        <View style={isWide && styles.column}>
+          <View style={styles.titleLine}>
+            <AppText variant="row" style={styles.title}>
+              {title}
+            </AppText>
+            {badge && <StatusBadge {...badge} />}
+          </View>
+          <AppText variant="caption" color="muted">
+            {caption}
+          </AppText>
+        </View>
+        {Boolean(children) && (
+          <View style={[styles.details, isWide && styles.column]}>
+            {children}
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', gap: spacing.md },
+  content: { flex: 1, gap: spacing.sm },
+  columns: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  title: { maxWidth: '100%' },
+  details: { gap: spacing.sm },
+});
