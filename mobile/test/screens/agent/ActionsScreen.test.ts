@@ -1,0 +1,49 @@
+import type { ActionItem } from '@tabard/contract';
+import { screen } from '@testing-library/react-native';
+import { buildActionItem } from '../../support/builders';
+import { pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+import { actAndFlush } from '../../support/renderOnTablet';
+
+jest.useFakeTimers();
+
+async function openActions(items: ActionItem[]) {
+  const app = await renderApp({ view: { action_items: items } });
+  await pressControl('tab', /^Actions/);
+  return app;
+}
+
+it('says that there is nothing to install', async () => {
+  await openActions([]);
+
+  expect(screen.getByText('Nothing to install.')).toBeOnTheScreen();
+});
+
+it('lists installed items below the open ones', async () => {
+  await openActions([
+    buildActionItem({ state: 'installed', confirmed_by: 'system' }),
+    buildActionItem({ state: 'failed', failure_reason: 'hash_mismatch' }),
+  ]);
+
+  const rows = screen.getAllByRole('button', { name: /Wi-Fi profile/ });
+  expect(rows[0]).toHaveTextContent(/File damaged, retry/);
+  expect(rows[1]).toHaveTextContent(/Confirmed by the system/);
+});
+
+it.each([
+  ['pending', true],
+  ['downloaded', true],
+  ['failed', true],
+  ['awaiting_confirmation', false],
+] as const)(
+  'offline, sets disabled on a %s item to %s',
+  async (state, disabled) => {
+    const { services } = await openActions([buildActionItem({ state })]);
+
+    await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+    expect(
+      screen.getByRole('button', { name: /Wi-Fi profile/, disabled }),
+    ).toBeOnTheScreen();
+  },
+);

@@ -1,0 +1,153 @@
+import type { ActionItem, DeviceView } from '@tabard/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildActionItem,
+  buildAssignedPolicy,
+  buildPayload,
+} from '../../support/builders';
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+import { returnToApp } from '../../support/returnToApp';
+
+jest.useFakeTimers();
+
+async function openDevice(view: Partial<DeviceView> = {}) {
+  const app = await renderApp({ view });
+  await pressControl('tab', 'Device');
+  return app;
+}
+
+it('shows the latest inventory after an unchanged check-in', async () => {
+  const { services } = await openDevice();
+  services.inventoryCollector.inventory.storage_free_mb = 12_500;
+
+  await returnToApp();
+
+  expect(screen.getByText('12.5 GB free of 64 GB')).toBeOnTheScreen();
+});
+
+it('lists what a policy requires', async () => {
+  const policy = buildAssignedPolicy({
+    passcode_required: true,
+    min_passcode_len: 8,
+    wifi: { ssid: 'Depot', security: 'WPA2', has_password: true },
+  });
+
+  await openDevice({ policies: [policy] });
+
+  expect(screen.getByText('At least 8 characters')).toBeOnTheScreen();
+  expect(screen.getByText('Depot')).toBeOnTheScreen();
+});
+
+it('names the policy that the strictest value comes from', async () => {
+  await openDevice({
+    policies: [
+      buildAssignedPolicy({ name: 'Vans', home_limit_mb: 500 }),
+      buildAssignedPolicy({ name: 'Standard', home_limit_mb: 5000 }),
+    ],
+  });
+
+  expect(screen.getByText('From Vans')).toBeOnTheScreen();
+});
+
+describe('denied location', () => {
+  async function denyLocation() {
+    const { services } = await openDevice({
+      policies: [buildAssignedPolicy({ location_interval_min: 15 })],
+    });
+    services.locationTracker.isPermissionGranted = false;
+    await pressButton('Turn on location');
+    return services.locationTracker;
+  }
+
+  it('links to system settings', async () => {
+    const locationTracker = await denyLocation();
+
+    await pressButton(/Location off – permission denied/);
+
+    expect(locationTracker.settingsOpenCount).toBe(1);
+  });
+
+  it('turns on once it is granted in system settings', async () => {
+    const locationTracker = await denyLocation();
+    locationTracker.isPermissionGranted = true;
+
+    await returnToApp();
+
+    expect(screen.getByText('Location reporting on')).toBeOnTheScreen();
+  });
+});
+
+describe('VPN', () => {
+  function buildVpnItem(subject: string, overrides: Partial<ActionItem> = {}) {
+    return buildActionItem({
+      state: 'installed',
+      confirmed_by: 'system',
+      payload: buildPayload({ platform: 'android', type: 'vpn', subject }),
+      ...overrides,
+    });
+  }
+
+  it.each([
+    ['Connect', true],
+    ['Disconnect', false],
+  ])('passes "%s" to the system', async (label, isConnectionExpected) => {
+    const { services } = await openDevice({
+      action_items: [buildVpnItem('vpn.example.com')],
+    });
+    services.payloadInstaller.isVpnConnected = !isConnectionExpected;
+
+    await pressButton(label);
+
+    expect(services.payloadInstaller.isVpnConnected).toBe(isConnectionExpected);
+  });
+
+  it('names the VPN that was installed last', async () => {
+    await openDevice({
+      action_items: [
+        buildVpnItem('old.example.com', { updated_at: '2026-03-01T00:00:00Z' }),
+        buildVpnItem('new.example.com', { updated_at: '2026-03-02T00:00:00Z' }),
+      ],
+    });
+
+    expect(screen.getByText('new.example.com')).toBeOnTheScreen();
+  });
+
+  it('has no controls for a VPN that the user set up in Settings', async () => {
+    await openDevice({
+      action_items: [buildVpnItem('vpn.example.com', { confirmed_by: 'user' })],
+    });
+
+    expect(screen.queryByText('Connect')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Unenroll', () => {
+  it('shows the requested state once the request is sent', async () => {
+    await openDevice();
+    await pressButton(/Unenroll/);
+
+    await pressButton('Send request');
+
+    expect(screen.getByText('Unenroll requested')).toBeOnTheScreen();
+  });
+
+  it('sends nothing when the dialog is cancelled', async () => {
+    const { server } = await openDevice();
+    await pressButton(/Unenroll/);
+
+    await pressButton('Cancel');
+
+    expect(server.getRequests('POST /unenroll-request')).toEqual([]);
+  });
+
+  it('shows a server error in the dialog', async () => {
+    const { server } = await openDevice();
+    server.setFault('POST /unenroll-request', 500);
+    await pressButton(/Unenroll/);
+
+    await pressButton('Send request');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/server had a problem/);
+  });
+});

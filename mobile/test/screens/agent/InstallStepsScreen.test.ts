@@ -1,0 +1,181 @@
+import { screen } from '@testing-library/react-native';
+import {
+  createTabletWithItem,
+  ITEM_NAME,
+  openItem,
+} from '../../support/installSteps';
+import { pressButton, pressControl } from '../../support/interactions';
+import { offerPayload } from '../../support/payloads';
+import { actAndFlush } from '../../support/renderOnTablet';
+import { returnToApp } from '../../support/returnToApp';
+import { silenceWarnings } from '../../support/silenceWarnings';
+
+jest.useFakeTimers();
+
+const FILE_ROUTE = 'GET /payloads/:id/file';
+
+describe('a verified iPadOS profile', () => {
+  it('opens its short-lived URL and awaits confirmation', async () => {
+    const { item, ...tablet } = await createTabletWithItem();
+
+    const { server, services } = await openItem(tablet);
+
+    expect(services.payloadInstaller.openedProfileUrls).toEqual([
+      `${server.url}/downloads/${item.payload.id}`,
+    ]);
+    expect(item.state).toBe('awaiting_confirmation');
+    expect(screen.getByText('Awaiting confirmation')).toBeOnTheScreen();
+  });
+
+  it('leaves no file on disk', async () => {
+    const { services } = await openItem(await createTabletWithItem());
+
+    expect(services.fileDownloader.files.size).toBe(0);
+  });
+
+  it('is installed when the user confirms it', async () => {
+    const { item, ...tablet } = await createTabletWithItem();
+    await openItem(tablet);
+
+    await pressButton('I installed it');
+
+    expect(item).toMatchObject({ state: 'installed', confirmed_by: 'user' });
+  });
+
+  it('is handed off again on "Try again"', async () => {
+    const { services } = await openItem(await createTabletWithItem());
+
+    await pressButton('Try again');
+
+    expect(services.payloadInstaller.openedProfileUrls).toHaveLength(2);
+  });
+
+  it('shows its steps after a restart without another download', async () => {
+    const { server, restartApp } = await openItem(await createTabletWithItem());
+
+    await restartApp();
+    await pressControl('tab', /^Actions/);
+    await pressButton(ITEM_NAME);
+
+    expect(screen.getByText(/tap Profile Downloaded/)).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'I installed it' }),
+    ).toBeEnabled();
+    expect(server.getRequests(FILE_ROUTE)).toHaveLength(1);
+  });
+
+  it('sends an offline confirmation on reconnect', async () => {
+    const { item, ...tablet } = await createTabletWithItem();
+    const { services } = await openItem(tablet);
+    await actAndFlush(() => services.networkMonitor.setOnline(false));
+    await pressButton('I installed it');
+
+    await actAndFlush(() => services.networkMonitor.setOnline(true));
+
+    expect(item.state).toBe('installed');
+  });
+
+  it('leads to the next open item', async () => {
+    const tablet = await createTabletWithItem();
+    const nextItem = offerPayload(tablet.server, 'next file');
+    await openItem(tablet);
+    await pressButton('I installed it');
+
+    await pressButton('Install next');
+
+    expect(nextItem.state).toBe('awaiting_confirmation');
+  });
+});
+
+describe('a hash mismatch', () => {
+  async function openDamagedItem() {
+    const { item, ...tablet } = await createTabletWithItem({}, 'intact');
+    tablet.server.state.payloadFiles.set(item.payload.id, 'damaged');
+    return { item, ...(await openItem(tablet)) };
+  }
+
+  it('fails the item', async () => {
+    const { item } = await openDamagedItem();
+
+    expect(item).toMatchObject({
+      state: 'failed',
+      failure_reason: 'hash_mismatch',
+    });
+    expect(screen.getByText('File damaged, retry')).toBeOnTheScreen();
+  });
+
+  it('deletes the file without a hand-off', async () => {
+    const { services } = await openDamagedItem();
+
+    expect(services.fileDownloader.files.size).toBe(0);
+    expect(services.payloadInstaller.openedProfileUrls).toEqual([]);
+  });
+
+  it('is cleared by a retry that downloads the intact file', async () => {
+    const { item, server } = await openDamagedItem();
+    server.state.payloadFiles.set(item.payload.id, 'intact');
+
+    await pressButton('Try again');
+
+    expect(item.state).toBe('awaiting_confirmation');
+  });
+});
+
+it.each([
+  [FILE_ROUTE, 500],
+  [FILE_ROUTE, 'timeout'],
+  [FILE_ROUTE, 'captive_portal'],
+  ['POST /payloads/:id/download-url', 'timeout'],
+] as const)(
+  'leaves the item pending when %s fails with %s',
+  async (route, fault) => {
+    const { item, ...tablet } = await createTabletWithItem();
+    tablet.server.setFault(route, fault);
+
+    await openItem(tablet);
+
+    expect(item.state).toBe('pending');
+    expect(screen.getByText('The download did not finish')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Try again' })).toBeEnabled();
+  },
+);
+
+it('skips the hand-off when the user leaves during the download', async () => {
+  const { item, ...tablet } = await createTabletWithItem();
+  const releaseResponses = tablet.server.holdResponses(FILE_ROUTE);
+  const { services } = await openItem(tablet);
+  await pressButton('Back');
+
+  await actAndFlush(releaseResponses);
+
+  expect(services.payloadInstaller.openedProfileUrls).toEqual([]);
+  expect(item.state).toBe('pending');
+});
+
+it('says so when the item is cancelled while its steps are open', async () => {
+  const { server } = await openItem(await createTabletWithItem());
+  server.state.view.action_items = [];
+
+  await returnToApp();
+
+  expect(screen.getByText('This item was cancelled')).toBeOnTheScreen();
+  expect(screen.queryByText('I installed it')).not.toBeOnTheScreen();
+});
+
+describe('an installer that rejects', () => {
+  silenceWarnings();
+
+  it('fails the item', async () => {
+    const { item, ...tablet } = await createTabletWithItem();
+    jest
+      .spyOn(tablet.services.payloadInstaller, 'openProfileUrl')
+      .mockRejectedValue(new Error('Unable to open URL'));
+
+    await openItem(tablet);
+
+    expect(item).toMatchObject({
+      state: 'failed',
+      failure_reason: 'install_failed',
+    });
+  });
+});

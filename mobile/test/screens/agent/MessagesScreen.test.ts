@@ -1,0 +1,88 @@
+import type { InboxMessage } from '@tabard/contract';
+import { screen } from '@testing-library/react-native';
+import {
+  buildInboxMessage,
+  generateId,
+  TIMESTAMP,
+} from '../../support/builders';
+import { pressButton, pressControl } from '../../support/interactions';
+import { renderApp } from '../../support/renderApp';
+import { actAndFlush } from '../../support/renderOnTablet';
+
+jest.useFakeTimers();
+
+async function openInbox(messages: InboxMessage[]) {
+  const app = await renderApp({ view: { messages } });
+  await pressControl('tab', /^Messages/);
+  return app;
+}
+
+it('says that there are no messages', async () => {
+  await openInbox([]);
+
+  expect(
+    screen.getByText('No messages from your company yet.'),
+  ).toBeOnTheScreen();
+});
+
+it('marks only unread messages with a dot', async () => {
+  await openInbox([
+    buildInboxMessage(),
+    buildInboxMessage({ read_at: TIMESTAMP }),
+  ]);
+
+  expect(screen.getAllByRole('img', { name: 'Unread' })).toHaveLength(1);
+});
+
+it('shows the whole body in the reading view', async () => {
+  await openInbox([buildInboxMessage({ body: 'First line\nSecond line' })]);
+
+  await pressButton(/First line/);
+
+  expect(screen.getByText(/Second line/)).toBeOnTheScreen();
+});
+
+it('sets read_at when a message is opened', async () => {
+  const message = buildInboxMessage({ title: 'Stocktake' });
+  await openInbox([message]);
+
+  await pressButton(/Stocktake/);
+
+  expect(message.read_at).not.toBeNull();
+});
+
+it('removes the dot of a message that is read offline', async () => {
+  const { services } = await openInbox([
+    buildInboxMessage({ title: 'Stocktake' }),
+  ]);
+  await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+  await pressButton(/Stocktake/);
+  await pressButton('Back');
+
+  expect(screen.queryByRole('img', { name: 'Unread' })).not.toBeOnTheScreen();
+});
+
+it('explains a notification whose message is not in the inbox', async () => {
+  const { services } = await renderApp();
+
+  await actAndFlush(() =>
+    services.notifier.pressNotification({
+      screen: 'message',
+      messageId: generateId(),
+    }),
+  );
+
+  expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
+});
+
+it('virtualizes 1,000 messages', async () => {
+  const messages = Array.from({ length: 1000 }, () =>
+    buildInboxMessage({ title: 'Stocktake' }),
+  );
+
+  await openInbox(messages);
+  await actAndFlush(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.getAllByText('Stocktake').length).toBeLessThan(50);
+});

@@ -1,0 +1,10 @@
+import { setAppState } from './appState';
+import { actAndFlush } from './renderOnTablet';
+
+/** Moves the app to the background and back, which starts a check-in. */
+export function returnToApp() {
+  return actAndFlush(() => {
+    setAppState('background');
+    setAppState('active');
+  });
+}
