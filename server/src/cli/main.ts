@@ -12,6 +12,13 @@ function convertApiError({ body }: ApiError): OperatorError {
   return new OperatorError(messages.join('. '));
 }
 
+// A reader such as `head` closes the pipe before a dry run has printed every row.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') {
+    exitWithError(error);
+  }
+});
+
 const program = new Command('npm run cli --').description(
   'Administer a Tabard server. The commands read the same environment variables as the server. A password comes from a hidden prompt, or from standard input when that is piped.',
 );

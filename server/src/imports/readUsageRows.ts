@@ -61,7 +61,7 @@ async function findDevicesBySerial(
 }
 
 function describeUnknownSerial(serial: string): string {
-  const message = `serial "${serial}" matches no device`;
+  const message = `serial ${JSON.stringify(serial)} matches no device`;
   return SCIENTIFIC_NOTATION_PATTERN.test(serial)
     ? `${message}: a spreadsheet has rounded it. Format the column as text and enter the serial again`
     : message;

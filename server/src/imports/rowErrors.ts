@@ -33,7 +33,7 @@ export function findDuplicateRows<ColumnName extends string>(
     }
     return {
       lineNumber: row.lineNumber,
-      message: `${columnName} "${row[columnName]}" is already on line ${firstLineNumber}`,
+      message: `${columnName} ${JSON.stringify(row[columnName])} is already on line ${firstLineNumber}`,
     };
   });
 }
