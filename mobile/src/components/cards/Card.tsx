@@ -14,6 +14,8 @@ interface CardProps {
   trailing?: ReactNode;
   /** Makes the whole card one button, so it must not contain another. */
   onPress?: () => void;
+  /** Fills the height of its line in a `TileRow`. */
+  isStretched?: boolean;
   children?: ReactNode;
 }
 
@@ -23,11 +25,15 @@ export function Card({
   icon,
   trailing,
   onPress,
+  isStretched,
   children,
 }: CardProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <Touchable onPress={onPress} style={styles.card}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.card, isStretched && styles.stretched]}
+    >
       {title !== undefined && (
         <View style={styles.header}>
           {icon && <IconTile icon={icon} />}
@@ -57,6 +63,7 @@ function createStyles(palette: Palette) {
       padding: spacing.lg,
       gap: spacing.cardGap,
     },
+    stretched: { flexGrow: 1 },
     header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     titles: { flex: 1 },
   });
