@@ -1,19 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
-import { StyleSheet, type TextInputProps } from 'react-native';
 import { AppText } from '../components/text/AppText';
 import { formatNumber } from '../utils/formatNumber';
 import { TextField, type TextFieldProps } from './TextField';
-
-const styles = StyleSheet.create({
-  multilineInput: { minHeight: 132, maxHeight: 240, textAlignVertical: 'top' },
-});
-
-const MULTILINE_PROPS: TextInputProps = {
-  enterKeyHint: 'enter',
-  submitBehavior: 'newline',
-  style: styles.multilineInput,
-};
 
 /** Shows "12 / 80". Longer text is left for the schema to refuse, so that a paste is never cut. */
 export function CountedTextField<Values extends FieldValues, Output>({
@@ -24,7 +13,6 @@ export function CountedTextField<Values extends FieldValues, Output>({
     useWatch({ control: fieldProps.form.control, name: fieldProps.name }) ?? '';
   return (
     <TextField
-      {...(fieldProps.multiline && MULTILINE_PROPS)}
       {...fieldProps}
       counter={
         <AppText

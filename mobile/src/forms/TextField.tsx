@@ -10,6 +10,11 @@ import { radii, sizes, spacing, useStyles, type Palette } from '../theme';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './FieldProps';
 
+const MULTILINE_PROPS: TextInputProps = {
+  enterKeyHint: 'enter',
+  submitBehavior: 'newline',
+};
+
 /** Input props override the form's binding: pass `value` and `onChangeText` to convert or mask text. */
 export interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, TextInputProps {
@@ -55,9 +60,11 @@ export function TextField<Values extends FieldValues, Output>({
           onSubmitEditing={() =>
             nextField ? form.setFocus(nextField) : onSubmit?.()
           }
+          {...(inputProps.multiline && MULTILINE_PROPS)}
           {...inputProps}
           style={[
             styles.input,
+            inputProps.multiline && styles.multilineInput,
             fieldState.invalid && styles.invalidInput,
             Boolean(accessory) && styles.inputWithAccessory,
             style,
@@ -81,6 +88,7 @@ function createStyles(palette: Palette) {
       borderColor: palette.controlBorder,
       backgroundColor: palette.surface,
     },
+    multilineInput: { minHeight: 132, maxHeight: 240, textAlignVertical: 'top' },
     invalidInput: {
       borderColor: palette.tones.danger.fill,
       outlineColor: palette.tones.danger.fill,

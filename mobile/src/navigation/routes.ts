@@ -25,7 +25,8 @@ export type TabStackParamList = {
   DeviceDetail: { deviceId: string };
   Policies: { segment: 'policies' | 'certificates' } | undefined;
   PolicyEditor: { policyId: string } | undefined;
-  Enrollment: undefined;
+  /** With `policyId`, it opens the form for a code that assigns that policy. */
+  Enrollment: { policyId: string } | undefined;
   Compose: { target: DeviceTarget } | undefined;
   Members: undefined;
   Alerts: undefined;
