@@ -1,6 +1,8 @@
 import type { Page } from '@tabard/contract';
 import {
+  keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryKey,
   type QueryStatus,
@@ -12,10 +14,21 @@ import { getErrorMessage } from '../utils/getErrorMessage';
 
 type Cursor = string | undefined;
 
+// A refetch requests every loaded page in turn, so a long list is not refetched each time it is shown.
+const MULTI_PAGE_STALE_TIME_MS = 5 * 60_000;
+
 /** Returns the milliseconds until the next refetch, or false for none. */
 export type RefetchInterval = (query: {
   state: { status: QueryStatus };
 }) => number | false;
+
+interface PagedListOptions {
+  refetchInterval?: RefetchInterval;
+  /** While false, the list keeps its items and defers any refetch. */
+  isEnabled?: boolean;
+  /** Keeps the items of the previous key on screen while a new key loads. */
+  shouldKeepPreviousItems?: boolean;
+}
 
 export interface PagedList<Item> {
   items: Item[];
@@ -33,8 +46,15 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-  refetchInterval?: RefetchInterval,
+  options: PagedListOptions | RefetchInterval = {},
 ): PagedList<Item> {
+  const {
+    refetchInterval,
+    isEnabled,
+    shouldKeepPreviousItems,
+  }: PagedListOptions =
+    typeof options === 'function' ? { refetchInterval: options } : options;
+  const queryClient = useQueryClient();
   const { showToast } = useToast();
   const query = useInfiniteQuery<
     Page<Item>,
@@ -48,13 +68,27 @@ export function usePagedList<Item>(
     initialPageParam: undefined,
     getNextPageParam: page => page.next_cursor,
     refetchInterval,
+    enabled: isEnabled,
+    placeholderData: shouldKeepPreviousItems ? keepPreviousData : undefined,
+    staleTime: ({ state }) =>
+      state.data && state.data.pages.length > 1 ? MULTI_PAGE_STALE_TIME_MS : 0,
   });
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],
   );
 
+  /** A list is pulled to refresh at its top, so later pages are dropped instead of refetched. */
   async function refresh(): Promise<void> {
+    queryClient.setQueryData<InfiniteData<Page<Item>>>(
+      queryKey,
+      data =>
+        data && {
+          pages: data.pages.slice(0, 1),
+          pageParams: data.pageParams.slice(0, 1),
+        },
+      { updatedAt: query.dataUpdatedAt },
+    );
     await query.refetch();
   }
 

@@ -12,12 +12,14 @@ interface TouchableProps extends ViewProps, Pick<PressableProps, 'disabled'> {
   /** Buttons fade; rows are highlighted. */
   feedback?: 'fade' | 'highlight';
   onPress?: () => void;
+  onLongPress?: () => void;
 }
 
 /** A button with pressed and disabled states. Without `onPress` it is a plain view. */
 export function Touchable({
   feedback = 'fade',
   onPress,
+  onLongPress,
   disabled,
   style,
   ...viewProps
@@ -32,6 +34,7 @@ export function Touchable({
       {...viewProps}
       disabled={disabled}
       onPress={() => onPress()}
+      onLongPress={onLongPress}
       style={({ pressed }) => [
         style,
         pressed && styles[feedback],
