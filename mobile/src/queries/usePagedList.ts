@@ -114,7 +114,9 @@ export function usePagedList<Item>(
 
   return {
     items,
-    isLoading: query.isPending,
+    // The previous key's empty result says nothing about this key.
+    isLoading:
+      query.isPending || (query.isPlaceholderData && items.length === 0),
     error: query.data ? null : query.error,
     isLoadingMore: query.isFetchingNextPage,
     updatedAtMs: query.dataUpdatedAt,
