@@ -88,7 +88,11 @@ function createStyles(palette: Palette) {
       borderColor: palette.controlBorder,
       backgroundColor: palette.surface,
     },
-    multilineInput: { minHeight: 132, maxHeight: 240, textAlignVertical: 'top' },
+    multilineInput: {
+      minHeight: 132,
+      maxHeight: 240,
+      textAlignVertical: 'top',
+    },
     invalidInput: {
       borderColor: palette.tones.danger.fill,
       outlineColor: palette.tones.danger.fill,
