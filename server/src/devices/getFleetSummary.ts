@@ -7,7 +7,7 @@ import {
   type DeviceFilter,
   type FleetSummary,
 } from '@tabard/contract';
-import { sql, type NotNull, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
@@ -52,40 +52,42 @@ function countByColumns(
     .executeTakeFirstOrThrow();
 }
 
-function countByOsVersion(
-  db: Database,
-  orgId: string,
-  now: Date,
-): Promise<FleetSummary['by_os_version']> {
-  return db
-    .selectFrom('devices')
-    .select(['platform', 'os_version', db.fn.countAll<number>().as('count')])
-    .where(matchDeviceFilter(orgId, {}, now))
-    .where('platform', 'is not', null)
-    .where('os_version', 'is not', null)
-    .groupBy(['platform', 'os_version'])
-    .orderBy('count', 'desc')
-    .orderBy('platform')
-    .orderBy('os_version')
-    .$narrowType<{ platform: NotNull; os_version: NotNull }>()
-    .execute();
+/** Largest first. Unreported values are left out, because no filter selects them. */
+function selectDistribution<Rows>(
+  columns: RawBuilder<unknown>,
+): RawBuilder<Rows> {
+  return sql`(
+    SELECT coalesce(json_agg(totals ORDER BY count DESC, ${columns}), '[]') FROM (
+      SELECT ${columns}, sum(count) AS count FROM inventory_groups WHERE (${columns}) IS NOT NULL GROUP BY ${columns}
+    ) AS totals
+  )`;
 }
 
-function countByModel(
+function countByInventory(
   db: Database,
   orgId: string,
   now: Date,
-): Promise<FleetSummary['by_model']> {
+): Promise<Pick<FleetSummary, 'by_os_version' | 'by_model'>> {
   return db
-    .selectFrom('devices')
-    .select(['model', db.fn.countAll<number>().as('count')])
-    .where(matchDeviceFilter(orgId, {}, now))
-    .where('model', 'is not', null)
-    .groupBy('model')
-    .orderBy('count', 'desc')
-    .orderBy('model')
-    .$narrowType<{ model: NotNull }>()
-    .execute();
+    .with('inventory_groups', query =>
+      query
+        .selectFrom('devices')
+        .select([
+          'platform',
+          'os_version',
+          'model',
+          db.fn.countAll().as('count'),
+        ])
+        .where(matchDeviceFilter(orgId, {}, now))
+        .groupBy(['platform', 'os_version', 'model']),
+    )
+    .selectNoFrom([
+      selectDistribution<FleetSummary['by_os_version']>(
+        sql`platform, os_version`,
+      ).as('by_os_version'),
+      selectDistribution<FleetSummary['by_model']>(sql`model`).as('by_model'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function getFleetSummary(
@@ -103,13 +105,12 @@ export async function getFleetSummary(
     warningCodeSchema,
     selectCount,
   );
-  const [counts, { by_reason }, { by_warning }, by_os_version, by_model] =
+  const [counts, { by_reason }, { by_warning }, distributions] =
     await Promise.all([
       countByColumns(db, orgId, now),
       db.selectNoFrom(byReason.as('by_reason')).executeTakeFirstOrThrow(),
       db.selectNoFrom(byWarning.as('by_warning')).executeTakeFirstOrThrow(),
-      countByOsVersion(db, orgId, now),
-      countByModel(db, orgId, now),
+      countByInventory(db, orgId, now),
     ]);
   const trend = await getComplianceTrend(
     db,
@@ -117,5 +118,5 @@ export async function getFleetSummary(
     counts.by_compliance,
     now,
   );
-  return { ...counts, by_reason, by_warning, by_os_version, by_model, trend };
+  return { ...counts, by_reason, by_warning, ...distributions, trend };
 }

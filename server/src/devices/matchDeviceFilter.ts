@@ -26,8 +26,8 @@ function matchLastSeen(lastSeen: LastSeen, now: Date): RawBuilder<boolean> {
 }
 
 function matchOpenReason(code: ReasonCode): RawBuilder<boolean> {
-  return sql`devices.id IN (
-    SELECT device_id FROM compliance_reasons WHERE code = ${code} AND resolved_at IS NULL
+  return sql`EXISTS (
+    SELECT FROM compliance_reasons WHERE device_id = devices.id AND code = ${code} AND resolved_at IS NULL
   )`;
 }
 

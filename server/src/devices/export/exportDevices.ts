@@ -74,8 +74,11 @@ export async function exportDevices(
   const { columns, devices, condition } = cutoff
     ? getHistoricalSource(session, filter, cutoff, now)
     : getCurrentSource(session, filter, now);
+  const selections = Object.entries(columns).map(([header, value]) =>
+    value.as(header),
+  );
   const query = sql<CsvRow>`
-    SELECT json_build_array(${sql.join(Object.values(columns))}) AS cells
+    SELECT ${sql.join(selections)}
     FROM ${devices} AS devices
     JOIN members ON members.user_id = devices.user_id
     WHERE ${condition}

@@ -6,9 +6,7 @@ import type { Database, DatabaseTransaction } from '../../db/database';
 
 const BATCH_ROW_COUNT = 500;
 
-export interface CsvRow {
-  cells: unknown[];
-}
+export type CsvRow = Record<string, unknown>;
 
 // Kysely's stream() is not used: pg-cursor never finishes closing once its connection is lost.
 async function* fetchBatches(
@@ -39,10 +37,7 @@ async function* formatBatches(
   // Without the byte order mark, Excel reads the file in the system's legacy encoding.
   yield stringify([headers], { bom: true });
   for await (const rows of batches) {
-    yield stringify(
-      rows.map(row => row.cells),
-      { escape_formulas: true },
-    );
+    yield stringify(rows.map(Object.values), { escape_formulas: true });
   }
 }
 
