@@ -29,6 +29,8 @@ export function useInstallation(item: ActionItem): Installation {
   const controllerRef = useRef(new AbortController());
 
   const installation = useMutation({
+    // A download outlives its screen, so attempts that write the same file run in turn.
+    scope: { id: item.payload.file_name },
     mutationFn: (vpnLogin: VpnLogin | null) =>
       installItem(
         {
@@ -49,7 +51,7 @@ export function useInstallation(item: ActionItem): Installation {
     }
   });
 
-  // A passcode item can fail after it was confirmed, and then needs a new signal.
+  // Aborts on confirmation and on unmount. A confirmed passcode item can still fail, and needs a new signal.
   useEffect(() => {
     const controller = new AbortController();
     controllerRef.current = controller;

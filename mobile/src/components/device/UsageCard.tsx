@@ -30,7 +30,7 @@ export function UsageCard({
     .join(' · ');
   if (usedMb === null) {
     return (
-      <Card title={title} icon={icon} subtitle={subtitle}>
+      <Card title={title} icon={icon} subtitle={subtitle} isStretched>
         <AppText color="muted">No usage data yet</AppText>
       </Card>
     );
@@ -42,7 +42,7 @@ export function UsageCard({
   );
   const hasWarningMark = limitMb !== 0;
   return (
-    <Card title={title} icon={icon} subtitle={subtitle}>
+    <Card title={title} icon={icon} subtitle={subtitle} isStretched>
       <View style={styles.figures}>
         <View>
           <AppText variant="display">{headline}</AppText>

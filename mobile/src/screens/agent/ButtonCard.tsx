@@ -1,5 +1,4 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Button } from '../../components/buttons/Button';
 import { Card } from '../../components/cards/Card';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 
@@ -7,20 +6,21 @@ interface ButtonCardProps extends Omit<
   ComponentProps<typeof Card>,
   'trailing' | 'onPress'
 > {
-  button: ComponentProps<typeof Button>;
+  /** A `Button` or a `ButtonRow`. */
+  buttons: ReactNode;
 }
 
-/** A full-width card with one button: beside the title in a wide window, otherwise at the bottom. */
+/** A full-width card with its buttons beside the title in a wide window, otherwise at the bottom. */
 export function ButtonCard({
-  button,
+  buttons,
   children,
   ...cardProps
 }: ButtonCardProps): ReactNode {
   const { isWide } = useWindowLayout();
   return (
-    <Card {...cardProps} trailing={isWide && <Button {...button} />}>
+    <Card {...cardProps} trailing={isWide && buttons}>
       {children}
-      {!isWide && <Button {...button} />}
+      {!isWide && buttons}
     </Card>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/status/Banner';
 import { useAgentActions, useLocationStatus } from '../../hooks/agentHooks';
 import { BATTERY_WARNING } from '../../location/batteryWarning';
@@ -16,7 +17,9 @@ export function LocationRequestCard(): ReactNode {
       icon="location-outline"
       title="Your company asks for this tablet's location"
       subtitle="It is recorded even while Tabard is in the background."
-      button={{ label: 'Turn on location', onPress: requestLocationPermission }}
+      buttons={
+        <Button label="Turn on location" onPress={requestLocationPermission} />
+      }
     >
       <Banner tone="warning" icon="battery-half" message={BATTERY_WARNING} />
     </ButtonCard>

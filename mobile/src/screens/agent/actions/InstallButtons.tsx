@@ -22,6 +22,10 @@ export function InstallButtons({
   const isOnline = useIsOnline();
   const canConfirm = item.state === 'awaiting_confirmation';
   const isFirstAttempt = item.state === 'pending' && !installation.isError;
+  // These have no installer that another attempt could open.
+  const isSetUpManually =
+    hasManualSettings(item) ||
+    (item.payload.platform === 'android' && item.payload.type === 'passcode');
 
   async function confirmInstallation(): Promise<void> {
     await setActionState(item.id, { state: 'installed', confirmed_by: 'user' });
@@ -30,7 +34,7 @@ export function InstallButtons({
 
   return (
     <ButtonRow>
-      {!hasManualSettings(item) && (
+      {!(canConfirm && isSetUpManually) && (
         <Button
           label={isFirstAttempt ? 'Install' : 'Try again'}
           variant={canConfirm ? 'secondary' : 'primary'}

@@ -34,7 +34,7 @@ export function describeInstallStatus(
     return {
       tone: 'success',
       icon: 'checkmark-circle',
-      title: 'All done',
+      title: 'Ready to use',
       description: isProvisionedVpn(item)
         ? 'Connect and disconnect from the Device tab.'
         : 'This item is set up on your tablet.',

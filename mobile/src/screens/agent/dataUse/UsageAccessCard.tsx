@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { AppText } from '../../../components/text/AppText';
 import { useServices } from '../../../context/ServicesContext';
 import { ButtonCard } from '../ButtonCard';
@@ -12,10 +13,14 @@ export function UsageAccessCard(): ReactNode {
       icon="speedometer-outline"
       title="Allow usage access"
       subtitle="Android needs it to measure mobile data."
-      button={{
-        label: 'Open settings',
-        onPress: () => launchSettings(() => usageCounter.openAccessSettings()),
-      }}
+      buttons={
+        <Button
+          label="Open settings"
+          onPress={() =>
+            launchSettings(() => usageCounter.openAccessSettings())
+          }
+        />
+      }
     >
       <AppText color="secondary">
         Choose Tabard in the list and turn it on. Only the home and roaming

@@ -2,12 +2,12 @@ import type { ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { Card } from '../../../components/cards/Card';
 import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
 import { findProvisionedVpn } from '../../../payloads/provisionedVpn';
 import { logError } from '../../../utils/logError';
+import { ButtonCard } from '../ButtonCard';
 
 /** `connectVpn` does not report whether the tunnel is up, so the card shows no connection state. */
 export function VpnCard({ items }: { items: ActionItem[] }): ReactNode {
@@ -35,29 +35,30 @@ export function VpnCard({ items }: { items: ActionItem[] }): ReactNode {
   }
 
   return (
-    <Card
+    <ButtonCard
       icon={PAYLOAD_ICONS.vpn}
       title="Company VPN"
       subtitle={vpnItem.payload.subject}
-    >
-      <ButtonRow>
-        <Button
-          label="Disconnect"
-          variant="secondary"
-          onPress={() =>
-            reportResult(payloadInstaller.disconnectVpn(), 'VPN disconnected')
-          }
-        />
-        <Button
-          label="Connect"
-          onPress={() =>
-            reportResult(
-              payloadInstaller.connectVpn(),
-              'Connecting. The status bar shows a key once the VPN is on.',
-            )
-          }
-        />
-      </ButtonRow>
-    </Card>
+      buttons={
+        <ButtonRow>
+          <Button
+            label="Disconnect"
+            variant="secondary"
+            onPress={() =>
+              reportResult(payloadInstaller.disconnectVpn(), 'VPN disconnected')
+            }
+          />
+          <Button
+            label="Connect"
+            onPress={() =>
+              reportResult(
+                payloadInstaller.connectVpn(),
+                'Connecting. The status bar shows a key once the VPN is on.',
+              )
+            }
+          />
+        </ButtonRow>
+      }
+    />
   );
 }

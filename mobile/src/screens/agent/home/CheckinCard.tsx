@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/status/Banner';
 import { useAgentActions, useSyncStatus } from '../../../hooks/agentHooks';
 import { useIsOnline } from '../../../hooks/useIsOnline';
@@ -21,7 +22,9 @@ export function CheckinCard(): ReactNode {
           ? 'Not yet'
           : formatRelativeTime(lastSyncedAt, nowMs)
       }
-      button={{ label: 'Check in now', isLoading: isSyncing, onPress: checkIn }}
+      buttons={
+        <Button label="Check in now" isLoading={isSyncing} onPress={checkIn} />
+      }
     >
       {nextRetryAt !== null && (
         <Banner

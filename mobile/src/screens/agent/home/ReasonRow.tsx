@@ -1,5 +1,10 @@
 import type { ActionItem, ComplianceReason } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import {
+  REASON_ICONS,
+  REASON_TONES,
+} from '../../../components/compliance/reasonCodes';
+import { ActionItemRow } from '../../../components/device/ActionItemRow';
 import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
 import { ListRow } from '../../../components/rows/ListRow';
 import { useServices } from '../../../context/ServicesContext';
@@ -18,7 +23,6 @@ export function ReasonRow({ reason, item }: ReasonRowProps): ReactNode {
   const { locationTracker } = useServices();
   const { checkIn } = useAgentActions();
   const launchSettings = useSettingsLauncher();
-  const isPending = reason.code === 'action_pending';
 
   function startRemediation(): void {
     if (reason.action_item_id !== null) {
@@ -32,12 +36,16 @@ export function ReasonRow({ reason, item }: ReasonRowProps): ReactNode {
     }
   }
 
+  // The item's state includes changes that are still in the outbox, unlike the reason's message.
+  if (item && reason.code === 'action_pending') {
+    return <ActionItemRow item={item} onPress={startRemediation} />;
+  }
   return (
     <ListRow
-      icon={item ? PAYLOAD_ICONS[item.payload.type] : 'alert-circle-outline'}
-      iconTone={isPending ? undefined : 'danger'}
+      icon={item ? PAYLOAD_ICONS[item.payload.type] : REASON_ICONS[reason.code]}
+      iconTone={REASON_TONES[reason.code]}
       title={reason.message}
-      subtitle={isPending ? undefined : reason.remediation}
+      subtitle={reason.remediation}
       onPress={startRemediation}
     />
   );

@@ -23,11 +23,11 @@ export function describeCompliance(
       return {
         icon: 'download',
         headline: `${formatCount(device.compliance_details.length, 'item')} to install`,
-        description: 'Tap an item to finish your work setup.',
+        description: 'Tap an item to set it up.',
       };
     case 'noncompliant':
       return {
-        icon: 'alert',
+        icon: 'warning',
         headline: 'Needs your attention',
         description: 'Tap a problem to fix it.',
       };
