@@ -2,11 +2,19 @@ import type { Policy } from '@tabard/contract';
 import { listPolicies } from '../api/policies';
 import { useApi } from '../context/SessionContext';
 import { queryKeys } from './queryKeys';
-import { usePagedList, type PagedList } from './usePagedList';
+import {
+  usePagedList,
+  type PagedList,
+  type RefetchInterval,
+} from './usePagedList';
 
-export function usePolicyList(): PagedList<Policy> {
+export function usePolicyList(
+  refetchInterval?: RefetchInterval,
+): PagedList<Policy> {
   const api = useApi();
-  return usePagedList(queryKeys.policyList, cursor =>
-    listPolicies(api, { cursor }),
+  return usePagedList(
+    queryKeys.policyList,
+    cursor => listPolicies(api, { cursor }),
+    refetchInterval,
   );
 }

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import type { ScreenProps } from '../../../navigation/routes';
+import { ComposerWithSentList } from './ComposerWithSentList';
+import { TargetedComposer } from './TargetedComposer';
 
-export function ComposeScreen(): ReactNode {
-  return (
-    <Screen title="Compose">
-      <ScrollContent />
-    </Screen>
+export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
+  return route.params ? (
+    <TargetedComposer target={route.params.target} />
+  ) : (
+    <ComposerWithSentList />
   );
 }

@@ -1,11 +1,57 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { FloatingActionButton } from '../../../components/buttons/FloatingActionButton';
+import { SegmentedControl } from '../../../components/inputs/SegmentedControl';
 import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import type { ScreenProps } from '../../../navigation/routes';
+import { CertificateList } from './certificates/CertificateList';
+import { NewCertificateSheet } from './certificates/NewCertificateSheet';
+import { PolicyList } from './PolicyList';
 
-export function PoliciesScreen(): ReactNode {
+const SEGMENTS = [
+  { value: 'policies', label: 'Policies' },
+  { value: 'certificates', label: 'Certificates' },
+] as const;
+
+export function PoliciesScreen({
+  navigation,
+  route,
+}: ScreenProps<'Policies'>): ReactNode {
+  const segment = route.params?.segment ?? 'policies';
+  const [isAddingCertificate, setIsAddingCertificate] = useState(false);
+  const header = (
+    <SegmentedControl
+      options={SEGMENTS}
+      value={segment}
+      onChange={nextSegment => navigation.setParams({ segment: nextSegment })}
+    />
+  );
+
+  function openCreationForm(): void {
+    if (segment === 'policies') {
+      navigation.push('PolicyEditor');
+    } else {
+      setIsAddingCertificate(true);
+    }
+  }
+
   return (
-    <Screen title="Policies">
-      <ScrollContent />
+    <Screen
+      title="Policies"
+      floatingControls={
+        <FloatingActionButton
+          label={segment === 'policies' ? 'New policy' : 'New certificate'}
+          onPress={openCreationForm}
+        />
+      }
+    >
+      {segment === 'policies' ? (
+        <PolicyList header={header} onCreate={openCreationForm} />
+      ) : (
+        <CertificateList header={header} onCreate={openCreationForm} />
+      )}
+      {isAddingCertificate && (
+        <NewCertificateSheet onClose={() => setIsAddingCertificate(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { ContentLayoutContext, useContentLayout } from './ContentLayoutContext';
+
+interface SplitPanesProps {
+  left: ReactNode;
+  right: ReactNode;
+}
+
+/** A screen's body as two panes that scroll separately. Each is a `ScrollContent` or a list. */
+export function SplitPanes({ left, right }: SplitPanesProps): ReactNode {
+  const { contentStyle, heading } = useContentLayout();
+  const paneLayout = {
+    heading: null,
+    contentStyle: [contentStyle, styles.paneContent],
+  };
+  return (
+    <View style={[contentStyle, styles.container]}>
+      {heading}
+      <View style={styles.panes}>
+        <ContentLayoutContext value={paneLayout}>
+          <View style={styles.pane}>{left}</View>
+          <View style={styles.pane}>{right}</View>
+        </ContentLayoutContext>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, paddingBottom: 0 },
+  panes: { flex: 1, flexDirection: 'row', gap: spacing.cardGap },
+  pane: { flex: 1 },
+  paneContent: { paddingHorizontal: 0 },
+});

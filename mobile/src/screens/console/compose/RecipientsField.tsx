@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { ChoiceChips } from '../../../components/inputs/ChoiceChips';
+import { DevicePickerSheet } from '../../../components/overlays/DevicePickerSheet';
+import { RowGroup } from '../../../components/rows/RowGroup';
+import { FieldFrame } from '../../../forms/FieldFrame';
+import { spacing } from '../../../theme';
+import { FilterCountRow } from './FilterCountRow';
+import type { MessageFormProps } from './messageFormSchema';
+import { SelectedDevicesRow } from './SelectedDevicesRow';
+
+export function RecipientsField({ form, filter }: MessageFormProps): ReactNode {
+  const { control } = form;
+  const { field: targetType } = useController({
+    control,
+    name: 'targetType',
+    rules: { deps: 'device_ids' },
+  });
+  const { field: deviceIds, fieldState } = useController({
+    control,
+    name: 'device_ids',
+  });
+  const [isChoosing, setIsChoosing] = useState(false);
+  const isFiltered = Object.values(filter).some(Boolean);
+  return (
+    <>
+      <FieldFrame label="Recipients" errorMessage={fieldState.error?.message}>
+        <View style={styles.controls}>
+          <ChoiceChips
+            label="Recipients"
+            options={[
+              { value: 'selection', label: 'Selected devices' },
+              {
+                value: 'filter',
+                label: isFiltered ? 'All that match' : 'All devices',
+              },
+            ]}
+            value={targetType.value}
+            onChange={targetType.onChange}
+          />
+          <RowGroup>
+            {targetType.value === 'filter' ? (
+              <FilterCountRow filter={filter} />
+            ) : (
+              <SelectedDevicesRow
+                deviceIds={deviceIds.value}
+                onPress={() => setIsChoosing(true)}
+              />
+            )}
+          </RowGroup>
+        </View>
+      </FieldFrame>
+      {isChoosing && (
+        <DevicePickerSheet
+          title="Choose devices"
+          initialIds={deviceIds.value}
+          onConfirm={deviceIds.onChange}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ controls: { gap: spacing.sm } });

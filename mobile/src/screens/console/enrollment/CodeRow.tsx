@@ -1,0 +1,74 @@
+import type { EnrollmentCode } from '@tabard/contract';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '../../../components/rows/ListRow';
+import { RowMetadata } from '../../../components/rows/RowMetadata';
+import { ProgressBar } from '../../../components/status/ProgressBar';
+import { StatusBadge } from '../../../components/status/StatusBadge';
+import { AppText } from '../../../components/text/AppText';
+import { useNow } from '../../../hooks/useNow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { spacing } from '../../../theme';
+import { formatDate } from '../../../utils/formatTime';
+import {
+  CODE_STATE_BADGES,
+  describeCodePolicies,
+  describeCodeUses,
+  formatCode,
+  getExpiryLabel,
+} from './describeCode';
+
+interface CodeRowProps {
+  code: EnrollmentCode;
+  onPress: (code: EnrollmentCode) => void;
+}
+
+export const CodeRow = memo(function CodeRowView({
+  code,
+  onPress,
+}: CodeRowProps): ReactNode {
+  const { isWide, isNarrow } = useWindowLayout();
+  const nowMs = useNow();
+  const badge = <StatusBadge {...CODE_STATE_BADGES[code.state]} />;
+  const uses = (
+    <AppText variant="caption" color="secondary">
+      {describeCodeUses(code)}
+    </AppText>
+  );
+  const usesWithBar = (
+    <View style={styles.uses}>
+      {uses}
+      <ProgressBar label="Uses" percent={(code.used / code.max_uses) * 100} />
+    </View>
+  );
+  const expiry = (
+    <AppText variant="caption" color="muted">
+      {getExpiryLabel(code, nowMs)} {formatDate(code.expires_at)}
+    </AppText>
+  );
+  return (
+    <ListRow
+      icon={isNarrow ? undefined : 'qr-code-outline'}
+      title={formatCode(code.code)}
+      subtitle={describeCodePolicies(code)}
+      numberOfLines={1}
+      isEmphasized
+      columns={isWide ? [usesWithBar, expiry, badge] : undefined}
+      onPress={() => onPress(code)}
+    >
+      {!isWide && (
+        <>
+          {expiry}
+          <RowMetadata>
+            {badge}
+            {uses}
+          </RowMetadata>
+        </>
+      )}
+    </ListRow>
+  );
+});
+
+const styles = StyleSheet.create({
+  uses: { gap: spacing.xs, paddingRight: spacing.lg },
+});
