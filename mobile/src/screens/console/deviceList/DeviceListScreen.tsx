@@ -1,53 +1,85 @@
-import type { ReactNode } from 'react';
-import { listDevices } from '../../../api/devices';
+import { useState, type ReactNode } from 'react';
 import { SearchPill } from '../../../components/inputs/SearchPill';
-import { ListRow } from '../../../components/rows/ListRow';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
-import { NoMatchState } from '../../../components/states/NoMatchState';
-import { ComplianceBadge } from '../../../components/status/ComplianceBadge';
-import { useApi } from '../../../context/SessionContext';
-import { useSearch } from '../../../hooks/useSearch';
 import type { ScreenProps } from '../../../navigation/routes';
-import { queryKeys } from '../../../queries/queryKeys';
-import { usePagedList } from '../../../queries/usePagedList';
+import { useDeviceCount } from '../../../queries/useDeviceCount';
+import { useDeviceList } from '../../../queries/useDeviceList';
+import { useFleetSummary } from '../../../queries/useFleetSummary';
+import { EmptyDeviceList } from './EmptyDeviceList';
+import { FilterChips } from './filters/FilterChips';
+import { useDeviceFilters } from './filters/useDeviceFilters';
+import { ListToolbar, type DeviceSort } from './ListToolbar';
+import { DeviceRow } from './rows/DeviceRow';
+import { BulkActions } from './selection/BulkActions';
+import { useDeviceSelection } from './selection/useDeviceSelection';
+import { SummaryCard } from './SummaryCard';
+import { useHeaderProps } from './useHeaderProps';
 
 export function DeviceListScreen({
-  navigation,
   route,
 }: ScreenProps<'DeviceList'>): ReactNode {
-  const api = useApi();
-  const search = useSearch();
-  const query = { ...route.params?.filter, search: search.term };
-  const list = usePagedList(queryKeys.deviceList(query), cursor =>
-    listDevices(api, { ...query, cursor }),
+  const filters = useDeviceFilters(route.params?.filter);
+  const { filter, search } = filters;
+  const [sort, setSort] = useState<DeviceSort>('name');
+  const query = { ...filter, sort };
+  const list = useDeviceList(query);
+  const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
+  const { data: summary, refetch: refetchSummary } = useFleetSummary();
+  const selection = useDeviceSelection(filter, list.items, matchCount);
+  const headerProps = useHeaderProps(route.params?.title, selection);
+
+  const isScoped = route.params !== undefined;
+  const isNewOrganisation =
+    summary?.total === 0 &&
+    summary.by_status.retired === 0 &&
+    list.items.length === 0;
+  // Search results need the room above the keyboard.
+  const isSummaryVisible = !isScoped && search.term === undefined;
+  const listHeader = (
+    <>
+      {isSummaryVisible && summary && summary.total > 0 && (
+        <SummaryCard summary={summary} filters={filters} />
+      )}
+      <FilterChips filters={filters} matchCount={matchCount} />
+      <ListToolbar
+        query={query}
+        matchCount={matchCount}
+        selection={selection}
+        onSortChange={setSort}
+      />
+    </>
   );
+
   return (
     <Screen
-      title={route.params?.title ?? 'Devices'}
-      actions={[
-        {
-          icon: 'notifications-outline',
-          label: 'Alerts',
-          onPress: () => navigation.push('Alerts'),
-        },
-      ]}
-      floatingControls={<SearchPill label="Search devices" search={search} />}
+      {...headerProps}
+      floatingControls={
+        !isNewOrganisation && (
+          <SearchPill label="Search devices" search={search} />
+        )
+      }
+      footer={selection.isActive && <BulkActions selection={selection} />}
     >
       <PagedItemList
+        // Remounting shows the results of a search from the top, however far the list was scrolled.
+        key={search.term}
         list={list}
         getKey={device => device.id}
-        emptyState={<NoMatchState onClear={() => search.setText('')} />}
-        renderItem={device => (
-          <ListRow
-            title={device.name}
-            subtitle={device.assigned_user.display_name}
-            trailing={<ComplianceBadge compliance={device.compliance} />}
-            onPress={() =>
-              navigation.push('DeviceDetail', { deviceId: device.id })
+        header={!isNewOrganisation && listHeader}
+        renderItem={(device, index) => (
+          <DeviceRow
+            device={device}
+            filter={filter}
+            isFirst={index === 0}
+            isChecked={
+              selection.isActive ? selection.isSelected(device.id) : undefined
             }
+            onToggle={selection.toggleDevice}
           />
         )}
+        emptyState={<EmptyDeviceList filters={filters} isScoped={isScoped} />}
+        onRefreshHeader={() => Promise.all([refetchCount(), refetchSummary()])}
       />
     </Screen>
   );

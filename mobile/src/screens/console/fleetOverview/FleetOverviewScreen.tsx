@@ -1,11 +1,30 @@
 import type { ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { useFleetSummary } from '../../../queries/useFleetSummary';
+import { EmptyFleetState } from '../deviceList/EmptyFleetState';
+import { DistributionColumns } from './distributions/DistributionColumns';
+import { TrendCard } from './trend/TrendCard';
 
 export function FleetOverviewScreen(): ReactNode {
+  const summaryQuery = useFleetSummary();
   return (
     <Screen title="Fleet overview">
-      <ScrollContent />
+      <ScrollContent onRefresh={summaryQuery.refetch}>
+        <QueryContent query={summaryQuery}>
+          {summary =>
+            summary.total === 0 ? (
+              <EmptyFleetState />
+            ) : (
+              <>
+                <TrendCard summary={summary} />
+                <DistributionColumns summary={summary} />
+              </>
+            )
+          }
+        </QueryContent>
+      </ScrollContent>
     </Screen>
   );
 }

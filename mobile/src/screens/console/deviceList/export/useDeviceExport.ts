@@ -1,0 +1,32 @@
+import type { DeviceExportQuery } from '@tabard/contract';
+import { downloadDeviceExport } from '../../../../api/devices';
+import { useServices } from '../../../../context/ServicesContext';
+import { useApi } from '../../../../context/SessionContext';
+import { useToast } from '../../../../context/ToastContext';
+import { logError } from '../../../../utils/logError';
+
+/** Without `asOfDate` it exports current values. Rejects when the download fails. */
+export type ExportDevices = (asOfDate?: string) => Promise<void>;
+
+/** Not a mutation, which would refetch every query. */
+export function useDeviceExport(query: DeviceExportQuery): ExportDevices {
+  const api = useApi();
+  const { fileDownloader } = useServices();
+  const { showToast } = useToast();
+  return async asOfDate => {
+    const path = await downloadDeviceExport(api, fileDownloader, {
+      ...query,
+      as_of: asOfDate,
+    });
+    try {
+      // The viewer reads the file after this resolves, so it stays until sign-out.
+      await fileDownloader.openFile(path);
+    } catch (error) {
+      logError(error);
+      showToast({
+        message: 'Install a spreadsheet app to open this file.',
+        tone: 'error',
+      });
+    }
+  };
+}

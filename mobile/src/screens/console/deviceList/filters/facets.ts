@@ -1,0 +1,68 @@
+import type { DeviceFilter, FleetSummary } from '@tabard/contract';
+import {
+  listComplianceOptions,
+  listLastSeenOptions,
+  listModelOptions,
+  listOsVersionOptions,
+  listPlatformOptions,
+  listReasonOptions,
+  listStatusOptions,
+  listWarningOptions,
+  type FilterOption,
+} from './filterOptions';
+
+export type FacetKey = Exclude<keyof DeviceFilter, 'search'>;
+
+/** One dimension of the filter. At most one of its options is selected. */
+export interface Facet {
+  key: FacetKey;
+  label: string;
+  /** Absent when the options are a paged list of their own. */
+  listOptions?: (summary: FleetSummary) => FilterOption[];
+  /** The options are few enough for the filter sheet to show them all. */
+  isInline?: boolean;
+}
+
+/** In the order of the chips. Compliance comes late because the summary card also sets it. */
+export const FACETS: Facet[] = [
+  {
+    key: 'reason_code',
+    label: 'Reason',
+    listOptions: listReasonOptions,
+    isInline: true,
+  },
+  {
+    key: 'last_seen',
+    label: 'Last seen',
+    listOptions: listLastSeenOptions,
+    isInline: true,
+  },
+  { key: 'os_version', label: 'OS version', listOptions: listOsVersionOptions },
+  {
+    key: 'warning_code',
+    label: 'Warning',
+    listOptions: listWarningOptions,
+    isInline: true,
+  },
+  { key: 'model', label: 'Model', listOptions: listModelOptions },
+  { key: 'policy_id', label: 'Policy' },
+  { key: 'user_id', label: 'Assigned user' },
+  {
+    key: 'compliance',
+    label: 'Compliance',
+    listOptions: listComplianceOptions,
+    isInline: true,
+  },
+  {
+    key: 'status',
+    label: 'Status',
+    listOptions: listStatusOptions,
+    isInline: true,
+  },
+  {
+    key: 'platform',
+    label: 'Platform',
+    listOptions: listPlatformOptions,
+    isInline: true,
+  },
+];

@@ -1,0 +1,133 @@
+import {
+  COMPLIANCE_LABELS,
+  complianceSchema,
+  DEVICE_STATUS_LABELS,
+  deviceStatusSchema,
+  lastSeenSchema,
+  PLATFORM_LABELS,
+  platformSchema,
+  reasonCodeSchema,
+  warningCodeSchema,
+  type DeviceFilter,
+  type FleetSummary,
+  type LastSeen,
+} from '@tabard/contract';
+import { REASON_LABELS } from '../../../../components/compliance/reasonCodes';
+import { WARNING_LABELS } from '../../../../components/compliance/warningCodes';
+import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
+
+export interface FilterOption {
+  label: string;
+  filter: DeviceFilter;
+  /** Over the whole fleet, whatever else is filtered. */
+  count?: number;
+}
+
+export interface CountedOption<
+  Key extends keyof DeviceFilter = never,
+> extends FilterOption {
+  filter: DeviceFilter & Required<Pick<DeviceFilter, Key>>;
+  count: number;
+}
+
+const LAST_SEEN_LABELS: Record<LastSeen, string> = {
+  '24h': 'Seen in the last 24 hours',
+  '7d': 'Seen in the last 7 days',
+  over_7d: 'Not seen for 7 days',
+  over_30d: 'Not seen for 30 days',
+};
+
+const versionCollator = new Intl.Collator('en', { numeric: true });
+
+/** Labels are not unique: two members can share a name. */
+export function getOptionKey(option: FilterOption): string {
+  return JSON.stringify(option.filter);
+}
+
+export function isOptionSelected(
+  option: FilterOption,
+  selectedOption: FilterOption | undefined,
+): boolean {
+  return (
+    selectedOption !== undefined &&
+    getOptionKey(option) === getOptionKey(selectedOption)
+  );
+}
+
+export function listComplianceOptions(
+  summary: FleetSummary,
+): CountedOption<'compliance'>[] {
+  return complianceSchema.options.map(compliance => ({
+    label: COMPLIANCE_LABELS[compliance],
+    filter: { compliance },
+    count: summary.by_compliance[compliance],
+  }));
+}
+
+export function listReasonOptions(
+  summary: FleetSummary,
+): CountedOption<'reason_code'>[] {
+  return reasonCodeSchema.options.map(code => ({
+    label: REASON_LABELS[code],
+    filter: { reason_code: code },
+    count: summary.by_reason[code],
+  }));
+}
+
+export function listWarningOptions(
+  summary: FleetSummary,
+): CountedOption<'warning_code'>[] {
+  return warningCodeSchema.options.map(code => ({
+    label: WARNING_LABELS[code],
+    filter: { warning_code: code },
+    count: summary.by_warning[code],
+  }));
+}
+
+export function listLastSeenOptions(
+  summary: FleetSummary,
+): CountedOption<'last_seen'>[] {
+  return lastSeenSchema.options.map(range => ({
+    label: LAST_SEEN_LABELS[range],
+    filter: { last_seen: range },
+    count: summary.by_last_seen[range],
+  }));
+}
+
+export function listStatusOptions(summary: FleetSummary): CountedOption[] {
+  return deviceStatusSchema.options.map(status => ({
+    label: DEVICE_STATUS_LABELS[status],
+    filter: { status },
+    count: summary.by_status[status],
+  }));
+}
+
+export function listPlatformOptions(): FilterOption[] {
+  return platformSchema.options.map(platform => ({
+    label: PLATFORM_LABELS[platform],
+    filter: { platform },
+  }));
+}
+
+/** By platform, oldest version first. */
+export function listOsVersionOptions(
+  summary: FleetSummary,
+): CountedOption<'platform' | 'os_version'>[] {
+  return summary.by_os_version
+    .map(({ count, ...filter }) => ({
+      label: formatOperatingSystem(filter),
+      filter,
+      count,
+    }))
+    .sort((first, second) =>
+      versionCollator.compare(first.label, second.label),
+    );
+}
+
+export function listModelOptions(summary: FleetSummary): CountedOption[] {
+  return summary.by_model.map(({ model, count }) => ({
+    label: model,
+    filter: { model },
+    count,
+  }));
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
+import { AppText } from '../../../../components/text/AppText';
+import { RelativeTime } from '../../../../components/text/RelativeTime';
+import { spacing } from '../../../../theme';
+import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
+
+/** A device row in a phone's width. */
+export function CompactContent({
+  device,
+  filter,
+}: DeviceContentProps): ReactNode {
+  return (
+    <View style={styles.content}>
+      <View style={styles.line}>
+        <AppText variant="button" numberOfLines={2} style={styles.fill}>
+          {device.name}
+        </AppText>
+        <DeviceBadge device={device} />
+      </View>
+      <View style={styles.line}>
+        <AppText
+          variant="caption"
+          color="muted"
+          numberOfLines={1}
+          style={styles.fill}
+        >
+          {[device.assigned_user.display_name, device.model]
+            .filter(Boolean)
+            .join(' · ')}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          <RelativeTime timestamp={device.last_checkin} />
+        </AppText>
+      </View>
+      <DeviceNotes device={device} filter={filter} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.xxs },
+  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
+import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
+import { Divider } from '../../../../components/rows/Divider';
+import { AppText } from '../../../../components/text/AppText';
+import { RelativeTime } from '../../../../components/text/RelativeTime';
+import { spacing } from '../../../../theme';
+import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
+
+/** Hidden from screen readers, which read each row as one button. `leadingWidth` is the room that checkboxes take. */
+export function TableHeading({
+  leadingWidth,
+}: {
+  leadingWidth: number;
+}): ReactNode {
+  const columns = [
+    { title: 'Device', style: styles.nameColumn },
+    { title: 'Model', style: styles.modelColumn },
+    { title: 'Compliance', style: styles.complianceColumn },
+    { title: 'Last seen', style: styles.lastSeenColumn },
+  ];
+  return (
+    <>
+      <View aria-hidden style={[styles.heading, { marginLeft: leadingWidth }]}>
+        {columns.map(({ title, style }) => (
+          <View key={title} style={style}>
+            <AppText variant="label" color="muted">
+              {title}
+            </AppText>
+          </View>
+        ))}
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+/** A device row in a wide window. */
+export function TableContent({
+  device,
+  filter,
+}: DeviceContentProps): ReactNode {
+  return (
+    <View style={styles.cells}>
+      <View style={styles.nameColumn}>
+        <AppText variant="button" numberOfLines={2}>
+          {device.name}
+        </AppText>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {device.assigned_user.display_name}
+        </AppText>
+      </View>
+      <View style={styles.modelColumn}>
+        <AppText color="secondary" numberOfLines={2}>
+          {device.model ?? 'Not reported'}
+        </AppText>
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {formatOperatingSystem(device)}
+        </AppText>
+      </View>
+      <View style={styles.complianceColumn}>
+        <DeviceBadge device={device} />
+        <DeviceNotes device={device} filter={filter} />
+      </View>
+      <View style={styles.lastSeenColumn}>
+        <AppText color="muted" align="right">
+          <RelativeTime timestamp={device.last_checkin} />
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  cells: { flex: 1, flexDirection: 'row', gap: spacing.md },
+  nameColumn: { flex: 4 },
+  modelColumn: { flex: 4 },
+  complianceColumn: { flex: 5.5, gap: spacing.xxs },
+  lastSeenColumn: { flex: 2.3, alignItems: 'flex-end' },
+});

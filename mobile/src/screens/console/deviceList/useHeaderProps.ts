@@ -1,0 +1,40 @@
+import type { IconButtonProps } from '../../../components/buttons/IconButton';
+import type { ScreenHeaderProps } from '../../../components/screen/ScreenHeader';
+import { useUnreadAlertCount } from '../../../hooks/useUnreadAlertCount';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { formatNumber } from '../../../utils/formatNumber';
+import type { DeviceSelection } from './selection/useDeviceSelection';
+
+/** `scopeTitle` is the title of a pushed list, and undefined on the Devices tab. */
+export function useHeaderProps(
+  scopeTitle: string | undefined,
+  selection: DeviceSelection,
+): ScreenHeaderProps {
+  const navigation = useAppNavigation();
+  const alertsAction: IconButtonProps = {
+    icon: 'notifications-outline',
+    label: 'Alerts',
+    count: useUnreadAlertCount(),
+    onPress: () => navigation.push('Alerts'),
+  };
+  const selectAction: IconButtonProps = {
+    icon: 'checkbox-outline',
+    label: 'Select devices',
+    isDisabled: selection.selectableCount === 0,
+    onPress: selection.selectNone,
+  };
+
+  if (selection.isActive) {
+    return {
+      title: `${formatNumber(selection.selectedCount)} selected`,
+      leadingAction: {
+        icon: 'close',
+        label: 'Cancel selection',
+        onPress: selection.endSelection,
+      },
+    };
+  }
+  return scopeTitle === undefined
+    ? { title: 'Devices', actions: [selectAction, alertsAction] }
+    : { title: scopeTitle, actions: [selectAction] };
+}

@@ -1,0 +1,52 @@
+import { useState, type ReactNode } from 'react';
+import { Button } from '../../../../components/buttons/Button';
+import { RowGroup } from '../../../../components/rows/RowGroup';
+import { formatNumber } from '../../../../utils/formatNumber';
+import { getOptionKey } from '../../deviceList/filters/filterOptions';
+import { BarRow } from './BarRow';
+import type { Bar } from './listBars';
+
+const COLLAPSED_BAR_COUNT = 8;
+
+interface DistributionProps {
+  title: string;
+  footnote?: string;
+  bars: Bar[];
+  fleetSize: number;
+}
+
+/** Bars are scaled to the largest of them, so that small counts in a large fleet stay comparable. */
+export function Distribution({
+  title,
+  footnote,
+  bars,
+  fleetSize,
+}: DistributionProps): ReactNode {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (bars.length === 0) {
+    return null;
+  }
+  const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
+  const hiddenCount = bars.length - visibleBars.length;
+  const maxCount = Math.max(...bars.map(bar => bar.count));
+  return (
+    <RowGroup title={title} footnote={footnote}>
+      {visibleBars.map(bar => (
+        <BarRow
+          key={getOptionKey(bar)}
+          bar={bar}
+          maxCount={maxCount}
+          fleetSize={fleetSize}
+        />
+      ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${formatNumber(hiddenCount)} more`}
+          variant="plain"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,64 @@
+import {
+  PLATFORM_LABELS,
+  platformSchema,
+  type FleetSummary,
+} from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { CardColumns } from '../../../../components/cards/CardColumns';
+import { listModelOptions } from '../../deviceList/filters/filterOptions';
+import { Distribution } from './Distribution';
+import {
+  listLastSeenBars,
+  listOsVersionBars,
+  listReasonBars,
+  listWarningBars,
+} from './listBars';
+
+export function DistributionColumns({
+  summary,
+}: {
+  summary: FleetSummary;
+}): ReactNode {
+  return (
+    <CardColumns
+      left={
+        <>
+          <Distribution
+            title="Reasons"
+            footnote="A device can have several reasons."
+            bars={listReasonBars(summary)}
+            fleetSize={summary.total}
+          />
+          <Distribution
+            title="Warnings"
+            footnote="Warnings do not affect compliance."
+            bars={listWarningBars(summary)}
+            fleetSize={summary.total}
+          />
+          <Distribution
+            title="Last seen"
+            bars={listLastSeenBars(summary)}
+            fleetSize={summary.total}
+          />
+        </>
+      }
+      right={
+        <>
+          {platformSchema.options.map(platform => (
+            <Distribution
+              key={platform}
+              title={`${PLATFORM_LABELS[platform]} versions`}
+              bars={listOsVersionBars(summary, platform)}
+              fleetSize={summary.total}
+            />
+          ))}
+          <Distribution
+            title="Models"
+            bars={listModelOptions(summary)}
+            fleetSize={summary.total}
+          />
+        </>
+      }
+    />
+  );
+}
