@@ -1,9 +1,10 @@
 import type { Locator, Page } from '@playwright/test';
-import { TAB_SECTIONS, TABS } from '@tabard/mobile/src/navigation/tabs';
 import type { Tablet } from './Tablet';
 import type { TestAccount } from './TestOrganisation';
 
 type Credentials = Pick<TestAccount, 'email' | 'password'>;
+
+const AGENT_TAB_LABELS = ['Home', 'Actions', 'Messages', 'Data use', 'Device'];
 
 /** A tab's accessible name ends with its count, if it has one. */
 function getTab(page: Page, label: string): Locator {
@@ -51,19 +52,14 @@ export async function signInAsAdmin(
 
 /** Switches between "This device" and "Console" if needed. A phone shows tabs only on a tab's first screen. */
 export async function openTab({ page }: Tablet, label: string): Promise<void> {
-  const section = TAB_SECTIONS.find(({ value }) =>
-    TABS.some(tab => tab.label === label && tab.section === value),
-  );
-  if (!section) {
-    throw new Error(`No tab has the label "${label}"`);
-  }
+  const isAgentTab = AGENT_TAB_LABELS.includes(label);
   await page.getByRole('tab').first().waitFor();
-  const sectionSwitch = getTab(page, section.label);
+  const sectionSwitch = getTab(page, isAgentTab ? 'This device' : 'Console');
   if (await sectionSwitch.isVisible()) {
     await sectionSwitch.click();
   }
   // A screen's own segments can share a tab's label, but never the labels of a whole section.
-  const firstTabLabel = section.value === 'agent' ? 'Home' : 'Devices';
+  const firstTabLabel = isAgentTab ? 'Home' : 'Devices';
   await page
     .getByRole('tablist')
     .filter({ has: getTab(page, firstTabLabel) })
