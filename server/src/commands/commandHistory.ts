@@ -76,6 +76,10 @@ export async function listCommands(
   if (state) {
     query = query.where('state', '=', state);
   }
+  if (state === 'queued' || state === 'delivered') {
+    // Implied by `state`, but PostgreSQL needs it to use the partial index commands_open.
+    query = query.where('done_at', 'is', null);
+  }
   if (cursor) {
     query = query.where(
       'sequence_number',

@@ -28,6 +28,7 @@ export async function markCommandsDelivered(
     .updateTable('commands')
     .set({ state: 'delivered', delivered_at: now })
     .where('device_id', '=', deviceId)
-    .where('state', '=', 'queued')
+    .where('done_at', 'is', null)
+    .where('delivered_at', 'is', null)
     .execute();
 }

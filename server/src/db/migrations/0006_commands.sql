@@ -15,4 +15,4 @@ CREATE TABLE commands (
 CREATE INDEX commands_by_device ON commands (device_id, sequence_number);
 -- Nearly every command ends as done, so these two stay small however long the history grows.
 CREATE INDEX commands_open ON commands (device_id, sequence_number) WHERE done_at IS NULL;
-CREATE INDEX commands_by_state ON commands (device_id, state, sequence_number) WHERE state <> 'done';
+CREATE INDEX commands_unsuccessful ON commands (device_id, state, sequence_number) WHERE state IN ('failed', 'cancelled');
