@@ -8,3 +8,8 @@ export interface DeviceActionProps {
   onDone?: () => void;
   onClose: () => void;
 }
+
+export interface DeviceDialogProps extends DeviceActionProps {
+  /** Replaces the count in the title when the target is one device. */
+  deviceName?: string;
+}

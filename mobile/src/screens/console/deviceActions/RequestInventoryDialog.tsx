@@ -6,14 +6,15 @@ import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
 import { formatCount } from '../../../utils/formatNumber';
 import { describeInventoryRequest } from './describeOutcomes';
-import type { DeviceActionProps } from './DeviceActionProps';
+import type { DeviceDialogProps } from './DeviceActionProps';
 
 export function RequestInventoryDialog({
   target,
   deviceCount,
+  deviceName,
   onDone,
   onClose,
-}: DeviceActionProps): ReactNode {
+}: DeviceDialogProps): ReactNode {
   const api = useApi();
   const { showToast } = useToast();
   const request = useMutation({
@@ -28,7 +29,7 @@ export function RequestInventoryDialog({
   });
   return (
     <ConfirmDialog
-      title={`Request inventory from ${formatCount(deviceCount, 'device')}?`}
+      title={`Request inventory from ${deviceName ?? formatCount(deviceCount, 'device')}?`}
       message="Hardware, software and network details arrive with the next check-in. The command history then shows what changed."
       confirmLabel="Request"
       onConfirm={request.mutateAsync}

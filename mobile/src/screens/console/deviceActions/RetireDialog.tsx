@@ -9,16 +9,17 @@ import { useToast } from '../../../context/ToastContext';
 import { queryKeys } from '../../../queries/queryKeys';
 import { formatCount } from '../../../utils/formatNumber';
 import { describeRetirement } from './describeOutcomes';
-import type { DeviceActionProps } from './DeviceActionProps';
+import type { DeviceDialogProps } from './DeviceActionProps';
 import { RetirementImpact } from './RetirementImpact';
 
-interface RetireDialogProps extends DeviceActionProps {
+interface RetireDialogProps extends DeviceDialogProps {
   isInitiallyForced?: boolean;
 }
 
 export function RetireDialog({
   target,
   deviceCount,
+  deviceName,
   isInitiallyForced = false,
   onDone,
   onClose,
@@ -51,7 +52,7 @@ export function RetireDialog({
     : 'signs out and clears Tabard at its next check-in';
   return (
     <ConfirmDialog
-      title={`Retire ${formatCount(currentCount, 'device')}?`}
+      title={`Retire ${deviceName ?? formatCount(currentCount, 'device')}?`}
       message={`${subject} ${consequence}. Installed profiles stay on it.`}
       confirmLabel={isForced ? 'Retire now' : 'Retire'}
       isDestructive
@@ -59,15 +60,15 @@ export function RetireDialog({
       onConfirm={retirement.mutateAsync}
       onClose={onClose}
     >
-      <RetirementImpact preview={preview} />
       <RowGroup>
         <SwitchRow
           title="Lost or stolen"
-          subtitle="Retire without waiting for a check-in"
+          subtitle="Retire without waiting"
           isOn={isForced}
           onChange={setIsForced}
         />
       </RowGroup>
+      <RetirementImpact preview={preview} />
     </ConfirmDialog>
   );
 }

@@ -23,6 +23,7 @@ export function DeviceOverlay({
   const actionProps = {
     target: { device_ids: [device.id] },
     deviceCount: 1,
+    deviceName: device.name,
     onClose,
   };
   switch (name) {

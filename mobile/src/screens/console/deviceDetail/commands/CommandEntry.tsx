@@ -1,6 +1,5 @@
 import type { Command } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
-import { Banner } from '../../../../components/status/Banner';
 import { AppText } from '../../../../components/text/AppText';
 import { TimelineEntry } from '../timeline/TimelineEntry';
 import { ValueChange } from '../timeline/ValueChange';
@@ -18,39 +17,40 @@ interface CommandEntryProps {
   isDeviceRetired: boolean;
 }
 
-export const CommandEntry = memo(function CommandEntry({
-  command,
-  isDeviceRetired,
-}: CommandEntryProps): ReactNode {
-  const { type, state, message_title, failure_reason } = command;
-  const { icon, title } = COMMAND_SUMMARIES[type];
-  const resultText = describeResult(command);
-  // The server refuses to resend a message, whose recipients are fixed.
-  const isResendable =
-    state === 'failed' && type !== 'message' && !isDeviceRetired;
-  return (
-    <TimelineEntry
-      icon={icon}
-      title={message_title === null ? title : `${title} '${message_title}'`}
-      caption={`Sent by ${command.issued_by.display_name}`}
-      badge={COMMAND_STATE_BADGES[state]}
-    >
-      <CommandSteps command={command} />
-      {resultText !== null && (
-        <AppText variant="caption" color="secondary">
-          {resultText}
-        </AppText>
-      )}
-      {command.result?.changes?.map((change, index) => (
-        <ValueChange key={index} change={change} hasFieldLabel />
-      ))}
-      {failure_reason !== null && (
-        <Banner tone="danger" message={failure_reason} />
-      )}
-      {state === 'queued' && (
-        <CancelCommandButton label="Cancel" command={command} />
-      )}
-      {isResendable && <ResendCommandButton commandId={command.id} />}
-    </TimelineEntry>
-  );
-});
+export const CommandEntry = memo(
+  ({ command, isDeviceRetired }: CommandEntryProps): ReactNode => {
+    const { type, state, message_title, failure_reason } = command;
+    const { icon, title } = COMMAND_SUMMARIES[type];
+    const resultText = describeResult(command);
+    // The server refuses to resend a message, whose recipients are fixed.
+    const isResendable =
+      state === 'failed' && type !== 'message' && !isDeviceRetired;
+    return (
+      <TimelineEntry
+        icon={icon}
+        title={message_title === null ? title : `${title} '${message_title}'`}
+        caption={`Sent by ${command.issued_by.display_name}`}
+        badge={COMMAND_STATE_BADGES[state]}
+      >
+        <CommandSteps command={command} />
+        {resultText !== null && (
+          <AppText variant="caption" color="secondary">
+            {resultText}
+          </AppText>
+        )}
+        {command.result?.changes?.map((change, index) => (
+          <ValueChange key={index} change={change} hasFieldLabel />
+        ))}
+        {failure_reason !== null && (
+          <AppText variant="label" color="danger">
+            {failure_reason}
+          </AppText>
+        )}
+        {state === 'queued' && (
+          <CancelCommandButton label="Cancel" command={command} />
+        )}
+        {isResendable && <ResendCommandButton commandId={command.id} />}
+      </TimelineEntry>
+    );
+  },
+);

@@ -27,7 +27,7 @@ export function DeviceMenu({
     {
       icon: 'sync-outline',
       label: 'Request check-in',
-      subtitle: 'Commands shows when the tablet answers',
+      subtitle: 'Follow it under Commands',
       onPress: requestCheckin,
     },
     {

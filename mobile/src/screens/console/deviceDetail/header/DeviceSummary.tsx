@@ -14,11 +14,13 @@ import { RelativeTime } from '../../../../components/text/RelativeTime';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { spacing } from '../../../../theme';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "iPad Air · iPadOS 18.2", without the parts that the tablet did not report. */
 function describeSystem({ model, platform, os_version }: DeviceDetail): string {
   const system = [platform && PLATFORM_LABELS[platform], os_version]
     .filter(Boolean)
-    .join(' ');
+    .join(NO_BREAK_SPACE);
   return [model, system].filter(Boolean).join(' · ') || 'No inventory yet';
 }
 

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
-import { ButtonRow } from '../../../../components/buttons/ButtonRow';
-import { Card } from '../../../../components/cards/Card';
-import { Banner } from '../../../../components/status/Banner';
 import { CancelCommandButton } from '../commands/CancelCommandButton';
 import { useCommandList } from '../commands/useCommandList';
 import type { DeviceSectionProps } from '../DeviceSectionProps';
+import { DecisionCard } from './DecisionCard';
 
 export function QueuedRetirementCard({
   device,
@@ -16,24 +14,20 @@ export function QueuedRetirementCard({
     command => command.type === 'retire',
   );
   return (
-    <Card>
-      <Banner
-        tone="warning"
-        icon="hourglass-outline"
-        title="Retirement is queued"
-        message="The tablet retires at its next check-in. If it is lost, retire it now."
+    <DecisionCard
+      icon="hourglass-outline"
+      title="Retirement is queued"
+      message="The tablet retires at its next check-in. If it is lost, retire it now."
+    >
+      {retireCommand && (
+        <CancelCommandButton label="Keep enrolled" command={retireCommand} />
+      )}
+      <Button
+        label="Retire now"
+        variant="destructive"
+        isCompact
+        onPress={() => onOpenOverlay('retire')}
       />
-      <ButtonRow>
-        {retireCommand && (
-          <CancelCommandButton label="Keep enrolled" command={retireCommand} />
-        )}
-        <Button
-          label="Retire now"
-          variant="destructive"
-          isCompact
-          onPress={() => onOpenOverlay('retire')}
-        />
-      </ButtonRow>
-    </Card>
+    </DecisionCard>
   );
 }

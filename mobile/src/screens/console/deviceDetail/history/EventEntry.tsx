@@ -6,25 +6,23 @@ import { TimelineEntry } from '../timeline/TimelineEntry';
 import { ValueChange } from '../timeline/ValueChange';
 import { describeEvent } from './describeEvent';
 
-export const EventEntry = memo(function EventEntry({
-  event,
-}: {
-  event: DeviceEvent;
-}): ReactNode {
-  const { field, actor, created_at } = event;
-  const { detail, ...summary } = describeEvent(event);
-  const actorName = actor?.display_name ?? 'Reported by the tablet';
-  const detailText = detail && (
-    <AppText variant="caption" color="secondary">
-      {detail}
-    </AppText>
-  );
-  return (
-    <TimelineEntry
-      {...summary}
-      caption={`${formatEntryTime(created_at)} · ${actorName}`}
-    >
-      {field ? <ValueChange change={{ ...event, field }} /> : detailText}
-    </TimelineEntry>
-  );
-});
+export const EventEntry = memo(
+  ({ event }: { event: DeviceEvent }): ReactNode => {
+    const { field, actor, created_at } = event;
+    const { detail, ...summary } = describeEvent(event);
+    const actorName = actor?.display_name ?? 'Reported by the tablet';
+    const detailText = detail && (
+      <AppText variant="caption" color="secondary">
+        {detail}
+      </AppText>
+    );
+    return (
+      <TimelineEntry
+        {...summary}
+        caption={`${formatEntryTime(created_at)} · ${actorName}`}
+      >
+        {field ? <ValueChange change={{ ...event, field }} /> : detailText}
+      </TimelineEntry>
+    );
+  },
+);

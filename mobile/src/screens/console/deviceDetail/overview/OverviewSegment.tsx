@@ -4,6 +4,7 @@ import { CardColumns } from '../../../../components/cards/CardColumns';
 import { Section } from '../../../../components/cards/Section';
 import { AssignedPolicies } from '../../../../components/device/AssignedPolicies';
 import { UsageCards } from '../../../../components/device/UsageCards';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import type { DeviceSectionProps } from '../DeviceSectionProps';
 import { LocationSection } from './LocationSection';
@@ -16,7 +17,14 @@ export function OverviewSegment({
   onOpenOverlay,
 }: DeviceSectionProps): ReactNode {
   const navigation = useAppNavigation();
+  const { isWide } = useWindowLayout();
   const isManaged = device.status !== 'retired';
+  const policies = (
+    <AssignedPolicies
+      policies={device.policies}
+      onPolicyPress={policyId => navigation.push('PolicyEditor', { policyId })}
+    />
+  );
   return (
     <CardColumns
       left={
@@ -28,12 +36,7 @@ export function OverviewSegment({
           {device.action_items.length > 0 && (
             <ProfileGroup items={device.action_items} />
           )}
-          <AssignedPolicies
-            policies={device.policies}
-            onPolicyPress={policyId =>
-              navigation.push('PolicyEditor', { policyId })
-            }
-          />
+          {isWide && policies}
         </>
       }
       right={
@@ -50,6 +53,7 @@ export function OverviewSegment({
               />
             )}
           </Section>
+          {!isWide && policies}
         </>
       }
     />

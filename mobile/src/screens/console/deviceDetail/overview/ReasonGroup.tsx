@@ -23,7 +23,7 @@ export function ReasonGroup({
           icon="checkmark"
           iconTone="success"
           title="No compliance issues"
-          subtitle="It checked in this week and has nothing to install."
+          subtitle="Nothing is overdue or waiting."
         />
       )}
       {reasons.map(

@@ -39,15 +39,13 @@ export function TimelineEntry({
       <IconTile icon={icon} tone={tone} size={MARKER_SIZE} />
       <View style={[styles.content, isWide && styles.columns]}>
         <View style={isWide && styles.column}>
-          <View style={styles.titleLine}>
-            <AppText variant="row" style={styles.title}>
-              {title}
-            </AppText>
+          <AppText variant="row">{title}</AppText>
+          <View style={styles.captionLine}>
             {badge && <StatusBadge {...badge} />}
+            <AppText variant="caption" color="muted" style={styles.caption}>
+              {caption}
+            </AppText>
           </View>
-          <AppText variant="caption" color="muted">
-            {caption}
-          </AppText>
         </View>
         {Boolean(children) && (
           <View style={[styles.details, isWide && styles.column]}>
@@ -64,12 +62,13 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   columns: { flexDirection: 'row', gap: spacing.xl },
   column: { flex: 1 },
-  titleLine: {
+  captionLine: {
+    marginTop: spacing.xxs,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  title: { maxWidth: '100%' },
-  details: { gap: spacing.sm },
+  caption: { maxWidth: '100%' },
+  details: { justifyContent: 'center', gap: spacing.sm },
 });

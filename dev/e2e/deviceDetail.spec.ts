@@ -1,0 +1,157 @@
+import type { Page } from '@playwright/test';
+import type {
+  DeviceDetail,
+  DeviceListItem,
+  Page as ApiPage,
+} from '@tabard/contract';
+import { expect, test } from './support/fixtures';
+import { enrollTablet, signInAsAdmin } from './support/flows';
+
+const INVENTORY = { name: 'Bay 2 scanner', os_version: '18.1' };
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).click();
+}
+
+test('Retire a device', async ({
+  tablet,
+  openTablet,
+  organisation,
+  adminClient,
+}) => {
+  const { code } = await organisation.createEnrollmentCode();
+  await enrollTablet(tablet, await organisation.createMember(), code);
+  const adminTablet = await openTablet();
+  await signInAsAdmin(adminTablet, organisation.admin);
+
+  await pressButton(adminTablet.page, /Test Employee/);
+  await pressButton(adminTablet.page, 'Retire device');
+  await pressButton(adminTablet.page, 'Retire');
+  await expect(
+    adminTablet.page.getByText('Retirement is queued'),
+  ).toBeVisible();
+  await pressButton(tablet.page, 'Check in now');
+
+  await expect(
+    tablet.page.getByRole('button', { name: 'Scan enrollment code' }),
+  ).toBeVisible();
+  const retiredDevices = await adminClient.get<ApiPage<DeviceListItem>>(
+    '/devices?status=retired',
+  );
+  expect(retiredDevices.items).toHaveLength(1);
+});
+
+test('a forced retire names the credentials to rotate and needs no check-in', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  const policy = await organisation.createPolicy();
+  const device = await organisation.createEnrolledDevice({
+    inventory: { ...INVENTORY, platform: 'android' },
+    policyIds: [policy.id],
+  });
+  const { action_items } = await device.checkIn();
+  for (const { payload } of action_items) {
+    await device.client.get(`/payloads/${payload.id}/file`);
+  }
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await pressButton(page, /Bay 2 scanner/);
+  await pressButton(page, 'Retire device');
+  await expect(page.getByRole('alertdialog')).toContainText(
+    'Wi-Fi profile: Warehouse',
+  );
+  await page.getByRole('switch', { name: 'Lost or stolen' }).click();
+  await pressButton(page, 'Retire now');
+
+  await expect(
+    page.getByText('This tablet is no longer managed'),
+  ).toBeVisible();
+  const { status } = await adminClient.get<DeviceDetail>(
+    `/devices/${device.id}`,
+  );
+  expect(status).toBe('retired');
+});
+
+test('declining an unenroll request keeps the tablet enrolled and tells the employee', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  const device = await organisation.createEnrolledDevice({
+    inventory: INVENTORY,
+  });
+  await device.client.post('/unenroll-request');
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await pressButton(page, /Bay 2 scanner/);
+  await pressButton(page, 'Decline');
+  await pressButton(page, 'Decline request');
+
+  await expect(page.getByText('asked to unenroll this tablet')).toBeHidden();
+  expect(await device.checkIn()).toMatchObject({
+    device: { status: 'enrolled' },
+    messages: [{ title: 'Unenroll request declined' }],
+  });
+});
+
+test('What changed on this tablet, and who has used it?', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  const { serial } = await organisation.createEnrolledDevice({
+    member: await organisation.createMember({ display_name: 'Jörg Weber' }),
+    inventory: INVENTORY,
+  });
+  const device = await organisation.createEnrolledDevice({
+    member: await organisation.createMember({ display_name: 'Amara Okafor' }),
+    inventory: INVENTORY,
+    serial,
+  });
+  device.updateInventory({ os_version: '18.2' });
+  await device.checkIn();
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await pressButton(page, /Bay 2 scanner/);
+  await page.getByRole('tab', { name: 'History' }).click();
+
+  await expect(page.getByLabel('OS version from 18.1 to 18.2')).toBeVisible();
+  await expect(
+    page.getByLabel('Assigned user from Jörg Weber to Amara Okafor'),
+  ).toBeVisible();
+  const usersSection = page
+    .getByRole('heading', { name: 'Used by' })
+    .locator('..');
+  await expect(usersSection).toContainText(/Amara Okafor.*Since.*Jörg Weber/);
+});
+
+test('Who sent this command, did it arrive, and what came of it?', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  const device = await organisation.createEnrolledDevice({
+    inventory: INVENTORY,
+  });
+  await adminClient.post('/commands', {
+    type: 'inventory',
+    device_ids: [device.id],
+  });
+  device.updateInventory({ os_version: '18.2' });
+  const { commands } = await device.checkIn();
+  await device.checkIn({
+    acked_command_ids: commands.map(command => command.id),
+  });
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await pressButton(page, /Bay 2 scanner/);
+  await page.getByRole('tab', { name: 'Commands' }).click();
+
+  await expect(page.getByText('Sent by Test Admin')).toBeVisible();
+  await expect(page.getByLabel(/^Delivered: .*\d\d:\d\d$/)).toBeVisible();
+  await expect(page.getByLabel('OS version from 18.1 to 18.2')).toBeVisible();
+});

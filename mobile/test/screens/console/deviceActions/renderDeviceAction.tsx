@@ -1,0 +1,24 @@
+import type { ComponentType } from 'react';
+import type { DeviceActionProps } from '../../../../src/screens/console/deviceActions/DeviceActionProps';
+import type { StandInServer } from '../../../fakes/StandInServer';
+import { createTablet } from '../../../support/createTablet';
+import { renderComponent } from '../../../support/renderComponent';
+import { actAndFlush } from '../../../support/renderOnTablet';
+
+export const TARGET = { filter: { compliance: 'noncompliant' } } as const;
+
+/** Opens `Overlay` for a selection of 12 devices. */
+export async function renderDeviceAction(
+  Overlay: ComponentType<DeviceActionProps>,
+  arrangeServer?: (server: StandInServer) => void,
+) {
+  const tablet = await createTablet({ session: 'admin' });
+  arrangeServer?.(tablet.server);
+  const callbacks = { onDone: jest.fn(), onClose: jest.fn() };
+  await renderComponent(
+    <Overlay target={TARGET} deviceCount={12} {...callbacks} />,
+    tablet,
+  );
+  await actAndFlush();
+  return { ...tablet, ...callbacks };
+}
