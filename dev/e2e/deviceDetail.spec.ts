@@ -49,13 +49,11 @@ test('a forced retire names the credentials to rotate and needs no check-in', as
 }) => {
   const policy = await organisation.createPolicy();
   const device = await organisation.createEnrolledDevice({
-    inventory: { ...INVENTORY, platform: 'android' },
+    inventory: INVENTORY,
     policyIds: [policy.id],
   });
   const { action_items } = await device.checkIn();
-  for (const { payload } of action_items) {
-    await device.client.get(`/payloads/${payload.id}/file`);
-  }
+  await device.installPendingItems(action_items);
   await signInAsAdmin(tablet, organisation.admin);
 
   await pressButton(page, /Bay 2 scanner/);

@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/states/EmptyState';
 import { useApi } from '../../../context/SessionContext';
 import { queryKeys } from '../../../queries/queryKeys';
 import { usePagedList } from '../../../queries/usePagedList';
-import { useLiveInterval } from '../deviceDetail/useLiveInterval';
+import { useLiveInterval } from '../../../queries/useLiveInterval';
 import { SentMessageRow } from './SentMessageRow';
 import { SentMessageSheet } from './SentMessageSheet';
 

@@ -9,6 +9,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePolicyList } from '../../../queries/usePolicyList';
 import { formatCount } from '../../../utils/formatNumber';
+import { listEnabledSections } from '../policies/policySections';
 import { describeAssignmentResult } from './describeOutcomes';
 import type { DeviceActionProps } from './DeviceActionProps';
 
@@ -51,7 +52,12 @@ export function PolicyChangeSheet({
       {...sheetProps}
       list={list}
       searchLabel="Search policies"
-      getSubtitle={policy => formatCount(policy.device_count, 'device')}
+      getSubtitle={policy =>
+        [
+          formatCount(policy.device_count, 'device'),
+          ...listEnabledSections(policy).map(section => section.label),
+        ].join(' · ')
+      }
       emptyState={
         <EmptyState
           icon="shield-checkmark-outline"

@@ -11,6 +11,7 @@ import { QueryContent } from '../../../components/states/QueryContent';
 import { useApi } from '../../../context/SessionContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { queryKeys } from '../../../queries/queryKeys';
+import { useLiveInterval } from '../../../queries/useLiveInterval';
 import { CommandsSegment } from './commands/CommandsSegment';
 import { DeviceOverlay } from './DeviceOverlay';
 import type { OverlayName } from './DeviceSectionProps';
@@ -18,7 +19,6 @@ import { DeviceHeader } from './header/DeviceHeader';
 import { HistorySegment } from './history/HistorySegment';
 import { InventorySegment } from './inventory/InventorySegment';
 import { OverviewSegment } from './overview/OverviewSegment';
-import { useLiveInterval } from './useLiveInterval';
 
 type Segment = 'overview' | 'inventory' | 'commands' | 'history';
 

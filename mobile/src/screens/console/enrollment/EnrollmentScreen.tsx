@@ -9,7 +9,7 @@ import { useApi } from '../../../context/SessionContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { queryKeys } from '../../../queries/queryKeys';
 import { usePagedList } from '../../../queries/usePagedList';
-import { useLiveInterval } from '../deviceDetail/useLiveInterval';
+import { useLiveInterval } from '../../../queries/useLiveInterval';
 import { CodeRow } from './CodeRow';
 import { CodeSheet } from './CodeSheet';
 import { NewCodeSheet } from './NewCodeSheet';

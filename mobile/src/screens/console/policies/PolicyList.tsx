@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { usePolicyList } from '../../../queries/usePolicyList';
-import { useLiveInterval } from '../deviceDetail/useLiveInterval';
+import { useLiveInterval } from '../../../queries/useLiveInterval';
 import { AssignDevicesSheet } from './AssignDevicesSheet';
 import { PolicyCard } from './PolicyCard';
 

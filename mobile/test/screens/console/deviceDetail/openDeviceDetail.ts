@@ -1,5 +1,5 @@
 import type { DeviceDetail } from '@tabard/contract';
-import { LIVE_INTERVAL_MS } from '../../../../src/screens/console/deviceDetail/useLiveInterval';
+import { LIVE_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
 import {
   buildDeviceDetail,
   buildFleetSummary,

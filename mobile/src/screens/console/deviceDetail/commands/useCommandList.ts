@@ -2,8 +2,8 @@ import type { Command, CommandState } from '@tabard/contract';
 import { listDeviceCommands } from '../../../../api/commands';
 import { useApi } from '../../../../context/SessionContext';
 import { queryKeys } from '../../../../queries/queryKeys';
+import { useLiveInterval } from '../../../../queries/useLiveInterval';
 import { usePagedList, type PagedList } from '../../../../queries/usePagedList';
-import { useLiveInterval } from '../useLiveInterval';
 
 export function useCommandList(
   deviceId: string,
@@ -13,6 +13,6 @@ export function useCommandList(
   return usePagedList(
     queryKeys.commandList(deviceId, state),
     cursor => listDeviceCommands(api, deviceId, { state, cursor }),
-    useLiveInterval(),
+    { refetchInterval: useLiveInterval() },
   );
 }

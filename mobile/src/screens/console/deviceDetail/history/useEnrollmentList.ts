@@ -2,8 +2,8 @@ import type { DeviceEnrollment } from '@tabard/contract';
 import { listDeviceEnrollments } from '../../../../api/deviceHistory';
 import { useApi } from '../../../../context/SessionContext';
 import { queryKeys } from '../../../../queries/queryKeys';
+import { useLiveInterval } from '../../../../queries/useLiveInterval';
 import { usePagedList, type PagedList } from '../../../../queries/usePagedList';
-import { useLiveInterval } from '../useLiveInterval';
 
 export function useEnrollmentList(
   deviceId: string,
@@ -12,6 +12,6 @@ export function useEnrollmentList(
   return usePagedList(
     queryKeys.enrollmentList(deviceId),
     cursor => listDeviceEnrollments(api, deviceId, { cursor }),
-    useLiveInterval(),
+    { refetchInterval: useLiveInterval() },
   );
 }

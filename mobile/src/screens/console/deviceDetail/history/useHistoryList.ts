@@ -5,8 +5,8 @@ import {
 } from '../../../../api/deviceHistory';
 import { useApi } from '../../../../context/SessionContext';
 import { queryKeys } from '../../../../queries/queryKeys';
+import { useLiveInterval } from '../../../../queries/useLiveInterval';
 import { usePagedList, type PagedList } from '../../../../queries/usePagedList';
-import { useLiveInterval } from '../useLiveInterval';
 
 const HISTORY_SOURCES = {
   changes: { getQueryKey: queryKeys.eventList, listItems: listDeviceEvents },
@@ -32,6 +32,6 @@ export function useHistoryList(
   return usePagedList<HistoryItem>(
     getQueryKey(deviceId),
     cursor => listItems(api, deviceId, { cursor }),
-    useLiveInterval(),
+    { refetchInterval: useLiveInterval() },
   );
 }

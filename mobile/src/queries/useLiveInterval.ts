@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { RefetchInterval } from '../../../queries/usePagedList';
+import { useIsOnline } from '../hooks/useIsOnline';
+import type { RefetchInterval } from './usePagedList';
 
 export const LIVE_INTERVAL_MS = 10_000;
 // Each failed refetch shows a toast.
