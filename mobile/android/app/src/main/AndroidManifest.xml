@@ -29,9 +29,7 @@
     <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
-    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_DATA_SYNC" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
-    <uses-permission android:name="android.permission.USE_FULL_SCREEN_INTENT" tools:node="remove" />
 
     <!-- The permissions above would otherwise make this hardware required. -->
     <uses-feature android:name="android.hardware.camera" android:required="false" />
@@ -85,7 +83,7 @@
             </intent-filter>
         </activity>
 
-        <!-- Notifee declares this service with a type that does not allow location access. -->
+        <!-- Notifee declares this service as shortService, which does not allow location access. -->
         <service
             android:name="app.notifee.core.ForegroundService"
             android:exported="false"
