@@ -17,6 +17,9 @@ const targetSchema: z.ZodType<NotificationTarget> = z.union([
 
 // Notifee takes one background handler for the whole process, outside React.
 const listeners = new Set<PressListener>();
+// In an iPadOS app with scenes, getInitialNotification always returns null.
+// The press that launched the app arrives as an event, possibly before the first subscription.
+let pendingNotification: Notification | undefined;
 
 function emitPress(notification: Notification | undefined): void {
   // The location service's notification has no target.
@@ -30,17 +33,27 @@ export async function handleNotificationEvent({
   type,
   detail,
 }: Event): Promise<void> {
-  if (type === EventType.PRESS) {
+  if (type !== EventType.PRESS) {
+    return;
+  }
+  if (listeners.size === 0) {
+    pendingNotification = detail.notification;
+  } else {
     emitPress(detail.notification);
   }
 }
 
+async function emitLaunchPress(): Promise<void> {
+  const launch = await notifee.getInitialNotification();
+  // Android reports the same press in both ways.
+  const notification = pendingNotification ?? launch?.notification;
+  pendingNotification = undefined;
+  emitPress(notification);
+}
+
 export function subscribeToPresses(listener: PressListener): Unsubscribe {
   listeners.add(listener);
-  notifee
-    .getInitialNotification()
-    .then(launch => emitPress(launch?.notification))
-    .catch(logError);
+  emitLaunchPress().catch(logError);
   return () => {
     listeners.delete(listener);
   };

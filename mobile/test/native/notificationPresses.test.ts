@@ -48,6 +48,39 @@ it('delivers the press that launched the app', async () => {
   expect(listener.mock.calls).toEqual([[{ screen: 'alerts' }]]);
 });
 
+it('delivers a press that arrived before the subscription', async () => {
+  await emitEvent(EventType.PRESS, { screen: 'alerts' });
+
+  unsubscribe = subscribeToPresses(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[{ screen: 'alerts' }]]);
+});
+
+it('delivers one press when Android reports the launch in both ways', async () => {
+  notifee.getInitialNotification.mockResolvedValue({
+    notification: { data: { screen: 'alerts' } },
+  });
+  await emitEvent(EventType.PRESS, { screen: 'alerts' });
+
+  unsubscribe = subscribeToPresses(listener);
+  await flushPromises();
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('does not repeat a pending press for a later subscription', async () => {
+  await emitEvent(EventType.PRESS, { screen: 'alerts' });
+  const unsubscribeFirst = subscribeToPresses(jest.fn());
+  await flushPromises();
+  unsubscribeFirst();
+
+  unsubscribe = subscribeToPresses(listener);
+  await flushPromises();
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 it.each([
   ['a dismissal', EventType.DISMISSED, { screen: 'home' }],
   ['a press without a target', EventType.PRESS, {}],
