@@ -1,50 +1,17 @@
 import { Linking, Platform } from 'react-native';
-import Geolocation from 'react-native-geolocation-service';
-import type { LocationTracker, Position } from '../services/LocationTracker';
-import { logError } from '../utils/logError';
+import type { LocationTracker } from '../services/LocationTracker';
+import type { Unsubscribe } from '../services/Unsubscribe';
 import {
   hasLocationPermission,
   requestLocationPermission,
 } from './locationPermission';
 import { createLocationService } from './locationService';
-
-function watchPosition(
-  intervalMs: number,
-  onPosition: (position: Position) => void,
-): number {
-  return Geolocation.watchPosition(
-    ({ coords, timestamp }) =>
-      onPosition({
-        latitude: coords.latitude,
-        longitude: coords.longitude,
-        accuracyMeters: coords.accuracy,
-        timestampMs: timestamp,
-      }),
-    ({ code, message }) => logError(`Location error ${code}: ${message}`),
-    {
-      // iPadOS ignores the interval, and suspends the app at a coarser accuracy.
-      interval: intervalMs,
-      accuracy: { android: 'balanced', ios: 'hundredMeters' },
-      // With the default of 100 m, a stationary tablet would report once.
-      distanceFilter: 0,
-      // The default provider needs Google Play services.
-      forceLocationManager: true,
-      showsBackgroundLocationIndicator: true,
-    },
-  );
-}
+import { watchPosition } from './watchPosition';
 
 export function createLocationTracker(): LocationTracker {
   const androidService =
     Platform.OS === 'android' ? createLocationService() : null;
-  let watchId: number | null = null;
-
-  function clearWatch(): void {
-    if (watchId !== null) {
-      Geolocation.clearWatch(watchId);
-      watchId = null;
-    }
-  }
+  let stopWatch: Unsubscribe | null = null;
 
   return {
     requestPermission: requestLocationPermission,
@@ -53,13 +20,14 @@ export function createLocationTracker(): LocationTracker {
 
     async startTracking(intervalMs, onPosition) {
       // The library ignores the options of a second concurrent watch.
-      clearWatch();
-      watchId = watchPosition(intervalMs, onPosition);
+      stopWatch?.();
+      stopWatch = watchPosition(intervalMs, onPosition);
       await androidService?.setEnabled(true);
     },
 
     async stopTracking() {
-      clearWatch();
+      stopWatch?.();
+      stopWatch = null;
       await androidService?.setEnabled(false);
     },
   };

@@ -2,6 +2,7 @@ import notifee from '@notifee/react-native';
 import { Linking } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import { createLocationTracker } from '../../src/native/createLocationTracker';
+import { setAppState } from '../support/appState';
 import { silenceWarnings } from '../support/silenceWarnings';
 import { setPlatform } from './setPlatform';
 
@@ -15,6 +16,10 @@ jest.mock('react-native-geolocation-service', () => ({
 }));
 
 const INTERVAL_MS = 900_000;
+const NO_PROVIDER_ERROR = {
+  code: 2,
+  message: 'No location provider available.',
+};
 const onPosition = jest.fn();
 
 async function startTracker(platform = 'android') {
@@ -45,6 +50,17 @@ it('delivers each position', async () => {
   });
 });
 
+it('drops a position that iPadOS marks as invalid', async () => {
+  const { emitPosition } = await startTracker('ios');
+
+  emitPosition({
+    coords: { latitude: 0, longitude: 0, accuracy: -1 },
+    timestamp: 5000,
+  });
+
+  expect(onPosition).not.toHaveBeenCalled();
+});
+
 it('samples a stationary tablet at the interval', async () => {
   const { options } = await startTracker();
 
@@ -60,11 +76,39 @@ it('does not use Google Play services', async () => {
 it('logs a position error', async () => {
   const { emitError } = await startTracker();
 
-  emitError({ code: 2, message: 'No location provider available.' });
+  emitError(NO_PROVIDER_ERROR);
 
   expect(console.warn).toHaveBeenCalledWith(
     'Location error 2: No location provider available.',
   );
+});
+
+it('restarts a failed watch on the next foreground', async () => {
+  const { emitError } = await startTracker();
+  emitError(NO_PROVIDER_ERROR);
+
+  setAppState('active');
+
+  expect(Geolocation.clearWatch.mock.calls).toEqual([[0]]);
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(2);
+});
+
+it('keeps a working watch on the next foreground', async () => {
+  await startTracker();
+
+  setAppState('active');
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
+});
+
+it('does not restart a failed watch after tracking stops', async () => {
+  const { tracker, emitError } = await startTracker();
+  emitError(NO_PROVIDER_ERROR);
+  await tracker.stopTracking();
+
+  setAppState('active');
+
+  expect(Geolocation.watchPosition).toHaveBeenCalledTimes(1);
 });
 
 it('replaces the watch when the interval changes', async () => {
