@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import RNFS from 'react-native-fs';
-import MapView, { LocalTile } from 'react-native-maps';
+import MapView, { UrlTile } from 'react-native-maps';
 import tileset from '../../../assets/tileset.json';
 import type { LocationMapProps } from '../../services/LocationMap';
 import { usePalette } from '../../theme';
@@ -10,8 +10,6 @@ import { MAP_HEIGHT, MapFrame } from './MapFrame';
 import { getMetersPerPoint, toLatitudeDegrees } from './mercator';
 
 const TILE_DIRECTORY = `${RNFS.MainBundlePath}/tiles`;
-// MapKit draws tiles pixel for pixel. The margin stops it from rounding up past maxZoom, which LocalTile leaves blank.
-const WORLD_SIZE_PIXELS = 0.95 * tileset.tileSizePixels * 2 ** tileset.maxZoom;
 
 export function LocationMap({
   latitude,
@@ -31,10 +29,7 @@ export function LocationMap({
   if (!hasTiles) {
     return null;
   }
-  const metersPerPoint = getMetersPerPoint(
-    latitude,
-    WORLD_SIZE_PIXELS / PixelRatio.get(),
-  );
+  const metersPerPoint = getMetersPerPoint(latitude, tileset.maxZoom);
   // MapKit widens the longitude span to fit the view, so the height sets the scale.
   const spanDegrees = toLatitudeDegrees(MAP_HEIGHT * metersPerPoint);
   return (
@@ -48,9 +43,12 @@ export function LocationMap({
           longitudeDelta: spanDegrees,
         }}
       >
-        <LocalTile
-          pathTemplate={`${TILE_DIRECTORY}/{z}/{x}/{y}.png`}
+        {/* MapKit can request a zoom level above maxZoom. UrlTile scales a tile up for it, whereas LocalTile stays blank. */}
+        <UrlTile
+          urlTemplate={`file://${encodeURI(TILE_DIRECTORY)}/{z}/{x}/{y}.png`}
           tileSize={tileset.tileSizePixels}
+          maximumNativeZ={tileset.maxZoom}
+          shouldReplaceMapContent
         />
       </MapView>
     </MapFrame>

@@ -10,8 +10,6 @@ import {
   TILE_SIZE_POINTS,
 } from './mercator';
 
-const WORLD_SIZE_POINTS = TILE_SIZE_POINTS * 2 ** tileset.maxZoom;
-
 interface TileMapProps extends LocationMapProps {
   /** Contains `{z}/{x}/{y}.png`. */
   tileDirectoryUri: string;
@@ -41,7 +39,7 @@ export function TileMap({
   return (
     <MapFrame
       accuracyMeters={accuracyMeters}
-      metersPerPoint={getMetersPerPoint(latitude, WORLD_SIZE_POINTS)}
+      metersPerPoint={getMetersPerPoint(latitude, tileset.maxZoom)}
     >
       <View
         testID="tile-layer"

@@ -36,10 +36,8 @@ function listTileIndexes(startPoints: number, lengthPoints: number): number[] {
   );
 }
 
-export function getMetersPerPoint(
-  latitude: number,
-  worldSizePoints: number,
-): number {
+export function getMetersPerPoint(latitude: number, zoom: number): number {
+  const worldSizePoints = TILE_SIZE_POINTS * 2 ** zoom;
   return (
     (EQUATOR_METERS * Math.cos(toLatitudeRadians(latitude))) / worldSizePoints
   );

@@ -48,8 +48,8 @@ it.each([
   [0, 156_543],
   [60, 78_272],
 ])(
-  'scales a 256-point world at latitude %i to %i m per point',
+  'scales zoom level 0 at latitude %i to %i m per point',
   (latitude, expectedMeters) => {
-    expect(getMetersPerPoint(latitude, 256)).toBeCloseTo(expectedMeters, 0);
+    expect(getMetersPerPoint(latitude, 0)).toBeCloseTo(expectedMeters, 0);
   },
 );
