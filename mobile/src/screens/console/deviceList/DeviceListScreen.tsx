@@ -25,21 +25,22 @@ export function DeviceListScreen({
   const query = { ...filter, sort };
   const list = useDeviceList(query);
   const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
-  const { data: summary, refetch: refetchSummary } = useFleetSummary();
+  const summaryQuery = useFleetSummary();
   const selection = useDeviceSelection(filter, list.items, matchCount);
   const headerProps = useHeaderProps(route.params?.title, selection);
 
   const isScoped = route.params !== undefined;
   const isNewOrganisation =
-    summary?.total === 0 &&
-    summary.by_status.retired === 0 &&
+    summaryQuery.data?.total === 0 &&
+    summaryQuery.data.by_status.retired === 0 &&
     list.items.length === 0;
   // Search results need the room above the keyboard.
-  const isSummaryVisible = !isScoped && search.term === undefined;
+  const isSummaryVisible =
+    !isScoped && !list.error && search.term === undefined;
   const listHeader = (
     <>
-      {isSummaryVisible && summary && summary.total > 0 && (
-        <SummaryCard summary={summary} filters={filters} />
+      {isSummaryVisible && (
+        <SummaryCard query={summaryQuery} filters={filters} />
       )}
       <FilterChips filters={filters} matchCount={matchCount} />
       <ListToolbar
@@ -56,10 +57,12 @@ export function DeviceListScreen({
       {...headerProps}
       floatingControls={
         !isNewOrganisation && (
-          <SearchPill label="Search devices" search={search} />
+          <>
+            <SearchPill label="Search devices" search={search} />
+            {selection.isActive && <BulkActions selection={selection} />}
+          </>
         )
       }
-      footer={selection.isActive && <BulkActions selection={selection} />}
     >
       <PagedItemList
         // Remounting shows the results of a search from the top, however far the list was scrolled.
@@ -79,7 +82,9 @@ export function DeviceListScreen({
           />
         )}
         emptyState={<EmptyDeviceList filters={filters} isScoped={isScoped} />}
-        onRefreshHeader={() => Promise.all([refetchCount(), refetchSummary()])}
+        onRefreshHeader={() =>
+          Promise.all([refetchCount(), summaryQuery.refetch()])
+        }
       />
     </Screen>
   );

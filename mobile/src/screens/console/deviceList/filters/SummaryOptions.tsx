@@ -24,7 +24,7 @@ export function SummaryOptions({
       getKey={getOptionKey}
       renderItem={option => <OptionRow option={option} {...choice} />}
       footer={
-        options.length > 0 && (
+        options[0]?.count !== undefined && (
           <Section footnote="Counts cover the whole fleet." />
         )
       }

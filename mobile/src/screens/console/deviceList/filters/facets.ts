@@ -23,12 +23,11 @@ export interface Facet {
   isInline?: boolean;
 }
 
-/** In the order of the chips. Compliance comes late because the summary card also sets it. */
 export const FACETS: Facet[] = [
   {
-    key: 'reason_code',
-    label: 'Reason',
-    listOptions: listReasonOptions,
+    key: 'compliance',
+    label: 'Compliance',
+    listOptions: listComplianceOptions,
     isInline: true,
   },
   {
@@ -37,32 +36,22 @@ export const FACETS: Facet[] = [
     listOptions: listLastSeenOptions,
     isInline: true,
   },
-  { key: 'os_version', label: 'OS version', listOptions: listOsVersionOptions },
+  {
+    key: 'reason_code',
+    label: 'Reason',
+    listOptions: listReasonOptions,
+    isInline: true,
+  },
   {
     key: 'warning_code',
     label: 'Warning',
     listOptions: listWarningOptions,
     isInline: true,
   },
+  { key: 'os_version', label: 'OS version', listOptions: listOsVersionOptions },
   { key: 'model', label: 'Model', listOptions: listModelOptions },
   { key: 'policy_id', label: 'Policy' },
   { key: 'user_id', label: 'Assigned user' },
-  {
-    key: 'compliance',
-    label: 'Compliance',
-    listOptions: listComplianceOptions,
-    isInline: true,
-  },
-  {
-    key: 'status',
-    label: 'Status',
-    listOptions: listStatusOptions,
-    isInline: true,
-  },
-  {
-    key: 'platform',
-    label: 'Platform',
-    listOptions: listPlatformOptions,
-    isInline: true,
-  },
+  { key: 'status', label: 'Status', listOptions: listStatusOptions },
+  { key: 'platform', label: 'Platform', listOptions: listPlatformOptions },
 ];

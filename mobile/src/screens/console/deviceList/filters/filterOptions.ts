@@ -31,8 +31,8 @@ export interface CountedOption<
 }
 
 const LAST_SEEN_LABELS: Record<LastSeen, string> = {
-  '24h': 'Seen in the last 24 hours',
-  '7d': 'Seen in the last 7 days',
+  '24h': 'Seen within 24 hours',
+  '7d': 'Seen within 7 days',
   over_7d: 'Not seen for 7 days',
   over_30d: 'Not seen for 30 days',
 };

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
 import { AppText } from '../../../../components/text/AppText';
-import { RelativeTime } from '../../../../components/text/RelativeTime';
 import { spacing } from '../../../../theme';
 import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
+import { LastSeenText } from './LastSeenText';
 
 /** A device row in a phone's width. */
 export function CompactContent({
@@ -30,9 +30,7 @@ export function CompactContent({
             .filter(Boolean)
             .join(' · ')}
         </AppText>
-        <AppText variant="caption" color="muted">
-          <RelativeTime timestamp={device.last_checkin} />
-        </AppText>
+        <LastSeenText timestamp={device.last_checkin} />
       </View>
       <DeviceNotes device={device} filter={filter} />
     </View>

@@ -18,7 +18,7 @@ interface DeviceRowProps extends DeviceContentProps {
   onToggle: (deviceId: string) => void;
 }
 
-export const DeviceRow = memo(function DeviceRow({
+export const DeviceRow = memo(function DeviceRowView({
   device,
   filter,
   isFirst,

@@ -4,9 +4,9 @@ import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
 import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
 import { Divider } from '../../../../components/rows/Divider';
 import { AppText } from '../../../../components/text/AppText';
-import { RelativeTime } from '../../../../components/text/RelativeTime';
 import { spacing } from '../../../../theme';
 import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
+import { LastSeenText } from './LastSeenText';
 
 /** Hidden from screen readers, which read each row as one button. `leadingWidth` is the room that checkboxes take. */
 export function TableHeading({
@@ -64,9 +64,7 @@ export function TableContent({
         <DeviceNotes device={device} filter={filter} />
       </View>
       <View style={styles.lastSeenColumn}>
-        <AppText color="muted" align="right">
-          <RelativeTime timestamp={device.last_checkin} />
-        </AppText>
+        <LastSeenText timestamp={device.last_checkin} />
       </View>
     </View>
   );
@@ -80,8 +78,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   cells: { flex: 1, flexDirection: 'row', gap: spacing.md },
-  nameColumn: { flex: 4 },
-  modelColumn: { flex: 4 },
-  complianceColumn: { flex: 5.5, gap: spacing.xxs },
-  lastSeenColumn: { flex: 2.3, alignItems: 'flex-end' },
+  nameColumn: { width: '23%' },
+  modelColumn: { width: '22%' },
+  complianceColumn: { flex: 1, gap: spacing.xxs },
+  lastSeenColumn: { width: '12%', alignItems: 'flex-end' },
 });

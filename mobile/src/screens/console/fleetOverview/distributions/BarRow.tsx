@@ -9,7 +9,7 @@ import { AppText } from '../../../../components/text/AppText';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { sizes, spacing, usePalette, type Tone } from '../../../../theme';
 import { formatCount, formatNumber } from '../../../../utils/formatNumber';
-import { formatShare } from '../formatShare';
+import { formatShare } from '../../../../utils/formatShare';
 import type { Bar } from './listBars';
 
 const BAR_HEIGHT = 6;
@@ -17,7 +17,7 @@ const MIN_BAR_PERCENT = 2;
 
 interface BarRowProps {
   bar: Bar;
-  /** The count that fills the track. */
+  /** The count that fills the row. */
   maxCount: number;
   fleetSize: number;
 }
@@ -76,7 +76,7 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
           </AppText>
           <Icon name="chevron-forward" size={16} color="muted" />
         </View>
-        <BarTrack percent={(count / maxCount) * 100} tone={tone} />
+        <BarShape percent={(count / maxCount) * 100} tone={tone} />
         {remediation !== undefined && (
           <AppText variant="caption" color="muted">
             {remediation}
@@ -87,7 +87,7 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
   );
 }
 
-function BarTrack({
+function BarShape({
   percent,
   tone,
 }: {
@@ -97,12 +97,6 @@ function BarTrack({
   const palette = usePalette();
   return (
     <Svg width="100%" height={BAR_HEIGHT}>
-      <Rect
-        width="100%"
-        height={BAR_HEIGHT}
-        rx={BAR_HEIGHT / 2}
-        fill={palette.mutedSurface}
-      />
       <Rect
         width={`${Math.max(percent, MIN_BAR_PERCENT)}%`}
         height={BAR_HEIGHT}
@@ -127,5 +121,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
   label: { flexShrink: 1 },
-  count: { minWidth: spacing.xl },
+  count: { minWidth: spacing.xxl },
 });

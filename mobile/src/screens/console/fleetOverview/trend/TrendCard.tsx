@@ -10,7 +10,7 @@ import { AppText } from '../../../../components/text/AppText';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { spacing } from '../../../../theme';
 import { listComplianceOptions } from '../../deviceList/filters/filterOptions';
-import { formatShare } from '../formatShare';
+import { formatShare } from '../../../../utils/formatShare';
 import { TrendChart } from './TrendChart';
 import { describeChange, formatDay, listTrendDays } from './trendDays';
 
@@ -42,7 +42,7 @@ export function TrendCard({ summary }: { summary: FleetSummary }): ReactNode {
       footnote={
         days.length === 1
           ? 'The trend gains a point each day from today.'
-          : undefined
+          : 'Touch the chart to see one day.'
       }
     >
       <Card>

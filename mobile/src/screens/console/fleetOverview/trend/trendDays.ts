@@ -1,7 +1,7 @@
 import type { FleetSummary } from '@tabard/contract';
 import dayjs from 'dayjs';
 import { formatCount, formatNumber } from '../../../../utils/formatNumber';
-import { formatShare } from '../formatShare';
+import { formatShare } from '../../../../utils/formatShare';
 
 export type TrendDay = FleetSummary['trend'][number] & {
   /** Its position among all the days of the trend. */
