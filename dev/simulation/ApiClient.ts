@@ -89,6 +89,10 @@ export class ApiClient {
         `${method} ${url} returned ${response.statusCode}: ${response.body}`,
       );
     }
-    return JSON.parse(response.body || 'null');
+    // A 204 has no body, and callers do not read a downloaded file.
+    const isJson = String(response.headers['content-type']).startsWith(
+      'application/json',
+    );
+    return JSON.parse(isJson ? response.body : 'null');
   }
 }

@@ -61,6 +61,7 @@ export class ApiDevice {
     for (const { id, payload } of pendingItems) {
       const hasSystemDialog =
         payload.platform === 'android' && payload.type === 'wifi';
+      await this.client.get(`/payloads/${payload.id}/file`);
       await this.setActionState(id, { state: 'awaiting_confirmation' });
       await this.setActionState(id, {
         state: 'installed',
