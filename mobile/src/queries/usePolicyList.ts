@@ -15,6 +15,6 @@ export function usePolicyList(
   return usePagedList(
     queryKeys.policyList,
     cursor => listPolicies(api, { cursor }),
-    refetchInterval,
+    { refetchInterval },
   );
 }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
-import { listDevices } from '../../api/devices';
-import { useApi } from '../../context/SessionContext';
 import { useSearch } from '../../hooks/useSearch';
-import { queryKeys } from '../../queries/queryKeys';
-import { usePagedList } from '../../queries/usePagedList';
+import { useDeviceList } from '../../queries/useDeviceList';
 import { EmptyState } from '../states/EmptyState';
 import { MultiSelectSheet } from './MultiSelectSheet';
 
@@ -16,12 +13,8 @@ interface DevicePickerSheetProps {
 }
 
 export function DevicePickerSheet(props: DevicePickerSheetProps): ReactNode {
-  const api = useApi();
   const search = useSearch();
-  const query = { search: search.term };
-  const list = usePagedList(queryKeys.deviceList(query), cursor =>
-    listDevices(api, { ...query, cursor }),
-  );
+  const list = useDeviceList({ search: search.term });
   return (
     <MultiSelectSheet
       {...props}

@@ -1,10 +1,7 @@
 import type { DeviceFilter } from '@tabard/contract';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { countDevices } from '../../../api/devices';
 import { ListRow } from '../../../components/rows/ListRow';
-import { useApi } from '../../../context/SessionContext';
-import { queryKeys } from '../../../queries/queryKeys';
+import { useDeviceCount } from '../../../queries/useDeviceCount';
 import { formatCount } from '../../../utils/formatNumber';
 
 export function FilterCountRow({
@@ -12,16 +9,16 @@ export function FilterCountRow({
 }: {
   filter: DeviceFilter;
 }): ReactNode {
-  const api = useApi();
-  const { data, isError } = useQuery({
-    queryKey: queryKeys.deviceCount(filter),
-    queryFn: () => countDevices(api, filter),
-  });
+  const { data: deviceCount, isError } = useDeviceCount(filter);
   const placeholder = isError ? 'Counted when you send' : 'Counting devices…';
   return (
     <ListRow
       icon="grid-outline"
-      title={data ? formatCount(data.device_count, 'device') : placeholder}
+      title={
+        deviceCount === undefined
+          ? placeholder
+          : formatCount(deviceCount, 'device')
+      }
     />
   );
 }

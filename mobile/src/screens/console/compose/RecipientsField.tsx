@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceChips } from '../../../components/inputs/ChoiceChips';
@@ -23,6 +23,12 @@ export function RecipientsField({ form, filter }: MessageFormProps): ReactNode {
   });
   const [isChoosing, setIsChoosing] = useState(false);
   const isFiltered = Object.values(filter).some(Boolean);
+
+  // A failed submit focuses the first invalid field, whose error may be scrolled out of view.
+  useImperativeHandle(deviceIds.ref, () => ({
+    focus: () => setIsChoosing(true),
+  }));
+
   return (
     <>
       <FieldFrame label="Recipients" errorMessage={fieldState.error?.message}>

@@ -14,7 +14,7 @@ export function SentMessageList({ header }: { header: ReactNode }): ReactNode {
   const list = usePagedList(
     queryKeys.sentMessageList,
     cursor => listSentMessages(api, { cursor }),
-    useLiveInterval(),
+    { refetchInterval: useLiveInterval() },
   );
   const [openMessageId, setOpenMessageId] = useState<string | null>(null);
   const openMessage = list.items.find(({ id }) => id === openMessageId);

@@ -36,7 +36,7 @@ export function SentMessageSheet({
             {message.body}
           </AppText>
         </Card>
-        <RowGroup footnote="A tablet receives messages when it checks in.">
+        <RowGroup footnote="Tablets receive messages at check-in.">
           {receipts.map(({ label, count }) => (
             <ValueRow
               key={label}

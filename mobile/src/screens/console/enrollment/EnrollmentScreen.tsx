@@ -21,7 +21,7 @@ export function EnrollmentScreen({
   const list = usePagedList(
     queryKeys.enrollmentCodeList,
     cursor => listEnrollmentCodes(api, { cursor }),
-    useLiveInterval(),
+    { refetchInterval: useLiveInterval() },
   );
   const [isCreating, setIsCreating] = useState(route.params !== undefined);
   const [selectedCode, setSelectedCode] = useState<EnrollmentCode | null>(null);

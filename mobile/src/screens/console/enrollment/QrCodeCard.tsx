@@ -7,7 +7,7 @@ import { AppText } from '../../../components/text/AppText';
 import { lightPalette, radii, spacing } from '../../../theme';
 import { formatCode } from './describeCode';
 
-const MAX_QR_CODE_SIZE = 320;
+const MAX_QR_CODE_SIZE = 300;
 /** The sheet's and the card's padding, on both sides. */
 const HORIZONTAL_INSET = 4 * spacing.lg;
 /** Scanners need a light margin of four modules, and an enrollment link has at least 33 a side. */
@@ -34,7 +34,7 @@ export function QrCodeCard({ code }: { code: EnrollmentCode }): ReactNode {
       </View>
       <View style={styles.manualEntry}>
         <AppText variant="caption" color="muted" align="center">
-          Scan it in Tabard, or enter this code and server
+          Scan it, or enter the code and server
         </AppText>
         <AppText
           variant="display"

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { RelativeTime } from '../../../components/text/RelativeTime';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { PolicyRollout } from './PolicyRollout';
 import { SectionIcons } from './SectionIcons';
@@ -17,6 +18,7 @@ export const PolicyCard = memo(function PolicyCardView({
   onAssign,
 }: PolicyCardProps): ReactNode {
   const navigation = useAppNavigation();
+  const { isWide } = useWindowLayout();
   return (
     <RowGroup>
       <ListRow
@@ -27,7 +29,8 @@ export const PolicyCard = memo(function PolicyCardView({
             <RelativeTime timestamp={policy.updated_at} />
           </>
         }
-        numberOfLines={2}
+        // Cards that stand side by side keep one height.
+        numberOfLines={isWide ? 1 : undefined}
         isEmphasized
         onPress={() => navigation.push('PolicyEditor', { policyId: policy.id })}
       >

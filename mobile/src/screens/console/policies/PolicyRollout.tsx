@@ -60,6 +60,6 @@ export function PolicyRollout({
 }
 
 const styles = StyleSheet.create({
-  unassigned: { gap: spacing.lg, padding: spacing.lg },
+  unassigned: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
   bar: { padding: spacing.lg, paddingTop: 0 },
 });

@@ -31,7 +31,12 @@ function PolicyLoader({ policyId }: { policyId: string }): ReactNode {
     gcTime: 0,
   });
   if (query.data) {
-    return <StoredPolicyEditor policy={query.data} />;
+    return (
+      <StoredPolicyEditor
+        policy={query.data}
+        fetchedAtMs={query.dataUpdatedAt}
+      />
+    );
   }
   return (
     <Screen title="Edit policy">

@@ -4,6 +4,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { OfflineNotice } from '../../../components/states/OfflineNotice';
 import { Banner } from '../../../components/status/Banner';
 import { DiscardGuard } from '../../../forms/DiscardGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
@@ -14,7 +15,15 @@ import { DeletePolicyDialog } from './DeletePolicyDialog';
 import { PolicyFields } from './PolicyFields';
 import { usePolicyUpdate } from './usePolicyUpdate';
 
-export function StoredPolicyEditor({ policy }: { policy: Policy }): ReactNode {
+interface StoredPolicyEditorProps {
+  policy: Policy;
+  fetchedAtMs: number;
+}
+
+export function StoredPolicyEditor({
+  policy,
+  fetchedAtMs,
+}: StoredPolicyEditorProps): ReactNode {
   const { form, submitForm, hasConflict } = usePolicyUpdate(policy);
   const { isExiting, exitScreen } = useUnguardedExit();
   const [overlay, setOverlay] = useState<'assign' | 'delete' | null>(null);
@@ -48,6 +57,7 @@ export function StoredPolicyEditor({ policy }: { policy: Policy }): ReactNode {
       }
     >
       <ScrollContent>
+        <OfflineNotice lastSyncedAt={fetchedAtMs} />
         {isAssigned && (
           <Banner
             tone="info"

@@ -6,10 +6,8 @@ import { RowMetadata } from '../../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import {
-  describeCertificateExpiry,
-  VALIDITY_BADGES,
-} from './describeCertificate';
+import { formatDate } from '../../../../utils/formatTime';
+import { VALIDITY_BADGES } from './describeCertificate';
 
 interface CertificateRowProps {
   certificate: Certificate;
@@ -24,7 +22,8 @@ export const CertificateRow = memo(function CertificateRowView({
   const cells = [
     <StatusBadge key="validity" {...VALIDITY_BADGES[certificate.validity]} />,
     <AppText key="expiry" variant="caption" color="secondary">
-      {describeCertificateExpiry(certificate)}
+      {certificate.validity === 'valid' ? 'until' : 'on'}{' '}
+      {formatDate(certificate.expires_at)}
     </AppText>,
   ];
   return (

@@ -1,0 +1,150 @@
+import { screen } from '@testing-library/react-native';
+import { buildPage, buildSentMessage } from '../../../support/consoleBuilders';
+import {
+  fillField,
+  LANDSCAPE_TABLET_WINDOW,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  resizeWindow,
+} from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { openDeviceDetail } from '../deviceDetail/openDeviceDetail';
+
+jest.useFakeTimers();
+
+const DRAFT = { title: 'Gate closed', body: 'Use gate 2.' };
+const SENT_MESSAGE = buildSentMessage({
+  title: 'Stock count',
+  body: 'Friday at noon.',
+  recipient_count: 40,
+  delivered_count: 31,
+  read_count: 12,
+});
+
+async function fillDraft() {
+  await fillField('Title', DRAFT.title);
+  await fillField('Message', DRAFT.body);
+}
+
+async function openDraft(fleetSize = 40) {
+  const { server } = await renderApp({ session: 'admin' });
+  await resizeWindow(PHONE_WINDOW);
+  server.setResponse('GET /devices/count', { device_count: fleetSize });
+  server.setResponse('GET /messages', buildPage([SENT_MESSAGE]));
+  server.setResponse('POST /messages', SENT_MESSAGE);
+  await pressControl('tab', 'Compose');
+  await fillDraft();
+  return server;
+}
+
+async function submitToAllDevices() {
+  await pressControl('radio', 'All devices');
+  await pressButton('Send message');
+}
+
+it('opens the device picker when there is no recipient', async () => {
+  await openDraft();
+
+  await pressButton('Send message');
+
+  expect(screen.getByLabelText('Search devices')).toBeOnTheScreen();
+});
+
+it('replaces the recipient error with the count of all devices', async () => {
+  await openDraft();
+  await pressButton('Send message');
+  await pressButton('Done');
+  const recipientError = screen.getByText('Choose at least one device');
+
+  await pressControl('radio', 'All devices');
+
+  expect(screen.getByText('40 devices')).toBeOnTheScreen();
+  expect(recipientError).not.toBeOnTheScreen();
+});
+
+it('asks before sending to several devices', async () => {
+  const server = await openDraft();
+
+  await submitToAllDevices();
+
+  expect(screen.getByText('Send to 40 devices?')).toBeOnTheScreen();
+  expect(server.getRequests('POST /messages')).toEqual([]);
+});
+
+it('sends to all devices with an empty filter', async () => {
+  const server = await openDraft();
+  await pressControl('radio', 'Urgent');
+  await submitToAllDevices();
+
+  await pressButton('Send');
+
+  expect(server.getLastBody('POST /messages')).toEqual({
+    ...DRAFT,
+    priority: 'urgent',
+    filter: {},
+  });
+});
+
+it('clears the form after sending', async () => {
+  await openDraft(1);
+  await submitToAllDevices();
+
+  await pressControl('tab', 'New message');
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it.each([409, 500, 'timeout'] as const)(
+  'keeps the draft after the fault %s',
+  async fault => {
+    const server = await openDraft(1);
+    server.setFault('POST /messages', fault);
+
+    await submitToAllDevices();
+
+    expect(screen.getByRole('alert')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue(DRAFT.body);
+  },
+);
+
+it('shows the draft beside the sent list when the window widens', async () => {
+  await openDraft();
+
+  await resizeWindow(LANDSCAPE_TABLET_WINDOW);
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(DRAFT.title);
+  expect(
+    await screen.findByText('31 of 40 delivered · 12 read'),
+  ).toBeOnTheScreen();
+});
+
+it('opens a sent message with its text and read count', async () => {
+  await openDraft();
+  await pressControl('tab', 'Sent');
+
+  await pressButton(/Stock count/);
+
+  expect(screen.getAllByText(SENT_MESSAGE.body).at(-1)).not.toHaveProp(
+    'numberOfLines',
+  );
+  expect(screen.getByText('12 of 40 devices')).toBeOnTheScreen();
+});
+
+it('sends to the device that it was opened from, and returns to it', async () => {
+  const { server, device } = await openDeviceDetail();
+  server.setResponse('POST /messages', buildSentMessage());
+  await pressButton('Send message');
+  await fillDraft();
+
+  await pressButton('Send message');
+
+  expect(server.getLastBody('POST /messages')).toEqual({
+    ...DRAFT,
+    priority: 'normal',
+    device_ids: [device.id],
+  });
+  expect(
+    screen.getByRole('button', { name: 'Retire device' }),
+  ).toBeOnTheScreen();
+});

@@ -1,0 +1,124 @@
+import type { Policy } from '@tabard/contract';
+import { screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '../../../fakes/standIn/http';
+import { generateId } from '../../../support/builders';
+import { fillField, pressButton } from '../../../support/interactions';
+import { openPolicies } from '../policies/openPolicies';
+
+jest.useFakeTimers();
+
+/** Opens the policy and types the name "Depot". */
+async function editPolicyName(overrides: Partial<Policy> = {}) {
+  const context = await openPolicies(overrides);
+  await pressButton(/^Warehouse/);
+  await fillField('Policy name', 'Depot');
+  return context;
+}
+
+async function deletePolicy() {
+  await pressButton('Delete policy');
+  await pressButton('Delete');
+}
+
+it('says how many devices an edit affects', async () => {
+  await editPolicyName({ device_count: 12 });
+
+  expect(screen.getByText('An edit affects 12 devices')).toBeOnTheScreen();
+});
+
+it('saves with the version that it read', async () => {
+  const { server, policy } = await editPolicyName({ version: 3 });
+  server.setResponse('PUT /policies/:id', { ...policy, version: 4 });
+
+  await pressButton('Save');
+
+  expect(server.getLastBody('PUT /policies/:id')).toMatchObject({
+    name: 'Depot',
+    version: 3,
+  });
+  expect(screen.queryByLabelText('Policy name')).not.toBeOnTheScreen();
+});
+
+it('asks before discarding an edit', async () => {
+  await editPolicyName();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+});
+
+describe('after a version conflict', () => {
+  const WIFI = { ssid: 'Old', security: 'WPA2', has_password: true } as const;
+
+  async function saveOverNewerVersion(newerSettings: Partial<Policy>) {
+    const { server, policy } = await editPolicyName({
+      wifi: WIFI,
+      cert_ids: [generateId()],
+    });
+    const password = generateId();
+    await fillField('Wi-Fi password', password);
+    server.setResponse('GET /policies/:id', {
+      ...policy,
+      ...newerSettings,
+      version: 2,
+    });
+    server.setResponse(
+      'PUT /policies/:id',
+      buildErrorResponse(409, 'version_conflict', 'Changed'),
+    );
+    await pressButton('Save');
+    return { server, password };
+  }
+
+  it('says that nothing was saved, and keeps the input', async () => {
+    await saveOverNewerVersion({ name: 'Stores' });
+
+    expect(
+      screen.getByText('Not saved: this policy has changed'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Policy name')).toHaveDisplayValue('Depot');
+  });
+
+  it("saves both admins' changes on the next attempt", async () => {
+    const certificateIds = [generateId()];
+    const { server, password } = await saveOverNewerVersion({
+      wifi: { ...WIFI, ssid: 'New' },
+      cert_ids: certificateIds,
+      home_limit_mb: 500,
+    });
+
+    await pressButton('Save');
+
+    expect(server.getLastBody('PUT /policies/:id')).toMatchObject({
+      version: 2,
+      name: 'Depot',
+      wifi: { ssid: 'New', password },
+      cert_ids: certificateIds,
+      home_limit_mb: 500,
+    });
+  });
+});
+
+it('leaves an edited form without asking once its policy is deleted', async () => {
+  const { server } = await editPolicyName();
+  server.setResponse('DELETE /policies/:id');
+
+  await deletePolicy();
+
+  expect(screen.getByRole('button', { name: 'New policy' })).toBeOnTheScreen();
+});
+
+it('leads from "Policy in use" to the assigned devices', async () => {
+  const { server, policy } = await editPolicyName({ device_count: 1 });
+  server.setResponse(
+    'DELETE /policies/:id',
+    buildErrorResponse(409, 'policy_in_use', 'Policy in use'),
+  );
+  await deletePolicy();
+
+  await pressButton('View devices');
+
+  expect(server.getRequests('GET /devices').at(-1)?.query).toMatchObject({
+    policy_id: policy.id,
+  });
+});
