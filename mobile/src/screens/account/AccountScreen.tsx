@@ -1,33 +1,25 @@
 import { useState, type ReactNode } from 'react';
 import { MemberCard } from '../../components/cards/MemberCard';
 import { Section } from '../../components/cards/Section';
-import { SegmentedControl } from '../../components/inputs/SegmentedControl';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
 import { ValueRow } from '../../components/rows/ValueRow';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
 import { AppText } from '../../components/text/AppText';
-import { useAppearance } from '../../context/AppearanceContext';
 import { useServices } from '../../context/ServicesContext';
 import { useSignedInSession } from '../../context/SessionContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { getServerHost } from '../../session/serverUrl';
+import { AppearancePicker } from './AppearancePicker';
 import { ChangePasswordSheet } from './ChangePasswordSheet';
 import { SignOutDialog } from './SignOutDialog';
-
-const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
-] as const;
 
 export function AccountScreen({
   navigation,
 }: ScreenProps<'Account'>): ReactNode {
   const { account, serverUrl, isEnrolled } = useSignedInSession();
   const { buildConfig } = useServices();
-  const { preference, setPreference } = useAppearance();
   const [overlay, setOverlay] = useState<'password' | 'signOut' | null>(null);
   return (
     <Screen title="Account" width="text">
@@ -37,11 +29,7 @@ export function AccountScreen({
           <ValueRow label="Server" value={getServerHost(serverUrl)} />
         </MemberCard>
         <Section title="Appearance">
-          <SegmentedControl
-            options={APPEARANCE_OPTIONS}
-            value={preference}
-            onChange={setPreference}
-          />
+          <AppearancePicker />
         </Section>
         <RowGroup title="Access">
           {!isEnrolled && (

@@ -7,15 +7,17 @@ import { spacing } from '../../theme';
 interface IntroductionProps {
   title: string;
   description: string;
-  align?: 'center';
+  /** A wide window always centres it. */
+  isCentered?: boolean;
 }
 
 export function Introduction({
   title,
   description,
-  align,
+  isCentered,
 }: IntroductionProps): ReactNode {
   const { isWide } = useWindowLayout();
+  const align = isCentered || isWide ? 'center' : undefined;
   return (
     <View style={styles.introduction}>
       <AppText

@@ -41,10 +41,11 @@ export const AlertRow = memo(function AlertRowView({
       isEmphasized={isUnread}
       trailing={
         <>
-          {isUnread && <Dot tone="info" label="Unread" />}
           {isWide && time}
+          {isUnread && <Dot tone="info" label="Unread" />}
         </>
       }
+      hasChevron={isWide}
       onPress={() => onPress(alert)}
     >
       <AppText variant="caption" color="secondary">

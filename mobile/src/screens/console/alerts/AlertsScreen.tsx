@@ -40,7 +40,7 @@ export function AlertsScreen(): ReactNode {
                   label="Mark all read"
                   variant="secondary"
                   isCompact
-                  onPress={() => markAllRead()}
+                  onPress={markAllRead}
                 />
               }
             />

@@ -37,14 +37,15 @@ export const MemberRow = memo(function MemberRowView({
   onPress,
 }: MemberRowProps): ReactNode {
   const { isWide } = useWindowLayout();
-  const cells = [
-    <AccessLabel key="access" member={member} />,
-    <AppText key="devices" variant="caption" color="muted">
+  const accessLabel = <AccessLabel member={member} />;
+  const deviceCount = (
+    <AppText variant="caption" color="secondary">
+      {!isWide && '· '}
       {member.device_count === 0
         ? 'No devices'
         : formatCount(member.device_count, 'device')}
-    </AppText>,
-  ];
+    </AppText>
+  );
   return (
     <ListRow
       leading={<Avatar name={member.display_name} />}
@@ -54,19 +55,24 @@ export const MemberRow = memo(function MemberRowView({
       subtitle={member.email}
       numberOfLines={1}
       isEmphasized
-      columns={isWide ? cells : undefined}
+      columns={isWide ? [accessLabel, deviceCount] : undefined}
       onPress={() => onPress(member)}
     >
-      {!isWide && <View style={styles.cells}>{cells}</View>}
+      {!isWide && (
+        <View style={styles.details}>
+          {accessLabel}
+          {deviceCount}
+        </View>
+      )}
     </ListRow>
   );
 });
 
 const styles = StyleSheet.create({
-  cells: {
+  details: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
 });

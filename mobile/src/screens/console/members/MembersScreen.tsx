@@ -1,26 +1,21 @@
 import type { Member } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { listMembers } from '../../../api/members';
 import { FloatingActionButton } from '../../../components/buttons/FloatingActionButton';
 import { SearchPill } from '../../../components/inputs/SearchPill';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
 import { NoMatchState } from '../../../components/states/NoMatchState';
-import { useApi, useSignedInSession } from '../../../context/SessionContext';
+import { useSignedInSession } from '../../../context/SessionContext';
 import { useSearch } from '../../../hooks/useSearch';
-import { queryKeys } from '../../../queries/queryKeys';
-import { usePagedList } from '../../../queries/usePagedList';
+import { useMemberList } from '../../../queries/useMemberList';
 import { MemberActions } from './MemberActions';
 import { MemberRow } from './MemberRow';
 import { NewMemberSheet } from './NewMemberSheet';
 
 export function MembersScreen(): ReactNode {
-  const api = useApi();
   const { account } = useSignedInSession();
   const search = useSearch();
-  const list = usePagedList(queryKeys.memberList(search.term ?? ''), cursor =>
-    listMembers(api, { cursor, search: search.term }),
-  );
+  const list = useMemberList(search.term);
   const [isAdding, setIsAdding] = useState(false);
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   return (

@@ -4,9 +4,8 @@ import { Icon } from '../../../components/icons/Icon';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Banner } from '../../../components/status/Banner';
+import { BATTERY_WARNING } from '../../../location/batteryWarning';
 import { listCollectedCategories, NEVER_COLLECTED } from './dataCategories';
-
-const BATTERY_WARNING = 'GPS in the background can drain the battery heavily.';
 
 export function ConsentDetails({
   isLocationEnabled,
@@ -48,7 +47,7 @@ export function ConsentDetails({
                 tone="neutral"
                 icon="battery-half-outline"
                 title="Your company can turn on location"
-                message={`This code does not, and location needs your permission. ${BATTERY_WARNING}`}
+                message={`It is off for now, and Tabard asks you first. ${BATTERY_WARNING}`}
               />
             )}
           </>

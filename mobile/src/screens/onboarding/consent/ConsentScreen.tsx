@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
+import { Wordmark } from '../../../components/brand/Wordmark';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { useSession, useSessionActions } from '../../../context/SessionContext';
 import { useErrorToast } from '../../../hooks/useErrorToast';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { Introduction } from '../Introduction';
 import { ConsentDetails } from './ConsentDetails';
 import { ReplaceCodeSheet } from './ReplaceCodeSheet';
@@ -15,6 +17,7 @@ export function ConsentScreen(): ReactNode {
   const session = useSession();
   const { acceptConsent, signOut } = useSessionActions();
   const showError = useErrorToast();
+  const { isWide, hasSidebar } = useWindowLayout();
   const acceptance = useMutation({
     mutationFn: acceptConsent,
     onError(error) {
@@ -37,7 +40,7 @@ export function ConsentScreen(): ReactNode {
   return (
     <Screen
       title="Before you enroll"
-      width="text"
+      width={hasSidebar ? 'wide' : 'text'}
       footer={
         <ButtonRow>
           <Button
@@ -54,10 +57,11 @@ export function ConsentScreen(): ReactNode {
         </ButtonRow>
       }
     >
-      <ScrollContent>
+      <ScrollContent isCentered>
+        {isWide && !hasSidebar && <Wordmark isStacked />}
         <Introduction
           title={`${account.organisation.name} will manage this tablet`}
-          description={`It will be assigned to you, ${account.display_name}. Declining signs you out and collects nothing.`}
+          description={`It will be assigned to ${account.display_name}. Nothing is collected until you accept.`}
         />
         <ConsentDetails isLocationEnabled={isLocationEnabled} />
       </ScrollContent>

@@ -47,7 +47,7 @@ const LOCATION: DataCategory = {
 export const NEVER_COLLECTED = [
   'Your mail, chats and calls',
   'Your photos and files',
-  'The sites you visit and the apps you use',
+  'Your browsing and other apps',
   'Your passcode, screen or microphone',
 ];
 

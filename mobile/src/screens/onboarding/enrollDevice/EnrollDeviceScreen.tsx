@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../../components/buttons/Button';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { useSessionActions } from '../../../context/SessionContext';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { OnboardingScreenProps } from '../../../navigation/routes';
 import { BrandedLayout } from '../BrandedLayout';
-import { BrandHero } from '../BrandHero';
 import { codeFormSchema } from '../codeFormSchema';
 import { EnrollmentCodeField } from '../EnrollmentCodeField';
-import { Introduction } from '../Introduction';
-import { OrDivider } from '../OrDivider';
+import { ScanPrompt } from '../ScanPrompt';
 import { useCodeParams } from '../useCodeParams';
 
 export function EnrollDeviceScreen({
@@ -21,7 +17,6 @@ export function EnrollDeviceScreen({
   route,
 }: OnboardingScreenProps<'EnrollDevice'>): ReactNode {
   const { startEnrollment } = useSessionActions();
-  const { hasSidebar } = useWindowLayout();
   const form = useSchemaForm(codeFormSchema, { code: '' });
   useCodeParams(form, 'code', route.params);
   const submitForm = useFormSubmit(form, ({ code }) => startEnrollment(code));
@@ -29,21 +24,14 @@ export function EnrollDeviceScreen({
     <BrandedLayout>
       <Screen title="Enroll this device" width="form">
         <ScrollContent isCentered>
-          {!hasSidebar && <BrandHero />}
-          <Introduction
-            align="center"
+          <ScanPrompt
             title="Add this tablet to the fleet"
             description="Use a code from the Enrollment tab. You keep your access to the console."
-          />
-          <Button
-            label="Scan enrollment code"
-            icon="qr-code-outline"
-            variant="secondary"
-            onPress={() =>
+            buttonVariant="secondary"
+            onScan={() =>
               navigation.navigate('Scanner', { fallbackScreen: route.name })
             }
           />
-          <OrDivider />
           <EnrollmentCodeField
             form={form}
             name="code"

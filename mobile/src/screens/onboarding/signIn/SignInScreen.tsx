@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Wordmark } from '../../../components/brand/Wordmark';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { AppText } from '../../../components/text/AppText';
@@ -6,7 +7,6 @@ import { useSession, useSessionActions } from '../../../context/SessionContext';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { OnboardingScreenProps } from '../../../navigation/routes';
 import { BrandedLayout } from '../BrandedLayout';
-import { BrandHero } from '../BrandHero';
 import { Introduction } from '../Introduction';
 import { describeSignIn } from './describeSignIn';
 import { ServerCard } from './ServerCard';
@@ -34,7 +34,7 @@ export function SignInScreen({
     <BrandedLayout>
       <Screen title="Sign in" width="form">
         <ScrollContent isCentered={isWide}>
-          {isWide && !hasSidebar && <BrandHero />}
+          {isWide && !hasSidebar && <Wordmark isStacked />}
           <Introduction {...describeSignIn(session, route.params?.code)} />
           <ServerCard
             serverUrl={serverUrl}

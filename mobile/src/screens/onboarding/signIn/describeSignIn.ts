@@ -8,8 +8,7 @@ export function describeSignIn(
   if (code !== undefined) {
     return {
       title: 'Use your work account',
-      description:
-        'Next you review what your company collects. Nothing is set up until you accept.',
+      description: 'Next you review what is collected.',
     };
   }
   if (session.status !== 'sign_in_required') {
@@ -21,7 +20,7 @@ export function describeSignIn(
   return {
     title: 'Welcome back',
     description: session.isEnrolled
-      ? 'This tablet is still enrolled, and checks in again once you sign in. A new user needs an enrollment code.'
+      ? 'This tablet is still enrolled. Sign in so that it can check in again.'
       : 'Your session has ended. Sign in to return to the console.',
   };
 }

@@ -7,15 +7,12 @@ import { useSession } from '../../../context/SessionContext';
 import { TextField } from '../../../forms/TextField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { OnboardingScreenProps } from '../../../navigation/routes';
 import { buildServerUrlSchema } from '../../../session/serverUrl';
 import { BrandedLayout } from '../BrandedLayout';
-import { BrandHero } from '../BrandHero';
 import { codeFormSchema } from '../codeFormSchema';
 import { EnrollmentCodeField } from '../EnrollmentCodeField';
-import { Introduction } from '../Introduction';
-import { OrDivider } from '../OrDivider';
+import { ScanPrompt } from '../ScanPrompt';
 import { useCodeParams } from '../useCodeParams';
 
 export function WelcomeScreen({
@@ -24,7 +21,6 @@ export function WelcomeScreen({
 }: OnboardingScreenProps<'Welcome'>): ReactNode {
   const session = useSession();
   const { buildConfig } = useServices();
-  const { hasSidebar } = useWindowLayout();
   const serverUrlSchema = buildServerUrlSchema(buildConfig.isHttpAllowed);
   const form = useSchemaForm(
     codeFormSchema.extend({ serverUrl: serverUrlSchema }),
@@ -51,20 +47,14 @@ export function WelcomeScreen({
     <BrandedLayout>
       <Screen width="form">
         <ScrollContent isCentered>
-          {!hasSidebar && <BrandHero />}
-          <Introduction
-            align="center"
+          <ScanPrompt
             title="Set up this tablet for work"
             description="Tabard requires your company’s server, so check with your IT administrator first."
-          />
-          <Button
-            label="Scan enrollment code"
-            icon="qr-code-outline"
-            onPress={() =>
+            buttonVariant="primary"
+            onScan={() =>
               navigation.navigate('Scanner', { fallbackScreen: route.name })
             }
           />
-          <OrDivider />
           <EnrollmentCodeField
             form={form}
             name="code"
