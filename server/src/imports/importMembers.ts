@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
+import { matchAnyId } from '../db/expressions';
 import { isConstraintViolation } from '../db/isConstraintViolation';
+import { lockDevices } from '../devices/lockDevices';
 import { assertActiveAdminExists, lockMembership } from '../members/lastAdmin';
 import { OperatorError } from '../OperatorError';
 import {
@@ -38,11 +40,38 @@ async function insertMembers(
   }
 }
 
+/** Renaming locks each member's devices in turn. Locking them all in id order first prevents a deadlock. */
+async function lockMembersWithDevices(
+  transaction: DatabaseTransaction,
+  emails: readonly string[],
+): Promise<void> {
+  const members = await transaction
+    .selectFrom('members')
+    .select('user_id')
+    .where(sql<boolean>`email = ANY(${emails}::text[])`)
+    .forNoKeyUpdate()
+    .execute();
+  const userIds = members.map(member => member.user_id);
+  const devices = await transaction
+    .selectFrom('devices')
+    .select('id')
+    .where(matchAnyId('user_id', userIds))
+    .execute();
+  await lockDevices(
+    transaction,
+    devices.map(device => device.id),
+  );
+}
+
 async function updateMembers(
   transaction: DatabaseTransaction,
   orgId: string,
   updates: readonly MemberFields[],
 ): Promise<void> {
+  await lockMembersWithDevices(
+    transaction,
+    updates.map(update => update.email),
+  );
   await sql`
     UPDATE members SET display_name = updates.display_name, role = updates.role
     FROM json_populate_recordset(NULL::members, ${JSON.stringify(updates)}) AS updates

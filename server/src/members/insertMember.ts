@@ -23,7 +23,7 @@ export async function insertMember(
       password_hash: await hashPassword(password),
       created_at: now,
     })
-    .onConflict(conflict => conflict.column('email').doNothing())
+    .onConflict(conflict => conflict.doNothing())
     .returning('user_id')
     .executeTakeFirstOrThrow(() => createEmailConflictError());
   return member.user_id;

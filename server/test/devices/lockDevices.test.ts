@@ -8,6 +8,7 @@ import {
 import { createAdminClient } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 import { retireDevice } from './fixtures';
 
 function lockTarget({ server, account }, target) {
@@ -21,13 +22,6 @@ function lockTarget({ server, account }, target) {
         server.clock.now(),
       ),
     );
-}
-
-async function countBlockedQueries(pool) {
-  const { rowCount } = await pool.query(
-    `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 it("resolves an empty filter to the organisation's active devices", async () => {
@@ -103,9 +97,7 @@ it('throws 410 when the enrollment closes while an agent waits for the lock', as
       lockAgentDevice(transaction, { deviceId, enrollmentId }),
     )
     .catch(error => error);
-  await expect
-    .poll(() => countBlockedQueries(context.pool), { timeout: 30_000 })
-    .toBe(1);
+  await waitForBlockedQueries(context, 1);
 
   await closingTransaction
     .updateTable('enrollments')

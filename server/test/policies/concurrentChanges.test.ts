@@ -9,25 +9,18 @@ import {
   forceRetireDevice,
 } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 
 const NEW_WIFI = { ...WIFI, ssid: 'New network' };
 
 /** Runs `firstRequest` until it writes action items, holds it there, and then starts `secondRequest`. */
-async function interleaveRequests({ db }, firstRequest, secondRequest) {
-  async function countBlockedQueries() {
-    const { rows } = await sql`
-      SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-    `.execute(db);
-    return rows.length;
-  }
+async function interleaveRequests(context, firstRequest, secondRequest) {
   const pendingResponses = [];
-  await db.transaction().execute(async transaction => {
+  await context.db.transaction().execute(async transaction => {
     await sql`LOCK TABLE action_items IN SHARE MODE`.execute(transaction);
     for (const sendRequest of [firstRequest, secondRequest]) {
       pendingResponses.push(sendRequest());
-      await expect
-        .poll(countBlockedQueries, { timeout: 30_000 })
-        .toBe(pendingResponses.length);
+      await waitForBlockedQueries(context, pendingResponses.length);
     }
   });
   return Promise.all(pendingResponses);

@@ -29,7 +29,7 @@ CREATE UNIQUE INDEX organisations_name_key ON organisations (lower(name));
 CREATE TABLE members (
   user_id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
-  email text NOT NULL CONSTRAINT members_email_key UNIQUE,
+  email text NOT NULL,
   display_name text NOT NULL CHECK (display_name <> ''),
   role text NOT NULL CHECK (role IN ('employee', 'admin')),
   password_hash text NOT NULL,
@@ -39,6 +39,9 @@ CREATE TABLE members (
     normalize_search_text(display_name) || ' ' || normalize_search_text(email)
   ) STORED
 );
+-- Partial, so that PostgreSQL does not treat email as a key. Updating a key blocks the foreign key
+-- checks of a transaction that holds the member's device, which deadlocks with reindex_member_devices.
+CREATE UNIQUE INDEX members_email_key ON members (email) WHERE email IS NOT NULL;
 CREATE INDEX members_by_name ON members (org_id, lower(display_name), user_id);
 CREATE INDEX members_by_search_text ON members USING gin (search_text gin_trgm_ops);
 CREATE INDEX members_admins ON members (org_id) WHERE role = 'admin';

@@ -1,0 +1,57 @@
+import { expect, it } from 'vitest';
+import { lockDevices } from '../../src/devices/lockDevices';
+import { recordDeviceEvent } from '../../src/devices/recordDeviceEvents';
+import { importMembers } from '../../src/imports/importMembers';
+import { createImportRequest } from '../imports/createImportRequest';
+import { generateCredentials } from '../support/accounts';
+import {
+  createEnrolledDevice,
+  createServerWithDevice,
+} from '../support/devices';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
+
+it("changes an e-mail address while the member's tablet records an event", async () => {
+  const { adminClient, context, clock, device } =
+    await createServerWithDevice();
+  const userId = device.client.account.user_id;
+  let pendingResponse;
+
+  await context.db.transaction().execute(async transaction => {
+    await lockDevices(transaction, [device.id]);
+    pendingResponse = adminClient.patch(`/members/${userId}`, {
+      email: generateCredentials().email,
+    });
+    await waitForBlockedQueries(context, 1);
+    await recordDeviceEvent(
+      transaction,
+      [device.id],
+      { type: 'payload_installed' },
+      userId,
+      clock.now(),
+    );
+  });
+
+  expect((await pendingResponse).status).toBe(200);
+});
+
+it('imports new names while a bulk action is locking their devices', async () => {
+  const { adminClient, context } = await createServerWithDevice();
+  const devices = await Promise.all(
+    Array.from({ length: 10 }, () => createEnrolledDevice(adminClient)),
+  );
+  const [firstId, ...remainingIds] = devices.map(device => device.id).sort();
+  const request = createImportRequest(adminClient, [
+    'email,display_name',
+    ...devices.map(device => `${device.client.account.email},New Name`),
+  ]);
+  let pendingPlan;
+
+  await context.db.transaction().execute(async transaction => {
+    await lockDevices(transaction, [firstId]);
+    pendingPlan = importMembers(context, request);
+    await waitForBlockedQueries(context, 1);
+    await lockDevices(transaction, remainingIds);
+  });
+
+  expect((await pendingPlan).updates).toHaveLength(10);
+});
