@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { hashPassword } from '../../src/auth/passwords';
 import { createSignedInClient } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 
 it('accepts the new password at the next sign-in', async () => {
   const { adminClient, anonymousClient } = await createTestServer();
@@ -46,4 +48,35 @@ it('ends every session except the one that changed the password', async () => {
 
   expect((await otherClient.get('/me')).status).toBe(401);
   expect((await adminClient.get('/me')).status).toBe(200);
+});
+
+it('does not overwrite a password reset that commits during the change', async () => {
+  const { adminClient, context } = await createTestServer();
+  const transaction = await context.db.startTransaction().execute();
+  await transaction
+    .updateTable('members')
+    .set({ password_hash: await hashPassword(randomUUID()) })
+    .where('user_id', '=', adminClient.account.user_id)
+    .execute();
+
+  const pendingResponse = adminClient.put('/me/password', {
+    current_password: adminClient.credentials.password,
+    new_password: randomUUID(),
+  });
+  await waitForBlockedQueries(context, 1);
+  await transaction.commit().execute();
+
+  expect((await pendingResponse).status).toBe(422);
+});
+
+it('applies the failure limit to concurrent guesses', async () => {
+  const { adminClient } = await createTestServer();
+  const body = { current_password: 'wrong', new_password: randomUUID() };
+
+  const responses = await Promise.all(
+    Array.from({ length: 20 }, () => adminClient.put('/me/password', body)),
+  );
+
+  const answeredGuesses = responses.filter(({ status }) => status !== 429);
+  expect(answeredGuesses.length).toBeLessThanOrEqual(10);
 });
