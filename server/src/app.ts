@@ -18,15 +18,20 @@ import { registerEnrollmentRoutes } from './enrollment/routes';
 import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
+import { ignoreEmptyBody } from './http/ignoreEmptyBody';
 import { convertZodError } from './http/parseInput';
 import { sendError } from './http/sendError';
 import { registerMemberRoutes } from './members/routes';
 import { registerMessageRoutes } from './messages/routes';
 import { registerPayloadRoutes } from './payloads/routes';
 import { registerPolicyRoutes } from './policies/routes';
+import { MINUTE_MS } from './time';
 import { registerUsageRoutes } from './usage/routes';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+const REQUEST_RECEIVE_TIMEOUT_MS = MINUTE_MS;
+// A socket is also idle while its handler runs, so this exceeds the slowest bulk action.
+const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 
 const ROUTE_MODULES = [
   registerHealthRoutes,
@@ -57,6 +62,8 @@ export async function createApp(
   const app = Fastify({
     loggerInstance,
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_RECEIVE_TIMEOUT_MS,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: context.config.trustProxy,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -70,6 +77,7 @@ export async function createApp(
   app.setNotFoundHandler(() => {
     throw createNotFoundError('Route');
   });
+  app.addHook('onRequest', ignoreEmptyBody);
   app.addHook('onRequest', (_request, reply, done) => {
     reply.headers({
       'cache-control': 'no-store',
