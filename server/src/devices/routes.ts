@@ -14,22 +14,24 @@ import {
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { MINUTE_MS } from '../time';
 import { countDevices } from './countDevices';
 import { exportDevices } from './export/exportDevices';
+import {
+  createExportLimiter,
+  EXPORT_IDLE_TIMEOUT_MS,
+} from './export/exportLimits';
 import { getDeviceDetail } from './getDeviceDetail';
 import { getFleetSummary } from './getFleetSummary';
 import { listDeviceEvents } from './listDeviceEvents';
 import { listDevices } from './listDevices';
 import { updateDevice } from './updateDevice';
 
-// An export holds a database connection, so a client that stops reading is disconnected.
-const EXPORT_IDLE_TIMEOUT_MS = MINUTE_MS;
-
 export function registerDeviceRoutes(
   app: ApiServer,
   context: ServerContext,
 ): void {
+  const limitExport = createExportLimiter();
+
   app.get(
     '/devices',
     {
@@ -79,10 +81,8 @@ export function registerDeviceRoutes(
       },
     },
     async ({ session, query }, reply) => {
-      const { fileName, content } = await exportDevices(
-        context,
-        session,
-        query,
+      const { fileName, content } = await limitExport(() =>
+        exportDevices(context, session, query),
       );
       reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
       return reply

@@ -20,7 +20,7 @@ interface ExportSource {
   condition: RawBuilder<boolean>;
 }
 
-interface ExportFile {
+export interface ExportFile {
   fileName: string;
   content: Readable;
 }
