@@ -38,7 +38,7 @@ export function SearchPill({ label, search }: SearchPillProps): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, search.text === '' && styles.emptyInput]}
       />
       <View style={styles.searchIcon}>
         <Icon name="search-outline" color="muted" />
@@ -70,6 +70,7 @@ function createStyles(palette: Palette) {
       paddingHorizontal: sizes.control,
       borderRadius: radii.pill,
     },
+    emptyInput: { paddingRight: spacing.md },
     searchIcon: {
       position: 'absolute',
       left: spacing.lg,
