@@ -1,5 +1,6 @@
 import { X509Certificate, generateKeyPairSync } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import forge from 'node-forge';
 import { parse } from 'plist';
 import { describe, expect, it } from 'vitest';
 import { createTestServer } from '../support/createTestServer';
@@ -200,3 +201,15 @@ describe.each([
     });
   },
 );
+
+it('refuses a PKCS#12 file whose key derivation would block the server for hours', async () => {
+  const { adminClient } = await createTestServer();
+  const pfx = forge.asn1.fromDer(PKCS12.toString('binary'));
+  const macIterationCount = pfx.value[2].value[2];
+  macIterationCount.value = forge.asn1.integerToDer(2 ** 31 - 1).getBytes();
+  const content = Buffer.from(forge.asn1.toDer(pfx).getBytes(), 'binary');
+
+  const response = await postCertificate(adminClient, content, 'password');
+
+  expect(response.data.field_errors).toHaveProperty('content_base64');
+});
