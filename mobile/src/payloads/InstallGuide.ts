@@ -1,6 +1,6 @@
 import type { PayloadInstaller } from '../services/PayloadInstaller';
 
-export interface InstallStep {
+interface InstallStep {
   text: string;
   /** A button that opens the system page for this step. */
   link?: {

@@ -1,6 +1,7 @@
 import type { ActionItem } from '@tabard/contract';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { hasErrorCode } from '../api/ApiError';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import { useAgentActions } from '../hooks/agentHooks';
@@ -23,7 +24,7 @@ export function needsDownload({ state }: ActionItem): boolean {
 export function useInstallation(item: ActionItem): Installation {
   const api = useApi();
   const { fileDownloader, payloadInstaller } = useServices();
-  const { setActionState } = useAgentActions();
+  const { checkIn, setActionState } = useAgentActions();
   const isOnline = useIsOnline();
   const isInstalled = item.state === 'installed';
   const controllerRef = useRef(new AbortController());
@@ -43,6 +44,12 @@ export function useInstallation(item: ActionItem): Installation {
         },
         item,
       ),
+    onError(error) {
+      // The item was cancelled after the last check-in.
+      if (hasErrorCode(error, 'not_found')) {
+        void checkIn();
+      }
+    },
   });
 
   const startInstallation = useEffectEvent(() => {

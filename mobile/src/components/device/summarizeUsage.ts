@@ -2,7 +2,7 @@ import { getUsageLevel, type UsageLevel } from '@tabard/contract';
 import { formatMegabytes, formatNumber } from '../../utils/formatNumber';
 import type { StatusBadgeProps } from '../status/StatusBadge';
 
-export interface UsageSummary {
+interface UsageSummary {
   /** Null without a limit. It can exceed 100. */
   percent: number | null;
   /** "85%", or the amount when no percentage applies. */

@@ -8,7 +8,7 @@ import {
   buildInboxMessage,
   buildUsage,
 } from '../../support/builders';
-import { createTabletWithItem } from '../../support/installSteps';
+import { createTabletWithItem, ITEM_NAME } from '../../support/installSteps';
 import { pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { actAndFlush } from '../../support/renderOnTablet';
@@ -60,17 +60,24 @@ describe('a reason', () => {
     });
   }
 
-  it('about an item starts its installation', async () => {
-    const { item, ...tablet } = await createTabletWithItem();
-    tablet.server.state.view.device = buildDeviceWithReason({
-      action_item_id: item.id,
-    });
-    await renderApp(tablet);
+  it.each([
+    ['action_pending', ITEM_NAME],
+    ['payload_failed', /Open reason/],
+  ] as const)(
+    "with the code %s starts its item's installation",
+    async (code, rowName) => {
+      const { item, ...tablet } = await createTabletWithItem();
+      tablet.server.state.view.device = buildDeviceWithReason({
+        code,
+        action_item_id: item.id,
+      });
+      await renderApp(tablet);
 
-    await pressButton(/Open reason/);
+      await pressButton(rowName);
 
-    expect(item.state).toBe('awaiting_confirmation');
-  });
+      expect(item.state).toBe('awaiting_confirmation');
+    },
+  );
 
   it('about denied location opens system settings', async () => {
     const device = buildDeviceWithReason({

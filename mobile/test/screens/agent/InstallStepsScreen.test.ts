@@ -162,6 +162,24 @@ it('says so when the item is cancelled while its steps are open', async () => {
   expect(screen.queryByText('I installed it')).not.toBeOnTheScreen();
 });
 
+it('says so when the item was cancelled after the last check-in', async () => {
+  const { server } = await openItem(await createTabletWithItem());
+  server.state.view.action_items = [];
+  server.state.payloadFiles.clear();
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('This item was cancelled')).toBeOnTheScreen();
+});
+
+it('disables another download while offline', async () => {
+  const { services } = await openItem(await createTabletWithItem());
+
+  await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+});
+
 describe('an installer that rejects', () => {
   silenceWarnings();
 

@@ -23,7 +23,7 @@ export function VpnLoginForm({
   return (
     <Card
       title="Your VPN sign-in"
-      subtitle="Android keeps it for this VPN. Tabard does not store it."
+      subtitle="Android keeps it. Tabard does not store it."
     >
       <TextField
         form={form}
