@@ -9,6 +9,7 @@ import { useFleetSummary } from '../../../queries/useFleetSummary';
 import { EmptyDeviceList } from './EmptyDeviceList';
 import { FilterChips } from './filters/FilterChips';
 import { useDeviceFilters } from './filters/useDeviceFilters';
+import { ListSheet, type SheetContent } from './ListSheet';
 import { ListToolbar, type DeviceSort } from './ListToolbar';
 import { DeviceRow } from './rows/DeviceRow';
 import { BulkActions } from './selection/BulkActions';
@@ -22,6 +23,7 @@ export function DeviceListScreen({
   const filters = useDeviceFilters(route.params?.filter);
   const { filter, search } = filters;
   const [sort, setSort] = useState<DeviceSort>('name');
+  const [sheetContent, setSheetContent] = useState<SheetContent | null>(null);
   const query = { ...filter, sort };
   const list = useDeviceList(query);
   const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
@@ -42,12 +44,13 @@ export function DeviceListScreen({
       {isSummaryVisible && (
         <SummaryCard query={summaryQuery} filters={filters} />
       )}
-      <FilterChips filters={filters} matchCount={matchCount} />
+      <FilterChips filters={filters} onOpenSheet={setSheetContent} />
       <ListToolbar
-        query={query}
+        sort={sort}
         matchCount={matchCount}
         selection={selection}
         onSortChange={setSort}
+        onExport={() => setSheetContent('export')}
       />
     </>
   );
@@ -86,6 +89,15 @@ export function DeviceListScreen({
           Promise.all([refetchCount(), summaryQuery.refetch()])
         }
       />
+      {sheetContent && (
+        <ListSheet
+          content={sheetContent}
+          filters={filters}
+          query={query}
+          matchCount={matchCount}
+          onClose={() => setSheetContent(null)}
+        />
+      )}
     </Screen>
   );
 }

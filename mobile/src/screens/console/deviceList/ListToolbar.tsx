@@ -1,5 +1,5 @@
-import type { DeviceExportQuery } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import type { DeviceListQuery } from '@tabard/contract';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconAction } from '../../../components/buttons/Action';
 import { Touchable } from '../../../components/buttons/Touchable';
@@ -7,11 +7,10 @@ import { Icon } from '../../../components/icons/Icon';
 import { AppText } from '../../../components/text/AppText';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
-import { ExportSheet } from './export/ExportSheet';
 import { SelectAllChip } from './selection/SelectAllChip';
 import type { DeviceSelection } from './selection/useDeviceSelection';
 
-export type DeviceSort = DeviceExportQuery['sort'];
+export type DeviceSort = DeviceListQuery['sort'];
 
 const SORT_LABELS: Record<DeviceSort, string> = {
   name: 'By name',
@@ -19,19 +18,20 @@ const SORT_LABELS: Record<DeviceSort, string> = {
 };
 
 interface ListToolbarProps {
-  query: DeviceExportQuery;
+  sort: DeviceSort;
   matchCount: number | undefined;
   selection: DeviceSelection;
   onSortChange: (sort: DeviceSort) => void;
+  onExport: () => void;
 }
 
 export function ListToolbar({
-  query,
+  sort,
   matchCount,
   selection,
   onSortChange,
+  onExport,
 }: ListToolbarProps): ReactNode {
-  const [isExportOpen, setIsExportOpen] = useState(false);
   return (
     <View style={styles.toolbar}>
       <AppText
@@ -48,24 +48,17 @@ export function ListToolbar({
         <>
           <ToolbarButton
             icon="swap-vertical"
-            label={SORT_LABELS[query.sort]}
+            label={SORT_LABELS[sort]}
             onPress={() =>
-              onSortChange(query.sort === 'name' ? 'last_checkin' : 'name')
+              onSortChange(sort === 'name' ? 'last_checkin' : 'name')
             }
           />
           <ToolbarButton
             icon="share-outline"
             label="Export"
-            onPress={() => setIsExportOpen(true)}
+            onPress={onExport}
           />
         </>
-      )}
-      {isExportOpen && (
-        <ExportSheet
-          query={query}
-          matchCount={matchCount}
-          onClose={() => setIsExportOpen(false)}
-        />
       )}
     </View>
   );

@@ -35,7 +35,7 @@ export function SummaryCard({
 }: SummaryCardProps): ReactNode {
   const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
-  const { isWide } = useWindowLayout();
+  const { isNarrow, isWide } = useWindowLayout();
   if (!summary) {
     return isError ? (
       <Banner
@@ -81,7 +81,7 @@ export function SummaryCard({
           {isWide && requestBanner}
           <Button
             label="Overview"
-            icon="stats-chart-outline"
+            icon={isNarrow ? undefined : 'stats-chart'}
             variant="secondary"
             isCompact
             onPress={() => navigation.push('FleetOverview')}

@@ -20,7 +20,7 @@ export function useHeaderProps(
   const selectAction: IconButtonProps = {
     icon: 'checkbox-outline',
     label: 'Select devices',
-    isDisabled: selection.selectableCount === 0,
+    isDisabled: !selection.isAvailable,
     onPress: selection.selectNone,
   };
 

@@ -41,7 +41,7 @@ export function BulkActions({
       onPress: () => navigation.push('Compose', { target }),
     },
     {
-      icon: 'refresh-outline',
+      icon: 'hardware-chip-outline',
       label: 'Request inventory',
       onPress: () => setOverlayName('inventory'),
     },

@@ -13,6 +13,8 @@ interface SelectionState {
 }
 
 export interface DeviceSelection {
+  /** False when the list is empty or shows retired devices, which no action applies to. */
+  isAvailable: boolean;
   isActive: boolean;
   isAllSelected: boolean;
   selectedCount: number;
@@ -37,6 +39,7 @@ export function useDeviceSelection(
   const { haptics } = useServices();
   const [state, setState] = useState<SelectionState | null>(null);
   const deviceIds = state?.deviceIds ?? new Set<string>();
+  const isAvailable = loadedDevices.length > 0 && filter.status !== 'retired';
   const isAllSelected = state?.selectedFilter === filter;
 
   const toggleDevice = useCallback(
@@ -61,10 +64,11 @@ export function useDeviceSelection(
   );
 
   return {
+    isAvailable,
     isActive: state !== null,
     isAllSelected,
     selectedCount: isAllSelected ? matchCount : deviceIds.size,
-    selectableCount: filter.status === 'retired' ? 0 : matchCount,
+    selectableCount: isAvailable ? matchCount : 0,
     target: isAllSelected ? { filter } : { device_ids: [...deviceIds] },
     isSelected: deviceId => isAllSelected || deviceIds.has(deviceId),
     toggleDevice,

@@ -6,6 +6,7 @@ import { Icon } from '../../../../components/icons/Icon';
 import { IconTile } from '../../../../components/icons/IconTile';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import { sizes, spacing, usePalette, type Tone } from '../../../../theme';
 import { formatCount, formatNumber } from '../../../../utils/formatNumber';
@@ -25,6 +26,7 @@ interface BarRowProps {
 /** Opens the devices that it counts. */
 export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
   const navigation = useAppNavigation();
+  const { isNarrow } = useWindowLayout();
   const { label, filter, count, icon, tone, badgeLabel, remediation } = bar;
   const share = formatShare(count, fleetSize);
   if (count === 0) {
@@ -68,9 +70,11 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
               <StatusBadge label={badgeLabel} tone={tone} />
             )}
           </View>
-          <AppText variant="caption" color="muted">
-            {share}
-          </AppText>
+          {!isNarrow && (
+            <AppText variant="caption" color="muted">
+              {share}
+            </AppText>
+          )}
           <AppText variant="button" align="right" style={styles.count}>
             {formatNumber(count)}
           </AppText>

@@ -31,6 +31,8 @@ interface Scale {
 
 interface PlotProps {
   title: string;
+  /** Written across the plot, where the series leaves it empty. */
+  note?: string;
   layout: PlotLayout;
   height: number;
   range: AxisRange;
@@ -41,6 +43,7 @@ interface PlotProps {
 /** The title, grid, value axis and selected column around a series. */
 export function Plot({
   title,
+  note,
   layout: { selectedDay, dayWidth, width },
   height,
   range: { min, max },
@@ -80,6 +83,16 @@ export function Plot({
           ))}
           {children(scale)}
         </Svg>
+        {note !== undefined && (
+          <AppText
+            variant="caption"
+            color="muted"
+            align="center"
+            style={[styles.note, { width }]}
+          >
+            {note}
+          </AppText>
+        )}
         <View style={styles.axis}>
           {ticks.map(tick => (
             <AppText
@@ -101,5 +114,6 @@ export function Plot({
 const styles = StyleSheet.create({
   plot: { gap: spacing.xs },
   body: { flexDirection: 'row' },
+  note: { position: 'absolute', top: '20%' },
   axis: { width: AXIS_WIDTH, justifyContent: 'space-between' },
 });

@@ -17,6 +17,7 @@ export function SharePlot({ layout }: { layout: PlotLayout }): ReactNode {
   return (
     <Plot
       title="Compliant share"
+      note={days.length === 1 ? 'History starts today' : undefined}
       layout={layout}
       height={isWide ? 150 : 116}
       range={range}
