@@ -29,7 +29,7 @@ export function CommandsSegment({
     <EmptyState
       icon="funnel-outline"
       title={`No ${COMMAND_STATE_BADGES[state].label.toLowerCase()} commands`}
-      description="None of this tablet's commands is in that state."
+      description="Choose another state to see more."
       action={{ label: 'Show all', onPress: () => setState(undefined) }}
     />
   ) : (

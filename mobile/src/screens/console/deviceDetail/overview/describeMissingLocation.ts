@@ -13,7 +13,7 @@ export function describeMissingLocation(device: Device): {
   if (!device.location_enabled) {
     return {
       title: 'Location is off',
-      subtitle: 'Assign a policy that reports location to turn it on.',
+      subtitle: 'No assigned policy asks for it.',
     };
   }
   switch (device.location_permission) {
