@@ -5,9 +5,8 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
 import { createEnrollmentCode } from '../../../api/enrollmentCodes';
+import { SelectionButton } from '../../../components/inputs/SelectionButton';
 import { MultiSelectSheet } from '../../../components/overlays/MultiSelectSheet';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApi } from '../../../context/SessionContext';
 import { ChoiceField } from '../../../forms/ChoiceField';
@@ -18,7 +17,6 @@ import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { usePolicyList } from '../../../queries/usePolicyList';
-import { formatSelection } from '../../../utils/formatSelection';
 import { listEnabledSections } from '../policies/policySections';
 
 const HOURS_PER_DAY = 24;
@@ -121,16 +119,12 @@ export function NewCodeSheet({
         hint="Assigned to each tablet as it enrolls."
         errorMessage={fieldState.error?.message}
       >
-        <RowGroup>
-          <ListRow
-            title={
-              policyIds.value.length > 0
-                ? formatSelection(policyIds.value, policyList.items)
-                : 'Choose policies'
-            }
-            onPress={() => setIsChoosingPolicies(true)}
-          />
-        </RowGroup>
+        <SelectionButton
+          selectedIds={policyIds.value}
+          items={policyList.items}
+          placeholder="Choose policies"
+          onPress={() => setIsChoosingPolicies(true)}
+        />
       </FieldFrame>
     </FormSheet>
   );

@@ -1,14 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { SelectionButton } from '../../../../components/inputs/SelectionButton';
 import { MultiSelectSheet } from '../../../../components/overlays/MultiSelectSheet';
-import { ListRow } from '../../../../components/rows/ListRow';
-import { RowGroup } from '../../../../components/rows/RowGroup';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { Banner } from '../../../../components/status/Banner';
 import { FieldFrame } from '../../../../forms/FieldFrame';
 import { SwitchField } from '../../../../forms/SwitchField';
 import { useCertificateList } from '../../../../queries/useCertificateList';
-import { formatSelection } from '../../../../utils/formatSelection';
 import { describeCertificateExpiry } from '../../policies/certificates/describeCertificate';
 import { NewCertificateSheet } from '../../policies/certificates/NewCertificateSheet';
 import { POLICY_SECTIONS } from '../../policies/policySections';
@@ -43,16 +41,12 @@ function CertificatesField({ form }: PolicyFormProps): ReactNode {
         label="Certificates to install"
         errorMessage={fieldState.error?.message}
       >
-        <RowGroup>
-          <ListRow
-            title={
-              field.value.length > 0
-                ? formatSelection(field.value, list.items)
-                : 'Choose certificates'
-            }
-            onPress={() => setOverlay('choose')}
-          />
-        </RowGroup>
+        <SelectionButton
+          selectedIds={field.value}
+          items={list.items}
+          placeholder="Choose certificates"
+          onPress={() => setOverlay('choose')}
+        />
       </FieldFrame>
       {hasExpiredCertificate && (
         <Banner
