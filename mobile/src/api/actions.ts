@@ -3,7 +3,7 @@ import {
   type ActionItem,
   type ActionStateUpdate,
 } from '@tabard/contract';
-import type { ApiClient } from './client';
+import { getLockWaitTimeoutMs, type ApiClient } from './client';
 import { parseBody } from './responses';
 
 export async function updateActionState(
@@ -11,6 +11,8 @@ export async function updateActionState(
   itemId: string,
   update: ActionStateUpdate,
 ): Promise<ActionItem> {
-  const response = await api.post(`/actions/${itemId}/state`, update);
+  const response = await api.post(`/actions/${itemId}/state`, update, {
+    timeout: getLockWaitTimeoutMs(api),
+  });
   return parseBody(actionItemSchema, response);
 }

@@ -7,6 +7,8 @@ import { parseBody } from './responses';
 /** For console writes and exports that can cover a whole fleet. */
 export const BULK_REQUEST_TIMEOUT_MS = 120_000;
 
+const LOCK_WAIT_TIMEOUT_FACTOR = 3;
+
 /** Rejects only with `ApiError`. */
 export type ApiClient = AxiosInstance;
 
@@ -20,8 +22,13 @@ interface ClientOptions {
 interface AuthenticatedClientOptions extends ClientOptions {
   tokens: TokenPair;
   onTokensRefreshed?(tokens: TokenPair): void;
-  /** Called with each final error. `unauthorized` is final only once a refresh has not cured it. */
+  /** Called with each final error. `unauthorized` is final only after a token refresh. */
   onError?(error: ApiError): void;
+}
+
+/** For an agent request that locks its device row, which a fleet-wide write can hold for about 40 s. */
+export function getLockWaitTimeoutMs(api: ApiClient): number {
+  return Number(api.defaults.timeout) * LOCK_WAIT_TIMEOUT_FACTOR;
 }
 
 function createHttpClient({
@@ -67,11 +74,14 @@ export function createApiClient(
     return `Bearer ${tokens.access_token}`;
   }
 
-  async function refreshTokens(): Promise<void> {
+  /** `timeout` is that of the refused request, because both wait for the server's connection pool. */
+  async function refreshTokens(timeout?: number): Promise<void> {
     try {
-      const response = await anonymousClient.post('/auth/refresh', {
-        refresh_token: tokens.refresh_token,
-      });
+      const response = await anonymousClient.post(
+        '/auth/refresh',
+        { refresh_token: tokens.refresh_token },
+        { timeout },
+      );
       tokens = parseBody(tokenPairSchema, response);
       options.onTokensRefreshed?.(tokens);
     } finally {
@@ -92,7 +102,7 @@ export function createApiClient(
     }
     // A slow request can be refused for a token that has been replaced since it was sent.
     if (config.headers.Authorization === getAuthorization()) {
-      pendingRefresh ??= refreshTokens();
+      pendingRefresh ??= refreshTokens(config.timeout);
     }
     await pendingRefresh;
     config.headers.setAuthorization(getAuthorization());

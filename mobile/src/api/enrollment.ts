@@ -5,7 +5,7 @@ import {
   type EnrollRequest,
   type EnrollResponse,
 } from '@tabard/contract';
-import type { ApiClient } from './client';
+import { getLockWaitTimeoutMs, type ApiClient } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function validateEnrollmentCode(
@@ -20,12 +20,16 @@ export async function enrollDevice(
   api: ApiClient,
   request: EnrollRequest,
 ): Promise<EnrollResponse> {
-  const response = await api.post('/enroll', request);
+  const response = await api.post('/enroll', request, {
+    timeout: getLockWaitTimeoutMs(api),
+  });
   return parseBody(enrollResponseSchema, response);
 }
 
 export async function requestUnenrollment(api: ApiClient): Promise<void> {
-  const response = await api.post('/unenroll-request');
+  const response = await api.post('/unenroll-request', null, {
+    timeout: getLockWaitTimeoutMs(api),
+  });
   assertNoContent(response);
 }
 
