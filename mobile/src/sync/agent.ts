@@ -67,16 +67,29 @@ export async function loadAgent(options: AgentOptions): Promise<Agent> {
     signal,
     showError,
     getServerTimeMs,
-    runSync: () =>
-      synchronizeDevice({
-        ...options,
-        cache,
-        outbox,
-        readings,
-        locationReporter,
-        onCheckedIn: () => notifyCheckin(view.getState()).catch(logError),
-      }),
+    runSync,
   });
+
+  async function refreshLocationPermission(): Promise<void> {
+    const previousPermission = locationReporter.getPermission();
+    await locationReporter.refreshPermission();
+    if (locationReporter.getPermission() !== previousPermission) {
+      void scheduler.requestSync();
+    }
+  }
+
+  function runSync(): Promise<void> {
+    // Not awaited: on iPadOS, reading an expired "Allow Once" grant blocks on a new prompt.
+    void refreshLocationPermission();
+    return synchronizeDevice({
+      ...options,
+      cache,
+      outbox,
+      readings,
+      locationReporter,
+      onCheckedIn: () => notifyCheckin(view.getState()).catch(logError),
+    });
+  }
 
   function getServerTimeMs(): number {
     return Date.now() + cache.getClockOffsetMs();

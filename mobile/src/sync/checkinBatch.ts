@@ -6,7 +6,7 @@ type BatchFields = Pick<
   'acked_command_ids' | 'failed_commands' | 'locations'
 >;
 
-/** The leading entries that one check-in can carry without overtaking a standalone entry. */
+/** Returns up to `maxSize` entries that precede the first standalone entry, which preserves order. */
 export function selectBatch(
   entries: OutboxEntry[],
   maxSize: number,

@@ -7,6 +7,9 @@ import * as z from 'zod';
 import type { ScopedStorage } from '../storage/createStorage';
 import { createStore, type ReadonlyStore } from '../utils/createStore';
 
+// A week at the shortest interval, about 300 KB. Android cannot read back a stored value over 2 MB.
+const MAX_LOCATION_ENTRIES = 2000;
+
 const outboxEntrySchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('action_state'),
@@ -32,7 +35,7 @@ const storedEntriesSchema = z
   .array(outboxEntrySchema.nullable().catch(null))
   .transform(entries => entries.filter(entry => entry !== null));
 
-/** An entry that has a route of its own. The others travel in the body of a check-in. */
+/** An entry that has a route of its own. The others are sent in the body of a check-in. */
 export type StandaloneEntry = Extract<
   OutboxEntry,
   { type: 'action_state' | 'read_receipt' }
@@ -50,6 +53,13 @@ export interface Outbox extends ReadonlyStore<OutboxEntry[]> {
   removeEntries(entries: OutboxEntry[]): Promise<void>;
 }
 
+function evictOldestLocations(entries: OutboxEntry[]): OutboxEntry[] {
+  const evictedEntries: OutboxEntry[] = entries
+    .filter(entry => entry.type === 'location')
+    .slice(0, -MAX_LOCATION_ENTRIES);
+  return entries.filter(entry => !evictedEntries.includes(entry));
+}
+
 export async function loadOutbox(storage: ScopedStorage): Promise<Outbox> {
   const storedEntries = await storage.readRecord('outbox', storedEntriesSchema);
   const { getState, setState, subscribe } = createStore(storedEntries ?? []);
@@ -62,7 +72,8 @@ export async function loadOutbox(storage: ScopedStorage): Promise<Outbox> {
   return {
     getState,
     subscribe,
-    addEntry: entry => saveEntries([...getState(), entry]),
+    addEntry: entry =>
+      saveEntries(evictOldestLocations([...getState(), entry])),
     removeEntries: entries =>
       saveEntries(getState().filter(entry => !entries.includes(entry))),
   };

@@ -83,7 +83,9 @@ export function createScheduler({
       nextRetryAt: new Date(getServerTimeMs() + delayMs).toISOString(),
       errorMessage: getErrorMessage(error),
     });
-    if (canRun() && onlineManager.isOnline() && !hasShownFailure) {
+    // A request that spans a suspension or a reconnect fails, and the run queued by that event replaces it.
+    const isFinalFailure = canRun() && !isRunRequested;
+    if (isFinalFailure && onlineManager.isOnline() && !hasShownFailure) {
       hasShownFailure = true;
       showError(error, requestManualSync);
     }

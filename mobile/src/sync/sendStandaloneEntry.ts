@@ -4,7 +4,7 @@ import { sendReadReceipt } from '../api/messages';
 import type { StandaloneEntry } from './outbox';
 import type { SyncContext } from './SyncContext';
 
-/** Rejects, leaving `entry` in the outbox, unless the server accepts it or refuses it for good. */
+/** Rejects, leaving `entry` in the outbox, unless the server accepts it or refuses it permanently. */
 export async function sendStandaloneEntry(
   { api, cache, outbox, showError }: SyncContext,
   entry: StandaloneEntry,
@@ -15,7 +15,7 @@ export async function sendStandaloneEntry(
     } else {
       await sendReadReceipt(api, entry.messageId);
     }
-    // The cache takes the change before the outbox loses it, or the view would flicker back.
+    // The cache is updated before `entry` is removed, or the view would briefly revert.
     await cache.saveAcceptedEntry(entry);
   } catch (error) {
     if (!isPermanentFailure(error)) {

@@ -30,21 +30,22 @@ async function runCheckin(
     if (!isPermanentFailure(error) || batch.length === 0) {
       throw error;
     }
-    // An entry is dropped only after it has been refused on its own.
+    const firstHalf = batch.slice(0, Math.floor(batch.length / 2));
+    const commands = await runCheckin(context, firstHalf);
+    // An entry is dropped only when a check-in was refused with it and accepted without it.
     if (batch.length === 1) {
       await outbox.removeEntries(batch);
     }
-    return runCheckin(context, batch.slice(0, Math.floor(batch.length / 2)));
+    return commands;
   }
 }
 
 /** Sends the outbox in order and ends with a check-in. It stops early in the background. */
 export async function synchronizeDevice(context: SyncContext): Promise<void> {
-  const { cache, outbox, readings, locationReporter, signal } = context;
+  const { cache, outbox, readings, signal } = context;
   const executedCommandIds = new Set<string>();
   let isSynchronized = false;
 
-  await locationReporter.refreshPermission();
   while (!isSynchronized && !signal.aborted && focusManager.isFocused()) {
     const entries = outbox.getState();
     if (entries[0] && isStandaloneEntry(entries[0])) {

@@ -45,6 +45,18 @@ describe('tracking', () => {
     expect(app.services.locationTracker.permissionRequestCount).toBe(0);
   });
 
+  it('checks in while the permission read waits for a system prompt', async () => {
+    const app = await launchAndAnswerPrompt(true);
+    jest
+      .spyOn(app.services.locationTracker, 'hasPermission')
+      .mockReturnValue(new Promise(() => {}));
+    app.server.clearRequests();
+
+    await launchHeadlessApp(app);
+
+    expect(app.getCheckinCount()).toBe(1);
+  });
+
   it("runs at the policy's interval once granted", async () => {
     const app = await launchAndAnswerPrompt(true);
 
@@ -207,6 +219,26 @@ describe('samples', () => {
     );
 
     expect(batches.map(batch => batch.length)).toEqual([200, 200, 50]);
+  });
+
+  it('keeps the newest 2,000 unsent samples', async () => {
+    const app = await launchAndAnswerPrompt(true);
+    const minutes = Array.from({ length: 2002 }, (_, index) => index * 10);
+
+    const batches = await uploadPositions(app, minutes);
+
+    expect(getMinutes(batches.flat())).toEqual(minutes.slice(2));
+  });
+
+  it('keeps a sample when the check-in is refused without it too', async () => {
+    const app = await launchAndAnswerPrompt(true);
+    app.server.setFault('POST /checkin', 409);
+    await uploadPositions(app, [0]);
+    app.server.clearFaults();
+
+    const batches = await uploadPositions(app, []);
+
+    expect(batches.map(getMinutes)).toEqual([[0]]);
   });
 
   it('drops a sample only when it is refused on its own', async () => {

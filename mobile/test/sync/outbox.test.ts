@@ -1,3 +1,4 @@
+import { loadOutbox } from '../../src/sync/outbox';
 import { buildErrorResponse, buildHtmlResponse } from '../fakes/standIn/http';
 import {
   buildActionItem,
@@ -183,4 +184,20 @@ it('confirms on the third attempt after a lost request, a restart and a lost res
 
   expect(app.server.getRequests(STATE_ROUTE)).toHaveLength(3);
   expect(app.getView().device.compliance).toBe('compliant');
+});
+
+it('keeps an older confirmation when it evicts location samples', async () => {
+  const outbox = await loadOutbox({
+    readRecord: async () => null,
+    writeRecord: async () => {},
+  });
+  const confirmation = { type: 'action_state', update: { state: 'installed' } };
+  await outbox.addEntry(confirmation);
+
+  for (let index = 0; index < 2002; index += 1) {
+    await outbox.addEntry({ type: 'location' });
+  }
+
+  expect(outbox.getState()).toHaveLength(2001);
+  expect(outbox.getState()[0]).toBe(confirmation);
 });
