@@ -9,8 +9,8 @@ import {
 import { AlertPoller } from '../notifications/AlertPoller';
 import { connectQueryManagers } from '../queries/connectQueryManagers';
 import { createQueryClient } from '../queries/createQueryClient';
-import { AccountPoller } from '../session/AccountPoller';
 import { createSessionActions } from '../session/sessionActions';
+import { SessionRefresher } from '../session/SessionRefresher';
 import type { SessionEndReason, SignedInState } from '../session/SessionState';
 import { createSessionStore } from '../session/sessionStore';
 import { CheckinScheduler } from '../sync/CheckinScheduler';
@@ -23,6 +23,7 @@ const SESSION_END_MESSAGES = {
   unauthorized: 'Your session has ended. Sign in again.',
   demoted: 'You are no longer an administrator.',
   enrollment_closed: 'This tablet is no longer enrolled.',
+  reset: 'Tabard has been reset.',
 };
 
 function ScheduledTasks({ session }: { session: SignedInState }): ReactElement {
@@ -30,7 +31,6 @@ function ScheduledTasks({ session }: { session: SignedInState }): ReactElement {
   return (
     <>
       {connection.agent && <CheckinScheduler agent={connection.agent} />}
-      <AccountPoller />
       {isAdmin && <AlertPoller connection={connection} />}
     </>
   );
@@ -71,6 +71,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
           {session.status === 'signed_in' && (
             <ScheduledTasks session={session} />
           )}
+          <SessionRefresher />
         </SessionContext>
       </SessionActionsContext>
     </QueryClientProvider>

@@ -4,6 +4,7 @@ import { renderWithErrorBoundary } from '../components/screen/ScreenErrorBoundar
 import { useSession } from '../context/SessionContext';
 import { ConsentScreen } from '../screens/onboarding/consent/ConsentScreen';
 import { EnrollDeviceScreen } from '../screens/onboarding/enrollDevice/EnrollDeviceScreen';
+import { LaunchErrorScreen } from '../screens/onboarding/LaunchErrorScreen';
 import { ScannerScreen } from '../screens/onboarding/scanner/ScannerScreen';
 import { SignInScreen } from '../screens/onboarding/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/onboarding/welcome/WelcomeScreen';
@@ -22,6 +23,9 @@ export function RootStack(): ReactNode {
       screenLayout={renderWithErrorBoundary}
     >
       <Stack.Group navigationKey={status}>
+        {status === 'unreadable' && (
+          <Stack.Screen name="LaunchError" component={LaunchErrorScreen} />
+        )}
         {status === 'signed_out' && (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         )}

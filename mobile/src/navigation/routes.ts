@@ -59,6 +59,7 @@ export type RootStackParamList = {
   /** Without `serverUrl`: signing in again on the session's server. */
   SignIn: (CodeParams & { serverUrl?: string }) | undefined;
   Consent: undefined;
+  LaunchError: undefined;
   /** For an admin who signed in without enrolling. */
   EnrollDevice: CodeParams | undefined;
   Main: NavigatorScreenParams<TabParamList> | undefined;

@@ -4,8 +4,10 @@ import { listAlerts } from '../api/alerts';
 import type { ApiClient } from '../api/client';
 import { CHECKIN_INTERVAL_MS } from '../sync/scheduler';
 
-/** The first element of the key of each query that runs on the check-in schedule. */
+/** The key prefix of each query that runs without a screen. A manual check-in refetches them. */
 export const POLLING_KEY = 'polling';
+
+export const SESSION_QUERY_KEY = [POLLING_KEY, 'session'];
 
 /** On mount, foreground and reconnect, and on an interval that pauses in the background. */
 export const POLLING_OPTIONS = {

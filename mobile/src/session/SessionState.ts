@@ -3,7 +3,7 @@ import type { ApiClient } from '../api/client';
 import type { NotifyAlerts } from '../notifications/alertNotifier';
 import type { Agent } from '../sync/agent';
 
-/** What works on behalf of one sign-in. All of it stops when that sign-in ends. */
+/** The objects whose lifetime is one sign-in. */
 export interface Connection {
   api: ApiClient;
   /** Null until the tablet is enrolled. */
@@ -30,6 +30,7 @@ interface ConsentState extends AuthenticatedState {
 
 export type SessionState =
   | { status: 'loading' }
+  | { status: 'unreadable' }
   | { status: 'signed_out'; serverUrl: string | null }
   | { status: 'sign_in_required'; serverUrl: string; isEnrolled: boolean }
   | ConsentState
@@ -42,6 +43,6 @@ export function getConnection(state: SessionState): Connection {
   return state.connection;
 }
 
-/** `enrollment_closed` clears everything. The others keep the server address, enrollment and outbox. */
+/** `enrollment_closed` and `reset` clear everything. The others keep the server address, enrollment and outbox. */
 export type SessionEndReason =
-  'signed_out' | 'unauthorized' | 'demoted' | 'enrollment_closed';
+  'signed_out' | 'unauthorized' | 'demoted' | 'enrollment_closed' | 'reset';

@@ -15,6 +15,8 @@ interface ConnectionOptions {
   signal: AbortSignal;
   showError(error: unknown, onRetry?: () => void): void;
   onTokensRefreshed(tokens: TokenPair): void;
+  /** A 403 means that the member's role has changed. */
+  onForbidden(): void;
   endSession(reason: SessionEndReason): Promise<void>;
 }
 
@@ -26,6 +28,7 @@ export async function openConnection(
     signal,
     showError,
     onTokensRefreshed,
+    onForbidden,
     endSession,
   }: ConnectionOptions,
 ): Promise<Connection> {
@@ -38,11 +41,13 @@ export async function openConnection(
     signal,
     onTokensRefreshed,
     onError({ code }) {
-      if (
-        !signal.aborted &&
-        (code === 'unauthorized' || code === 'enrollment_closed')
-      ) {
+      if (signal.aborted) {
+        return;
+      }
+      if (code === 'unauthorized' || code === 'enrollment_closed') {
         void endSession(code);
+      } else if (code === 'forbidden') {
+        onForbidden();
       }
     },
   });

@@ -9,6 +9,9 @@ function findSessionRefusal(
   session: SessionState,
   serverUrl: string,
 ): string | null {
+  if (session.status === 'unreadable') {
+    return 'Open this link again once Tabard has started.';
+  }
   if (session.status === 'awaiting_consent') {
     return 'Accept or decline this enrollment first.';
   }

@@ -1,11 +1,9 @@
-import type { Account } from '@tabard/contract';
-import { replaceEqualDeep } from '@tanstack/react-query';
-import { hasErrorCode } from '../api/ApiError';
-import { getAccount } from '../api/auth';
+import { ApiError, hasErrorCode } from '../api/ApiError';
 import type { Services } from '../services/Services';
 import { logError } from '../utils/logError';
 import { authenticateMember, type SignInRequest } from './authenticateMember';
 import { completeEnrollment, prepareEnrollment } from './enrollment';
+import { refreshSession } from './refreshSession';
 import { revokeTokens } from './revokeTokens';
 import type { SignedInRecord } from './sessionRecord';
 import { getConnection } from './SessionState';
@@ -19,7 +17,10 @@ export interface SessionActions {
   acceptConsent(): Promise<void>;
   /** Also declines consent. Never rejects. */
   signOut(): Promise<void>;
-  refreshAccount(): Promise<Account>;
+  /** Deletes the enrollment and the outbox from this tablet without contacting the server. Never rejects. */
+  resetApp(): Promise<void>;
+  /** Detects a change of name or role, a retirement after a 401, or a keystore that became readable. */
+  refreshSession(): Promise<void>;
 }
 
 export function createSessionActions(
@@ -37,10 +38,23 @@ export function createSessionActions(
   }
 
   async function signIn(request: SignInRequest): Promise<void> {
+    const record = store.getRecord();
     try {
-      await store.startSession(
-        await authenticateMember(request, store.getRecord(), requestTimeoutMs),
+      const nextRecord = await authenticateMember(
+        request,
+        record,
+        requestTimeoutMs,
       );
+      // The user can leave Sign-in while its request is pending, and then reset or sign in as someone else.
+      if (store.getRecord() !== record) {
+        revokeTokens(
+          request.serverUrl,
+          nextRecord.login.tokens,
+          requestTimeoutMs,
+        );
+        throw new ApiError('cancelled', 'The sign-in was cancelled.');
+      }
+      await store.startSession(nextRecord);
     } catch (error) {
       if (hasErrorCode(error, 'enrollment_closed')) {
         return store.endSession('enrollment_closed');
@@ -64,11 +78,13 @@ export function createSessionActions(
 
   /** One after the other, because Android shows only one permission prompt at a time. */
   async function requestPermissions(isLocationEnabled: boolean): Promise<void> {
+    const { agent } = getConnection(store.getState());
     if (isLocationEnabled) {
-      const { agent } = getConnection(store.getState());
       await agent?.actions.requestLocationPermission();
     }
     await notifier.requestPermission();
+    // The first check-in ran before the permission was granted, so it scheduled no reminder.
+    await agent?.actions.checkIn();
   }
 
   async function acceptConsent(): Promise<void> {
@@ -99,16 +115,12 @@ export function createSessionActions(
     }
   }
 
-  async function refreshAccount(): Promise<Account> {
-    const account = await getAccount(getConnection(store.getState()).api);
-    const { enrollmentId, login } = getSignedInRecord();
-    if (enrollmentId === null && account.role !== 'admin') {
-      await store.endSession('demoted');
-    } else if (replaceEqualDeep(login.account, account) !== login.account) {
-      await store.updateLogin({ account });
-    }
-    return account;
-  }
-
-  return { signIn, startEnrollment, acceptConsent, signOut, refreshAccount };
+  return {
+    signIn,
+    startEnrollment,
+    acceptConsent,
+    signOut,
+    resetApp: () => store.endSession('reset'),
+    refreshSession: () => refreshSession(store, requestTimeoutMs),
+  };
 }

@@ -4,6 +4,7 @@ import type { Services } from '../services/Services';
 import { parseRecord, serializeRecord } from '../storage/recordFormat';
 import { StorageError } from '../storage/StorageError';
 import { logError } from '../utils/logError';
+import type { SessionEndReason } from './SessionState';
 
 /** An uninstall deletes this key but, on iPadOS, not the keystore. */
 const INSTALLATION_KEY = 'installation';
@@ -27,9 +28,26 @@ const sessionRecordSchema = z.object({
   serverUrl: z.string(),
   enrollmentId: idSchema.nullable(),
   login: loginSchema.nullable(),
+  /** Grants no access. It is kept after a 401 only to detect a later retirement. */
+  refusedAccessToken: z.string().optional(),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 export type SignedInRecord = SessionRecord & { login: Login };
+
+/** Returns null when `reason` clears everything. */
+export function buildSignedOutRecord(
+  record: SessionRecord | null,
+  reason: SessionEndReason,
+): SessionRecord | null {
+  if (!record || reason === 'enrollment_closed' || reason === 'reset') {
+    return null;
+  }
+  const refusedAccessToken =
+    reason === 'unauthorized' && record.enrollmentId !== null
+      ? record.login?.tokens.access_token
+      : undefined;
+  return { ...record, login: null, refusedAccessToken };
+}
 
 async function hasInstallationKey({
   keyValueStore,

@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { SESSION_QUERY_KEY } from '../queries/polling';
 import type { Services } from '../services/Services';
 import { createStorage } from '../storage/createStorage';
 import { ENROLLMENT_KEYS } from '../storage/storageKeys';
@@ -9,6 +10,7 @@ import { buildSignedInState, buildSignedOutState } from './buildSessionState';
 import { clearLocalData } from './clearLocalData';
 import { openConnection } from './openConnection';
 import {
+  buildSignedOutRecord,
   loadSessionRecord,
   saveSessionRecord,
   saveSignedOutRecord,
@@ -71,6 +73,11 @@ export function createSessionStore({
       showError,
       endSession,
       onTokensRefreshed: tokens => void updateLogin({ tokens }),
+      onForbidden: () =>
+        void queryClient.invalidateQueries(
+          { queryKey: SESSION_QUERY_KEY },
+          { cancelRefetch: false },
+        ),
     });
     setState(buildSignedInState(nextRecord, connection));
   }
@@ -94,10 +101,9 @@ export function createSessionStore({
           ? enterSignedInState({ ...stored, login: stored.login })
           : enterSignedOutState(stored, 'signed_out'));
       } catch (error) {
-        // A keystore can be unreadable for a moment, so nothing is cleared.
+        // The keystore is locked until the first unlock. A sign-in would overwrite its record.
         logError(error);
-        setState(buildSignedOutState(null, 'signed_out', services.buildConfig));
-        showError(error, restoreSession);
+        setState({ status: 'unreadable' });
       }
     });
   }
@@ -133,10 +139,7 @@ export function createSessionStore({
     // Closed before the transition's turn, so that no response is handled in between.
     closeConnection();
     return enqueueTransition(async () => {
-      const nextRecord =
-        record && reason !== 'enrollment_closed'
-          ? { ...record, login: null }
-          : null;
+      const nextRecord = buildSignedOutRecord(record, reason);
       await saveSignedOutRecord(services, nextRecord).catch(showError);
       onSessionEnded(reason);
       await enterSignedOutState(nextRecord, reason);

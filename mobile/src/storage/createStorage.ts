@@ -6,7 +6,7 @@ import { parseRecord, serializeRecord } from './recordFormat';
 import { StorageError } from './StorageError';
 import type { StorageKey } from './storageKeys';
 
-/** Neither method rejects: the app carries on from memory. */
+/** Neither method rejects: the app continues with its in-memory state. */
 export interface ScopedStorage {
   /** Resolves to null when the record is missing, unreadable or of another scope. */
   readRecord<Value>(
@@ -27,7 +27,7 @@ export function createStorage(
   keyValueStore: KeyValueStore,
   onWriteFailed: (error: StorageError) => void,
 ): AppStorage {
-  // Without the queue, a slow write could land after the deletion at sign-out.
+  // Without the queue, a slow write could complete after the deletion at sign-out.
   const enqueueTask = createSerialQueue();
   const failedKeys = new Set<StorageKey>();
 

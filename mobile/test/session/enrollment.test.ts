@@ -136,3 +136,21 @@ it("discards the previous member's outbox when another member enrolls", async ()
 
   expect(app.server.getRequests('POST /messages/:id/read')).toEqual([]);
 });
+
+it('schedules the check-in reminder after the notification prompt is answered', async () => {
+  const { actions, services } = await launchAtConsent();
+  let answerPrompt;
+  jest.spyOn(services.notifier, 'requestPermission').mockReturnValue(
+    new Promise(resolve => {
+      answerPrompt = resolve;
+    }),
+  );
+  await actions.acceptConsent();
+  await flushPromises();
+  services.notifier.scheduledNotifications = [];
+
+  answerPrompt();
+  await flushPromises();
+
+  expect(services.notifier.scheduledNotifications).toHaveLength(1);
+});

@@ -50,6 +50,23 @@ describe('on a tablet that is not enrolled', () => {
     await expect(app.signIn()).rejects.toHaveProperty('fieldErrors.code');
   });
 
+  it('ignores a slow sign-in that completes after another member signed in', async () => {
+    const app = await launchSignedOut();
+    const firstAdmin = app.server.state.addMember({ role: 'admin' });
+    const secondAdmin = app.server.state.addMember({ role: 'admin' });
+    const releaseFirstLogin = app.server.holdResponses('POST /auth/login');
+    const slowSignIn = app.signIn(null, firstAdmin);
+    await flushPromises();
+    const releaseSecondLogin = app.server.holdResponses('POST /auth/login');
+    releaseSecondLogin();
+    await app.signIn(null, secondAdmin);
+
+    releaseFirstLogin();
+
+    await expect(slowSignIn).rejects.toMatchObject({ code: 'cancelled' });
+    expect(app.getSession().account.user_id).toBe(secondAdmin.user_id);
+  });
+
   it('opens the console for an admin without enrolling', async () => {
     const app = await launchSignedOut();
 

@@ -8,6 +8,7 @@ import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { OnboardingScreenProps } from '../../../navigation/routes';
 import { BrandedLayout } from '../BrandedLayout';
 import { Introduction } from '../Introduction';
+import { ResetAppButton } from '../ResetAppButton';
 import { describeSignIn } from './describeSignIn';
 import { ServerCard } from './ServerCard';
 import { SignInForm } from './SignInForm';
@@ -53,6 +54,7 @@ export function SignInScreen({
             Can’t sign in? Your IT administrator can reset your password or
             reactivate your account.
           </AppText>
+          {isEnrolled && <ResetAppButton />}
         </ScrollContent>
       </Screen>
     </BrandedLayout>

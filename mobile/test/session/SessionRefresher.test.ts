@@ -1,0 +1,102 @@
+import { listPolicies } from '../../src/api/policies';
+import { useSession } from '../../src/context/SessionContext';
+import { buildErrorResponse } from '../fakes/standIn/http';
+import { actAndFlush } from '../support/renderOnTablet';
+import { renderSessionHook } from '../support/renderSessionHook';
+import { returnToApp } from '../support/returnToApp';
+
+jest.useFakeTimers();
+
+describe('while signed in', () => {
+  it('does not read the account with scheduled check-ins', async () => {
+    const { server } = await renderSessionHook(useSession);
+
+    await actAndFlush(() => jest.advanceTimersByTimeAsync(60 * 60_000));
+
+    expect(server.getRequests('GET /me')).toHaveLength(1);
+  });
+
+  it('does not read the account on reconnect', async () => {
+    const { server, services } = await renderSessionHook(useSession);
+    await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+    await actAndFlush(() => services.networkMonitor.setOnline(true));
+
+    expect(server.getRequests('GET /me')).toHaveLength(1);
+  });
+
+  it('reads a promotion on foreground', async () => {
+    const app = await renderSessionHook(useSession);
+    app.member.role = 'admin';
+
+    await returnToApp();
+
+    expect(app.getResult().isAdmin).toBe(true);
+  });
+
+  it('reads a demotion after a 403', async () => {
+    const app = await renderSessionHook(useSession, {
+      session: 'enrolled_admin',
+    });
+    app.member.role = 'employee';
+    app.server.setFault(
+      'GET /policies',
+      buildErrorResponse(403, 'forbidden', 'Only an administrator can do this'),
+    );
+
+    await actAndFlush(() =>
+      expect(
+        listPolicies(app.getResult().connection.api, {}),
+      ).rejects.toThrow(),
+    );
+
+    expect(app.getResult().isAdmin).toBe(false);
+  });
+});
+
+describe('after the tokens were revoked', () => {
+  async function renderWithRevokedTokens() {
+    const app = await renderSessionHook(useSession);
+    app.server.state.revokeSessions();
+    await returnToApp();
+    return app;
+  }
+
+  it.each([
+    ['foreground', returnToApp],
+    ['launch', app => app.restartApp()],
+  ])('clears a retired tablet at the next %s', async (_trigger, openApp) => {
+    const app = await renderWithRevokedTokens();
+    app.server.state.closeEnrollments();
+
+    await openApp(app);
+
+    const { secureStore, keyValueStore } = app.services;
+    expect(app.getResult().status).toBe('signed_out');
+    expect(secureStore.secret).toBeNull();
+    expect([...keyValueStore.items.keys()]).toEqual(['installation']);
+  });
+
+  it.each([401, 500, 'timeout', 'captive_portal'])(
+    'keeps the enrollment after %s',
+    async fault => {
+      const app = await renderWithRevokedTokens();
+      app.server.setFault('*', fault);
+
+      await app.restartApp();
+
+      expect(app.getResult()).toMatchObject({
+        status: 'sign_in_required',
+        isEnrolled: true,
+      });
+    },
+  );
+
+  it('deletes the refresh token', async () => {
+    const { server, services } = await renderWithRevokedTokens();
+
+    expect(services.secureStore.secret).not.toContain(
+      server.state.sessions[0].tokens.refresh_token,
+    );
+  });
+});
