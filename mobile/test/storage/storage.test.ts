@@ -127,4 +127,16 @@ describe('with failing storage', () => {
 
     expect(services.secureStore.secret).toBeNull();
   });
+
+  it('does not treat unreadable storage as a reinstall', async () => {
+    const firstRun = await launchHeadlessApp();
+    jest
+      .spyOn(firstRun.services.keyValueStore, 'getItem')
+      .mockRejectedValue(new Error('Failed to read storage file'));
+
+    const app = await launchHeadlessApp(firstRun);
+
+    expect(app.getSession().status).toBe('unreadable');
+    expect(app.services.secureStore.secret).not.toBeNull();
+  });
 });

@@ -186,18 +186,18 @@ it('confirms on the third attempt after a lost request, a restart and a lost res
   expect(app.getView().device.compliance).toBe('compliant');
 });
 
-it('keeps an older confirmation when it evicts location samples', async () => {
+it('evicts only the oldest location sample beyond 2,000', async () => {
+  const confirmation = { type: 'action_state', update: { state: 'installed' } };
+  const locations = Array.from({ length: 2001 }, (_, index) => ({
+    type: 'location',
+    sample: { recorded_at: new Date(index).toISOString() },
+  }));
   const outbox = await loadOutbox({
-    readRecord: async () => null,
+    readRecord: async () => [confirmation, ...locations.slice(0, 2000)],
     writeRecord: async () => {},
   });
-  const confirmation = { type: 'action_state', update: { state: 'installed' } };
-  await outbox.addEntry(confirmation);
 
-  for (let index = 0; index < 2002; index += 1) {
-    await outbox.addEntry({ type: 'location' });
-  }
+  await outbox.addEntry(locations[2000]);
 
-  expect(outbox.getState()).toHaveLength(2001);
-  expect(outbox.getState()[0]).toBe(confirmation);
+  expect(outbox.getState()).toEqual([confirmation, ...locations.slice(1)]);
 });

@@ -17,7 +17,7 @@ export function ResetAppButton(): ReactNode {
       {isDialogOpen && (
         <ConfirmDialog
           title="Reset Tabard?"
-          message="This removes the company server, the enrollment and anything not yet sent from this tablet. You will need a new code to enroll again. Installed profiles stay, and your IT team still sees the tablet until they retire it."
+          message="This tablet loses its enrollment and anything not yet sent, and needs a new code to enroll again. Installed profiles stay. Your IT team still sees it until they retire it."
           confirmLabel="Reset"
           isDestructive
           onConfirm={resetApp}
