@@ -46,14 +46,12 @@ export interface PagedList<Item> {
 export function usePagedList<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-  options: PagedListOptions | RefetchInterval = {},
-): PagedList<Item> {
-  const {
+  {
     refetchInterval,
     isEnabled,
     shouldKeepPreviousItems,
-  }: PagedListOptions =
-    typeof options === 'function' ? { refetchInterval: options } : options;
+  }: PagedListOptions = {},
+): PagedList<Item> {
   const queryClient = useQueryClient();
   const { showToast } = useToast();
   const query = useInfiniteQuery<
