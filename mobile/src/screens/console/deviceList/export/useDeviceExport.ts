@@ -19,7 +19,7 @@ export function useDeviceExport(query: DeviceExportQuery): ExportDevices {
       as_of: asOfDate,
     });
     try {
-      // The viewer reads the file after this resolves, so it stays until sign-out.
+      // The viewer reads the file after this resolves, so it cannot be deleted here.
       await fileDownloader.openFile(path);
     } catch (error) {
       logError(error);
