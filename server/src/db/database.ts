@@ -10,7 +10,7 @@ import type { MessageTables } from './tables/messages';
 import type { MonitoringTables } from './tables/monitoring';
 import type { PolicyTables } from './tables/policies';
 
-const POOL_SIZE = 16;
+export const POOL_SIZE = 16;
 
 export type Tables = AccountTables &
   DeviceTables &
