@@ -1,8 +1,18 @@
 -- Every check-in updates its device row. The free space, and the absence of an index on
 -- last_checkin or a volatile field, keep that a heap-only update.
+-- PostgreSQL decodes a row up to the last column that a query reads, so those of fleet-wide scans come first.
 CREATE TABLE devices (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   org_id uuid NOT NULL REFERENCES organisations,
+  -- Milliseconds, the precision of the list cursor that holds it.
+  last_checkin timestamptz(3) NOT NULL,
+  status text NOT NULL DEFAULT 'enrolled' CHECK (status IN ('enrolled', 'retire_requested', 'retired')),
+  compliance text NOT NULL DEFAULT 'compliant' CHECK (compliance IN ('compliant', 'pending', 'noncompliant')),
+  storage_total_mb integer CHECK (storage_total_mb >= 0),
+  storage_free_mb integer CHECK (storage_free_mb >= 0),
+  platform text CHECK (platform IN ('ios', 'android')),
+  os_version text,
+  model text,
   user_id uuid NOT NULL REFERENCES members,
   serial text NOT NULL CHECK (serial <> ''),
   serial_source text NOT NULL CHECK (serial_source IN ('hardware', 'platform_id')),
@@ -11,13 +21,8 @@ CREATE TABLE devices (
   name text NOT NULL GENERATED ALWAYS AS (coalesce(custom_name, reported_name, model, serial)) STORED,
   asset_tag text CHECK (asset_tag <> ''),
   notes text,
-  platform text CHECK (platform IN ('ios', 'android')),
   manufacturer text,
-  model text,
-  os_version text,
   app_version text,
-  storage_total_mb integer CHECK (storage_total_mb >= 0),
-  storage_free_mb integer CHECK (storage_free_mb >= 0),
   memory_total_mb integer CHECK (memory_total_mb >= 0),
   battery_pct smallint CHECK (battery_pct BETWEEN 0 AND 100),
   is_charging boolean,
@@ -26,14 +31,10 @@ CREATE TABLE devices (
   wifi_ssid text,
   ip text,
   carrier text,
-  status text NOT NULL DEFAULT 'enrolled' CHECK (status IN ('enrolled', 'retire_requested', 'retired')),
-  compliance text NOT NULL DEFAULT 'compliant' CHECK (compliance IN ('compliant', 'pending', 'noncompliant')),
   location_permission text NOT NULL DEFAULT 'undetermined'
     CHECK (location_permission IN ('granted', 'denied', 'undetermined')),
   sync_version integer NOT NULL DEFAULT 1,
-  enrolled_at timestamptz NOT NULL,
-  -- Milliseconds, the precision of the list cursor that holds it.
-  last_checkin timestamptz(3) NOT NULL
+  enrolled_at timestamptz NOT NULL
 ) WITH (fillfactor = 80);
 CREATE UNIQUE INDEX devices_serial_key ON devices (org_id, upper(serial));
 CREATE UNIQUE INDEX devices_asset_tag_key ON devices (org_id, upper(asset_tag)) WHERE asset_tag IS NOT NULL;
