@@ -10,7 +10,7 @@ export interface Spec extends TurboModule {
     security: 'WPA2' | 'WPA3' | 'open',
     password: string | null,
   ): Promise<DialogResult>;
-  openPasscodeSettings(complexity: 'low' | 'medium' | 'high'): Promise<void>;
+  openPasscodeSettings(complexity: 'medium' | 'high'): Promise<void>;
   provisionVpnWithSharedSecret(
     server: string,
     localIdentifier: string,

@@ -1,5 +1,5 @@
 export type DialogResult = 'installed' | 'cancelled' | 'failed';
-export type PasscodeComplexity = 'low' | 'medium' | 'high';
+export type PasscodeComplexity = 'medium' | 'high';
 
 export interface WifiNetwork {
   ssid: string;
