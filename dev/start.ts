@@ -5,13 +5,13 @@ import { exitWithError } from '@tabard/server/src/OperatorError';
 import { systemClock } from '@tabard/server/src/time';
 import { getDatabaseUrl } from '@tabard/server/test/support/temporaryDatabase';
 import closeWithGrace from 'close-with-grace';
-import { createServer } from 'vite';
 import { getDemoEnrollmentCode } from './seed/getDemoEnrollmentCode';
 import { seedDatabaseOnce } from './seed/seedDatabaseOnce';
 import { TEST_ADMIN, TEST_EMPLOYEE } from './seed/members';
 import { createDatabaseIfMissing } from './stack/createDatabaseIfMissing';
 import { createPreviewConfig } from './stack/createPreviewConfig';
 import { formatLoopbackUrl, LOOPBACK_HOST, resolvePort } from './stack/ports';
+import { servePreview } from './stack/servePreview';
 import { startDevServer } from './stack/startDevServer';
 import { startMetro } from './stack/startMetro';
 
@@ -49,11 +49,10 @@ async function main(): Promise<void> {
     demoOrgId && (await getDemoEnrollmentCode(context, demoOrgId));
 
   const server = await startDevServer(context);
-  const preview = await createServer({
-    ...createPreviewConfig(config.publicUrl, enrollmentCode),
-    server: { host: LOOPBACK_HOST, port: previewPort, strictPort: true },
-  });
-  await preview.listen();
+  const preview = await servePreview(
+    createPreviewConfig(config.publicUrl, enrollmentCode),
+    previewPort,
+  );
   startMetro(metroPort);
   closeWithGrace(async ({ err }) => {
     if (err) {

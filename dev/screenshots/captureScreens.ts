@@ -1,0 +1,51 @@
+import { mkdir } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { expect } from '@playwright/test';
+import sharp from 'sharp';
+import { enrollTablet, signInAsAdmin } from '../e2e/support/flows';
+import type { Tablet } from '../e2e/support/Tablet';
+import { TEST_ADMIN, TEST_EMPLOYEE } from '../seed/members';
+
+const OUTPUT_DIRECTORY = new URL('../../docs/images/', import.meta.url);
+
+async function saveScreenshot({ page }: Tablet, name: string): Promise<void> {
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
+    0,
+  );
+  await page.evaluate(() => document.fonts.ready);
+  const outputPath = fileURLToPath(new URL(`${name}.webp`, OUTPUT_DIRECTORY));
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  await sharp(await page.screenshot())
+    .webp({ lossless: true })
+    .toFile(outputPath);
+  console.log(outputPath);
+}
+
+export async function captureConsoleScreens(tablet: Tablet): Promise<void> {
+  const { page } = tablet;
+  const backButton = page.getByRole('button', { name: 'Back', exact: true });
+  const overviewButton = page.getByRole('button', { name: 'Overview' });
+  await signInAsAdmin(tablet, TEST_ADMIN);
+  await overviewButton.waitFor();
+  await saveScreenshot(tablet, 'devices');
+
+  await overviewButton.click();
+  await backButton.waitFor();
+  await saveScreenshot(tablet, 'fleet-overview');
+
+  await backButton.click();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.getByRole('searchbox', { name: 'Search devices' }).fill('Van 03');
+  await page.getByRole('button', { name: /^Van 03/ }).click();
+  await page.getByRole('button', { name: 'Retire device' }).waitFor();
+  await saveScreenshot(tablet, 'device-detail');
+}
+
+export async function captureAgentScreens(
+  tablet: Tablet,
+  enrollmentCode: string,
+): Promise<void> {
+  await enrollTablet(tablet, TEST_EMPLOYEE, enrollmentCode);
+  await tablet.page.getByText('Pending', { exact: true }).waitFor();
+  await saveScreenshot(tablet, 'home');
+}

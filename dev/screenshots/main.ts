@@ -1,0 +1,34 @@
+import { chromium } from '@playwright/test';
+import { getChromiumLaunchOptions } from '../e2e/support/chromium';
+import { startTestServer } from '../e2e/support/startTestServer';
+import { Tablet } from '../e2e/support/Tablet';
+import { getDemoEnrollmentCode } from '../seed/getDemoEnrollmentCode';
+import { seedCompany } from '../seed/seedCompany';
+import { servePreviewBuild } from '../stack/servePreviewBuild';
+import { registerCleanup, runWithCleanup } from '../bench/cleanup';
+import { captureAgentScreens, captureConsoleScreens } from './captureScreens';
+
+await runWithCleanup(async () => {
+  const server = await startTestServer();
+  registerCleanup(server.stop);
+  const orgId = await seedCompany(server.context);
+  const enrollmentCode = await getDemoEnrollmentCode(server.context, orgId);
+  const preview = await servePreviewBuild();
+  registerCleanup(preview.stop);
+  const browser = await chromium.launch(getChromiumLaunchOptions());
+  registerCleanup(() => browser.close());
+
+  async function openTablet(): Promise<Tablet> {
+    const page = await browser.newPage({
+      baseURL: preview.url,
+      viewport: { width: 1180, height: 820 },
+      locale: 'en-GB',
+      timezoneId: 'Europe/London',
+      reducedMotion: 'reduce',
+    });
+    return Tablet.open(page, { defaultServerUrl: server.url });
+  }
+
+  await captureConsoleScreens(await openTablet());
+  await captureAgentScreens(await openTablet(), enrollmentCode);
+});
