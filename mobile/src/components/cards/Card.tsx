@@ -14,7 +14,7 @@ interface CardProps {
   trailing?: ReactNode;
   /** Makes the whole card one button, so it must not contain another. */
   onPress?: () => void;
-  /** Fills the height of its line in a `TileRow`. */
+  /** Fills the height of its parent. */
   isStretched?: boolean;
   children?: ReactNode;
 }

@@ -5,12 +5,12 @@ import {
   type ConfirmationSource,
 } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../theme';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { ListRow } from '../rows/ListRow';
+import { RowMetadata } from '../rows/RowMetadata';
 import { StatusBadge, type StatusBadgeProps } from '../status/StatusBadge';
 import { AppText } from '../text/AppText';
-import { PAYLOAD_ICONS } from './payloadIcons';
+import { describePayload } from './describePayload';
 
 const STATE_BADGES: Record<ActionState, StatusBadgeProps> = {
   pending: { label: 'Not installed', tone: 'neutral' },
@@ -32,44 +32,48 @@ export const CONFIRMATION_LABELS: Record<ConfirmationSource, string> = {
 
 interface ActionItemRowProps {
   item: ActionItem;
-  onPress?: () => void;
+  /** One of two columns has no room for the state beside the title. */
+  isHalfWidth?: boolean;
+  /** Says who confirmed the installation, in words that address an admin. */
+  hasConfirmationSource?: boolean;
   isDisabled?: boolean;
+  onPress?: () => void;
 }
 
 export function ActionItemRow({
   item,
+  isHalfWidth,
+  hasConfirmationSource,
   ...rowProps
 }: ActionItemRowProps): ReactNode {
+  const { isWide } = useWindowLayout();
+  const isStateTrailing = isWide && !isHalfWidth;
+  const badge = STATE_BADGES[item.state];
+  const failureLabel =
+    item.failure_reason && FAILURE_REASON_LABELS[item.failure_reason];
+  const state = (
+    <RowMetadata>
+      <StatusBadge {...badge} />
+      {failureLabel !== null && (
+        <AppText variant="caption" color="danger">
+          {failureLabel}
+        </AppText>
+      )}
+      {hasConfirmationSource && item.confirmed_by && (
+        <AppText variant="caption" color="muted">
+          {CONFIRMATION_LABELS[item.confirmed_by]}
+        </AppText>
+      )}
+    </RowMetadata>
+  );
   return (
     <ListRow
       {...rowProps}
-      icon={PAYLOAD_ICONS[item.payload.type]}
-      title={item.payload.name}
+      {...describePayload(item.payload)}
+      aria-label={`${item.payload.name}, ${failureLabel ?? badge.label}`}
+      trailing={isStateTrailing && state}
     >
-      <View style={styles.state}>
-        <StatusBadge {...STATE_BADGES[item.state]} />
-        {item.failure_reason && (
-          <AppText variant="caption" color="danger">
-            {FAILURE_REASON_LABELS[item.failure_reason]}
-          </AppText>
-        )}
-        {item.confirmed_by && (
-          <AppText variant="caption" color="muted">
-            {CONFIRMATION_LABELS[item.confirmed_by]}
-          </AppText>
-        )}
-      </View>
+      {!isStateTrailing && state}
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  state: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.sm,
-    rowGap: spacing.xxs,
-    marginTop: spacing.xxs,
-  },
-});

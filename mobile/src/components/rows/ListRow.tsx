@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { usePalette } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { RowContent, type RowContentProps } from './RowContent';
@@ -8,16 +9,29 @@ interface ListRowProps extends RowContentProps {
   /** Turn it off for a row that acts at once and opens nothing. */
   hasChevron?: boolean;
   isDisabled?: boolean;
+  /** The row's content is open in the pane beside its list. */
+  isSelected?: boolean;
+  'aria-label'?: string;
 }
 
 export function ListRow({
   onPress,
   hasChevron = onPress !== undefined,
   isDisabled,
+  isSelected,
+  'aria-label': label,
   ...contentProps
 }: ListRowProps): ReactNode {
+  const palette = usePalette();
   return (
-    <Touchable feedback="highlight" disabled={isDisabled} onPress={onPress}>
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      feedback="highlight"
+      disabled={isDisabled}
+      onPress={onPress}
+      style={isSelected && { backgroundColor: palette.pressed }}
+    >
       <RowContent
         {...contentProps}
         control={

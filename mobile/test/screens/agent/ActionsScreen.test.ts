@@ -27,7 +27,17 @@ it('lists installed items below the open ones', async () => {
 
   const rows = screen.getAllByRole('button', { name: /Wi-Fi profile/ });
   expect(rows[0]).toHaveTextContent(/File damaged, retry/);
-  expect(rows[1]).toHaveTextContent(/Confirmed by the system/);
+  expect(rows[1]).toHaveTextContent(/Installed/);
+});
+
+it('does not tell the employee who confirmed an item', async () => {
+  await openActions([
+    buildActionItem({ state: 'installed', confirmed_by: 'user' }),
+  ]);
+
+  expect(
+    screen.getByRole('button', { name: /Installed/ }),
+  ).not.toHaveTextContent(/Confirmed by/);
 });
 
 it.each([

@@ -9,7 +9,12 @@ import {
   buildUsage,
 } from '../../support/builders';
 import { createTabletWithItem, ITEM_NAME } from '../../support/installSteps';
-import { pressButton } from '../../support/interactions';
+import {
+  LANDSCAPE_TABLET_WINDOW,
+  PHONE_WINDOW,
+  pressButton,
+  resizeWindow,
+} from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { actAndFlush } from '../../support/renderOnTablet';
 
@@ -34,6 +39,27 @@ it('counts the items that are not installed', async () => {
 
   expect(screen.getByLabelText('Pending actions: 2')).toBeOnTheScreen();
 });
+
+it.each([
+  { name: 'phone', windowSize: PHONE_WINDOW, expectedRowCount: 1 },
+  { name: 'tablet', windowSize: LANDSCAPE_TABLET_WINDOW, expectedRowCount: 3 },
+])(
+  'lists $expectedRowCount of 3 pending items on a $name',
+  async ({ windowSize, expectedRowCount }) => {
+    const items = Array.from({ length: 3 }, () => buildActionItem());
+    const device = buildDevice({
+      compliance: 'pending',
+      compliance_details: items.map(({ id }) =>
+        buildComplianceReason({ code: 'action_pending', action_item_id: id }),
+      ),
+    });
+    await resizeWindow(windowSize);
+
+    await renderApp({ view: { device, action_items: items } });
+
+    expect(screen.getAllByText('Not installed')).toHaveLength(expectedRowCount);
+  },
+);
 
 it('shows the data use that is nearer to its limit', async () => {
   const usage = buildUsage({

@@ -5,13 +5,20 @@ import {
   generateId,
   TIMESTAMP,
 } from '../../support/builders';
-import { pressButton, pressControl } from '../../support/interactions';
+import {
+  LANDSCAPE_TABLET_WINDOW,
+  PHONE_WINDOW,
+  pressButton,
+  pressControl,
+  resizeWindow,
+} from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 
-async function openInbox(messages: InboxMessage[]) {
+async function openInbox(messages: InboxMessage[], windowSize = PHONE_WINDOW) {
+  await resizeWindow(windowSize);
   const app = await renderApp({ view: { messages } });
   await pressControl('tab', /^Messages/);
   return app;
@@ -61,6 +68,31 @@ it('removes the dot of a message that is read offline', async () => {
   await pressButton('Back');
 
   expect(screen.queryByRole('img', { name: 'Unread' })).not.toBeOnTheScreen();
+});
+
+describe('on a tablet', () => {
+  it('shows the open message beside the list', async () => {
+    await openInbox(
+      [buildInboxMessage({ body: 'First line\nSecond line' })],
+      LANDSCAPE_TABLET_WINDOW,
+    );
+
+    await pressButton(/First line/);
+
+    expect(screen.getByText(/Second line/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /First line/ })).toBeSelected();
+  });
+
+  it('marks only the open message as read', async () => {
+    const newestMessage = buildInboxMessage({ title: 'Gate closed' });
+    const openedMessage = buildInboxMessage({ title: 'Stocktake' });
+    await openInbox([newestMessage, openedMessage], LANDSCAPE_TABLET_WINDOW);
+
+    await pressButton(/Stocktake/);
+
+    expect(openedMessage.read_at).not.toBeNull();
+    expect(newestMessage.read_at).toBeNull();
+  });
 });
 
 it('explains a notification whose message is not in the inbox', async () => {

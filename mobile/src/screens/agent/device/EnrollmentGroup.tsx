@@ -40,6 +40,7 @@ export function EnrollmentGroup({ device }: { device: Device }): ReactNode {
             icon="exit-outline"
             title="Unenroll"
             isDestructive
+            hasChevron={false}
             onPress={() => setIsConfirming(true)}
           />
         )}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
+import { Card } from '../../../components/cards/Card';
 import { Banner } from '../../../components/status/Banner';
 import { useAgentActions, useSyncStatus } from '../../../hooks/agentHooks';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useNow } from '../../../hooks/useNow';
 import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
-import { ButtonCard } from '../ButtonCard';
 
 export function CheckinCard(): ReactNode {
   const { isSyncing, lastSyncedAt, nextRetryAt } = useSyncStatus();
@@ -14,16 +14,13 @@ export function CheckinCard(): ReactNode {
   const nowMs = useNow();
   const reconnectHint = isOnline ? '' : ', or as soon as you reconnect';
   return (
-    <ButtonCard
+    <Card
       icon="sync-outline"
       title="Last check-in"
       subtitle={
         lastSyncedAt === null
           ? 'Not yet'
           : formatRelativeTime(lastSyncedAt, nowMs)
-      }
-      buttons={
-        <Button label="Check in now" isLoading={isSyncing} onPress={checkIn} />
       }
     >
       {nextRetryAt !== null && (
@@ -34,6 +31,7 @@ export function CheckinCard(): ReactNode {
           message={`Next retry in ${formatDuration(nowMs, nextRetryAt)}${reconnectHint}.`}
         />
       )}
-    </ButtonCard>
+      <Button label="Check in now" isLoading={isSyncing} onPress={checkIn} />
+    </Card>
   );
 }

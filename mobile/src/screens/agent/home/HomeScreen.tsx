@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CardColumns } from '../../../components/cards/CardColumns';
 import { AgentScreen } from '../AgentScreen';
 import { LocationRequestCard } from '../LocationRequestCard';
 import { CheckinCard } from './CheckinCard';
@@ -14,9 +15,15 @@ export function HomeScreen(): ReactNode {
         <>
           <UrgentBanners messages={view.messages} />
           <LocationRequestCard />
-          <StatusCard device={view.device} items={view.action_items} />
-          <CheckinCard />
-          <HomeTiles usage={view.usage} />
+          <CardColumns
+            left={<StatusCard device={view.device} items={view.action_items} />}
+            right={
+              <>
+                <CheckinCard />
+                <HomeTiles usage={view.usage} />
+              </>
+            }
+          />
           <WorkSetupGroup items={view.action_items} />
         </>
       )}

@@ -38,7 +38,7 @@ export function ReasonRow({ reason, item }: ReasonRowProps): ReactNode {
 
   // The item's state includes changes that are still in the outbox, unlike the reason's message.
   if (item && reason.code === 'action_pending') {
-    return <ActionItemRow item={item} onPress={startRemediation} />;
+    return <ActionItemRow item={item} isHalfWidth onPress={startRemediation} />;
   }
   return (
     <ListRow

@@ -1,88 +1,59 @@
-import type { ActionItem, Device } from '@tabard/contract';
-import type { ReactNode } from 'react';
+import type { ActionItem, ComplianceReason, Device } from '@tabard/contract';
+import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import {
-  COMPLIANCE_TONES,
-  ComplianceBadge,
-} from '../../../components/status/ComplianceBadge';
-import { AppText } from '../../../components/text/AppText';
-import { useSignedInSession } from '../../../context/SessionContext';
+import { Divider } from '../../../components/rows/Divider';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { spacing } from '../../../theme';
-import { describeCompliance } from './describeCompliance';
+import { getCardStyle, useStyles, type Palette } from '../../../theme';
 import { ReasonRow } from './ReasonRow';
-import { StatusRing } from './StatusRing';
+import { StatusSummary } from './StatusSummary';
+
+// With more rows, the large summary would make the card taller than the column beside it.
+const MAX_ROWS_BELOW_LARGE_SUMMARY = 2;
 
 interface StatusCardProps {
   device: Device;
   items: ActionItem[];
 }
 
-export function StatusCard({ device, items }: StatusCardProps): ReactNode {
-  const { account } = useSignedInSession();
-  const { isWide } = useWindowLayout();
-  const { compliance, compliance_details: reasons } = device;
-  const { icon, headline, description } = describeCompliance(
-    device,
-    account.organisation.name,
-  );
-  const installedCount = items.filter(
-    item => item.state === 'installed',
-  ).length;
-  const hasReasons = reasons.length > 0;
-  // A phone gives the room to the reasons when there are any.
-  const isCompact = !isWide && hasReasons;
-  const isStacked = !isWide && !hasReasons;
-  const align = isStacked ? 'center' : undefined;
-
-  return (
-    <RowGroup>
-      <View
-        style={[
-          styles.summary,
-          isWide && styles.wideSummary,
-          isStacked && styles.stackedSummary,
-        ]}
-      >
-        <StatusRing
-          icon={icon}
-          tone={COMPLIANCE_TONES[compliance]}
-          size={isCompact ? 76 : 132}
-          progress={
-            hasReasons ? installedCount / (installedCount + reasons.length) : 1
-          }
-        />
-        <View style={isStacked ? styles.stackedTexts : styles.texts}>
-          <ComplianceBadge compliance={compliance} isLarge />
-          <AppText variant={isCompact ? 'title' : 'display'} align={align}>
-            {headline}
-          </AppText>
-          <AppText color="muted" align={align}>
-            {description}
-          </AppText>
-        </View>
-      </View>
-      {reasons.map(reason => (
-        <ReasonRow
-          key={reason.action_item_id ?? reason.code}
-          reason={reason}
-          item={items.find(({ id }) => id === reason.action_item_id)}
-        />
-      ))}
-    </RowGroup>
+/** Keeps the check-in on a phone's first screen. Actions lists the omitted items. */
+function omitLaterPendingReasons(
+  reasons: ComplianceReason[],
+): ComplianceReason[] {
+  const firstPending = reasons.find(({ code }) => code === 'action_pending');
+  return reasons.filter(
+    reason => reason.code !== 'action_pending' || reason === firstPending,
   );
 }
 
-const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.lg,
-    padding: spacing.lg,
-  },
-  wideSummary: { gap: spacing.xxl, padding: spacing.xxl },
-  stackedSummary: { flexDirection: 'column', paddingVertical: spacing.xl },
-  texts: { flex: 1, gap: spacing.xs },
-  stackedTexts: { alignItems: 'center', gap: spacing.sm },
-});
+export function StatusCard({ device, items }: StatusCardProps): ReactNode {
+  const styles = useStyles(createStyles);
+  const { isNarrow, isWide } = useWindowLayout();
+  const reasons = isWide
+    ? device.compliance_details
+    : omitLaterPendingReasons(device.compliance_details);
+  const maxRowCount = isWide ? MAX_ROWS_BELOW_LARGE_SUMMARY : 0;
+  return (
+    <View style={styles.card}>
+      <StatusSummary
+        device={device}
+        installedCount={items.filter(item => item.state === 'installed').length}
+        isCompact={isNarrow || reasons.length > maxRowCount}
+      />
+      {reasons.map(reason => (
+        <Fragment key={reason.action_item_id ?? reason.code}>
+          <Divider />
+          <ReasonRow
+            reason={reason}
+            item={items.find(({ id }) => id === reason.action_item_id)}
+          />
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    card: { ...getCardStyle(palette), flexGrow: 1, overflow: 'hidden' },
+  });
+}

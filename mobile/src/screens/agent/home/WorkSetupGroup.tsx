@@ -1,6 +1,6 @@
-import { PAYLOAD_TYPE_LABELS, type ActionItem } from '@tabard/contract';
+import type { ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
+import { describePayload } from '../../../components/device/describePayload';
 import { Icon } from '../../../components/icons/Icon';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
@@ -15,10 +15,7 @@ export function WorkSetupGroup({ items }: { items: ActionItem[] }): ReactNode {
       {installedItems.map(({ id, payload }) => (
         <ListRow
           key={id}
-          icon={PAYLOAD_ICONS[payload.type]}
-          title={PAYLOAD_TYPE_LABELS[payload.type]}
-          subtitle={payload.subject}
-          numberOfLines={1}
+          {...describePayload(payload)}
           trailing={<Icon name="checkmark-circle" color="success" />}
         />
       ))}

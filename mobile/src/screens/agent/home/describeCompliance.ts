@@ -23,7 +23,7 @@ export function describeCompliance(
       return {
         icon: 'download',
         headline: `${formatCount(device.compliance_details.length, 'item')} to install`,
-        description: 'Tap an item to set it up.',
+        description: 'Finish setting up this tablet.',
       };
     case 'noncompliant':
       return {

@@ -1,54 +1,24 @@
-import { useEffect, type ReactNode } from 'react';
-import { Card } from '../../../components/cards/Card';
-import { Divider } from '../../../components/rows/Divider';
+import type { ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
-import { UrgentBadge } from '../../../components/status/UrgentBadge';
-import { AppText } from '../../../components/text/AppText';
-import { useSignedInSession } from '../../../context/SessionContext';
-import { useAgentActions, useDeviceView } from '../../../hooks/agentHooks';
+import { useDeviceView } from '../../../hooks/agentHooks';
 import type { ScreenProps } from '../../../navigation/routes';
-import { formatDateTime } from '../../../utils/formatTime';
+import { MessageReader } from './MessageReader';
 
 export function MessageDetailScreen({
   route,
   navigation,
 }: ScreenProps<'MessageDetail'>): ReactNode {
-  const { account } = useSignedInSession();
-  const { markMessageRead } = useAgentActions();
   const view = useDeviceView();
   const message = view?.messages.find(
     ({ id }) => id === route.params.messageId,
   );
-  const messageId = message?.id;
-
-  useEffect(() => {
-    if (messageId !== undefined) {
-      void markMessageRead(messageId);
-    }
-  }, [messageId, markMessageRead]);
-
   return (
     <Screen title="Message" width="text">
       <ScrollContent>
-        {message && (
-          <Card
-            icon="business-outline"
-            title={account.organisation.name}
-            subtitle={formatDateTime(message.sent_at)}
-          >
-            <Divider />
-            {message.priority === 'urgent' && <UrgentBadge />}
-            <AppText role="heading" variant="title" selectable>
-              {message.title}
-            </AppText>
-            <AppText variant="row" color="secondary" selectable>
-              {message.body}
-            </AppText>
-          </Card>
-        )}
+        {message && <MessageReader message={message} />}
         {view && !message && (
           <EmptyState
             icon="mail-outline"

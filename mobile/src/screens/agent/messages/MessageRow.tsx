@@ -2,27 +2,22 @@ import type { InboxMessage } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/rows/ListRow';
+import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { Dot } from '../../../components/status/Dot';
 import { UrgentBadge } from '../../../components/status/UrgentBadge';
 import { AppText } from '../../../components/text/AppText';
 import { RelativeTime } from '../../../components/text/RelativeTime';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing } from '../../../theme';
 
+interface MessageRowProps {
+  message: InboxMessage;
+  isSelected: boolean;
+  onOpen: (messageId: string) => void;
+}
+
 export const MessageRow = memo(
-  ({ message }: { message: InboxMessage }): ReactNode => {
-    const navigation = useAppNavigation();
-    const { isWide } = useWindowLayout();
+  ({ message, isSelected, onOpen }: MessageRowProps): ReactNode => {
     const isUnread = message.read_at === null;
-    const metadata = (
-      <View style={styles.metadata}>
-        {message.priority === 'urgent' && <UrgentBadge />}
-        <AppText variant="caption" color="muted">
-          <RelativeTime timestamp={message.sent_at} />
-        </AppText>
-      </View>
-    );
     return (
       <ListRow
         leading={
@@ -34,12 +29,15 @@ export const MessageRow = memo(
         subtitle={message.body.split('\n', 1)[0]}
         numberOfLines={1}
         isEmphasized={isUnread}
-        trailing={isWide && metadata}
-        onPress={() =>
-          navigation.navigate('MessageDetail', { messageId: message.id })
-        }
+        isSelected={isSelected}
+        onPress={() => onOpen(message.id)}
       >
-        {!isWide && metadata}
+        <RowMetadata>
+          {message.priority === 'urgent' && <UrgentBadge />}
+          <AppText variant="caption" color="muted">
+            <RelativeTime timestamp={message.sent_at} />
+          </AppText>
+        </RowMetadata>
       </ListRow>
     );
   },
@@ -47,11 +45,4 @@ export const MessageRow = memo(
 
 const styles = StyleSheet.create({
   dotSlot: { width: spacing.sm, alignItems: 'center' },
-  metadata: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xxs,
-  },
 });

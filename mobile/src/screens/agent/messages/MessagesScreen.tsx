@@ -1,35 +1,37 @@
-import type { ReactNode } from 'react';
-import { ItemList } from '../../../components/screen/ItemList';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
-import { AgentOfflineNotice } from '../../../components/states/AgentOfflineNotice';
-import { EmptyState } from '../../../components/states/EmptyState';
-import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
-import { useAgentActions, useDeviceView } from '../../../hooks/agentHooks';
-import { MessageRow } from './MessageRow';
+import { SplitPanes } from '../../../components/screen/SplitPanes';
+import { useDeviceView } from '../../../hooks/agentHooks';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import type { ScreenProps } from '../../../navigation/routes';
+import { MessageList } from './MessageList';
+import { ReadingPane } from './ReadingPane';
 
-export function MessagesScreen(): ReactNode {
-  const view = useDeviceView();
-  const { checkIn } = useAgentActions();
+export function MessagesScreen({
+  navigation,
+}: ScreenProps<'Messages'>): ReactNode {
+  const messages = useDeviceView()?.messages ?? [];
+  const { isWide } = useWindowLayout();
+  // Nothing is selected at first, because showing a message tells its sender that it was read.
+  const [selectedId, setSelectedId] = useState<string>();
+  const openDetailScreen = useCallback(
+    (messageId: string) => navigation.navigate('MessageDetail', { messageId }),
+    [navigation],
+  );
   return (
     <Screen title="Messages">
-      <ItemList
-        items={view?.messages ?? []}
-        getKey={message => message.id}
-        renderItem={message => <MessageRow message={message} />}
-        onRefresh={checkIn}
-        header={view && <AgentOfflineNotice />}
-        emptyState={
-          view ? (
-            <EmptyState
-              icon="mail-open-outline"
-              title="No messages from your company yet."
-              description="New ones arrive when this tablet checks in."
+      {isWide && messages.length > 0 ? (
+        <SplitPanes
+          left={<MessageList selectedId={selectedId} onOpen={setSelectedId} />}
+          right={
+            <ReadingPane
+              message={messages.find(({ id }) => id === selectedId)}
             />
-          ) : (
-            <FirstCheckinState />
-          )
-        }
-      />
+          }
+        />
+      ) : (
+        <MessageList onOpen={openDetailScreen} />
+      )}
     </Screen>
   );
 }

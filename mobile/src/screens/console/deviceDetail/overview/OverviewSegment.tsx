@@ -4,6 +4,7 @@ import { CardColumns } from '../../../../components/cards/CardColumns';
 import { Section } from '../../../../components/cards/Section';
 import { AssignedPolicies } from '../../../../components/device/AssignedPolicies';
 import { UsageCards } from '../../../../components/device/UsageCards';
+import { UsagePeriodGroup } from '../../../../components/device/UsagePeriodGroup';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../navigation/useAppNavigation';
 import type { DeviceSectionProps } from '../DeviceSectionProps';
@@ -44,6 +45,7 @@ export function OverviewSegment({
           <LocationSection device={device} />
           <Section title="Data use">
             <UsageCards usage={device.usage} policies={device.policies} />
+            <UsagePeriodGroup usage={device.usage} />
             {isManaged && (
               <Button
                 label="Enter data use"

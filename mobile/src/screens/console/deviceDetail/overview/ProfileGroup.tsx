@@ -20,7 +20,12 @@ export function ProfileGroup({ items }: { items: ActionItem[] }): ReactNode {
         />
       </ValueRow>
       {[...openItems, ...installedItems].map(item => (
-        <ActionItemRow key={item.id} item={item} />
+        <ActionItemRow
+          key={item.id}
+          item={item}
+          isHalfWidth
+          hasConfirmationSource
+        />
       ))}
     </RowGroup>
   );

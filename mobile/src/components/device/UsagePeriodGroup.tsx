@@ -1,0 +1,53 @@
+import type { Usage, UsageSource } from '@tabard/contract';
+import dayjs from 'dayjs';
+import type { ReactNode } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { formatCount } from '../../utils/formatNumber';
+import { formatDate, formatRelativeTime } from '../../utils/formatTime';
+import { RowGroup } from '../rows/RowGroup';
+import { ValueRow } from '../rows/ValueRow';
+
+const SOURCE_LABELS: Record<UsageSource, string> = {
+  device: 'Measured on the tablet',
+  admin: 'Entered by an administrator',
+  import: "Imported from the carrier's report",
+};
+
+interface UsagePeriodGroupProps {
+  usage: Usage;
+  /** Above the rows, in the same card. */
+  header?: ReactNode;
+}
+
+export function UsagePeriodGroup({
+  usage,
+  header,
+}: UsagePeriodGroupProps): ReactNode {
+  const nowMs = useNow();
+  const remainingDayCount = Math.ceil(
+    dayjs(usage.period_ends_at).diff(nowMs, 'day', true),
+  );
+  return (
+    <RowGroup>
+      {header}
+      <ValueRow label="Period start" value={formatDate(usage.period_start)} />
+      <ValueRow
+        label="Time left"
+        value={
+          remainingDayCount > 0
+            ? formatCount(remainingDayCount, 'day')
+            : 'Period ended'
+        }
+      />
+      {usage.source && (
+        <ValueRow label="Source" value={SOURCE_LABELS[usage.source]} />
+      )}
+      {usage.recorded_at !== null && (
+        <ValueRow
+          label="Updated"
+          value={formatRelativeTime(usage.recorded_at, nowMs)}
+        />
+      )}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/text/AppText';
+import { useNow } from '../../../hooks/useNow';
+import {
+  FITTED_TEXT_PROPS,
+  radii,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../../theme';
+import { listPeriodWeeks, WEEKDAY_LABELS } from './listPeriodWeeks';
+
+const DAY_SIZE = 38;
+
+/** Fills the elapsed days. It is hidden from screen readers, which get the same facts from the rows below. */
+export function PeriodCalendar({
+  periodStart,
+}: {
+  periodStart: string;
+}): ReactNode {
+  const styles = useStyles(createStyles);
+  const nowMs = useNow();
+  return (
+    <View aria-hidden style={styles.calendar}>
+      <View style={styles.week}>
+        {WEEKDAY_LABELS.map(label => (
+          <AppText
+            key={label}
+            {...FITTED_TEXT_PROPS}
+            variant="badge"
+            color="muted"
+            align="center"
+            style={styles.weekday}
+          >
+            {label}
+          </AppText>
+        ))}
+      </View>
+      {listPeriodWeeks(periodStart).map((days, weekIndex) => (
+        <View key={weekIndex} style={styles.week}>
+          {days.map((day, dayIndex) => {
+            const isToday = day?.isSame(nowMs, 'day');
+            return (
+              <View
+                key={dayIndex}
+                style={[
+                  styles.day,
+                  day?.isBefore(nowMs) && styles.elapsedDay,
+                  isToday && styles.today,
+                ]}
+              >
+                <AppText
+                  {...FITTED_TEXT_PROPS}
+                  variant="label"
+                  color={isToday ? 'inverse' : 'secondary'}
+                >
+                  {day?.date()}
+                </AppText>
+              </View>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    calendar: { gap: spacing.sm, padding: spacing.lg },
+    week: { flexDirection: 'row', justifyContent: 'space-between' },
+    weekday: { width: DAY_SIZE },
+    day: {
+      width: DAY_SIZE,
+      height: DAY_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.pill,
+    },
+    elapsedDay: { backgroundColor: palette.pressed },
+    today: { backgroundColor: palette.primary },
+  });
+}
