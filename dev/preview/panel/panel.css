@@ -1,3 +1,7 @@
+:root {
+  --panel-width: 280px;
+}
+
 .controls {
   --muted-color: #a8adb7;
   box-sizing: border-box;
@@ -99,10 +103,17 @@
 .panel {
   top: 0;
   bottom: 0;
-  width: 280px;
+  width: var(--panel-width);
   padding: 10px 14px;
   overflow-y: auto;
   box-shadow: 0 0 24px #0005;
+}
+
+/* The app lays itself out by the window's width, so it gives way only where its widest layout still fits. */
+@media (width >= 1280px) {
+  body:has(.panel) #app {
+    margin-right: var(--panel-width);
+  }
 }
 
 /* Narrower than the app's page padding, so that it covers no content. */
