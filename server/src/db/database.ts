@@ -1,4 +1,10 @@
-import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { promisify } from 'node:util';
+import {
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+  type Transaction,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { OperatorError } from '../OperatorError';
@@ -67,8 +73,25 @@ export async function connectPool(
   return pool;
 }
 
+/**
+ * V8 allocates the closure behind pg's own promises in the old generation, where it keeps each result
+ * until a major collection and adds 100 MB under load. The callback form of `query` does not.
+ */
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  return {
+    // The type also has an overload for cursors, which Kysely calls only when `cursor` is configured.
+    query: promisify<string, unknown[], unknown>(
+      client.query.bind(client),
+    ) as PostgresPoolClient['query'],
+    release: client.release,
+  };
+}
+
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+    }),
   });
 }
