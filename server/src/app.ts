@@ -3,7 +3,7 @@ import {
   serializerCompiler,
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
-import type { ZodType } from 'zod';
+import * as z from 'zod';
 import { registerActionRoutes } from './actions/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAccessControl } from './auth/accessControl';
@@ -68,9 +68,12 @@ export async function createApp(
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<ZodType>(({ schema }) => input => {
-    const { data, error } = schema.safeParse(input);
-    return error ? { error: convertZodError(error) } : { value: data };
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => {
+    const compiledSchema = z.compile(schema);
+    return input => {
+      const { data, error } = compiledSchema.safeParse(input);
+      return error ? { error: convertZodError(error) } : { value: data };
+    };
   });
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
