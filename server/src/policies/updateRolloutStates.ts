@@ -12,13 +12,18 @@ export async function updateRolloutStates(
   // The FULL JOIN rules out a nested loop, as in reconcileActionItems.
   await sql`
     WITH assignments AS MATERIALIZED (
-      SELECT device_id, policy_id, rollout_state, devices.status, devices.platform, ARRAY(
-        SELECT payload_id FROM policy_payloads
-        WHERE policy_id = policy_assignments.policy_id AND ${isUnexpired('policy_payloads', now)}
-      ) AS payload_ids
+      SELECT device_id, policy_id, rollout_state, devices.status, devices.platform
       FROM policy_assignments
       JOIN devices ON devices.id = policy_assignments.device_id
       WHERE ${matchAnyId('device_id', deviceIds)}
+    ),
+    delivered_payloads AS MATERIALIZED (
+      SELECT policy_id, ARRAY(
+        SELECT payload_id FROM policy_payloads
+        WHERE policy_id = assignments.policy_id AND ${isUnexpired('policy_payloads', now)}
+      ) AS payload_ids
+      FROM assignments
+      GROUP BY policy_id
     ),
     open_items AS (
       SELECT
@@ -37,6 +42,7 @@ export async function updateRolloutStates(
         ELSE 'installed'
       END AS expected_state
       FROM assignments
+      JOIN delivered_payloads USING (policy_id)
       FULL JOIN open_items USING (device_id)
     )
     UPDATE policy_assignments SET rollout_state = expected_state
