@@ -13,6 +13,7 @@ import type { DatabaseTransaction } from '../db/database';
 import { lockAgentDevice } from '../devices/lockDevices';
 import { deliverMessages } from '../messages/deliverMessages';
 import { createLimitAlerts } from '../usage/createLimitAlerts';
+import { recordReportedUsage } from '../usage/recordReportedUsage';
 import {
   buildFullResponse,
   buildUnchangedResponse,
@@ -67,8 +68,13 @@ export function runFullCheckin(
       await recomputeCompliance(transaction, [device.id], now);
     }
 
+    // Usage changes often and affects no reason, so it is saved where it causes no recomputation.
+    const hasUsageChanged =
+      request.usage !== null &&
+      (await recordReportedUsage(transaction, session, request.usage, now));
+
     const commands = await listOpenCommands(transaction, device.id);
-    if (isViewCurrent && commands.length === 0) {
+    if (isViewCurrent && !hasUsageChanged && commands.length === 0) {
       return buildUnchangedResponse(device.sync_version, now);
     }
     const delivery = await deliverCommandsAndMessages(

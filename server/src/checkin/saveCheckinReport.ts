@@ -5,7 +5,6 @@ import { ackCommands, failCommands } from '../commands/finishCommands';
 import type { DatabaseTransaction, Tables } from '../db/database';
 import { incrementSyncVersion } from '../devices/incrementSyncVersion';
 import { saveLocations } from '../locations/saveLocations';
-import { recordReportedUsage } from '../usage/recordReportedUsage';
 import { saveInventory } from './saveInventory';
 
 async function saveLocationPermission(
@@ -21,7 +20,7 @@ async function saveLocationPermission(
   await incrementSyncVersion(transaction, [deviceId]);
 }
 
-/** Stores what the tablet uploaded. `device` is its locked row. */
+/** Stores what the tablet uploaded, except for its usage. `device` is its locked row. */
 export async function saveCheckinReport(
   transaction: DatabaseTransaction,
   session: AgentSession,
@@ -36,9 +35,6 @@ export async function saveCheckinReport(
   }
   if (report.failed_commands.length > 0) {
     await failCommands(transaction, device.id, report.failed_commands, now);
-  }
-  if (report.usage) {
-    await recordReportedUsage(transaction, session, report.usage, now);
   }
   const permission = report.location_permission;
   if (permission && permission !== device.location_permission) {
