@@ -58,6 +58,10 @@ export const deviceTargetSchema = z
       )
       .optional(),
     filter: deviceFilterSchema.optional(),
+    excluded_device_ids: z
+      .array(idSchema)
+      .max(MAX_TARGET_DEVICE_IDS)
+      .optional(),
   })
   .refine(
     target =>

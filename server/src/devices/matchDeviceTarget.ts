@@ -5,11 +5,15 @@ import { matchAnyId } from '../db/expressions';
 import { assertDevicesExist } from './assertDevicesExist';
 import { matchDeviceFilter } from './matchDeviceFilter';
 
-/** The conditions on `devices` that select a bulk action's devices. Throws 404 for an unknown or foreign id. */
+/** The conditions on `devices` that select a bulk action's devices. Throws 404 for an unknown or foreign id in `device_ids`. */
 export async function matchDeviceTarget(
   db: Database,
   orgId: string,
-  { device_ids: deviceIds, filter = {} }: DeviceTarget,
+  {
+    device_ids: deviceIds,
+    filter = {},
+    excluded_device_ids: excludedIds,
+  }: DeviceTarget,
   now: Date,
 ): Promise<Expression<SqlBool>[]> {
   const conditions = [
@@ -19,6 +23,11 @@ export async function matchDeviceTarget(
   if (deviceIds) {
     await assertDevicesExist(db, orgId, deviceIds);
     conditions.push(matchAnyId('devices.id', deviceIds));
+  }
+  if (excludedIds) {
+    conditions.push(
+      sql<boolean>`NOT (${matchAnyId('devices.id', excludedIds)})`,
+    );
   }
   return conditions;
 }

@@ -22,6 +22,20 @@ describe('sending', () => {
     expect(response.data).toEqual({ created_count: 1 });
   });
 
+  it('leaves the excluded devices out of a filter', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    const excludedDevice = await createEnrolledDevice(adminClient);
+
+    await adminClient.post('/commands', {
+      type: 'checkin',
+      filter: {},
+      excluded_device_ids: [excludedDevice.id],
+    });
+
+    expect(await listCommands(adminClient, device)).toHaveLength(1);
+    expect(await listCommands(adminClient, excludedDevice)).toEqual([]);
+  });
+
   it('joins a second inventory request to the open one', async () => {
     const { adminClient, device } = await createServerWithDevice();
     await sendCommand(adminClient, device, 'inventory');
