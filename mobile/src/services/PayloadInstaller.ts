@@ -7,7 +7,7 @@ export interface WifiNetwork {
   password: string | null;
 }
 
-export type VpnCredentials =
+type VpnCredentials =
   { sharedSecret: string } | { username: string; password: string };
 
 export interface VpnProfile {

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCardStyle, spacing, useStyles, type Palette } from '../../theme';
-import { Touchable } from '../buttons/Touchable';
-import { Icon, type IconName } from '../icons/Icon';
+import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
 import { AppText } from '../text/AppText';
 
@@ -12,8 +11,6 @@ interface CardProps {
   icon?: IconName;
   /** At the end of the title line. */
   trailing?: ReactNode;
-  /** Makes the whole card one button, so it must not contain another. */
-  onPress?: () => void;
   /** Fills the height of its parent. */
   isStretched?: boolean;
   children?: ReactNode;
@@ -24,16 +21,12 @@ export function Card({
   subtitle,
   icon,
   trailing,
-  onPress,
   isStretched,
   children,
 }: CardProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
-    <Touchable
-      onPress={onPress}
-      style={[styles.card, isStretched && styles.stretched]}
-    >
+    <View style={[styles.card, isStretched && styles.stretched]}>
       {title !== undefined && (
         <View style={styles.header}>
           {icon && <IconTile icon={icon} />}
@@ -48,11 +41,10 @@ export function Card({
             )}
           </View>
           {trailing}
-          {onPress && <Icon name="chevron-forward" size={18} color="muted" />}
         </View>
       )}
       {children}
-    </Touchable>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, type Tone } from '../../theme';
+import { spacing } from '../../theme';
 import { AppText } from '../text/AppText';
 
 interface ValueRowProps {
@@ -8,7 +8,6 @@ interface ValueRowProps {
   /** Text. `placeholder` replaces null and undefined. */
   value: ReactNode;
   placeholder?: string;
-  tone?: Tone;
   /** Below the line, such as a progress bar. */
   children?: ReactNode;
 }
@@ -18,7 +17,6 @@ export function ValueRow({
   label,
   value,
   placeholder = 'Not reported',
-  tone,
   children,
 }: ValueRowProps): ReactNode {
   const hasValue = value !== null && value !== undefined;
@@ -30,7 +28,7 @@ export function ValueRow({
         </AppText>
         <AppText
           selectable={hasValue}
-          color={hasValue ? tone : 'muted'}
+          color={hasValue ? 'default' : 'muted'}
           style={styles.text}
         >
           {value ?? placeholder}

@@ -4,7 +4,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 
 interface ButtonCardProps extends Omit<
   ComponentProps<typeof Card>,
-  'trailing' | 'onPress'
+  'trailing'
 > {
   /** A `Button` or a `ButtonRow`. */
   buttons: ReactNode;
