@@ -28,7 +28,7 @@ function createStyles(palette: Palette) {
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,
-      backgroundColor: palette.tones.neutral.tint,
+      backgroundColor: palette.pressed,
     },
     initials: { color: palette.text.default, fontWeight: '600' },
   });

@@ -77,7 +77,6 @@ function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
       {onRetry && (
         <Button
           label="Retry"
-
           isCompact
           onPress={() => {
             dismissToast();

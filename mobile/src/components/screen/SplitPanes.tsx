@@ -16,7 +16,13 @@ export function SplitPanes({ left, right }: SplitPanesProps): ReactNode {
     contentStyle: [contentStyle, styles.paneContent],
   };
   return (
-    <View style={[contentStyle, styles.container]}>
+    <View
+      style={[
+        contentStyle,
+        styles.container,
+        !heading && styles.withoutHeading,
+      ]}
+    >
       {heading}
       <View style={styles.panes}>
         <ContentLayoutContext value={paneLayout}>
@@ -30,6 +36,8 @@ export function SplitPanes({ left, right }: SplitPanesProps): ReactNode {
 
 const styles = StyleSheet.create({
   container: { flex: 1, paddingBottom: 0 },
+  // The panes have their own top padding.
+  withoutHeading: { paddingTop: 0 },
   panes: { flex: 1, flexDirection: 'row', gap: spacing.cardGap },
   pane: { flex: 1 },
   paneContent: { paddingHorizontal: 0 },

@@ -15,7 +15,7 @@ export function LaunchErrorScreen(): ReactNode {
           <EmptyState
             icon="lock-closed-outline"
             title="Tabard could not start"
-            description="The tablet’s secure storage could not be read. If trying again does not help, restart the tablet."
+            description="The tablet's secure storage could not be read. If trying again does not help, restart the tablet."
             action={{ label: 'Try again', onPress: refreshSession }}
           />
         </ScrollContent>

@@ -17,7 +17,7 @@ export function ResetAppButton(): ReactNode {
       {isDialogOpen && (
         <ConfirmDialog
           title="Reset Tabard?"
-          message="This tablet loses its enrollment and anything not yet sent, and needs a new code to enroll again. Installed profiles stay. Your IT team still sees it until they retire it."
+          message="This tablet loses its enrollment and anything not yet sent, and needs a new code to enroll again. Installed profiles stay. Your IT administrator still sees it until they retire it."
           confirmLabel="Reset"
           isDestructive
           onConfirm={resetApp}

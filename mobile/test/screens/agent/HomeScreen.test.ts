@@ -20,6 +20,8 @@ import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 
+beforeEach(() => resizeWindow(PHONE_WINDOW));
+
 it('renders from the cache before the server answers any request', async () => {
   const { server, restartApp } = await renderApp();
   server.state.view.device.compliance = 'noncompliant';

@@ -24,7 +24,7 @@ export function UsageAccessCard(): ReactNode {
     >
       <AppText color="secondary">
         Choose Tabard in the list and turn it on. Only the home and roaming
-        totals are read, never which apps or sites you use.
+        totals are read, never your apps or sites.
       </AppText>
     </ButtonCard>
   );

@@ -51,7 +51,7 @@ export function SignInScreen({
             }
           />
           <AppText variant="caption" color="muted" align="center">
-            Can’t sign in? Your IT administrator can reset your password or
+            Can't sign in? Your IT administrator can reset your password or
             reactivate your account.
           </AppText>
           {isEnrolled && <ResetAppButton />}

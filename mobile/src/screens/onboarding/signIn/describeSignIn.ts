@@ -14,7 +14,7 @@ export function describeSignIn(
   if (session.status !== 'sign_in_required') {
     return {
       title: 'Open the console',
-      description: 'Manage your company’s tablets without enrolling this one.',
+      description: "Manage your company's tablets without enrolling this one.",
     };
   }
   return {

@@ -49,7 +49,7 @@ export function WelcomeScreen({
         <ScrollContent isCentered>
           <ScanPrompt
             title="Set up this tablet for work"
-            description="Tabard requires your company’s server, so check with your IT administrator first."
+            description="Tabard requires your company's server, so check with your IT administrator first."
             buttonVariant="primary"
             onScan={() =>
               navigation.navigate('Scanner', { fallbackScreen: route.name })
