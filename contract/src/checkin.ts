@@ -31,7 +31,7 @@ export type FailedCommand = z.infer<typeof failedCommandSchema>;
 
 export const checkinRequestSchema = z.object({
   inventory: inventorySchema,
-  sync_version: z.int32().nullish(),
+  sync_version: z.int().nullish(),
   acked_command_ids: buildBatchSchema(idSchema),
   failed_commands: buildBatchSchema(failedCommandSchema),
   usage: usageReportSchema.nullable().catch(null).default(null),

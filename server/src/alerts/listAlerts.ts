@@ -1,10 +1,6 @@
 import type { AlertPage, PageQuery } from '@tabard/contract';
 import type { ServerContext } from '../context';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 
 export async function listAlerts(
   { db }: ServerContext,
@@ -12,14 +8,11 @@ export async function listAlerts(
   { cursor, limit }: PageQuery,
 ): Promise<AlertPage> {
   const alertsQuery = db.selectFrom('alerts').where('org_id', '=', orgId);
-  let pageQuery = alertsQuery
+  const pageQuery = alertsQuery
     .selectAll()
+    .where(matchOlderRows('sequence_number', cursor))
     .orderBy('sequence_number', 'desc')
     .limit(limit + 1);
-  if (cursor !== undefined) {
-    const lastSequenceNumber = decodeCursor(cursor, sequenceCursorSchema);
-    pageQuery = pageQuery.where('sequence_number', '<', lastSequenceNumber);
-  }
   const rows = await pageQuery.execute();
   const { unread_count } = await alertsQuery
     .select(db.fn.countAll<number>().as('unread_count'))

@@ -76,7 +76,7 @@ export function buildBatchStatement(
     WITH unchanged AS (
       SELECT request.*, device.device_id
       FROM jsonb_to_recordset(${JSON.stringify(requests)}) AS request (
-        request_index integer, token_hash text, sync_version integer, inventory devices,
+        request_index integer, token_hash text, sync_version bigint, inventory devices,
         location_permission text, acked_command_ids uuid[],
         period_start date, home_mb integer, roaming_mb integer
       )

@@ -9,11 +9,7 @@ import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../db/database';
 import { assertDevicesExist } from '../devices/assertDevicesExist';
 import { createNotFoundError } from '../http/ApiError';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 
 type CommandRow = Command & { sequence_number: number };
 
@@ -71,6 +67,7 @@ export async function listCommands(
   await assertDevicesExist(db, orgId, [deviceId]);
   let query = selectCommands(db, orgId)
     .where('device_id', '=', deviceId)
+    .where(matchOlderRows('sequence_number', cursor))
     .orderBy('sequence_number', 'desc')
     .limit(limit + 1);
   if (state) {
@@ -79,13 +76,6 @@ export async function listCommands(
   if (state === 'queued' || state === 'delivered') {
     // Implied by `state`, but PostgreSQL needs it to use the partial index commands_open.
     query = query.where('done_at', 'is', null);
-  }
-  if (cursor) {
-    query = query.where(
-      'sequence_number',
-      '<',
-      decodeCursor(cursor, sequenceCursorSchema),
-    );
   }
   return createPage(await query.execute(), limit, row => row.sequence_number);
 }

@@ -1,11 +1,7 @@
 import type { ComplianceHistoryEntry, Page, PageQuery } from '@tabard/contract';
 import type { Database } from '../db/database';
 import { assertDevicesExist } from '../devices/assertDevicesExist';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 
 export async function listComplianceHistory(
   db: Database,
@@ -14,14 +10,12 @@ export async function listComplianceHistory(
   { cursor, limit }: PageQuery,
 ): Promise<Page<ComplianceHistoryEntry>> {
   await assertDevicesExist(db, orgId, [deviceId]);
-  let query = db
+  const query = db
     .selectFrom('compliance_reasons')
     .selectAll()
     .where('device_id', '=', deviceId)
+    .where(matchOlderRows('id', cursor))
     .orderBy('id', 'desc')
     .limit(limit + 1);
-  if (cursor !== undefined) {
-    query = query.where('id', '<', decodeCursor(cursor, sequenceCursorSchema));
-  }
   return createPage(await query.execute(), limit, reason => reason.id);
 }

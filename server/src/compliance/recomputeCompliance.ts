@@ -2,6 +2,7 @@ import type { Compliance } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
+import { NEXT_SYNC_VERSION } from '../devices/incrementSyncVersion';
 import { updateRolloutStates } from '../policies/updateRolloutStates';
 import { selectExpectedReasons } from './expectedReasons';
 
@@ -76,7 +77,7 @@ async function updateDeviceCompliance(
       FULL JOIN (${selectOpenReasonRows(deviceIds)}) AS open_reasons USING (device_id)
       GROUP BY device_id
     )
-    UPDATE devices SET compliance = results.compliance, sync_version = sync_version + 1
+    UPDATE devices SET compliance = results.compliance, sync_version = ${NEXT_SYNC_VERSION}
     FROM results
     WHERE devices.id = results.device_id
   `.execute(transaction);

@@ -1,11 +1,7 @@
 import type { DeviceEvent, Page, PageQuery } from '@tabard/contract';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ServerContext } from '../context';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 import { assertDevicesExist } from './assertDevicesExist';
 
 export async function listDeviceEvents(
@@ -15,7 +11,7 @@ export async function listDeviceEvents(
   { cursor, limit }: PageQuery,
 ): Promise<Page<DeviceEvent>> {
   await assertDevicesExist(db, orgId, [deviceId]);
-  let query = db
+  const query = db
     .selectFrom('device_events')
     .select(eb => [
       'id',
@@ -33,10 +29,8 @@ export async function listDeviceEvents(
       ).as('actor'),
     ])
     .where('device_id', '=', deviceId)
+    .where(matchOlderRows('id', cursor))
     .orderBy('id', 'desc')
     .limit(limit + 1);
-  if (cursor) {
-    query = query.where('id', '<', decodeCursor(cursor, sequenceCursorSchema));
-  }
   return createPage(await query.execute(), limit, event => event.id);
 }

@@ -8,11 +8,7 @@ import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db/database';
 import { createNotFoundError } from '../http/ApiError';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 import { selectCodeState } from './codeState';
 
 type CodeRow = Omit<EnrollmentCode, 'enrollment_url'> & {
@@ -67,16 +63,10 @@ export async function listCodes(
   orgId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<EnrollmentCode>> {
-  let query = selectCodes(context, orgId)
+  const query = selectCodes(context, orgId)
+    .where(matchOlderRows('sequence_number', cursor))
     .orderBy('sequence_number', 'desc')
     .limit(limit + 1);
-  if (cursor) {
-    query = query.where(
-      'sequence_number',
-      '<',
-      decodeCursor(cursor, sequenceCursorSchema),
-    );
-  }
   const page = createPage(
     await query.execute(),
     limit,

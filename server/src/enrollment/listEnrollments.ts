@@ -2,11 +2,7 @@ import type { DeviceEnrollment, Page, PageQuery } from '@tabard/contract';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../db/database';
 import { assertDevicesExist } from '../devices/assertDevicesExist';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 
 export async function listEnrollments(
   db: Database,
@@ -15,7 +11,7 @@ export async function listEnrollments(
   { cursor, limit }: PageQuery,
 ): Promise<Page<DeviceEnrollment>> {
   await assertDevicesExist(db, orgId, [deviceId]);
-  let query = db
+  const query = db
     .selectFrom('enrollments')
     .innerJoin('members', 'members.user_id', 'enrollments.user_id')
     .select(eb => [
@@ -29,14 +25,8 @@ export async function listEnrollments(
       }).as('member'),
     ])
     .where('device_id', '=', deviceId)
+    .where(matchOlderRows('sequence_number', cursor))
     .orderBy('sequence_number', 'desc')
     .limit(limit + 1);
-  if (cursor) {
-    query = query.where(
-      'sequence_number',
-      '<',
-      decodeCursor(cursor, sequenceCursorSchema),
-    );
-  }
   return createPage(await query.execute(), limit, row => row.sequence_number);
 }

@@ -1,9 +1,7 @@
 import { idSchema, rawTextSchema, type Page } from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { createInvalidInputError } from './ApiError';
-
-/** The sort key of a list that is ordered by an identity column. */
-export const sequenceCursorSchema = z.int();
 
 /** The sort key of a list that is ordered by a name and then by id. */
 export const nameCursorSchema = z.tuple([rawTextSchema, idSchema]);
@@ -22,6 +20,16 @@ export function decodeCursor<SortKey>(
       cursor: 'Use the next_cursor of the previous page',
     });
   }
+}
+
+/** Matches the rows that follow `cursor` in a list that descends by the identity `column`. */
+export function matchOlderRows(
+  column: string,
+  cursor: string | undefined,
+): RawBuilder<boolean> {
+  return cursor
+    ? sql`${sql.ref(column)} < ${decodeCursor(cursor, z.int())}`
+    : sql`true`;
 }
 
 /** Query `limit + 1` rows: the extra row shows that another page exists. */

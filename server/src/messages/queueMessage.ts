@@ -13,7 +13,12 @@ export async function queueMessage(
   transaction: DatabaseTransaction,
   session: Session,
   deviceIds: readonly string[],
-  { title, body, priority }: Pick<NewMessage, 'title' | 'body' | 'priority'>,
+  {
+    title,
+    body,
+    priority,
+    request_id,
+  }: Pick<NewMessage, 'title' | 'body' | 'priority' | 'request_id'>,
   now: Date,
 ): Promise<string> {
   const { id: messageId } = await transaction
@@ -26,6 +31,7 @@ export async function queueMessage(
       recipient_count: deviceIds.length,
       sent_by: session.userId,
       sent_at: now,
+      request_id,
     })
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -22,6 +22,18 @@ export function sendMessage(
       message,
       now,
     );
+    // A concurrent repeat has waited for the device locks, so it finds the first one's row.
+    const earlierMessage =
+      message.request_id &&
+      (await transaction
+        .selectFrom('messages')
+        .select('id')
+        .where('sent_by', '=', session.userId)
+        .where('request_id', '=', message.request_id)
+        .executeTakeFirst());
+    if (earlierMessage) {
+      return getSentMessage(transaction, earlierMessage.id);
+    }
     if (deviceIds.length === 0) {
       throw new ApiError('invalid_input', NO_RECIPIENTS_MESSAGE, {
         [message.filter ? 'filter' : 'device_ids']: NO_RECIPIENTS_MESSAGE,

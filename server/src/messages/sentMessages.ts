@@ -3,11 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { createNotFoundError } from '../http/ApiError';
-import {
-  createPage,
-  decodeCursor,
-  sequenceCursorSchema,
-} from '../http/pagination';
+import { createPage, matchOlderRows } from '../http/pagination';
 
 type SentMessageRow = SentMessage & { sequence_number: number };
 
@@ -50,13 +46,9 @@ export async function listSentMessages(
   orgId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SentMessage>> {
-  const isAfterCursor =
-    cursor === undefined
-      ? sql`true`
-      : sql`sequence_number < ${decodeCursor(cursor, sequenceCursorSchema)}`;
   const rows = await selectSentMessages(
     db,
-    sql`org_id = ${orgId} AND ${isAfterCursor}`,
+    sql`org_id = ${orgId} AND ${matchOlderRows('sequence_number', cursor)}`,
     limit + 1,
   );
   return createPage(rows, limit, row => row.sequence_number);

@@ -67,6 +67,20 @@ it('gives the restored view to a tablet whose token and view are newer than the 
   expect(view.action_items).toMatchObject([{ id: item.id, state: 'pending' }]);
 });
 
+it('does not mistake a change after the restore for the change that a tablet already has', async () => {
+  const { context, adminClient, device } = await createPolicyScenario();
+  const dump = await dumpDatabase(context.config.databaseUrl);
+  await adminClient.patch(`/devices/${device.id}`, { name: 'Lost name' });
+  const { sync_version } = await device.checkIn();
+  adminClient.server = await restoreServer(context, dump);
+  device.client.server = adminClient.server;
+
+  await adminClient.patch(`/devices/${device.id}`, { name: 'New name' });
+  const view = await device.checkIn({ sync_version });
+
+  expect(view).toMatchObject({ device: { name: 'New name' } });
+});
+
 it('runs jobs on a restored job queue', async () => {
   const { context } = await createPolicyScenario();
   const stopJobs = await startJobs(context, SCHEDULED_JOBS);

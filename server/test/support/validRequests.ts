@@ -181,6 +181,7 @@ const REQUEST_BUILDERS = {
       title: 'Fire drill',
       body: 'At noon',
       priority: 'urgent',
+      request_id: randomUUID(),
       device_ids: [device.id],
     },
   }),

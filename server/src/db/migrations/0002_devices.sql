@@ -33,7 +33,7 @@ CREATE TABLE devices (
   carrier text,
   location_permission text NOT NULL DEFAULT 'undetermined'
     CHECK (location_permission IN ('granted', 'denied', 'undetermined')),
-  sync_version integer NOT NULL DEFAULT 1,
+  sync_version bigint NOT NULL DEFAULT 1,
   enrolled_at timestamptz NOT NULL
 ) WITH (fillfactor = 80);
 CREATE UNIQUE INDEX devices_serial_key ON devices (org_id, upper(serial));

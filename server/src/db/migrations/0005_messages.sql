@@ -7,7 +7,9 @@ CREATE TABLE messages (
   priority text NOT NULL CHECK (priority IN ('normal', 'urgent')),
   recipient_count integer NOT NULL CHECK (recipient_count >= 0),
   sent_by uuid NOT NULL REFERENCES members,
-  sent_at timestamptz NOT NULL
+  sent_at timestamptz NOT NULL,
+  request_id text,
+  UNIQUE (sent_by, request_id)
 );
 CREATE INDEX messages_by_organisation ON messages (org_id, sequence_number);
 

@@ -13,6 +13,7 @@ export interface MessageTables {
     recipient_count: number;
     sent_by: string;
     sent_at: Timestamp;
+    request_id: string | null;
   };
   message_recipients: {
     enrollment_id: string;
