@@ -10,7 +10,7 @@ import { seedDatabaseOnce } from './seed/seedDatabaseOnce';
 import { TEST_ADMIN, TEST_EMPLOYEE } from './seed/members';
 import { createDatabaseIfMissing } from './stack/createDatabaseIfMissing';
 import { createPreviewConfig } from './stack/createPreviewConfig';
-import { formatLoopbackUrl, LOOPBACK_HOST, resolvePort } from './stack/ports';
+import { formatLoopbackUrl, resolvePort } from './stack/ports';
 import { servePreview } from './stack/servePreview';
 import { startDevServer } from './stack/startDevServer';
 import { startMetro } from './stack/startMetro';

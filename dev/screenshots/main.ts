@@ -1,11 +1,11 @@
 import { chromium } from '@playwright/test';
+import { registerCleanup, runWithCleanup } from '../bench/cleanup';
 import { getChromiumLaunchOptions } from '../e2e/support/chromium';
 import { startTestServer } from '../e2e/support/startTestServer';
 import { Tablet } from '../e2e/support/Tablet';
 import { getDemoEnrollmentCode } from '../seed/getDemoEnrollmentCode';
 import { seedCompany } from '../seed/seedCompany';
 import { servePreviewBuild } from '../stack/servePreviewBuild';
-import { registerCleanup, runWithCleanup } from '../bench/cleanup';
 import { captureAgentScreens, captureConsoleScreens } from './captureScreens';
 
 await runWithCleanup(async () => {
