@@ -56,7 +56,13 @@ function createStyles(palette: Palette) {
       gap: spacing.cardGap,
     },
     stretched: { flexGrow: 1 },
-    header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-    titles: { flex: 1 },
+    header: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      gap: spacing.md,
+    },
+    // With large text, `trailing` wraps instead of squeezing the title.
+    titles: { flexGrow: 1, flexBasis: '33%' },
   });
 }

@@ -6,7 +6,7 @@ import { AppText } from '../text/AppText';
 export interface SectionProps {
   title?: string;
   footnote?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 export function Section({
