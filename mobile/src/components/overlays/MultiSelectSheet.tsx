@@ -4,6 +4,7 @@ import { useSearch, type Search } from '../../hooks/useSearch';
 import type { PagedList } from '../../queries/usePagedList';
 import { spacing } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
+import { toggleId } from '../../utils/toggleId';
 import { Button } from '../buttons/Button';
 import { SearchPill } from '../inputs/SearchPill';
 import { ChoiceRow } from '../rows/ChoiceRow';
@@ -56,9 +57,7 @@ export function MultiSelectSheet<Item extends { id: string; name: string }>({
     selectedIds.some(id => !initialIds.includes(id));
 
   function toggleItem(itemId: string): void {
-    setSelectedIds(ids =>
-      ids.includes(itemId) ? ids.filter(id => id !== itemId) : [...ids, itemId],
-    );
+    setSelectedIds(ids => toggleId(ids, itemId));
   }
 
   return (

@@ -23,11 +23,11 @@ const SEGMENTS: Option<Segment>[] = [
 export function ComposerWithSentList(): ReactNode {
   const { isWide } = useWindowLayout();
   const [segment, setSegment] = useState<Segment>('new');
-  const { form, filter, submitForm, confirmationDialog } = useMessageForm(
+  const { form, filterTarget, submitForm, confirmationDialog } = useMessageForm(
     { device_ids: [] },
     () => setSegment('sent'),
   );
-  const fields = <MessageFields form={form} filter={filter} />;
+  const fields = <MessageFields form={form} filterTarget={filterTarget} />;
   const sendButton = (
     <SubmitButton form={form} label="Send message" onPress={submitForm} />
   );

@@ -15,10 +15,13 @@ const PRIORITY_OPTIONS: Option<MessagePriority>[] = [
   { value: 'urgent', label: 'Urgent' },
 ];
 
-export function MessageFields({ form, filter }: MessageFormProps): ReactNode {
+export function MessageFields({
+  form,
+  filterTarget,
+}: MessageFormProps): ReactNode {
   return (
     <>
-      <RecipientsField form={form} filter={filter} />
+      <RecipientsField form={form} filterTarget={filterTarget} />
       <CountedTextField
         form={form}
         name="title"

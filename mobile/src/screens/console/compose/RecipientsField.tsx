@@ -10,7 +10,10 @@ import { FilterCountRow } from './FilterCountRow';
 import type { MessageFormProps } from './messageFormSchema';
 import { SelectedDevicesRow } from './SelectedDevicesRow';
 
-export function RecipientsField({ form, filter }: MessageFormProps): ReactNode {
+export function RecipientsField({
+  form,
+  filterTarget,
+}: MessageFormProps): ReactNode {
   const { control } = form;
   const { field: targetType } = useController({
     control,
@@ -22,7 +25,7 @@ export function RecipientsField({ form, filter }: MessageFormProps): ReactNode {
     name: 'device_ids',
   });
   const [isChoosing, setIsChoosing] = useState(false);
-  const isFiltered = Object.values(filter).some(Boolean);
+  const isFiltered = Object.values(filterTarget.filter).some(Boolean);
 
   // A failed submit focuses the first invalid field, whose error may be scrolled out of view.
   useImperativeHandle(deviceIds.ref, () => ({
@@ -47,7 +50,7 @@ export function RecipientsField({ form, filter }: MessageFormProps): ReactNode {
           />
           <RowGroup>
             {targetType.value === 'filter' ? (
-              <FilterCountRow filter={filter} />
+              <FilterCountRow filterTarget={filterTarget} />
             ) : (
               <SelectedDevicesRow
                 deviceIds={deviceIds.value}

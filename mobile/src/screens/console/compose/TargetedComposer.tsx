@@ -15,7 +15,7 @@ export function TargetedComposer({
   target: DeviceTarget;
 }): ReactNode {
   const { isExiting, exitScreen } = useUnguardedExit();
-  const { form, filter, submitForm, confirmationDialog } = useMessageForm(
+  const { form, filterTarget, submitForm, confirmationDialog } = useMessageForm(
     target,
     exitScreen,
   );
@@ -28,7 +28,7 @@ export function TargetedComposer({
       }
     >
       <ScrollContent>
-        <MessageFields form={form} filter={filter} />
+        <MessageFields form={form} filterTarget={filterTarget} />
       </ScrollContent>
       {confirmationDialog}
       {!isExiting && <DiscardGuard form={form} />}

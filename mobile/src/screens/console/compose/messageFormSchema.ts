@@ -1,10 +1,7 @@
-import {
-  newMessageSchema,
-  type DeviceFilter,
-  type NewMessage,
-} from '@tabard/contract';
+import { newMessageSchema, type NewMessage } from '@tabard/contract';
 import * as z from 'zod';
 import type { FormProps } from '../../../forms/FieldProps';
+import type { FilterTarget } from './filterTarget';
 
 interface MessageFormValues extends Pick<
   NewMessage,
@@ -18,12 +15,12 @@ export interface MessageFormProps extends FormProps<
   MessageFormValues,
   NewMessage
 > {
-  /** The recipients while `targetType` is "filter". An empty filter matches every device. */
-  filter: DeviceFilter;
+  /** The recipients while `targetType` is "filter". */
+  filterTarget: FilterTarget;
 }
 
 export function buildMessageFormSchema(
-  filter: DeviceFilter,
+  filterTarget: FilterTarget,
 ): z.ZodType<NewMessage, MessageFormValues> {
   return z
     .transform(
@@ -33,7 +30,7 @@ export function buildMessageFormSchema(
         ...content
       }: MessageFormValues): z.input<typeof newMessageSchema> =>
         targetType === 'filter'
-          ? { ...content, filter }
+          ? { ...content, ...filterTarget }
           : { ...content, device_ids },
     )
     .pipe(newMessageSchema);

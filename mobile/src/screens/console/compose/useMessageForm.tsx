@@ -9,6 +9,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
 import { formatCount } from '../../../utils/formatNumber';
+import { countRecipients } from './filterTarget';
 import {
   buildMessageFormSchema,
   type MessageFormProps,
@@ -34,8 +35,9 @@ export function useMessageForm(
   const [unconfirmed, setUnconfirmed] = useState<UnconfirmedMessage | null>(
     null,
   );
-  const filter = initialTarget.filter ?? {};
-  const form = useSchemaForm(buildMessageFormSchema(filter), {
+  const { filter = {}, excluded_device_ids } = initialTarget;
+  const filterTarget = { filter, excluded_device_ids };
+  const form = useSchemaForm(buildMessageFormSchema(filterTarget), {
     targetType: initialTarget.filter ? 'filter' : 'selection',
     device_ids: initialTarget.device_ids ?? [],
     title: '',
@@ -58,7 +60,10 @@ export function useMessageForm(
     // The count on screen can be as old as the draft.
     const recipientCount =
       message.device_ids?.length ??
-      (await countDevices(api, filter)).device_count;
+      countRecipients(
+        filterTarget,
+        (await countDevices(api, filter)).device_count,
+      );
     if (recipientCount > 1) {
       setUnconfirmed({ message, recipientCount });
     } else {
@@ -69,11 +74,11 @@ export function useMessageForm(
   const confirmationDialog = unconfirmed && (
     <ConfirmDialog
       title={`Send to ${formatCount(unconfirmed.recipientCount, 'device')}?`}
-      message={`Each gets “${unconfirmed.message.title}” at its next check-in. A sent message cannot be taken back.`}
+      message={`Each gets '${unconfirmed.message.title}' at its next check-in. A sent message cannot be taken back.`}
       confirmLabel="Send"
       onConfirm={() => sending.mutateAsync(unconfirmed.message)}
       onClose={() => setUnconfirmed(null)}
     />
   );
-  return { form, filter, submitForm, confirmationDialog };
+  return { form, filterTarget, submitForm, confirmationDialog };
 }

@@ -28,7 +28,11 @@ export function DeviceListScreen({
   const list = useDeviceList(query);
   const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
   const summaryQuery = useFleetSummary();
-  const selection = useDeviceSelection(filter, list.items, matchCount);
+  const selection = useDeviceSelection(
+    filter,
+    list.items.length > 0,
+    matchCount,
+  );
   const headerProps = useHeaderProps(route.params?.title, selection);
 
   const isScoped = route.params !== undefined;

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildPage, buildSentMessage } from '../../../support/consoleBuilders';
 import {
-  fillField,
   LANDSCAPE_TABLET_WINDOW,
   PHONE_WINDOW,
   pressButton,
@@ -9,11 +8,10 @@ import {
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { openDeviceDetail } from '../deviceDetail/openDeviceDetail';
+import { DRAFT, fillDraft } from './fillDraft';
 
 jest.useFakeTimers();
 
-const DRAFT = { title: 'Gate closed', body: 'Use gate 2.' };
 const SENT_MESSAGE = buildSentMessage({
   title: 'Stock count',
   body: 'Friday at noon.',
@@ -21,11 +19,6 @@ const SENT_MESSAGE = buildSentMessage({
   delivered_count: 31,
   read_count: 12,
 });
-
-async function fillDraft() {
-  await fillField('Title', DRAFT.title);
-  await fillField('Message', DRAFT.body);
-}
 
 async function openDraft(fleetSize = 40) {
   const { server } = await renderApp({ session: 'admin' });
@@ -129,22 +122,4 @@ it('opens a sent message with its text and read count', async () => {
     'numberOfLines',
   );
   expect(screen.getByText('12 of 40 devices')).toBeOnTheScreen();
-});
-
-it('sends to the device that it was opened from, and returns to it', async () => {
-  const { server, device } = await openDeviceDetail();
-  server.setResponse('POST /messages', buildSentMessage());
-  await pressButton('Send message');
-  await fillDraft();
-
-  await pressButton('Send message');
-
-  expect(server.getLastBody('POST /messages')).toEqual({
-    ...DRAFT,
-    priority: 'normal',
-    device_ids: [device.id],
-  });
-  expect(
-    screen.getByRole('button', { name: 'Retire device' }),
-  ).toBeOnTheScreen();
 });

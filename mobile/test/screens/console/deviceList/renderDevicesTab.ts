@@ -18,7 +18,7 @@ import { actAndFlush } from '../../../support/renderOnTablet';
 
 type Server = Tablet['server'];
 
-export const COMPLIANT_DEVICE = buildDeviceListItem({ name: 'Bay 2' });
+const COMPLIANT_DEVICE = buildDeviceListItem({ name: 'Bay 2' });
 
 export const NONCOMPLIANT_DEVICE = buildDeviceListItem({
   name: 'Van 14',

@@ -5,7 +5,6 @@ import { pressButton, pressControl } from '../../../support/interactions';
 import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   chooseFilter,
-  COMPLIANT_DEVICE,
   getDeviceRow,
   NONCOMPLIANT_DEVICE,
   renderDevicesTab,
@@ -71,6 +70,7 @@ it('sends all that match as the filter, search term included', async () => {
   expect(server.getLastBody('POST /commands')).toEqual({
     type: 'inventory',
     filter: { model: 'ET40', search: 'van' },
+    excluded_device_ids: [],
   });
 });
 
@@ -83,8 +83,18 @@ it('leaves out a device that is unchecked after selecting all', async () => {
 
   expect(server.getLastBody('POST /commands')).toEqual({
     type: 'inventory',
-    device_ids: [COMPLIANT_DEVICE.id],
+    filter: {},
+    excluded_device_ids: [NONCOMPLIANT_DEVICE.id],
   });
+});
+
+it('keeps the unloaded matches selected when one device is unchecked', async () => {
+  await startSelection();
+  await pressControl('checkbox', 'Select all 120');
+
+  await pressControl('checkbox', /Van 14/);
+
+  expect(getHeading('119 selected')).toBeOnTheScreen();
 });
 
 it('does not widen all that match when a filter is removed', async () => {

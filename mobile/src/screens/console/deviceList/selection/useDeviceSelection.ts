@@ -1,15 +1,13 @@
-import type {
-  DeviceFilter,
-  DeviceListItem,
-  DeviceTarget,
-} from '@tabard/contract';
+import type { DeviceFilter, DeviceTarget } from '@tabard/contract';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../../../context/ServicesContext';
+import { toggleId } from '../../../../utils/toggleId';
 
 interface SelectionState {
-  deviceIds: ReadonlySet<string>;
-  /** The filter whose matches were all selected. That choice lapses when the list's filter changes. */
+  /** The filter whose matches were all selected. */
   selectedFilter?: DeviceFilter;
+  /** The unchecked devices if `selectedFilter` is set, otherwise the checked ones. */
+  toggledIds: string[];
 }
 
 export interface DeviceSelection {
@@ -22,7 +20,7 @@ export interface DeviceSelection {
   selectableCount: number;
   target: DeviceTarget;
   isSelected(deviceId: string): boolean;
-  /** Also enters selection mode. Stable while the list is, so that rows can be memoized. */
+  /** Also enters selection mode. Stable while the filter is, so that rows can be memoized. */
   toggleDevice(deviceId: string): void;
   selectAll(): void;
   /** Also enters selection mode. */
@@ -30,50 +28,61 @@ export interface DeviceSelection {
   endSelection(): void;
 }
 
+const EMPTY_STATE: SelectionState = { toggledIds: [] };
+
+/** "Select all" lapses when the list's filter changes, so that it never covers other devices. */
+function getStateForFilter(
+  state: SelectionState | null,
+  filter: DeviceFilter,
+): SelectionState {
+  const hasLapsed =
+    state?.selectedFilter !== undefined && state.selectedFilter !== filter;
+  return state === null || hasLapsed ? EMPTY_STATE : state;
+}
+
 /** Devices chosen one by one stay selected across searches and filters. */
 export function useDeviceSelection(
   filter: DeviceFilter,
-  loadedDevices: DeviceListItem[],
+  hasRows: boolean,
   matchCount = 0,
 ): DeviceSelection {
   const { haptics } = useServices();
   const [state, setState] = useState<SelectionState | null>(null);
-  const deviceIds = state?.deviceIds ?? new Set<string>();
-  const isAvailable = loadedDevices.length > 0 && filter.status !== 'retired';
-  const isAllSelected = state?.selectedFilter === filter;
+  const { selectedFilter, toggledIds } = getStateForFilter(state, filter);
+  const isAvailable = hasRows && filter.status !== 'retired';
 
   const toggleDevice = useCallback(
     (deviceId: string) => {
       haptics.triggerFeedback('selection');
-      setState(previous => {
-        // A filter cannot exclude one device, so "all that match" narrows to the loaded rows.
-        const nextIds = new Set(
-          previous?.selectedFilter === filter
-            ? loadedDevices.map(device => device.id)
-            : previous?.deviceIds,
-        );
-        if (nextIds.has(deviceId)) {
-          nextIds.delete(deviceId);
-        } else {
-          nextIds.add(deviceId);
-        }
-        return { deviceIds: nextIds };
+      setState(previousState => {
+        const currentState = getStateForFilter(previousState, filter);
+        return {
+          ...currentState,
+          toggledIds: toggleId(currentState.toggledIds, deviceId),
+        };
       });
     },
-    [filter, haptics, loadedDevices],
+    [filter, haptics],
   );
 
   return {
     isAvailable,
     isActive: state !== null,
-    isAllSelected,
-    selectedCount: isAllSelected ? matchCount : deviceIds.size,
+    isAllSelected: selectedFilter !== undefined && toggledIds.length === 0,
+    selectedCount: selectedFilter
+      ? Math.max(matchCount - toggledIds.length, 0)
+      : toggledIds.length,
     selectableCount: isAvailable ? matchCount : 0,
-    target: isAllSelected ? { filter } : { device_ids: [...deviceIds] },
-    isSelected: deviceId => isAllSelected || deviceIds.has(deviceId),
+    target: selectedFilter
+      ? { filter, excluded_device_ids: toggledIds }
+      : { device_ids: toggledIds },
+    isSelected: deviceId =>
+      selectedFilter
+        ? !toggledIds.includes(deviceId)
+        : toggledIds.includes(deviceId),
     toggleDevice,
-    selectAll: () => setState({ deviceIds: new Set(), selectedFilter: filter }),
-    selectNone: () => setState({ deviceIds: new Set() }),
+    selectAll: () => setState({ selectedFilter: filter, toggledIds: [] }),
+    selectNone: () => setState(EMPTY_STATE),
     endSelection: () => setState(null),
   };
 }
