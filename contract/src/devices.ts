@@ -69,11 +69,13 @@ export const deviceDetailSchema = deviceListItemSchema.extend({
 });
 export type DeviceDetail = z.infer<typeof deviceDetailSchema>;
 
+export const MAX_DEVICE_NOTES_LENGTH = 2000;
+
 /** Null or empty text clears a field. A cleared name reverts to the one that the tablet reports. */
 export const deviceUpdateSchema = z.object({
   name: buildTextSchema(100).nullish(),
   asset_tag: buildTextSchema(60).nullish(),
-  notes: buildTextSchema(2000).nullish(),
+  notes: buildTextSchema(MAX_DEVICE_NOTES_LENGTH).nullish(),
 });
 export type DeviceUpdate = z.infer<typeof deviceUpdateSchema>;
 

@@ -153,3 +153,20 @@ test('Who sent this command, did it arrive, and what came of it?', async ({
   await expect(page.getByLabel(/^Delivered: .*\d\d:\d\d$/)).toBeVisible();
   await expect(page.getByLabel('OS version from 18.1 to 18.2')).toBeVisible();
 });
+
+test('switching segments keeps the scroll position', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  await organisation.createEnrolledDevice({ inventory: INVENTORY });
+  await signInAsAdmin(tablet, organisation.admin);
+  await pressButton(page, /Bay 2 scanner/);
+  await page.setViewportSize({ width: 320, height: 400 });
+  const historyTab = page.getByRole('tab', { name: 'History' });
+
+  await historyTab.click();
+
+  await expect(page.getByText('Used by')).toBeVisible();
+  await expect(historyTab).toBeInViewport({ ratio: 1 });
+});

@@ -1,10 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { hasErrorCode } from '../../api/ApiError';
-import { getErrorMessage } from '../../utils/getErrorMessage';
-import { ErrorState } from './ErrorState';
 import { OfflineNotice } from './OfflineNotice';
-import { Skeleton } from './Skeleton';
+import { QueryPlaceholder } from './QueryPlaceholder';
 
 interface QueryContentProps<Data> {
   query: UseQueryResult<Data>;
@@ -24,12 +22,5 @@ export function QueryContent<Data>({
       </>
     );
   }
-  return query.isError ? (
-    <ErrorState
-      message={getErrorMessage(query.error)}
-      onRetry={query.refetch}
-    />
-  ) : (
-    <Skeleton />
-  );
+  return <QueryPlaceholder query={query} />;
 }

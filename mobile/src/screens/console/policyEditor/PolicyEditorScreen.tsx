@@ -3,12 +3,10 @@ import type { ReactNode } from 'react';
 import { getPolicy } from '../../../api/policies';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
-import { ErrorState } from '../../../components/states/ErrorState';
-import { Skeleton } from '../../../components/states/Skeleton';
+import { QueryPlaceholder } from '../../../components/states/QueryPlaceholder';
 import { useApi } from '../../../context/SessionContext';
 import type { ScreenProps } from '../../../navigation/routes';
 import { queryKeys } from '../../../queries/queryKeys';
-import { getErrorMessage } from '../../../utils/getErrorMessage';
 import { NewPolicyEditor } from './NewPolicyEditor';
 import { StoredPolicyEditor } from './StoredPolicyEditor';
 
@@ -41,14 +39,7 @@ function PolicyLoader({ policyId }: { policyId: string }): ReactNode {
   return (
     <Screen title="Edit policy">
       <ScrollContent>
-        {query.isError ? (
-          <ErrorState
-            message={getErrorMessage(query.error)}
-            onRetry={query.refetch}
-          />
-        ) : (
-          <Skeleton />
-        )}
+        <QueryPlaceholder query={query} />
       </ScrollContent>
     </Screen>
   );

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { buildActionItem } from '../../../support/builders';
-import { pressButton } from '../../../support/interactions';
+import {
+  LANDSCAPE_TABLET_WINDOW,
+  pressButton,
+  resizeWindow,
+} from '../../../support/interactions';
 import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   advanceLiveInterval,
@@ -62,4 +66,24 @@ it('stops refetching while another screen covers it', async () => {
   await advanceLiveInterval();
 
   expect(server.getRequests(deviceRoute)).toHaveLength(0);
+});
+
+it.each(['commands', 'events', 'enrollments'])(
+  'requests no %s while Overview is selected',
+  async resource => {
+    const { server, deviceRoute } = await openDeviceDetail();
+
+    await advanceLiveInterval();
+
+    expect(server.getRequests(`${deviceRoute}/${resource}`)).toEqual([]);
+  },
+);
+
+it('shows key inventory values above the segments on a tablet', async () => {
+  await openDeviceDetail({ asset_tag: 'AS-1017', battery_pct: null });
+
+  await resizeWindow(LANDSCAPE_TABLET_WINDOW);
+
+  expect(screen.getByLabelText('Asset tag: AS-1017')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Battery: Not reported')).toBeOnTheScreen();
 });

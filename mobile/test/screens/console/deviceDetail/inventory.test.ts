@@ -35,7 +35,7 @@ it('shows the saved asset tag', async () => {
   await fillField('Asset tag', 'AT-0042');
   await pressButton('Save');
 
-  expect(screen.getByText('AT-0042')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Asset tag: AT-0042')).toBeOnTheScreen();
 });
 
 it('keeps a duplicate asset tag in its field beside the error', async () => {

@@ -1,5 +1,6 @@
 import type { Command } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/text/AppText';
 import { TimelineEntry } from '../timeline/TimelineEntry';
 import { ValueChange } from '../timeline/ValueChange';
@@ -28,6 +29,7 @@ export const CommandEntry = memo(
     return (
       <TimelineEntry
         icon={icon}
+        tone={state === 'failed' ? 'danger' : undefined}
         title={message_title === null ? title : `${title} '${message_title}'`}
         caption={`Sent by ${command.issued_by.display_name}`}
         badge={COMMAND_STATE_BADGES[state]}
@@ -47,10 +49,18 @@ export const CommandEntry = memo(
           </AppText>
         )}
         {state === 'queued' && (
-          <CancelCommandButton label="Cancel" command={command} />
+          <View style={styles.action}>
+            <CancelCommandButton label="Cancel" command={command} />
+          </View>
         )}
-        {isResendable && <ResendCommandButton commandId={command.id} />}
+        {isResendable && (
+          <View style={styles.action}>
+            <ResendCommandButton commandId={command.id} />
+          </View>
+        )}
       </TimelineEntry>
     );
   },
 );
+
+const styles = StyleSheet.create({ action: { alignSelf: 'flex-start' } });

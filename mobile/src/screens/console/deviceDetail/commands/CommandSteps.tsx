@@ -33,7 +33,7 @@ export function CommandSteps({ command }: { command: Command }): ReactNode {
           <AppText variant="caption" color="muted">
             {label}
           </AppText>
-          <AppText variant="label" color={isReached ? 'default' : 'muted'}>
+          <AppText variant="caption" color={isReached ? 'default' : 'muted'}>
             {text}
           </AppText>
         </View>

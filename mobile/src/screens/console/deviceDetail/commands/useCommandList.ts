@@ -8,11 +8,12 @@ import { usePagedList, type PagedList } from '../../../../queries/usePagedList';
 export function useCommandList(
   deviceId: string,
   state: CommandState | undefined,
+  isEnabled = true,
 ): PagedList<Command> {
   const api = useApi();
   return usePagedList(
     queryKeys.commandList(deviceId, state),
     cursor => listDeviceCommands(api, deviceId, { state, cursor }),
-    { refetchInterval: useLiveInterval() },
+    { isEnabled, refetchInterval: useLiveInterval() },
   );
 }

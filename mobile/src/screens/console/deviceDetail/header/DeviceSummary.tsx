@@ -5,10 +5,12 @@ import { Card } from '../../../../components/cards/Card';
 import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
 import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
 import { IconTile } from '../../../../components/icons/IconTile';
+import { Divider } from '../../../../components/rows/Divider';
 import { AppText } from '../../../../components/text/AppText';
 import { RelativeTime } from '../../../../components/text/RelativeTime';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { spacing } from '../../../../theme';
+import { KeyInventory } from './KeyInventory';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -47,7 +49,14 @@ export function DeviceSummary({ device }: { device: DeviceDetail }): ReactNode {
         </View>
         {isWide && status}
       </View>
-      {!isWide && status}
+      {isWide ? (
+        <>
+          <Divider />
+          <KeyInventory device={device} />
+        </>
+      ) : (
+        status
+      )}
     </Card>
   );
 }

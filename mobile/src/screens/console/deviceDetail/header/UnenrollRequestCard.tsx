@@ -10,7 +10,7 @@ export function UnenrollRequestCard({
 }: DeviceSectionProps): ReactNode {
   return (
     <DecisionCard
-      icon="log-out-outline"
+      icon="exit-outline"
       title={DEVICE_STATUS_LABELS.retire_requested}
       message={`${device.assigned_user.display_name} asked to unenroll this tablet. Approving retires it.`}
     >

@@ -7,11 +7,12 @@ import { usePagedList, type PagedList } from '../../../../queries/usePagedList';
 
 export function useEnrollmentList(
   deviceId: string,
+  isEnabled = true,
 ): PagedList<DeviceEnrollment> {
   const api = useApi();
   return usePagedList(
     queryKeys.enrollmentList(deviceId),
     cursor => listDeviceEnrollments(api, deviceId, { cursor }),
-    { refetchInterval: useLiveInterval() },
+    { isEnabled, refetchInterval: useLiveInterval() },
   );
 }

@@ -17,7 +17,7 @@ const HISTORY_SOURCES = {
 };
 
 export type HistoryKind = keyof typeof HISTORY_SOURCES;
-type HistoryItem = DeviceEvent | ComplianceHistoryEntry;
+export type HistoryItem = DeviceEvent | ComplianceHistoryEntry;
 
 export function isDeviceEvent(item: HistoryItem): item is DeviceEvent {
   return 'type' in item;
@@ -26,12 +26,13 @@ export function isDeviceEvent(item: HistoryItem): item is DeviceEvent {
 export function useHistoryList(
   deviceId: string,
   kind: HistoryKind,
+  isEnabled: boolean,
 ): PagedList<HistoryItem> {
   const api = useApi();
   const { getQueryKey, listItems } = HISTORY_SOURCES[kind];
   return usePagedList<HistoryItem>(
     getQueryKey(deviceId),
     cursor => listItems(api, deviceId, { cursor }),
-    { refetchInterval: useLiveInterval() },
+    { isEnabled, refetchInterval: useLiveInterval() },
   );
 }

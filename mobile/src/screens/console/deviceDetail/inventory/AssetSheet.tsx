@@ -1,4 +1,8 @@
-import { deviceUpdateSchema, type DeviceUpdate } from '@tabard/contract';
+import {
+  deviceUpdateSchema,
+  MAX_DEVICE_NOTES_LENGTH,
+  type DeviceUpdate,
+} from '@tabard/contract';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { updateDevice } from '../../../../api/devices';
@@ -10,9 +14,6 @@ import { TextField } from '../../../../forms/TextField';
 import { useFormSubmit } from '../../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../../forms/useSchemaForm';
 import type { DeviceSheetProps } from '../DeviceSectionProps';
-
-const MAX_NOTES_LENGTH =
-  deviceUpdateSchema.shape.notes.unwrap().unwrap().maxLength ?? Infinity;
 
 export function AssetSheet({ device, onClose }: DeviceSheetProps): ReactNode {
   const api = useApi();
@@ -65,7 +66,7 @@ export function AssetSheet({ device, onClose }: DeviceSheetProps): ReactNode {
         name="notes"
         label="Notes"
         hint="Only administrators see notes."
-        maxLength={MAX_NOTES_LENGTH}
+        maxLength={MAX_DEVICE_NOTES_LENGTH}
         multiline
       />
     </FormSheet>

@@ -1,11 +1,14 @@
-import { commandStateSchema, type CommandState } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import {
+  commandStateSchema,
+  type CommandState,
+  type DeviceDetail,
+} from '@tabard/contract';
+import { useState } from 'react';
 import { Chip } from '../../../../components/inputs/Chip';
 import { ChipRow } from '../../../../components/inputs/ChipRow';
 import type { Option } from '../../../../components/inputs/Option';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import type { ListSegmentProps } from '../DeviceSectionProps';
-import { TimelineList } from '../timeline/TimelineList';
+import type { SegmentContent } from '../SegmentContent';
 import { CommandEntry } from './CommandEntry';
 import { COMMAND_STATE_BADGES } from './describeCommand';
 import { useCommandList } from './useCommandList';
@@ -18,13 +21,12 @@ const STATE_OPTIONS: Option<CommandState | undefined>[] = [
   })),
 ];
 
-export function CommandsSegment({
-  device,
-  header,
-  onRefreshHeader,
-}: ListSegmentProps): ReactNode {
+export function useCommandsSegment(
+  device: DeviceDetail,
+  isSelected: boolean,
+): SegmentContent {
   const [state, setState] = useState<CommandState>();
-  const list = useCommandList(device.id, state);
+  const list = useCommandList(device.id, state, isSelected);
   const emptyState = state ? (
     <EmptyState
       icon="funnel-outline"
@@ -39,34 +41,28 @@ export function CommandsSegment({
       description="Messages and requests for this tablet appear here, with who sent them and what came of them."
     />
   );
-  return (
-    <TimelineList
-      list={list}
-      header={
-        <>
-          {header}
-          <ChipRow>
-            {STATE_OPTIONS.map(({ value, label }) => (
-              <Chip
-                key={label}
-                role="radio"
-                label={label}
-                isSelected={value === state}
-                onPress={() => setState(value)}
-              />
-            ))}
-          </ChipRow>
-        </>
-      }
-      onRefreshHeader={onRefreshHeader}
-      getTimestamp={command => command.created_at}
-      renderEntry={command => (
-        <CommandEntry
-          command={command}
-          isDeviceRetired={device.status === 'retired'}
+  const header = (
+    <ChipRow>
+      {STATE_OPTIONS.map(({ value, label }) => (
+        <Chip
+          key={label}
+          role="radio"
+          label={label}
+          isSelected={value === state}
+          onPress={() => setState(value)}
         />
-      )}
-      emptyState={emptyState}
-    />
+      ))}
+    </ChipRow>
   );
+  const items = list.items.map(command => ({
+    key: `command-${command.id}`,
+    timestamp: command.created_at,
+    entry: (
+      <CommandEntry
+        command={command}
+        isDeviceRetired={device.status === 'retired'}
+      />
+    ),
+  }));
+  return { header, timeline: { ...list, items }, emptyState };
 }
