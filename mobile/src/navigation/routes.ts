@@ -23,7 +23,10 @@ export type TabStackParamList = {
   DeviceList: { filter: DeviceFilter; title: string } | undefined;
   FleetOverview: undefined;
   DeviceDetail: { deviceId: string };
-  Policies: { segment: 'policies' | 'certificates' } | undefined;
+  /** With `certificateId`, it opens that certificate's sheet. */
+  Policies:
+    | { segment: 'policies' | 'certificates'; certificateId?: string }
+    | undefined;
   PolicyEditor: { policyId: string } | undefined;
   /** With `policyId`, it opens the form for a code that assigns that policy. */
   Enrollment: { policyId: string } | undefined;

@@ -41,8 +41,8 @@ export const AlertRow = memo(function AlertRowView({
       isEmphasized={isUnread}
       trailing={
         <>
-          {isWide && time}
           {isUnread && <Dot tone="info" label="Unread" />}
+          {isWide && time}
         </>
       }
       hasChevron={isWide}

@@ -31,9 +31,12 @@ export function useAlertActions(): AlertActions {
       if (alert.read_at === null) {
         markRead(alert.id);
       }
-      if (alert.device_id === null) {
-        navigation.push('Policies', { segment: 'certificates' });
-      } else {
+      if (alert.certificate_id !== null) {
+        navigation.push('Policies', {
+          segment: 'certificates',
+          certificateId: alert.certificate_id,
+        });
+      } else if (alert.device_id !== null) {
         navigation.push('DeviceDetail', { deviceId: alert.device_id });
       }
     },

@@ -8,8 +8,7 @@ import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { usePolicyList } from '../../../queries/usePolicyList';
-import { formatCount } from '../../../utils/formatNumber';
-import { listEnabledSections } from '../policies/policySections';
+import { describePolicy } from '../policies/policySections';
 import { describeAssignmentResult } from './describeOutcomes';
 import type { DeviceActionProps } from './DeviceActionProps';
 
@@ -52,12 +51,7 @@ export function PolicyChangeSheet({
       {...sheetProps}
       list={list}
       searchLabel="Search policies"
-      getSubtitle={policy =>
-        [
-          formatCount(policy.device_count, 'device'),
-          ...listEnabledSections(policy).map(section => section.label),
-        ].join(' · ')
-      }
+      getSubtitle={describePolicy}
       emptyState={
         <EmptyState
           icon="shield-checkmark-outline"

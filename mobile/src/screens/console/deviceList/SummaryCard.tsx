@@ -103,6 +103,10 @@ function createStyles(palette: Palette) {
       borderRadius: radii.card,
       backgroundColor: palette.pressed,
     },
-    inlineBanner: { width: 220 },
+    inlineBanner: {
+      width: '32%',
+      overflow: 'hidden',
+      borderRadius: radii.pill,
+    },
   });
 }

@@ -17,7 +17,7 @@ import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
 import { useServerClock } from '../../../hooks/useServerClock';
 import { usePolicyList } from '../../../queries/usePolicyList';
-import { listEnabledSections } from '../policies/policySections';
+import { describePolicy } from '../policies/policySections';
 
 const HOURS_PER_DAY = 24;
 const LIFETIME_OPTIONS = [
@@ -76,11 +76,7 @@ export function NewCodeSheet({
       title="Choose policies"
       list={policyList}
       searchLabel="Search policies"
-      getSubtitle={policy =>
-        listEnabledSections(policy)
-          .map(section => section.label)
-          .join(', ')
-      }
+      getSubtitle={describePolicy}
       emptyState={
         <EmptyState
           icon="shield-checkmark-outline"

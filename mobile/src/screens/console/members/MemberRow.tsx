@@ -1,12 +1,11 @@
 import type { Member } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/icons/Avatar';
 import { ListRow } from '../../../components/rows/ListRow';
+import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
 
@@ -39,8 +38,7 @@ export const MemberRow = memo(function MemberRowView({
   const { isWide } = useWindowLayout();
   const accessLabel = <AccessLabel member={member} />;
   const deviceCount = (
-    <AppText variant="caption" color="secondary">
-      {!isWide && '· '}
+    <AppText variant="caption" color="muted">
       {member.device_count === 0
         ? 'No devices'
         : formatCount(member.device_count, 'device')}
@@ -59,20 +57,11 @@ export const MemberRow = memo(function MemberRowView({
       onPress={() => onPress(member)}
     >
       {!isWide && (
-        <View style={styles.details}>
+        <RowMetadata>
           {accessLabel}
           {deviceCount}
-        </View>
+        </RowMetadata>
       )}
     </ListRow>
   );
-});
-
-const styles = StyleSheet.create({
-  details: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.xs,
-  },
 });

@@ -47,7 +47,14 @@ export function PoliciesScreen({
       {segment === 'policies' ? (
         <PolicyList header={header} onCreate={openCreationForm} />
       ) : (
-        <CertificateList header={header} onCreate={openCreationForm} />
+        <CertificateList
+          header={header}
+          openCertificateId={route.params?.certificateId}
+          onOpenChange={certificateId =>
+            navigation.setParams({ certificateId })
+          }
+          onCreate={openCreationForm}
+        />
       )}
       {isAddingCertificate && (
         <NewCertificateSheet onClose={() => setIsAddingCertificate(false)} />

@@ -1,10 +1,12 @@
 import type { Policy } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../../components/rows/Divider';
 import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
 import { RelativeTime } from '../../../components/text/RelativeTime';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { getCardStyle, useStyles, type Palette } from '../../../theme';
 import { PolicyRollout } from './PolicyRollout';
 import { SectionIcons } from './SectionIcons';
 
@@ -17,10 +19,11 @@ export const PolicyCard = memo(function PolicyCardView({
   policy,
   onAssign,
 }: PolicyCardProps): ReactNode {
+  const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const { isWide } = useWindowLayout();
   return (
-    <RowGroup>
+    <View style={styles.card}>
       <ListRow
         title={policy.name}
         subtitle={
@@ -29,14 +32,21 @@ export const PolicyCard = memo(function PolicyCardView({
             <RelativeTime timestamp={policy.updated_at} />
           </>
         }
-        // Cards that stand side by side keep one height.
+        // Aligns the dividers of the cards in one row.
         numberOfLines={isWide ? 1 : undefined}
         isEmphasized
         onPress={() => navigation.push('PolicyEditor', { policyId: policy.id })}
       >
         <SectionIcons policy={policy} />
       </ListRow>
+      <Divider />
       <PolicyRollout policy={policy} onAssign={() => onAssign(policy)} />
-    </RowGroup>
+    </View>
   );
 });
+
+function createStyles(palette: Palette) {
+  return StyleSheet.create({
+    card: { ...getCardStyle(palette), flexGrow: 1, overflow: 'hidden' },
+  });
+}

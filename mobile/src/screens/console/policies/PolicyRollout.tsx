@@ -60,6 +60,12 @@ export function PolicyRollout({
 }
 
 const styles = StyleSheet.create({
-  unassigned: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  unassigned: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: spacing.md,
+  },
   bar: { padding: spacing.lg, paddingTop: 0 },
 });

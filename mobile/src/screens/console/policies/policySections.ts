@@ -1,6 +1,7 @@
 import type { Policy } from '@tabard/contract';
 import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
 import type { IconName } from '../../../components/icons/Icon';
+import { formatCount } from '../../../utils/formatNumber';
 
 interface PolicySection {
   label: string;
@@ -33,4 +34,12 @@ export function listEnabledSections(policy: Policy): PolicySection[] {
     hasDataLimit(policy) && POLICY_SECTIONS.dataLimits,
     policy.location_interval_min !== null && POLICY_SECTIONS.location,
   ].filter(section => section !== false);
+}
+
+/** "13 devices · VPN · Location" */
+export function describePolicy(policy: Policy): string {
+  return [
+    formatCount(policy.device_count, 'device'),
+    ...listEnabledSections(policy).map(section => section.label),
+  ].join(' · ');
 }

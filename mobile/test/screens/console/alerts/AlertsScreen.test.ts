@@ -1,6 +1,7 @@
 import type { AdminAlert } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
 import { buildAlert, generateId } from '../../../support/builders';
+import { buildCertificate, buildPage } from '../../../support/consoleBuilders';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 
@@ -45,17 +46,24 @@ it('opens the device of an alert', async () => {
   expect(server.getRequests(`GET /devices/${alert.device_id}`)).not.toEqual([]);
 });
 
-it('opens the certificates for a certificate alert', async () => {
+it('opens the certificate of an alert', async () => {
+  const certificate = buildCertificate({ name: 'Depot root' });
   const alert = buildAlert({
     type: 'certificate_expiring',
     device_id: null,
-    certificate_id: generateId(),
+    certificate_id: certificate.id,
   });
-  await openAlerts([alert]);
+  const server = await openAlerts([alert]);
+  server.setResponse(
+    'GET /certificates',
+    buildPage([buildCertificate(), certificate]),
+  );
 
   await pressButton(new RegExp(alert.title));
 
-  expect(screen.getByRole('tab', { name: 'Certificates' })).toBeSelected();
+  expect(
+    await screen.findByRole('heading', { name: 'Depot root' }),
+  ).toBeOnTheScreen();
 });
 
 it('marks an opened alert read', async () => {

@@ -39,6 +39,12 @@ export function CompactContent({
 
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xxs },
-  line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  fill: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: spacing.sm,
+  },
+  // With large text, the badge and the time wrap instead of squeezing the name.
+  fill: { flexGrow: 1, flexBasis: '45%' },
 });

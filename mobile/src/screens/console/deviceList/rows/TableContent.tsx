@@ -18,7 +18,7 @@ export function TableHeading({
     { title: 'Device', style: styles.nameColumn },
     { title: 'Model', style: styles.modelColumn },
     { title: 'Compliance', style: styles.complianceColumn },
-    { title: 'Last seen', style: styles.lastSeenColumn },
+    { title: 'Last seen' },
   ];
   return (
     <>
@@ -48,7 +48,9 @@ export function TableContent({
           {device.name}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {device.assigned_user.display_name}
+          {[device.assigned_user.display_name, device.asset_tag]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </View>
       <View style={styles.modelColumn}>
@@ -60,11 +62,11 @@ export function TableContent({
         </AppText>
       </View>
       <View style={styles.complianceColumn}>
-        <DeviceBadge device={device} />
+        <View style={styles.statusLine}>
+          <DeviceBadge device={device} />
+          <LastSeenText timestamp={device.last_checkin} />
+        </View>
         <DeviceNotes device={device} filter={filter} />
-      </View>
-      <View style={styles.lastSeenColumn}>
-        <LastSeenText timestamp={device.last_checkin} />
       </View>
     </View>
   );
@@ -78,8 +80,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   cells: { flex: 1, flexDirection: 'row', gap: spacing.md },
-  nameColumn: { width: '23%' },
-  modelColumn: { width: '22%' },
+  nameColumn: { width: '28%' },
+  modelColumn: { width: '24%' },
   complianceColumn: { flex: 1, gap: spacing.xxs },
-  lastSeenColumn: { width: '12%', alignItems: 'flex-end' },
+  statusLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -62,7 +62,7 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
       )}
       <View style={styles.content}>
         <View style={styles.line}>
-          <View style={[styles.line, styles.fill]}>
+          <View style={[styles.line, styles.labelLine]}>
             <AppText numberOfLines={2} style={styles.label}>
               {label}
             </AppText>
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: 6 },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   fill: { flex: 1 },
+  labelLine: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
   label: { flexShrink: 1 },
   count: { minWidth: spacing.xxl },
 });

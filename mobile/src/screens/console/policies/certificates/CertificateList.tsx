@@ -1,5 +1,4 @@
-import type { Certificate } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { PagedItemList } from '../../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { useCertificateList } from '../../../../queries/useCertificateList';
@@ -8,17 +7,19 @@ import { CertificateSheet } from './CertificateSheet';
 
 interface CertificateListProps {
   header: ReactNode;
+  openCertificateId: string | undefined;
+  onOpenChange: (certificateId: string | undefined) => void;
   onCreate: () => void;
 }
 
 export function CertificateList({
   header,
+  openCertificateId,
+  onOpenChange,
   onCreate,
 }: CertificateListProps): ReactNode {
   const list = useCertificateList();
-  const [openCertificate, setOpenCertificate] = useState<Certificate | null>(
-    null,
-  );
+  const openCertificate = list.items.find(({ id }) => id === openCertificateId);
   return (
     <>
       <PagedItemList
@@ -26,10 +27,7 @@ export function CertificateList({
         header={header}
         getKey={certificate => certificate.id}
         renderItem={certificate => (
-          <CertificateRow
-            certificate={certificate}
-            onPress={setOpenCertificate}
-          />
+          <CertificateRow certificate={certificate} onPress={onOpenChange} />
         )}
         emptyState={
           <EmptyState
@@ -43,7 +41,7 @@ export function CertificateList({
       {openCertificate && (
         <CertificateSheet
           certificate={openCertificate}
-          onClose={() => setOpenCertificate(null)}
+          onClose={() => onOpenChange(undefined)}
         />
       )}
     </>

@@ -7,11 +7,12 @@ import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { formatDate } from '../../../../utils/formatTime';
+import { formatCount } from '../../../../utils/formatNumber';
 import { VALIDITY_BADGES } from './describeCertificate';
 
 interface CertificateRowProps {
   certificate: Certificate;
-  onPress: (certificate: Certificate) => void;
+  onPress: (certificateId: string) => void;
 }
 
 export const CertificateRow = memo(function CertificateRowView({
@@ -19,13 +20,20 @@ export const CertificateRow = memo(function CertificateRowView({
   onPress,
 }: CertificateRowProps): ReactNode {
   const { isWide } = useWindowLayout();
-  const cells = [
-    <StatusBadge key="validity" {...VALIDITY_BADGES[certificate.validity]} />,
-    <AppText key="expiry" variant="caption" color="secondary">
-      {certificate.validity === 'valid' ? 'until' : 'on'}{' '}
+  const badge = <StatusBadge {...VALIDITY_BADGES[certificate.validity]} />;
+  const expiry = (
+    <AppText variant="caption" color="muted">
+      {certificate.validity === 'expired' ? 'Since' : 'Until'}{' '}
       {formatDate(certificate.expires_at)}
-    </AppText>,
-  ];
+    </AppText>
+  );
+  const policyCount = (
+    <AppText variant="caption" color="secondary">
+      {certificate.policy_count === 0
+        ? 'No policies'
+        : formatCount(certificate.policy_count, 'policy', 'policies')}
+    </AppText>
+  );
   return (
     <ListRow
       icon={PAYLOAD_ICONS[certificate.type]}
@@ -33,10 +41,15 @@ export const CertificateRow = memo(function CertificateRowView({
       subtitle={certificate.subject}
       numberOfLines={1}
       isEmphasized
-      columns={isWide ? cells : undefined}
-      onPress={() => onPress(certificate)}
+      columns={isWide ? [policyCount, expiry, badge] : undefined}
+      onPress={() => onPress(certificate.id)}
     >
-      {!isWide && <RowMetadata>{cells}</RowMetadata>}
+      {!isWide && (
+        <RowMetadata>
+          {badge}
+          {expiry}
+        </RowMetadata>
+      )}
     </ListRow>
   );
 });
