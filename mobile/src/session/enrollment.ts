@@ -3,17 +3,13 @@ import { ApiError, hasErrorCode } from '../api/ApiError';
 import type { ApiClient } from '../api/client';
 import { enrollDevice, validateEnrollmentCode } from '../api/enrollment';
 import type { InventoryCollector } from '../services/InventoryCollector';
+import { generateRequestId } from '../utils/generateRequestId';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import type { PendingEnrollment } from './sessionRecord';
 
 /** An error that a form shows beside its `code` field. */
 export function createCodeError(message: string): ApiError {
   return new ApiError('invalid', message, { fieldErrors: { code: message } });
-}
-
-/** Hermes has no `crypto`. The id must be unique, not unguessable. */
-function generateRequestId(): string {
-  return `${Date.now()}-${Math.random().toString(36).slice(2)}`;
 }
 
 /** Validates `code` without consuming it. */

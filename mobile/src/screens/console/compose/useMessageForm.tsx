@@ -1,6 +1,6 @@
 import type { DeviceTarget, NewMessage } from '@tabard/contract';
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { countDevices } from '../../../api/devices';
 import { sendMessage } from '../../../api/messages';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
@@ -9,6 +9,7 @@ import { useToast } from '../../../context/ToastContext';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
 import { formatCount } from '../../../utils/formatNumber';
+import { generateRequestId } from '../../../utils/generateRequestId';
 import { countRecipients } from './filterTarget';
 import {
   buildMessageFormSchema,
@@ -44,9 +45,18 @@ export function useMessageForm(
     body: '',
     priority: 'normal',
   });
+  // An unchanged draft keeps its request id, so that a retry after a lost response sends once.
+  const requestIdsByDraft = useRef(new Map<string, string>());
   const sending = useMutation({
-    mutationFn: (message: NewMessage) => sendMessage(api, message),
+    mutationFn(message: NewMessage) {
+      const draft = JSON.stringify(message);
+      const requestId =
+        requestIdsByDraft.current.get(draft) ?? generateRequestId();
+      requestIdsByDraft.current.set(draft, requestId);
+      return sendMessage(api, { ...message, request_id: requestId });
+    },
     onSuccess({ recipient_count }) {
+      requestIdsByDraft.current.clear();
       showToast({
         message: `Sent to ${formatCount(recipient_count, 'device')}`,
         tone: 'success',

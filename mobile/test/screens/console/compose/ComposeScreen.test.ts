@@ -76,6 +76,7 @@ it('sends to all devices with an empty filter', async () => {
     ...DRAFT,
     priority: 'urgent',
     filter: {},
+    request_id: expect.any(String),
   });
 });
 
@@ -100,6 +101,18 @@ it.each([409, 500, 'timeout'] as const)(
     expect(screen.getByLabelText('Message')).toHaveDisplayValue(DRAFT.body);
   },
 );
+
+it('repeats the request id when the draft is sent again after a timeout', async () => {
+  const server = await openDraft(1);
+  server.setFault('POST /messages', 'timeout');
+  await submitToAllDevices();
+  const { request_id } = server.getLastBody('POST /messages');
+
+  await pressButton('Send message');
+
+  expect(server.getRequests('POST /messages')).toHaveLength(2);
+  expect(server.getLastBody('POST /messages')).toMatchObject({ request_id });
+});
 
 it('shows the draft beside the sent list when the window widens', async () => {
   await openDraft();
