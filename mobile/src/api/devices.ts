@@ -74,11 +74,12 @@ export function downloadDeviceExport(
   api: ApiClient,
   fileDownloader: FileDownloader,
   params: Partial<DeviceExportQuery>,
+  fileName: string,
 ): Promise<string> {
   return downloadFile(api, fileDownloader, {
     url: '/devices/export',
     params,
-    fileName: params.as_of ? `devices-${params.as_of}.csv` : 'devices.csv',
+    fileName,
     timeout: BULK_REQUEST_TIMEOUT_MS,
   });
 }

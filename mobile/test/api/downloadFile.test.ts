@@ -107,7 +107,12 @@ it('sends the export filter in the query string', async () => {
   );
   const query = { search: 'R&D Köln', as_of: '2026-03-31' };
 
-  await downloadDeviceExport(getApi(), services.fileDownloader, query);
+  await downloadDeviceExport(
+    getApi(),
+    services.fileDownloader,
+    query,
+    'devices.csv',
+  );
 
   expect(server.getRequests('GET /devices/export')).toMatchObject([{ query }]);
 });

@@ -50,7 +50,7 @@ export function RetirementImpact({
         <Banner
           tone="warning"
           icon="key-outline"
-          title="Rotate these credentials"
+          title="Rotate any secrets in these downloads"
           message={credentialLines.join('\n')}
         />
       ) : (

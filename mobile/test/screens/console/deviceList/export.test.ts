@@ -41,6 +41,16 @@ it('exports the current filter for today', async () => {
   });
 });
 
+it("names the current export with today's date", async () => {
+  const { services } = await openExportSheet();
+
+  await pressButton(/Today/);
+
+  expect(services.fileDownloader.openedPaths).toEqual([
+    '/downloads/devices-2026-05-20.csv',
+  ]);
+});
+
 it('opens the file of a preset date in the viewer', async () => {
   const { services } = await openExportSheet();
 

@@ -39,7 +39,7 @@ export function ExportSheet({
   const palette = usePalette();
   const timeZone = useSignedInSession().account.organisation.time_zone;
   const today = getCalendarDate(useNow(), timeZone);
-  const exportDevices = useDeviceExport(query);
+  const exportDevices = useDeviceExport(query, today);
   const showErrorToast = useErrorToast();
   const [pendingLabel, setPendingLabel] = useState<string | null>(null);
   const [isTypingDate, setIsTypingDate] = useState(false);

@@ -82,7 +82,7 @@ export function NewCertificateSheet({
         tone="info"
         title="Have a PKCS#12 (.p12, .pfx) or DER file?"
         message={
-          'Add it on the server, and it appears here:\nnpm run cli -- add-certificate FILE --organisation NAME --name NAME'
+          'Add it on the server, and it appears here:\nnpm run cli -- add-certificate FILE --organisation ORGANISATION --name NAME'
         }
       />
     </FormSheet>
