@@ -7,6 +7,7 @@ import {
 import { listDevices } from '../api/devices';
 import { useApi } from '../context/SessionContext';
 import { queryKeys } from './queryKeys';
+import { FLEET_INTERVAL_MS, useLiveInterval } from './useLiveInterval';
 import { usePagedList, type PagedList } from './usePagedList';
 
 export function useDeviceList(
@@ -23,7 +24,11 @@ export function useDeviceList(
         cursor,
         limit: cursor ? MAX_PAGE_SIZE : undefined,
       }),
-    // Mutations on other screens then cause one refetch, on return.
-    { isEnabled: isFocused, shouldKeepPreviousItems: true },
+    {
+      // Mutations on other screens then cause one refetch, on return.
+      isEnabled: isFocused,
+      refetchInterval: useLiveInterval(FLEET_INTERVAL_MS),
+      shouldKeepPreviousItems: true,
+    },
   );
 }

@@ -4,6 +4,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getFleetSummary } from '../api/devices';
 import { useApi } from '../context/SessionContext';
 import { queryKeys } from './queryKeys';
+import { FLEET_INTERVAL_MS, useLiveInterval } from './useLiveInterval';
 
 /** Refetches when its screen regains focus, as the device list does, so that their counts agree. */
 export function useFleetSummary(): UseQueryResult<FleetSummary> {
@@ -12,5 +13,6 @@ export function useFleetSummary(): UseQueryResult<FleetSummary> {
     queryKey: queryKeys.fleetSummary,
     queryFn: () => getFleetSummary(api),
     enabled: useIsFocused(),
+    refetchInterval: useLiveInterval(FLEET_INTERVAL_MS),
   });
 }

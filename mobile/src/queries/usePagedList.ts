@@ -65,7 +65,11 @@ export function usePagedList<Item>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: page => page.next_cursor,
-    refetchInterval,
+    // Scaling by the page count keeps the request rate constant.
+    refetchInterval({ state }) {
+      const intervalMs = refetchInterval?.({ state });
+      return intervalMs && intervalMs * (state.data?.pages.length ?? 1);
+    },
     enabled: isEnabled,
     placeholderData: shouldKeepPreviousItems ? keepPreviousData : undefined,
     staleTime: ({ state }) =>

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { listAlerts } from '../../../api/alerts';
 import { Button } from '../../../components/buttons/Button';
@@ -7,9 +6,9 @@ import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useApi } from '../../../context/SessionContext';
-import { buildLatestAlertsQuery } from '../../../queries/polling';
 import { queryKeys } from '../../../queries/queryKeys';
 import { usePagedList } from '../../../queries/usePagedList';
+import { useUnreadAlertCount } from '../../../queries/useUnreadAlertCount';
 import { formatNumber } from '../../../utils/formatNumber';
 import { AlertRow } from './AlertRow';
 import { useAlertActions } from './useAlertActions';
@@ -19,9 +18,8 @@ export function AlertsScreen(): ReactNode {
   const list = usePagedList(queryKeys.alertList, cursor =>
     listAlerts(api, { cursor }),
   );
-  // Fetched with the list, because the polled count can be 15 minutes old.
-  const latestAlerts = useQuery(buildLatestAlertsQuery(api));
-  const unreadCount = latestAlerts.data?.unread_count ?? 0;
+  const { data: unreadCount = 0, refetch: refetchCount } =
+    useUnreadAlertCount();
   const { openAlert, markAllRead } = useAlertActions();
   return (
     <Screen title="Alerts">
@@ -29,7 +27,7 @@ export function AlertsScreen(): ReactNode {
         list={list}
         getKey={alert => alert.id}
         renderItem={alert => <AlertRow alert={alert} onPress={openAlert} />}
-        onRefreshHeader={latestAlerts.refetch}
+        onRefreshHeader={refetchCount}
         header={
           unreadCount > 0 && (
             <Card

@@ -1,7 +1,7 @@
 import type { IconButtonProps } from '../../../components/buttons/IconButton';
 import type { ScreenHeaderProps } from '../../../components/screen/ScreenHeader';
-import { useUnreadAlertCount } from '../../../hooks/useUnreadAlertCount';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useUnreadAlertCount } from '../../../queries/useUnreadAlertCount';
 import { formatNumber } from '../../../utils/formatNumber';
 import type { DeviceSelection } from './selection/useDeviceSelection';
 
@@ -14,7 +14,7 @@ export function useHeaderProps(
   const alertsAction: IconButtonProps = {
     icon: 'notifications-outline',
     label: 'Alerts',
-    count: useUnreadAlertCount(),
+    count: useUnreadAlertCount().data,
     onPress: () => navigation.push('Alerts'),
   };
   const selectAction: IconButtonProps = {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { FLEET_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
 import { buildAlert } from '../../../support/builders';
 import {
   buildDeviceListItem,
@@ -118,4 +119,31 @@ it('keeps the devices while offline, with the time of the last sync', async () =
 
   expect(screen.getByText(/Last synced/)).toBeOnTheScreen();
   expect(screen.getByText('Van 14')).toBeOnTheScreen();
+});
+
+describe('without a manual refresh', () => {
+  async function advanceFleetInterval() {
+    await actAndFlush(() => jest.advanceTimersByTime(FLEET_INTERVAL_MS));
+  }
+
+  it('shows a device that has just enrolled', async () => {
+    const { server } = await renderDevicesTab();
+    server.setResponse(
+      'GET /devices',
+      buildPage([buildDeviceListItem({ name: 'Dock 9' })]),
+    );
+
+    await advanceFleetInterval();
+
+    expect(getDeviceRow('Dock 9')).toBeOnTheScreen();
+  });
+
+  it('counts a new alert', async () => {
+    const { server } = await renderDevicesTab();
+    server.state.alerts = [buildAlert()];
+
+    await advanceFleetInterval();
+
+    expect(screen.getByRole('button', { name: 'Alerts, 1' })).toBeOnTheScreen();
+  });
 });

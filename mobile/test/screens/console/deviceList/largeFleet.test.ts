@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
+import { FLEET_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
 import {
   buildDeviceDetail,
   buildDeviceListItem,
@@ -109,4 +110,14 @@ it('reloads only the first page on pull to refresh', async () => {
   );
 
   expect(server.getRequests('GET /devices')).toHaveLength(1);
+});
+
+it('polls three loaded pages once in three intervals', async () => {
+  const { server } = await renderPages(3);
+
+  for (let intervalCount = 0; intervalCount < 3; intervalCount += 1) {
+    await actAndFlush(() => jest.advanceTimersByTime(FLEET_INTERVAL_MS));
+  }
+
+  expect(server.getRequests('GET /devices')).toHaveLength(3);
 });
