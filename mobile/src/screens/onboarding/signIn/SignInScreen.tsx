@@ -30,13 +30,17 @@ export function SignInScreen({
   }
   const isEnrolled = isReturning && session.isEnrolled;
   const openWelcome = isReturning ? signOut : navigation.goBack;
+  const { recoveryHint, ...introduction } = describeSignIn(
+    session,
+    route.params?.code,
+  );
 
   return (
     <BrandedLayout>
       <Screen title="Sign in" width="form">
         <ScrollContent isCentered={isWide}>
           {isWide && !hasSidebar && <Wordmark isStacked />}
-          <Introduction {...describeSignIn(session, route.params?.code)} />
+          <Introduction {...introduction} />
           <ServerCard
             serverUrl={serverUrl}
             onChange={isEnrolled ? undefined : openWelcome}
@@ -51,8 +55,7 @@ export function SignInScreen({
             }
           />
           <AppText variant="caption" color="muted" align="center">
-            Can't sign in? Your IT administrator can reset your password or
-            reactivate your account.
+            Can't sign in? {recoveryHint}
           </AppText>
           {isEnrolled && <ResetAppButton />}
         </ScrollContent>
