@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  // With large text, the badge and the time wrap instead of squeezing the name.
-  fill: { flexGrow: 1, flexBasis: '45%' },
+  // In a narrow row or with large text, the badge and the time wrap instead of squeezing the name.
+  fill: { flexGrow: 1, flexBasis: '54%' },
 });
