@@ -26,6 +26,15 @@ export async function enrollDevice(
   return parseBody(enrollResponseSchema, response);
 }
 
+/** Needs no token. Rejects with `enrollment_closed` after a retirement or a re-enrollment. */
+export async function assertEnrollmentOpen(
+  api: ApiClient,
+  enrollmentId: string,
+): Promise<void> {
+  const response = await api.get(`/enrollments/${enrollmentId}/status`);
+  assertNoContent(response);
+}
+
 export async function requestUnenrollment(api: ApiClient): Promise<void> {
   const response = await api.post('/unenroll-request', null, {
     timeout: getLockWaitTimeoutMs(api),

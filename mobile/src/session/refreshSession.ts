@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { hasErrorCode } from '../api/ApiError';
 import { getAccount } from '../api/auth';
 import { createAnonymousClient } from '../api/client';
+import { assertEnrollmentOpen } from '../api/enrollment';
 import type { SignedInState } from './SessionState';
 import type { SessionStore } from './sessionStore';
 
@@ -17,24 +18,26 @@ async function refreshAccount(
   }
 }
 
-/** The server answers a refused token with 401 while its enrollment is open, and with 410 afterwards. */
 async function detectRetirement(
   store: SessionStore,
   timeoutMs: number,
 ): Promise<void> {
   const record = store.getRecord();
-  if (!record?.refusedAccessToken) {
+  if (!record?.enrollmentId) {
     return;
   }
-  const { serverUrl, refusedAccessToken } = record;
+  const { serverUrl, enrollmentId } = record;
   const client = createAnonymousClient({ serverUrl, timeoutMs });
-  client.defaults.headers.common.Authorization = `Bearer ${refusedAccessToken}`;
-  const isRetired = await getAccount(client).then(
-    () => false,
-    error => hasErrorCode(error, 'enrollment_closed'),
-  );
-  if (isRetired && store.getRecord() === record) {
-    await store.endSession('enrollment_closed');
+  try {
+    await assertEnrollmentOpen(client, enrollmentId);
+  } catch (error) {
+    if (!hasErrorCode(error, 'enrollment_closed')) {
+      throw error;
+    }
+    // A hand-over that finished meanwhile also closes `enrollmentId`, and must keep its new session.
+    if (store.getRecord() === record) {
+      await store.endSession('enrollment_closed');
+    }
   }
 }
 

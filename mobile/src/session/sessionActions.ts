@@ -19,7 +19,7 @@ export interface SessionActions {
   signOut(): Promise<void>;
   /** Deletes the enrollment and the outbox from this tablet without contacting the server. Never rejects. */
   resetApp(): Promise<void>;
-  /** Detects a change of name or role, a retirement after a 401, or a keystore that became readable. */
+  /** Detects a change of name or role, a retirement while signed out, or a keystore that became readable. */
   refreshSession(): Promise<void>;
 }
 

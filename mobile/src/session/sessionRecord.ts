@@ -28,8 +28,6 @@ const sessionRecordSchema = z.object({
   serverUrl: z.string(),
   enrollmentId: idSchema.nullable(),
   login: loginSchema.nullable(),
-  /** Grants no access. It is kept after a 401 only to detect a later retirement. */
-  refusedAccessToken: z.string().optional(),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 export type SignedInRecord = SessionRecord & { login: Login };
@@ -42,11 +40,7 @@ export function buildSignedOutRecord(
   if (!record || reason === 'enrollment_closed' || reason === 'reset') {
     return null;
   }
-  const refusedAccessToken =
-    reason === 'unauthorized' && record.enrollmentId !== null
-      ? record.login?.tokens.access_token
-      : undefined;
-  return { ...record, login: null, refusedAccessToken };
+  return { ...record, login: null };
 }
 
 async function hasInstallationKey({

@@ -1,6 +1,6 @@
 import { AxiosError } from 'axios';
 import { createAgentRoutes } from './standIn/agentRoutes';
-import { createAuthRoutes, PUBLIC_PATHS } from './standIn/authRoutes';
+import { createAuthRoutes, PUBLIC_ROUTES } from './standIn/authRoutes';
 import { createConsoleRoutes } from './standIn/consoleRoutes';
 import {
   buildErrorResponse,
@@ -127,7 +127,7 @@ export class StandInServer {
 
   private routeRequest(request: StandInRequest): StandInResponse {
     try {
-      if (!PUBLIC_PATHS.includes(request.path)) {
+      if (!PUBLIC_ROUTES.some(route => matchRoute(route, request))) {
         this.state.authenticateToken('access_token', request.accessToken);
       }
       for (const [route, handler] of this.routes) {

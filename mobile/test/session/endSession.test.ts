@@ -126,6 +126,17 @@ describe('retirement', () => {
     expect(getLocalData(app.services)).toEqual(NO_LOCAL_DATA);
   });
 
+  it('clears a tablet that is retired after its user signed out', async () => {
+    const app = await launchWithLocalData();
+    await app.actions.signOut();
+    await flushPromises();
+    app.server.state.closeEnrollments();
+
+    await app.actions.refreshSession();
+
+    expect(getLocalData(app.services)).toEqual(NO_LOCAL_DATA);
+  });
+
   it('clears everything on the 410 that follows a lost retire command', async () => {
     const app = await launchWithLocalData();
     app.server.state.commands = [buildAgentCommand({ type: 'retire' })];

@@ -1,8 +1,8 @@
 import type { LoginRequest, TokenPair } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
-import { ApiError, createNotFoundError } from '../http/ApiError';
-import { createEnrollmentClosedError } from './authenticateToken';
+import { assertEnrollmentOpen } from '../enrollment/assertEnrollmentOpen';
+import { ApiError } from '../http/ApiError';
 import type { FailureLimit } from './failureLimits';
 import { verifyPassword } from './passwords';
 import { createTokenPair, getTokenColumns } from './tokens';
@@ -50,22 +50,6 @@ async function verifyCredentials(
   return member;
 }
 
-async function assertEnrollmentOpen(
-  transaction: DatabaseTransaction,
-  userId: string,
-  enrollmentId: string,
-): Promise<void> {
-  const enrollment = await transaction
-    .selectFrom('enrollments')
-    .select('ended_at')
-    .where('id', '=', enrollmentId)
-    .where('user_id', '=', userId)
-    .executeTakeFirstOrThrow(() => createNotFoundError('Enrollment'));
-  if (enrollment.ended_at !== null) {
-    throw createEnrollmentClosedError();
-  }
-}
-
 /** A concurrent deactivation or password reset waits for this lock and then revokes the new session. */
 async function lockActiveMember(
   transaction: DatabaseTransaction,
@@ -90,11 +74,10 @@ export async function logIn(
   const tokens = createTokenPair();
   await context.db.transaction().execute(async transaction => {
     if (request.enrollment_id) {
-      await assertEnrollmentOpen(
-        transaction,
-        member.user_id,
-        request.enrollment_id,
-      );
+      await assertEnrollmentOpen(transaction, {
+        id: request.enrollment_id,
+        user_id: member.user_id,
+      });
     }
     await lockActiveMember(transaction, member);
     await transaction

@@ -9,6 +9,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
+import { assertEnrollmentOpen } from './assertEnrollmentOpen';
 import { registerCodeRoutes } from './codeRoutes';
 import { enrollDevice } from './enrollDevice';
 import { listEnrollments } from './listEnrollments';
@@ -31,6 +32,23 @@ export function registerEnrollmentRoutes(
       },
     },
     request => enrollDevice(context, request.session, request.body),
+  );
+
+  // Public, because a signed-out tablet has no token and must still clear itself when it is retired.
+  app.get(
+    '/enrollments/:id/status',
+    {
+      config: { access: 'public' },
+      schema: {
+        summary: 'Check that an enrollment is open (410 once it is closed)',
+        params: idParamsSchema,
+        response: NO_CONTENT_RESPONSE,
+      },
+    },
+    async ({ params }, reply) => {
+      await assertEnrollmentOpen(context.db, { id: params.id });
+      reply.status(204);
+    },
   );
 
   app.get(

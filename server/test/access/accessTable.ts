@@ -28,6 +28,7 @@ const OWN_ADMIN = { ...ANY_ADMIN, foreignAdmin: 404 };
 export const ACCESS_TABLE = {
   'GET /health': ANYONE,
   'GET /downloads/:id': ANYONE,
+  'GET /enrollments/:id/status': ANYONE,
 
   'POST /checkin': ANY_TABLET,
   'POST /unenroll-request': ANY_TABLET,

@@ -98,6 +98,7 @@ const REQUEST_BUILDERS = {
       inventory: device.inventory,
     },
   }),
+  'GET /enrollments/:id/status': ({ device }) => ({ id: device.enrollmentId }),
   'DELETE /devices/:id/unenroll-request': ({ device }) => ({ id: device.id }),
   'POST /checkin': records => ({ body: buildCheckinBody(records) }),
 

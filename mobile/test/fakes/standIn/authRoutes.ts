@@ -14,7 +14,11 @@ import {
 } from './http';
 import type { StandInState } from './StandInState';
 
-export const PUBLIC_PATHS = ['/auth/login', '/auth/refresh'];
+export const PUBLIC_ROUTES = [
+  'POST /auth/login',
+  'POST /auth/refresh',
+  'GET /enrollments/:id/status',
+];
 
 export function createAuthRoutes(state: StandInState): Routes {
   function getSession({ accessToken }: StandInRequest) {
@@ -69,6 +73,15 @@ export function createAuthRoutes(state: StandInState): Routes {
       organisation_name: getSession(request).member.organisation.name,
       location_enabled: getValidCode(request).isLocationEnabled,
     }),
+    'GET /enrollments/:id/status': (_request, enrollmentId) => {
+      const enrollment = state.enrollments.find(
+        ({ id }) => id === enrollmentId,
+      );
+      if (!enrollment) {
+        return NOT_FOUND;
+      }
+      return enrollment.isClosed ? ENROLLMENT_CLOSED : undefined;
+    },
     'POST /enroll': request => {
       const { request_id } = enrollRequestSchema.parse(request.body);
       const session = getSession(request);
