@@ -4,10 +4,8 @@ import fastifySwagger from '@fastify/swagger';
 import * as contract from '@tabard/contract';
 import serverPackage from '@tabard/server/package.json' with { type: 'json' };
 import { createApp } from '@tabard/server/src/app';
-import { createFailureLimiter } from '@tabard/server/src/auth/failureLimits';
 import { loadConfig } from '@tabard/server/src/config';
-import type { ServerContext } from '@tabard/server/src/context';
-import { createDatabase } from '@tabard/server/src/db/database';
+import { createContext, type ServerContext } from '@tabard/server/src/context';
 import type { ApiServer } from '@tabard/server/src/http/ApiServer';
 import { createLogger } from '@tabard/server/src/logger';
 import { systemClock } from '@tabard/server/src/time';
@@ -35,19 +33,17 @@ const COMPONENT_SCHEMAS = {
 
 /** Registering the routes runs no query, so the pool never connects. */
 function createUnconnectedContext(): ServerContext {
-  const pool = new pg.Pool();
-  return {
-    config: loadConfig({
-      DATABASE_URL: 'postgres://',
-      ENCRYPTION_KEY: randomBytes(32).toString('base64'),
-      PUBLIC_URL: 'https://mdm.example.com',
-    }),
-    clock: systemClock,
-    logger: createLogger('silent'),
-    failureLimiter: createFailureLimiter(pool),
-    db: createDatabase(pool),
-    pool,
-  };
+  const config = loadConfig({
+    DATABASE_URL: 'postgres://',
+    ENCRYPTION_KEY: randomBytes(32).toString('base64'),
+    PUBLIC_URL: 'https://mdm.example.com',
+  });
+  return createContext(
+    config,
+    systemClock,
+    createLogger('silent'),
+    new pg.Pool(),
+  );
 }
 
 async function registerSwagger(app: ApiServer): Promise<void> {

@@ -5,6 +5,10 @@ import {
   type FailureLimiter,
 } from './auth/failureLimits';
 import type { Config } from './config';
+import {
+  createAgentTransactionRunner,
+  type AgentTransactionRunner,
+} from './db/agentTransactions';
 import { connectPool, createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { verifyEncryptionKey } from './encryption/verifyEncryptionKey';
@@ -16,8 +20,28 @@ export interface ServerContext {
   logger: Logger;
   failureLimiter: FailureLimiter;
   db: Database;
+  /** Every write that a tablet requests and that can wait for a device lock goes through this. */
+  runAgentTransaction: AgentTransactionRunner;
   /** The pool behind `db`. Ending it releases everything that the context holds. */
   pool: Pool;
+}
+
+export function createContext(
+  config: Config,
+  clock: Clock,
+  logger: Logger,
+  pool: Pool,
+): ServerContext {
+  const db = createDatabase(pool);
+  return {
+    config,
+    clock,
+    logger,
+    failureLimiter: createFailureLimiter(pool),
+    db,
+    runAgentTransaction: createAgentTransactionRunner(db),
+    pool,
+  };
 }
 
 /** Connects to the database, applies pending migrations and verifies the encryption key. */
@@ -27,14 +51,13 @@ export async function openContext(
   logger: Logger,
 ): Promise<ServerContext> {
   const pool = await connectPool(config.databaseUrl, logger);
-  const db = createDatabase(pool);
+  const context = createContext(config, clock, logger, pool);
   try {
-    await migrateDatabase(db);
-    await verifyEncryptionKey(db, config.encryptionKey);
+    await migrateDatabase(context.db);
+    await verifyEncryptionKey(context.db, config.encryptionKey);
   } catch (error) {
     await pool.end();
     throw error;
   }
-  const failureLimiter = createFailureLimiter(pool);
-  return { config, clock, logger, failureLimiter, db, pool };
+  return context;
 }

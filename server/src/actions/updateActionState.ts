@@ -55,13 +55,13 @@ function applyUpdate(
 
 /** Repeating an update changes nothing, because the app resends one whose response was lost. */
 export function updateActionState(
-  { db, clock }: ServerContext,
+  { runAgentTransaction, clock }: ServerContext,
   session: AgentSession,
   itemId: string,
   update: ActionStateUpdate,
 ): Promise<ActionItem> {
   const { deviceId, userId } = session;
-  return db.transaction().execute(async transaction => {
+  return runAgentTransaction(async transaction => {
     await lockAgentDevice(transaction, session);
     const now = clock.now();
     const item = await getCurrentItem(transaction, deviceId, itemId, now);

@@ -1,5 +1,4 @@
 import { checkinRequestSchema, checkinResponseSchema } from '@tabard/contract';
-import pLimit from 'p-limit';
 import { getBearerToken } from '../auth/accessControl';
 import {
   authenticateToken,
@@ -7,13 +6,9 @@ import {
 } from '../auth/authenticateToken';
 import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
-import { POOL_SIZE } from '../db/database';
 import type { ApiServer } from '../http/ApiServer';
 import { runFullCheckin } from './runFullCheckin';
 import { createUnchangedCheckinHandler } from './unchangedCheckins';
-
-// A check-in holds a connection while a bulk action has its device locked. The rest of the pool stays free.
-const MAX_CONCURRENT_FULL_CHECKINS = POOL_SIZE - 4;
 
 async function authenticateAgent(
   context: ServerContext,
@@ -29,7 +24,6 @@ export function registerCheckinRoutes(
   context: ServerContext,
 ): void {
   const tryUnchangedCheckin = createUnchangedCheckinHandler(context);
-  const limitFullCheckins = pLimit(MAX_CONCURRENT_FULL_CHECKINS);
 
   app.post(
     '/checkin',
@@ -59,9 +53,7 @@ export function registerCheckinRoutes(
         return unchangedResponse;
       }
       const session = await authenticateAgent(context, accessToken);
-      return limitFullCheckins(() =>
-        runFullCheckin(context, session, request.body),
-      );
+      return runFullCheckin(context, session, request.body);
     },
   );
 }

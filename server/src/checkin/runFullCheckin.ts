@@ -48,11 +48,11 @@ async function deliverCommandsAndMessages(
 
 /** Handles any check-in, in one transaction. */
 export function runFullCheckin(
-  { db, clock }: ServerContext,
+  { runAgentTransaction, clock }: ServerContext,
   session: AgentSession,
   request: CheckinRequest,
 ): Promise<CheckinResponse> {
-  return db.transaction().execute(async transaction => {
+  return runAgentTransaction(async transaction => {
     const device = await lockAgentDevice(transaction, session);
     const now = clock.now();
     await saveCheckinReport(transaction, session, device, request, now);

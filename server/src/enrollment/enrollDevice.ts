@@ -52,7 +52,7 @@ export async function enrollDevice(
   request: EnrollRequest,
 ): Promise<EnrollResponse> {
   const enteredCode = await getEnteredCode(context, session, request.code);
-  return context.db.transaction().execute(async transaction => {
+  return context.runAgentTransaction(async transaction => {
     const earlierEnrollment =
       request.request_id &&
       (await findEnrollmentByRequestId(

@@ -21,7 +21,7 @@ export async function requestUnenroll(
   session: AgentSession,
 ): Promise<void> {
   const account = await getAccount(context, session);
-  await context.db.transaction().execute(async transaction => {
+  await context.runAgentTransaction(async transaction => {
     const device = await lockAgentDevice(transaction, session);
     if (device.status === 'retire_requested') {
       return;

@@ -5,7 +5,7 @@ import { lockAgentDevice } from '../devices/lockDevices';
 import { createNotFoundError } from '../http/ApiError';
 
 export function markMessageRead(
-  { db, clock }: ServerContext,
+  { runAgentTransaction, clock }: ServerContext,
   session: AgentSession,
   messageId: string,
 ): Promise<void> {
@@ -13,7 +13,7 @@ export function markMessageRead(
     enrollment_id: session.enrollmentId,
     message_id: messageId,
   };
-  return db.transaction().execute(async transaction => {
+  return runAgentTransaction(async transaction => {
     await lockAgentDevice(transaction, session);
     const recipient = await transaction
       .selectFrom('message_recipients')

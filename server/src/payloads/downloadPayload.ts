@@ -16,11 +16,11 @@ export interface PayloadFile {
 
 /** Returns the id of the current item that entitles the tablet to `payloadId`, or throws 404. */
 export async function getPayloadItemId(
-  { db, clock }: ServerContext,
+  { runAgentTransaction, clock }: ServerContext,
   session: AgentSession,
   payloadId: string,
 ): Promise<string> {
-  const items = await db.transaction().execute(async transaction => {
+  const items = await runAgentTransaction(async transaction => {
     await lockAgentDevice(transaction, session);
     return listActionItems(transaction, session.deviceId, clock.now());
   });
@@ -33,21 +33,27 @@ export async function getPayloadItemId(
 
 /** Returns the file of a current item and records its first download. */
 export async function downloadItemFile(
-  { db, clock, config }: ServerContext,
+  { runAgentTransaction, clock, config }: ServerContext,
   itemId: string,
 ): Promise<PayloadFile> {
   const now = clock.now();
-  const payload = await db
-    .updateTable('action_items')
-    .from('payloads')
-    .innerJoin('payload_files', 'payload_files.file_path', 'payloads.file_path')
-    .set({ downloaded_at: sql`coalesce(downloaded_at, ${now})` })
-    .whereRef('payloads.id', '=', 'action_items.payload_id')
-    .where('action_items.id', '=', itemId)
-    .where('state', '<>', 'cancelled')
-    .where(isUnexpired('payloads', now))
-    .returning(['platform', 'type', 'file_name', 'encrypted_content'])
-    .executeTakeFirstOrThrow(() => createNotFoundError('File'));
+  const payload = await runAgentTransaction(transaction =>
+    transaction
+      .updateTable('action_items')
+      .from('payloads')
+      .innerJoin(
+        'payload_files',
+        'payload_files.file_path',
+        'payloads.file_path',
+      )
+      .set({ downloaded_at: sql`coalesce(downloaded_at, ${now})` })
+      .whereRef('payloads.id', '=', 'action_items.payload_id')
+      .where('action_items.id', '=', itemId)
+      .where('state', '<>', 'cancelled')
+      .where(isUnexpired('payloads', now))
+      .returning(['platform', 'type', 'file_name', 'encrypted_content'])
+      .executeTakeFirstOrThrow(() => createNotFoundError('File')),
+  );
   return {
     fileName: payload.file_name,
     contentType: getFileFormat(payload).contentType,
