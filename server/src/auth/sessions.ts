@@ -45,3 +45,15 @@ export async function revokeMemberSessions(
     .where('id', 'is distinct from', keptSessionId)
     .execute();
 }
+
+/** An enrollment's sessions are kept, so that a tablet that returns after their expiry still gets 410. */
+export async function deleteExpiredSessions({
+  db,
+  clock,
+}: ServerContext): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('enrollment_id', 'is', null)
+    .where('refresh_expires_at', '<=', clock.now().toISOString())
+    .execute();
+}

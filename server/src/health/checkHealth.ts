@@ -1,12 +1,21 @@
+import { setTimeout } from 'node:timers/promises';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
+
+const HEALTH_TIMEOUT_MS = 3000;
+
+// pg's own query_timeout does not cover connecting or waiting for the pool.
+async function rejectAfterTimeout(): Promise<never> {
+  await setTimeout(HEALTH_TIMEOUT_MS, undefined, { ref: false });
+  throw new Error(`The database did not answer within ${HEALTH_TIMEOUT_MS} ms`);
+}
 
 export async function checkHealth({
   pool,
   logger,
 }: ServerContext): Promise<{ status: 'ok' }> {
   try {
-    await pool.query('SELECT 1');
+    await Promise.race([pool.query('SELECT 1'), rejectAfterTimeout()]);
   } catch (error) {
     logger.error({ err: error }, 'Health check failed');
     throw new ApiError('unavailable', 'The database is not answering');

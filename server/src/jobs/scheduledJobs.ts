@@ -1,3 +1,4 @@
+import { AUTH_JOBS } from '../auth/jobs';
 import { CERTIFICATE_JOBS } from '../certificates/jobs';
 import { COMPLIANCE_JOBS } from '../compliance/jobs';
 import { DEVICE_JOBS } from '../devices/jobs';
@@ -6,6 +7,7 @@ import { USAGE_JOBS } from '../usage/jobs';
 import type { ScheduledJob } from './startJobs';
 
 export const SCHEDULED_JOBS: readonly ScheduledJob[] = [
+  ...AUTH_JOBS,
   ...CERTIFICATE_JOBS,
   ...COMPLIANCE_JOBS,
   ...DEVICE_JOBS,

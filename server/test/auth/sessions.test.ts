@@ -1,6 +1,8 @@
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
+import { deleteExpiredSessions } from '../../src/auth/sessions';
 import { DAY_MS, HOUR_MS } from '../../src/time';
 import { createTestServer } from '../support/createTestServer';
+import { createServerWithDevice } from '../support/devices';
 
 it('refuses an access token after one hour', async () => {
   const { adminClient, clock } = await createTestServer();
@@ -59,4 +61,38 @@ it('revokes both tokens on logout', async () => {
   expect(
     (await adminClient.post('/auth/refresh', adminClient.tokens)).status,
   ).toBe(401);
+});
+
+describe('deleteExpiredSessions', () => {
+  function listSessions({ server, account }) {
+    return server.context.db
+      .selectFrom('sessions')
+      .select('id')
+      .where('user_id', '=', account.user_id)
+      .execute();
+  }
+
+  it.each([
+    [90 * DAY_MS - 1, 1],
+    [90 * DAY_MS, 0],
+  ])(
+    'after %i ms, leaves %i sessions that have no enrollment',
+    async (elapsedMs, expectedCount) => {
+      const { adminClient, context, clock } = await createTestServer();
+      clock.advanceTime(elapsedMs);
+
+      await deleteExpiredSessions(context);
+
+      expect(await listSessions(adminClient)).toHaveLength(expectedCount);
+    },
+  );
+
+  it('keeps the expired session of an enrollment', async () => {
+    const { device, context, clock } = await createServerWithDevice();
+    clock.advanceTime(90 * DAY_MS);
+
+    await deleteExpiredSessions(context);
+
+    expect(await listSessions(device.client)).toHaveLength(1);
+  });
 });

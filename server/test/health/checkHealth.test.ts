@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createTestServer } from '../support/createTestServer';
 import { runMaintenanceQuery } from '../support/temporaryDatabase';
 
@@ -38,6 +38,15 @@ it('returns 503 while the database refuses connections', async () => {
     status: 503,
     data: { code: 'unavailable' },
   });
+});
+
+it('returns 503 when the database never answers', async () => {
+  const { anonymousClient, context } = await createTestServer();
+  vi.spyOn(context.pool, 'query').mockReturnValue(new Promise(() => {}));
+
+  const response = await anonymousClient.get('/health');
+
+  expect(response.status).toBe(503);
 });
 
 it('returns 200 again when the database is back', async () => {
