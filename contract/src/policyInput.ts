@@ -72,7 +72,7 @@ const vpnInputSchema = z.object({
     .max(256, 'Use at most 256 characters')
     .check(profileTextCheck)
     .nullish()
-    .describe('Omitted keeps the stored secret. For IKEv2, null removes it'),
+    .describe('Omitted keeps the stored secret, and null removes it'),
 });
 
 export const policyFieldsSchema = z.object({
@@ -95,37 +95,11 @@ export const policyFieldsSchema = z.object({
 });
 export type PolicyInput = z.infer<typeof policyFieldsSchema>;
 
-export interface StoredSecrets {
-  hasWifiPassword: boolean;
-  hasVpnSharedSecret: boolean;
-}
-
-/** An omitted secret means "unchanged", so it is required only where none is stored. */
-export function buildPolicyInputSchema(
-  storedSecrets: StoredSecrets,
-): typeof policyFieldsSchema {
-  return policyFieldsSchema
-    .refine(
-      ({ wifi }) =>
-        !wifi ||
-        wifi.security === 'open' ||
-        wifi.password ||
-        storedSecrets.hasWifiPassword,
-      { path: ['wifi', 'password'], error: WIFI_PASSWORD_MESSAGE },
-    )
-    .refine(
-      ({ vpn }) =>
-        vpn?.type !== 'IPSec' ||
-        vpn.shared_secret ||
-        storedSecrets.hasVpnSharedSecret,
-      { path: ['vpn', 'shared_secret'], error: 'IPSec needs a shared secret' },
-    );
-}
-
-export const newPolicySchema = buildPolicyInputSchema({
-  hasWifiPassword: false,
-  hasVpnSharedSecret: false,
-});
+/** An omitted Wi-Fi password means "unchanged", so it is required only where none is stored. */
+export const newPolicySchema = policyFieldsSchema.refine(
+  ({ wifi }) => !wifi || wifi.security === 'open' || wifi.password,
+  { path: ['wifi', 'password'], error: WIFI_PASSWORD_MESSAGE },
+);
 
 export const policyUpdateSchema = policyFieldsSchema.extend({
   version: z.int32().min(1),

@@ -1,9 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import {
-  buildPolicyInputSchema,
-  newPolicySchema,
-  policyUpdateSchema,
-} from '../src';
+import { newPolicySchema, policyUpdateSchema } from '../src';
 
 const WIFI = { ssid: 'Warehouse', security: 'WPA2', password: 'passphrase' };
 const MAIL = { server: 'mail.example.com', port: 993 };
@@ -108,23 +104,23 @@ it.each([undefined, null, '', 'short'])(
   },
 );
 
-describe.each([
-  ['WPA2', { wifi: { ssid: 'Bay', security: 'WPA2' } }, 'wifi.password'],
-  ['WPA3', { wifi: { ssid: 'Bay', security: 'WPA3' } }, 'wifi.password'],
-  ['IPSec', { vpn: { ...VPN, type: 'IPSec' } }, 'vpn.shared_secret'],
-])('%s without its secret', (_type, fields, secretPath) => {
-  it('is refused in a new policy', () => {
-    expect(listInvalidPaths(fields)).toEqual([secretPath]);
-  });
+it.each(['WPA2', 'WPA3'])(
+  'requires the password of a new %s network',
+  security => {
+    expect(listInvalidPaths({ wifi: { ssid: 'Bay', security } })).toEqual([
+      'wifi.password',
+    ]);
+  },
+);
 
-  it('is accepted when the secret is stored', () => {
-    const schema = buildPolicyInputSchema({
-      hasWifiPassword: true,
-      hasVpnSharedSecret: true,
-    });
+it('accepts an update that omits the Wi-Fi password', () => {
+  const fields = { wifi: { ssid: 'Bay', security: 'WPA2' }, version: 1 };
 
-    expect(listInvalidPaths(fields, schema)).toEqual([]);
-  });
+  expect(listInvalidPaths(fields, policyUpdateSchema)).toEqual([]);
+});
+
+it.each(['IKEv2', 'IPSec'])('accepts an %s VPN with only its server', type => {
+  expect(validateField('vpn.type', type)).toEqual([]);
 });
 
 it('requires the version in an update', () => {

@@ -1,4 +1,4 @@
-import { buildPolicyInputSchema, type PolicyInput } from '@tabard/contract';
+import { newPolicySchema, type PolicyInput } from '@tabard/contract';
 import { parseInput } from '../http/parseInput';
 
 function resolveWifi(
@@ -18,20 +18,18 @@ function resolveVpn(
   vpn: PolicyInput['vpn'],
   storedSecret: string | null,
 ): PolicyInput['vpn'] {
-  const isSecretRemoved = vpn?.type === 'IKEv2' && vpn.shared_secret === null;
   return (
     vpn && {
       ...vpn,
-      shared_secret: isSecretRemoved
-        ? null
-        : (vpn.shared_secret ?? storedSecret),
+      shared_secret:
+        vpn.shared_secret === undefined ? storedSecret : vpn.shared_secret,
     }
   );
 }
 
 /**
  * Returns `input` in the form in which two equal policies compare equal: omitted secrets come from
- * `storedFields`, and `cert_ids` is a sorted set. Throws 422 when a required secret is in neither.
+ * `storedFields`, and `cert_ids` is a sorted set. Throws 422 when a required Wi-Fi password is in neither.
  */
 export function resolvePolicyInput(
   input: PolicyInput,
@@ -39,15 +37,10 @@ export function resolvePolicyInput(
 ): PolicyInput {
   const storedPassword = storedFields?.wifi?.password ?? null;
   const storedSecret = storedFields?.vpn?.shared_secret ?? null;
-  const schema = buildPolicyInputSchema({
-    hasWifiPassword: storedPassword !== null,
-    hasVpnSharedSecret: storedSecret !== null,
+  return parseInput(newPolicySchema, {
+    ...input,
+    wifi: resolveWifi(input.wifi, storedPassword),
+    vpn: resolveVpn(input.vpn, storedSecret),
+    cert_ids: [...new Set(input.cert_ids)].sort(),
   });
-  const fields = parseInput(schema, input);
-  return {
-    ...fields,
-    wifi: resolveWifi(fields.wifi, storedPassword),
-    vpn: resolveVpn(fields.vpn, storedSecret),
-    cert_ids: [...new Set(fields.cert_ids)].sort(),
-  };
 }

@@ -145,6 +145,18 @@ it.each([
   },
 );
 
+it('renders IPSec without a shared secret', async () => {
+  const payload = await renderSection({
+    vpn: { server: VPN.server, type: 'IPSec' },
+  });
+
+  expect(payload.IPSec).toEqual({
+    RemoteAddress: VPN.server,
+    AuthenticationMethod: 'SharedSecret',
+    XAuthEnabled: 1,
+  });
+});
+
 it('keeps XML characters in the SSID and the password through a rename', async () => {
   const wifi = {
     ssid: 'R&D <Süd>',

@@ -101,7 +101,7 @@ it.each([
   { type: 'IKEv2', shared_secret: undefined, isKept: true },
   { type: 'IKEv2', shared_secret: null, isKept: false },
   { type: 'IPSec', shared_secret: undefined, isKept: true },
-  { type: 'IPSec', shared_secret: null, isKept: true },
+  { type: 'IPSec', shared_secret: null, isKept: false },
 ])(
   'sets has_shared_secret to $isKept when $type is saved with $shared_secret',
   async ({ isKept, ...changes }) => {
