@@ -1,7 +1,12 @@
 import * as z from 'zod';
 import { actionItemSchema } from './actions';
 import { agentCommandSchema } from './commands';
-import { buildTextSchema, idSchema, timestampSchema } from './common';
+import {
+  buildLenientSchema,
+  buildTextSchema,
+  idSchema,
+  timestampSchema,
+} from './common';
 import { deviceSchema } from './devices';
 import { inventorySchema } from './inventory';
 import { locationPermissionSchema, locationSampleSchema } from './locations';
@@ -34,11 +39,8 @@ export const checkinRequestSchema = z.object({
   sync_version: z.int().nullish(),
   acked_command_ids: buildBatchSchema(idSchema),
   failed_commands: buildBatchSchema(failedCommandSchema),
-  usage: usageReportSchema.nullable().catch(null).default(null),
-  location_permission: locationPermissionSchema
-    .nullable()
-    .catch(null)
-    .default(null),
+  usage: buildLenientSchema(usageReportSchema),
+  location_permission: buildLenientSchema(locationPermissionSchema),
   locations: buildBatchSchema(locationSampleSchema),
 });
 export type CheckinRequest = z.infer<typeof checkinRequestSchema>;

@@ -39,4 +39,11 @@ export function buildIntegerSchema(min: number, max: number): z.ZodInt {
   return z.int(message).min(min, message).max(max, message);
 }
 
+/** A missing or invalid value becomes null, so that it cannot fail the request that holds it. */
+export function buildLenientSchema<Value>(
+  schema: z.ZodType<Value, Value>,
+): z.ZodType<Value | null, Value | null | undefined> {
+  return schema.nullable().catch(null).default(null);
+}
+
 export const idParamsSchema = z.object({ id: idSchema });

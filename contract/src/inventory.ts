@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { buildTextSchema, rawTextSchema } from './common';
+import { buildLenientSchema, buildTextSchema, rawTextSchema } from './common';
 
 export const platformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof platformSchema>;
@@ -9,13 +9,12 @@ export const PLATFORM_LABELS: Record<DevicePlatform, string> = {
   android: 'Android',
 };
 
-const textFieldSchema = buildTextSchema(100).min(1).nullable().catch(null);
-const megabytesFieldSchema = z.int32().min(0).nullable().catch(null);
-const booleanFieldSchema = z.boolean().nullable().catch(null);
+const textFieldSchema = buildLenientSchema(buildTextSchema(100).min(1));
+const megabytesFieldSchema = buildLenientSchema(z.int32().min(0));
+const booleanFieldSchema = buildLenientSchema(z.boolean());
 
-/** A missing or invalid field becomes null, so that it cannot fail a check-in. */
 export const inventorySchema = z.object({
-  platform: platformSchema.nullable().catch(null),
+  platform: buildLenientSchema(platformSchema),
   name: textFieldSchema,
   manufacturer: textFieldSchema,
   model: textFieldSchema,
@@ -24,12 +23,12 @@ export const inventorySchema = z.object({
   storage_total_mb: megabytesFieldSchema,
   storage_free_mb: megabytesFieldSchema,
   memory_total_mb: megabytesFieldSchema,
-  battery_pct: z.int().min(0).max(100).nullable().catch(null),
+  battery_pct: buildLenientSchema(z.int().min(0).max(100)),
   is_charging: booleanFieldSchema,
   is_passcode_set: booleanFieldSchema,
   connection_type: textFieldSchema,
-  wifi_ssid: rawTextSchema.min(1).max(64).nullable().catch(null),
-  ip: z.union([z.ipv4(), z.ipv6()]).nullable().catch(null),
+  wifi_ssid: buildLenientSchema(rawTextSchema.min(1).max(64)),
+  ip: buildLenientSchema(z.union([z.ipv4(), z.ipv6()])),
   carrier: textFieldSchema,
 });
 export type Inventory = z.infer<typeof inventorySchema>;

@@ -16,6 +16,12 @@ it.each([
   expect(request.inventory).toHaveProperty(field, null);
 });
 
+it('describes every inventory field as optional in its JSON Schema', () => {
+  const { properties } = checkinRequestSchema.toJSONSchema({ io: 'input' });
+
+  expect(properties.inventory).not.toHaveProperty('required');
+});
+
 it('drops invalid acks one by one', () => {
   const request = checkinRequestSchema.parse({
     inventory: {},
