@@ -34,6 +34,9 @@ export function buildTextSchema(maxLength: number): z.ZodString {
     .max(maxLength, `Use at most ${maxLength} characters`);
 }
 
+/** The client chooses it. A request that repeats it gets the first result. */
+export const requestIdSchema = buildTextSchema(100).min(1).optional();
+
 export function buildIntegerSchema(min: number, max: number): z.ZodInt {
   const message = `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}`;
   return z.int(message).min(min, message).max(max, message);

@@ -4,6 +4,7 @@ import {
   buildTextSchema,
   countSchema,
   idSchema,
+  requestIdSchema,
   timestampInputSchema,
   timestampSchema,
 } from './common';
@@ -28,7 +29,7 @@ export type CodeValidation = z.infer<typeof codeValidationSchema>;
 export const enrollRequestSchema = codeRequestSchema.extend({
   serial: serialSchema,
   serial_source: serialSourceSchema.default('hardware'),
-  request_id: buildTextSchema(100).min(1).optional(),
+  request_id: requestIdSchema,
   inventory: inventorySchema.optional(),
 });
 export type EnrollRequest = z.infer<typeof enrollRequestSchema>;

@@ -3,6 +3,7 @@ import {
   buildTextSchema,
   countSchema,
   idSchema,
+  requestIdSchema,
   timestampSchema,
 } from './common';
 import { deviceTargetSchema } from './deviceFilter';
@@ -18,7 +19,7 @@ export const newMessageSchema = deviceTargetSchema.safeExtend({
   title: buildTextSchema(MAX_MESSAGE_TITLE_LENGTH).min(1, 'Enter a title'),
   body: buildTextSchema(MAX_MESSAGE_BODY_LENGTH).min(1, 'Write the message'),
   priority: prioritySchema.default('normal'),
-  request_id: buildTextSchema(100).min(1).optional(),
+  request_id: requestIdSchema,
 });
 export type NewMessage = z.infer<typeof newMessageSchema>;
 

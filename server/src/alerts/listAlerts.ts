@@ -1,25 +1,21 @@
 import type { AlertPage, PageQuery } from '@tabard/contract';
 import type { ServerContext } from '../context';
-import { createPage, matchOlderRows } from '../http/pagination';
+import { listPageNewestFirst } from '../db/listPage';
 
 export async function listAlerts(
   { db }: ServerContext,
   orgId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<AlertPage> {
   const alertsQuery = db.selectFrom('alerts').where('org_id', '=', orgId);
-  const pageQuery = alertsQuery
-    .selectAll()
-    .where(matchOlderRows('sequence_number', cursor))
-    .orderBy('sequence_number', 'desc')
-    .limit(limit + 1);
-  const rows = await pageQuery.execute();
+  const page = await listPageNewestFirst(
+    alertsQuery.selectAll(),
+    'sequence_number',
+    pageQuery,
+  );
   const { unread_count } = await alertsQuery
     .select(db.fn.countAll<number>().as('unread_count'))
     .where('read_at', 'is', null)
     .executeTakeFirstOrThrow();
-  return {
-    ...createPage(rows, limit, row => row.sequence_number),
-    unread_count,
-  };
+  return { ...page, unread_count };
 }

@@ -17,7 +17,7 @@ export async function authenticateToken(
     .selectAll()
     .where(`${tokenType}_token_hash`, '=', hashToken(token))
     .executeTakeFirst();
-  // 410 outranks 401, so that a tablet with expired or revoked tokens still clears itself.
+  // 410 takes precedence over 401, so that a tablet with expired or revoked tokens still clears itself.
   if (row?.is_enrollment_closed) {
     throw createEnrollmentClosedError();
   }

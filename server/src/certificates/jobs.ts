@@ -1,10 +1,9 @@
 import { createAlerts } from '../alerts/createAlerts';
 import { updateDevicesInBatches } from '../compliance/updateDevicesInBatches';
 import type { ServerContext } from '../context';
+import { matchCertificateWarning } from '../devices/matchWarning';
 import type { ScheduledJob } from '../jobs/startJobs';
 import { applyPolicies } from '../policies/applyPolicies';
-import { addMilliseconds } from '../time';
-import { CERTIFICATE_EXPIRY_WARNING_MS } from './validity';
 
 export async function cancelExpiredItems(
   context: ServerContext,
@@ -36,15 +35,13 @@ export async function alertExpiringCertificates({
   clock,
 }: ServerContext): Promise<void> {
   const now = clock.now();
-  const warningCutoff = addMilliseconds(now, CERTIFICATE_EXPIRY_WARNING_MS);
   await db.transaction().execute(async transaction => {
     const certificates = await transaction
       .selectFrom('certificates')
       .innerJoin('organisations', 'organisations.id', 'certificates.org_id')
       .selectAll('certificates')
       .select('time_zone')
-      .where('expires_at', '>', now.toISOString())
-      .where('expires_at', '<=', warningCutoff.toISOString())
+      .where(matchCertificateWarning('certificate_expiring', now))
       .forKeyShare('certificates')
       .execute();
     await createAlerts(

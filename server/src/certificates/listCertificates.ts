@@ -1,7 +1,7 @@
 import type { Certificate, Page, PageQuery } from '@tabard/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { listPageByName } from '../policies/listPageByName';
+import { listPageByName } from '../db/listPage';
 import { getValidity } from './validity';
 
 export async function listCertificates(

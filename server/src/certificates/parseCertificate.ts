@@ -57,7 +57,10 @@ function describeCertificate(
   };
 }
 
-function readFile(content: Buffer, password: string): ParsedCertificate {
+function decodeCertificateFile(
+  content: Buffer,
+  password: string,
+): ParsedCertificate {
   if (content.subarray(0, PKCS12_HEADER_BYTES).includes(PKCS12_VERSION)) {
     return {
       ...describeCertificate(readPkcs12(content, password)),
@@ -81,7 +84,7 @@ export function parseCertificate(
   password: string,
 ): ParsedCertificate {
   try {
-    return readFile(content, password);
+    return decodeCertificateFile(content, password);
   } catch (error) {
     throw error instanceof ApiError
       ? error

@@ -41,7 +41,7 @@ export function registerCheckinRoutes(
     async request => {
       const accessToken = getBearerToken(request);
       if (request.validationError) {
-        // As on every other route, a refused token outranks an invalid body.
+        // As on every other route, a refused token takes precedence over an invalid body.
         await authenticateAgent(context, accessToken);
         throw request.validationError;
       }

@@ -5,22 +5,21 @@ import type {
   Page,
 } from '@tabard/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../db/database';
+import { listPageNewestFirst } from '../db/listPage';
 import { assertDevicesExist } from '../devices/assertDevicesExist';
 import { createNotFoundError } from '../http/ApiError';
-import { createPage, matchOlderRows } from '../http/pagination';
+import { selectMemberReference } from '../members/selectMemberReference';
 
 type CommandRow = Command & { sequence_number: number };
 
 function selectCommands(
   db: Database,
   orgId: string,
-): SelectQueryBuilder<Tables, 'commands' | 'devices' | 'members', CommandRow> {
+): SelectQueryBuilder<Tables, 'commands' | 'devices', CommandRow> {
   return db
     .selectFrom('commands')
     .innerJoin('devices', 'devices.id', 'commands.device_id')
-    .innerJoin('members', 'members.user_id', 'commands.issued_by')
     .select(eb => [
       'commands.id',
       'commands.sequence_number',
@@ -35,10 +34,7 @@ function selectCommands(
       sql<CommandResult | null>`CASE WHEN commands.state = 'done' THEN commands.result END`.as(
         'result',
       ),
-      jsonBuildObject({
-        user_id: eb.ref('members.user_id'),
-        display_name: eb.ref('members.display_name'),
-      }).as('issued_by'),
+      selectMemberReference('commands.issued_by').as('issued_by'),
       eb
         .selectFrom('messages')
         .select('title')
@@ -62,14 +58,10 @@ export async function listCommands(
   db: Database,
   orgId: string,
   deviceId: string,
-  { state, cursor, limit }: CommandListQuery,
+  { state, ...pageQuery }: CommandListQuery,
 ): Promise<Page<Command>> {
   await assertDevicesExist(db, orgId, [deviceId]);
-  let query = selectCommands(db, orgId)
-    .where('device_id', '=', deviceId)
-    .where(matchOlderRows('sequence_number', cursor))
-    .orderBy('sequence_number', 'desc')
-    .limit(limit + 1);
+  let query = selectCommands(db, orgId).where('device_id', '=', deviceId);
   if (state) {
     query = query.where('state', '=', state);
   }
@@ -77,5 +69,5 @@ export async function listCommands(
     // Implied by `state`, but PostgreSQL needs it to use the partial index commands_open.
     query = query.where('done_at', 'is', null);
   }
-  return createPage(await query.execute(), limit, row => row.sequence_number);
+  return listPageNewestFirst(query, 'sequence_number', pageQuery);
 }

@@ -1,7 +1,7 @@
 import type { Command } from '@tabard/contract';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
-import { lockTargetDevices } from '../devices/lockDevices';
+import { lockActiveDevice } from '../devices/lockDevices';
 import { ApiError } from '../http/ApiError';
 import { getCommand } from './commandHistory';
 import { queueCommands } from './queueCommands';
@@ -26,17 +26,13 @@ export function resendCommand(
     const failedCommand = await getCommand(transaction, orgId, commandId);
     assertResendable(failedCommand);
     const { type, device_id: deviceId } = failedCommand;
-    const now = clock.now();
-    const activeIds = await lockTargetDevices(
+    await lockActiveDevice(transaction, orgId, deviceId);
+    await queueCommands(
       transaction,
-      orgId,
-      { device_ids: [deviceId] },
-      now,
+      [deviceId],
+      { type, issuedBy },
+      clock.now(),
     );
-    if (activeIds.length === 0) {
-      throw new ApiError('conflict', 'This device is retired');
-    }
-    await queueCommands(transaction, activeIds, { type, issuedBy }, now);
     const newestCommand = await transaction
       .selectFrom('commands')
       .select('id')

@@ -1,19 +1,19 @@
 import type { DeviceEvent, Page, PageQuery } from '@tabard/contract';
-import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { ServerContext } from '../context';
-import { createPage, matchOlderRows } from '../http/pagination';
+import { listPageNewestFirst } from '../db/listPage';
+import { selectMemberReference } from '../members/selectMemberReference';
 import { assertDevicesExist } from './assertDevicesExist';
 
 export async function listDeviceEvents(
   { db }: ServerContext,
   orgId: string,
   deviceId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<DeviceEvent>> {
   await assertDevicesExist(db, orgId, [deviceId]);
   const query = db
     .selectFrom('device_events')
-    .select(eb => [
+    .select([
       'id',
       'type',
       'field',
@@ -21,16 +21,8 @@ export async function listDeviceEvents(
       'old_value',
       'new_value',
       'created_at',
-      jsonObjectFrom(
-        eb
-          .selectFrom('members')
-          .select(['user_id', 'display_name'])
-          .whereRef('user_id', '=', 'actor_user_id'),
-      ).as('actor'),
+      selectMemberReference('device_events.actor_user_id').as('actor'),
     ])
-    .where('device_id', '=', deviceId)
-    .where(matchOlderRows('id', cursor))
-    .orderBy('id', 'desc')
-    .limit(limit + 1);
-  return createPage(await query.execute(), limit, event => event.id);
+    .where('device_id', '=', deviceId);
+  return listPageNewestFirst(query, 'id', pageQuery);
 }

@@ -60,7 +60,7 @@ async function listCertificateMessages(
   );
 }
 
-async function listMessages(
+async function listWarningMessages(
   db: Database,
   deviceId: string,
   code: WarningCode,
@@ -92,7 +92,7 @@ export async function listDeviceWarnings(
 
   const warnings: DeviceWarning[] = [];
   for (const code of codes.filter(candidate => hasWarning[candidate])) {
-    for (const message of await listMessages(db, deviceId, code, now)) {
+    for (const message of await listWarningMessages(db, deviceId, code, now)) {
       warnings.push({ code, message, remediation: REMEDIATIONS[code] });
     }
   }

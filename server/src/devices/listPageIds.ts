@@ -27,13 +27,13 @@ export async function listPageIds(
   if (!isIndexed || Object.keys(filter).length === 0) {
     return listFirstIds(sql`${remainingRows} AND ${isMatch}`);
   }
-  // PostgreSQL assumes that matches are spread evenly along the index, and walks all of it when they
-  // are absent or clustered at its end. So the walk is bounded, and if it does not fill the page,
+  // PostgreSQL assumes that matches are spread evenly along the index, and scans all of it when they
+  // are absent or clustered at its end. So the scan is bounded, and if it does not fill the page,
   // OFFSET 0 makes the planner filter before it sorts.
-  const nearbyIds = await listFirstIds(sql`
+  const boundedScanIds = await listFirstIds(sql`
     SELECT * FROM (${remainingRows} ORDER BY ${orderBy} LIMIT ${MAX_INDEX_SCAN_ROWS}) AS devices WHERE ${isMatch}
   `);
-  return nearbyIds.length > limit
-    ? nearbyIds
+  return boundedScanIds.length > limit
+    ? boundedScanIds
     : listFirstIds(sql`${remainingRows} AND ${isMatch} OFFSET 0`);
 }

@@ -4,6 +4,7 @@ import { createEnrollmentClosedError } from '../auth/authenticateToken';
 import type { AgentSession } from '../auth/Session';
 import type { DatabaseTransaction, Tables } from '../db/database';
 import { matchAnyId } from '../db/expressions';
+import { ApiError, createNotFoundError } from '../http/ApiError';
 import { matchDeviceTarget } from './matchDeviceTarget';
 
 /** Locks in id order, so that concurrent bulk actions cannot deadlock. */
@@ -37,6 +38,24 @@ export async function lockTargetDevices(
 ): Promise<string[]> {
   const conditions = await matchDeviceTarget(transaction, orgId, target, now);
   return lockMatchingDevices(transaction, conditions);
+}
+
+/** Throws 404 for an unknown or foreign device, and 409 for a retired one. */
+export async function lockActiveDevice(
+  transaction: DatabaseTransaction,
+  orgId: string,
+  deviceId: string,
+): Promise<void> {
+  const { status } = await transaction
+    .selectFrom('devices')
+    .select('status')
+    .where('org_id', '=', orgId)
+    .where('id', '=', deviceId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow(() => createNotFoundError('Device'));
+  if (status === 'retired') {
+    throw new ApiError('conflict', 'This device is retired');
+  }
 }
 
 /**

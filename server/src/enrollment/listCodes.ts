@@ -7,8 +7,8 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Tables } from '../db/database';
+import { listPageNewestFirst } from '../db/listPage';
 import { createNotFoundError } from '../http/ApiError';
-import { createPage, matchOlderRows } from '../http/pagination';
 import { selectCodeState } from './codeState';
 
 type CodeRow = Omit<EnrollmentCode, 'enrollment_url'> & {
@@ -61,16 +61,12 @@ export async function getCode(
 export async function listCodes(
   context: ServerContext,
   orgId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<EnrollmentCode>> {
-  const query = selectCodes(context, orgId)
-    .where(matchOlderRows('sequence_number', cursor))
-    .orderBy('sequence_number', 'desc')
-    .limit(limit + 1);
-  const page = createPage(
-    await query.execute(),
-    limit,
-    row => row.sequence_number,
+  const page = await listPageNewestFirst(
+    selectCodes(context, orgId),
+    'sequence_number',
+    pageQuery,
   );
   return {
     ...page,

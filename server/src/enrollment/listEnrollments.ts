@@ -1,32 +1,25 @@
 import type { DeviceEnrollment, Page, PageQuery } from '@tabard/contract';
-import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Database } from '../db/database';
+import { listPageNewestFirst } from '../db/listPage';
 import { assertDevicesExist } from '../devices/assertDevicesExist';
-import { createPage, matchOlderRows } from '../http/pagination';
+import { selectMemberReference } from '../members/selectMemberReference';
 
 export async function listEnrollments(
   db: Database,
   orgId: string,
   deviceId: string,
-  { cursor, limit }: PageQuery,
+  pageQuery: PageQuery,
 ): Promise<Page<DeviceEnrollment>> {
   await assertDevicesExist(db, orgId, [deviceId]);
   const query = db
     .selectFrom('enrollments')
-    .innerJoin('members', 'members.user_id', 'enrollments.user_id')
-    .select(eb => [
+    .select([
       'id',
       'sequence_number',
       'started_at',
       'ended_at',
-      jsonBuildObject({
-        user_id: eb.ref('members.user_id'),
-        display_name: eb.ref('members.display_name'),
-      }).as('member'),
+      selectMemberReference('enrollments.user_id').as('member'),
     ])
-    .where('device_id', '=', deviceId)
-    .where(matchOlderRows('sequence_number', cursor))
-    .orderBy('sequence_number', 'desc')
-    .limit(limit + 1);
-  return createPage(await query.execute(), limit, row => row.sequence_number);
+    .where('device_id', '=', deviceId);
+  return listPageNewestFirst(query, 'sequence_number', pageQuery);
 }

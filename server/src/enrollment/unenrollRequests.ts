@@ -1,10 +1,10 @@
 import { createAlerts } from '../alerts/createAlerts';
 import { getAccount } from '../auth/getAccount';
 import type { AgentSession, Session } from '../auth/Session';
+import { listOpenCommands } from '../commands/deliverCommands';
 import type { ServerContext } from '../context';
 import { getDevice } from '../devices/getDevice';
 import { lockAgentDevice, lockTargetDevices } from '../devices/lockDevices';
-import { listOpenCommands } from '../commands/deliverCommands';
 import { ApiError } from '../http/ApiError';
 import { queueMessage } from '../messages/queueMessage';
 import { setDeviceStatus } from './setDeviceStatus';

@@ -27,9 +27,6 @@ export async function saveLocations(
   samples: readonly LocationSample[],
   now: Date,
 ): Promise<void> {
-  if (samples.length === 0) {
-    return;
-  }
   const enrollment = await transaction
     .selectFrom('enrollments')
     .innerJoin('devices', 'devices.id', 'enrollments.device_id')

@@ -4,10 +4,11 @@ import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { createNotFoundError } from '../http/ApiError';
 import { createPage, matchOlderRows } from '../http/pagination';
+import { selectMemberReference } from '../members/selectMemberReference';
 
 type SentMessageRow = SentMessage & { sequence_number: number };
 
-async function selectSentMessages(
+async function findSentMessages(
   db: Database,
   condition: RawBuilder<unknown>,
   limit: number,
@@ -15,11 +16,10 @@ async function selectSentMessages(
   const { rows } = await sql<SentMessageRow>`
     SELECT
       id, sequence_number, title, body, priority, sent_at, recipient_count,
-      json_build_object('user_id', user_id, 'display_name', display_name) AS sent_by,
+      ${selectMemberReference('page.sent_by')} AS sent_by,
       recipient_count - undelivered_count AS delivered_count,
       recipient_count - unread_count AS read_count
     FROM (SELECT * FROM messages WHERE ${condition} ORDER BY sequence_number DESC LIMIT ${limit}) AS page
-    JOIN members ON members.user_id = page.sent_by
     CROSS JOIN LATERAL (
       SELECT count(*) AS unread_count, count(*) - count(delivered_at) AS undelivered_count
       FROM message_recipients
@@ -34,7 +34,7 @@ export async function getSentMessage(
   db: Database,
   messageId: string,
 ): Promise<SentMessage> {
-  const [message] = await selectSentMessages(db, sql`id = ${messageId}`, 1);
+  const [message] = await findSentMessages(db, sql`id = ${messageId}`, 1);
   if (!message) {
     throw createNotFoundError('Message');
   }
@@ -46,7 +46,7 @@ export async function listSentMessages(
   orgId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<SentMessage>> {
-  const rows = await selectSentMessages(
+  const rows = await findSentMessages(
     db,
     sql`org_id = ${orgId} AND ${matchOlderRows('sequence_number', cursor)}`,
     limit + 1,

@@ -1,8 +1,8 @@
 import type { Page, PageQuery, Policy } from '@tabard/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../db/database';
+import { listPageByName } from '../db/listPage';
 import { createNotFoundError } from '../http/ApiError';
-import { listPageByName } from './listPageByName';
 import { selectPolicySettings } from './policySettings';
 
 type PolicyRow = Omit<Policy, 'device_count'>;

@@ -35,7 +35,7 @@ async function listDueOrganisations(
   return rows;
 }
 
-async function announceNewPeriods(
+async function incrementVersionsForNewPeriods(
   transaction: DatabaseTransaction,
   { id, time_zone, checked_date }: DueOrganisation,
   now: Date,
@@ -75,7 +75,7 @@ export async function resetUsagePeriods({
         .where('id', '=', organisation.id)
         .execute();
       if (organisation.has_new_period) {
-        await announceNewPeriods(transaction, organisation, now);
+        await incrementVersionsForNewPeriods(transaction, organisation, now);
       }
     });
   }

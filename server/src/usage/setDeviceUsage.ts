@@ -1,8 +1,7 @@
 import type { Usage, UsageTotals } from '@tabard/contract';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
-import { lockTargetDevices } from '../devices/lockDevices';
-import { ApiError } from '../http/ApiError';
+import { lockActiveDevice } from '../devices/lockDevices';
 import { listAssignedPolicies } from '../policies/listAssignedPolicies';
 import { getUsage } from './getUsage';
 import { saveUsageSamples } from './saveUsageSamples';
@@ -15,15 +14,7 @@ export function setDeviceUsage(
 ): Promise<Usage> {
   const now = clock.now();
   return db.transaction().execute(async transaction => {
-    const activeDeviceIds = await lockTargetDevices(
-      transaction,
-      orgId,
-      { device_ids: [deviceId] },
-      now,
-    );
-    if (activeDeviceIds.length === 0) {
-      throw new ApiError('conflict', 'This device is retired');
-    }
+    await lockActiveDevice(transaction, orgId, deviceId);
     const policies = await listAssignedPolicies(transaction, [deviceId]);
     const usage = await getUsage(
       transaction,

@@ -6,11 +6,6 @@ CREATE FUNCTION normalize_search_text(value text) RETURNS text
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN regexp_replace(lower(unaccent('unaccent', coalesce(value, ''))), '[[:punct:][:space:]]', '', 'g');
 
--- The API's timestamp format, for values that a query nests in JSON.
-CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text
-  LANGUAGE sql STABLE PARALLEL SAFE
-  RETURN to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
-
 CREATE TABLE encryption_key_check (
   is_only_row boolean PRIMARY KEY DEFAULT true CHECK (is_only_row),
   fingerprint bytea NOT NULL
@@ -20,7 +15,7 @@ CREATE TABLE organisations (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   name text NOT NULL CHECK (name <> ''),
   time_zone text NOT NULL,
-  -- Usage periods that started after this time have not been announced to their devices yet.
+  -- A usage period that started after this time has not incremented sync_version yet.
   usage_periods_checked_at timestamptz,
   created_at timestamptz NOT NULL
 );

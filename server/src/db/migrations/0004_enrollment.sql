@@ -6,6 +6,7 @@ CREATE TABLE enrollment_codes (
   max_uses integer NOT NULL CHECK (max_uses > 0),
   used integer NOT NULL DEFAULT 0 CHECK (used BETWEEN 0 AND max_uses),
   revoked boolean NOT NULL DEFAULT false,
+  -- For audits in SQL. No route returns it.
   created_by uuid NOT NULL REFERENCES members,
   created_at timestamptz NOT NULL
 );
@@ -24,6 +25,7 @@ CREATE TABLE enrollments (
   device_id uuid NOT NULL REFERENCES devices,
   user_id uuid NOT NULL REFERENCES members,
   request_id text,
+  -- For audits in SQL. No route returns it.
   consented_at timestamptz NOT NULL,
   started_at timestamptz NOT NULL,
   ended_at timestamptz,
@@ -32,7 +34,6 @@ CREATE TABLE enrollments (
 CREATE UNIQUE INDEX enrollments_open_key ON enrollments (device_id) WHERE ended_at IS NULL;
 CREATE INDEX enrollments_by_device ON enrollments (device_id, sequence_number);
 
--- A revoked session is kept, so that its tablet still learns that the enrollment was closed.
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES members,

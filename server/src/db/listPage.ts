@@ -1,7 +1,26 @@
 import type { Page, PageQuery } from '@tabard/contract';
 import { sql, type SelectQueryBuilder, type Simplify } from 'kysely';
-import type { Tables } from '../db/database';
-import { createPage, decodeCursor, nameCursorSchema } from '../http/pagination';
+import {
+  createPage,
+  decodeCursor,
+  matchOlderRows,
+  nameCursorSchema,
+} from '../http/pagination';
+import type { Tables } from './database';
+
+/** Returns one page of `query`, in descending order of its identity `column`. */
+export async function listPageNewestFirst<Table extends keyof Tables, Row>(
+  query: SelectQueryBuilder<Tables, Table, Row>,
+  column: keyof Simplify<Row> & ('id' | 'sequence_number'),
+  { cursor, limit }: PageQuery,
+): Promise<Page<Simplify<Row>>> {
+  const rows = await query
+    .where(matchOlderRows(column, cursor))
+    .orderBy(sql.ref(column), 'desc')
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, row => row[column]);
+}
 
 /** Returns one page of `query`, ordered by case-insensitive name and then by id. */
 export async function listPageByName<
