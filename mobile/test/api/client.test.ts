@@ -10,7 +10,7 @@ import { launchHeadlessApp } from '../support/launchHeadlessApp';
 const launchConsole = () => launchHeadlessApp({ session: 'admin' });
 
 describe('requests', () => {
-  it('carries the bearer token and the configured timeout', async () => {
+  it('sends the bearer token and the configured timeout', async () => {
     const { server, services, getApi } = await launchConsole();
 
     await getAccount(getApi());
@@ -23,7 +23,7 @@ describe('requests', () => {
     ]);
   });
 
-  it('gives a bulk write two minutes', async () => {
+  it('sets a two-minute timeout on a bulk write', async () => {
     const { server, getApi } = await launchConsole();
     server.setResponse('POST /commands', { created_count: 3 });
 
@@ -81,7 +81,7 @@ describe('errors', () => {
     );
   });
 
-  it('rejects a 200 where the route answers 204', async () => {
+  it('rejects a 200 where the route returns 204', async () => {
     const { server, getApi } = await launchConsole();
     server.setFault('*', 'captive_portal');
 

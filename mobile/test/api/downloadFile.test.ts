@@ -66,7 +66,7 @@ it.each([
   await expect(downloadPayload()).rejects.toMatchObject({ code });
 });
 
-it('says when the file has been withdrawn', async () => {
+it('reports a 404 as a file that is no longer available', async () => {
   const { server, downloadPayload } = await launchWithPayload();
   server.state.payloadFiles.clear();
 
@@ -88,7 +88,7 @@ it('deletes a file that arrives after sign-out', async () => {
   expect(files.size).toBe(0);
 });
 
-it('deletes a file that termination left behind at the next launch', async () => {
+it("deletes the previous run's file at launch", async () => {
   const app = await launchWithPayload();
   await app.downloadPayload();
 

@@ -14,7 +14,7 @@ async function sendAgentRequests() {
   });
   const { server, services } = tablet;
   services.buildConfig.requestTimeoutMs = 30_000;
-  const item = await offerPayload(server, '{}');
+  const item = offerPayload(server, '{}');
   const app = await launchHeadlessApp(tablet);
   await app.signIn(server.state.addCode().code);
   await app.actions.acceptConsent();
@@ -41,14 +41,17 @@ it.each([
   'POST /actions/:id/state',
   'POST /messages/:id/read',
   'POST /unenroll-request',
-])('lets %s wait 90 seconds behind a fleet-wide write', async route => {
-  const server = await sendAgentRequests();
+])(
+  'sets a 90-second timeout on %s, which a fleet-wide write can block',
+  async route => {
+    const server = await sendAgentRequests();
 
-  expect(server.getRequests(route)[0].timeoutMs).toBe(90_000);
-});
+    expect(server.getRequests(route)[0].timeoutMs).toBe(90_000);
+  },
+);
 
 it.each(['POST /auth/login', 'GET /me'])(
-  'gives %s the default timeout',
+  'sets the default timeout on %s',
   async route => {
     const server = await sendAgentRequests();
 

@@ -5,6 +5,8 @@ import { useAppearance } from '../../src/context/AppearanceContext';
 import { pressButton } from '../support/interactions';
 import { renderComponent } from '../support/renderComponent';
 
+jest.useFakeTimers();
+
 function AppearanceProbe() {
   const { palette, setPreference } = useAppearance();
   return (

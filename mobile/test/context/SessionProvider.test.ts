@@ -10,6 +10,8 @@ import { createTablet } from '../support/createTablet';
 import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
+jest.useFakeTimers();
+
 function useAgentScreen() {
   return { session: useSession(), view: useDeviceView(), ...useAgentActions() };
 }
@@ -54,7 +56,7 @@ it('exposes the queued check-in after a server error', async () => {
   });
 });
 
-it('follows connectivity', async () => {
+it('exposes a loss of connectivity', async () => {
   const app = await renderSessionHook(useIsOnline);
 
   await actAndFlush(() => app.services.networkMonitor.setOnline(false));
@@ -62,7 +64,7 @@ it('follows connectivity', async () => {
   expect(app.getResult()).toBe(false);
 });
 
-it('picks up a promotion at a manual check-in', async () => {
+it('reads a role change at a manual check-in', async () => {
   const app = await renderSessionHook(useAgentScreen);
   app.member.role = 'admin';
 
@@ -74,14 +76,17 @@ it('picks up a promotion at a manual check-in', async () => {
 it.each([
   ['enrolled_admin', { status: 'signed_in', isAdmin: false }],
   ['admin', { status: 'signed_out' }],
-])('takes the console from a demoted %s', async (session, expectedSession) => {
-  const tablet = await createTablet({ session });
-  tablet.member.role = 'employee';
+])(
+  'removes console access from a demoted %s',
+  async (session, expectedSession) => {
+    const tablet = await createTablet({ session });
+    tablet.member.role = 'employee';
 
-  const app = await renderSessionHook(useSession, tablet);
+    const app = await renderSessionHook(useSession, tablet);
 
-  expect(app.getResult()).toMatchObject(expectedSession);
-});
+    expect(app.getResult()).toMatchObject(expectedSession);
+  },
+);
 
 it.each([
   ['revokeSessions', 'Your session has ended. Sign in again.'],

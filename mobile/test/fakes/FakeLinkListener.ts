@@ -1,19 +1,19 @@
 import type { LinkListener } from '../../src/services/LinkListener';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { Emitter } from './Emitter';
 
 export class FakeLinkListener implements LinkListener {
   launchUrl: string | null = null;
-  private readonly listeners = new Set<(url: string) => void>();
+  private readonly links = new Emitter<string>();
 
   subscribe(listener: (url: string) => void): Unsubscribe {
-    this.listeners.add(listener);
     if (this.launchUrl !== null) {
       listener(this.launchUrl);
     }
-    return () => this.listeners.delete(listener);
+    return this.links.subscribe(listener);
   }
 
   openUrl(url: string): void {
-    this.listeners.forEach(listener => listener(url));
+    this.links.emit(url);
   }
 }

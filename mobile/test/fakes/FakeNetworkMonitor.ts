@@ -1,18 +1,18 @@
 import type { NetworkMonitor } from '../../src/services/NetworkMonitor';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { Emitter } from './Emitter';
 
 export class FakeNetworkMonitor implements NetworkMonitor {
   isOnline = true;
-  private readonly listeners = new Set<(isOnline: boolean) => void>();
+  private readonly changes = new Emitter<boolean>();
 
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe {
-    this.listeners.add(listener);
     listener(this.isOnline);
-    return () => this.listeners.delete(listener);
+    return this.changes.subscribe(listener);
   }
 
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
-    this.listeners.forEach(listener => listener(isOnline));
+    this.changes.emit(isOnline);
   }
 }

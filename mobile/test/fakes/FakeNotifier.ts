@@ -4,6 +4,7 @@ import type {
   Notifier,
 } from '../../src/services/Notifier';
 import type { Unsubscribe } from '../../src/services/Unsubscribe';
+import { Emitter } from './Emitter';
 
 type PressListener = (target: NotificationTarget) => void;
 
@@ -13,7 +14,7 @@ export class FakeNotifier implements Notifier {
   /** Keeps repeats of one id, so that a test can detect them. */
   shownNotifications: LocalNotification[] = [];
   scheduledNotifications: (LocalNotification & { delayMs: number })[] = [];
-  private readonly listeners = new Set<PressListener>();
+  private readonly presses = new Emitter<NotificationTarget>();
 
   async requestPermission(): Promise<void> {
     this.permissionRequestCount += 1;
@@ -41,11 +42,10 @@ export class FakeNotifier implements Notifier {
   }
 
   subscribeToPresses(listener: PressListener): Unsubscribe {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.presses.subscribe(listener);
   }
 
   pressNotification(target: NotificationTarget): void {
-    this.listeners.forEach(listener => listener(target));
+    this.presses.emit(target);
   }
 }

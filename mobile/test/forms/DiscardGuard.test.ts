@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton } from '../support/interactions';
 import { renderExampleForm } from './renderExampleForm';
 
+jest.useFakeTimers();
+
 it('leaves an unedited form without asking', async () => {
   await renderExampleForm();
 

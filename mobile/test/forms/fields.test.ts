@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { renderExampleForm } from './renderExampleForm';
 
+jest.useFakeTimers();
+
 it.each([
   ['443', 443],
   ['0', 0],

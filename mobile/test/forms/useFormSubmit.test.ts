@@ -4,6 +4,8 @@ import { fillField, pressButton } from '../support/interactions';
 import { actAndFlush } from '../support/renderOnTablet';
 import { renderExampleForm } from './renderExampleForm';
 
+jest.useFakeTimers();
+
 function createValidationError(fieldErrors: Record<string, string>) {
   return new ApiError('invalid_input', 'Check the form', {
     status: 422,

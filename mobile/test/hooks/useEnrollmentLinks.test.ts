@@ -4,6 +4,8 @@ import { createTablet } from '../support/createTablet';
 import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
+jest.useFakeTimers();
+
 const OWN_LINK = { serverUrl: 'https://tabard.example.com', code: 'K7M2Q9XA' };
 const FOREIGN_LINK = { ...OWN_LINK, serverUrl: 'https://other.example' };
 const HTTP_LINK = { ...OWN_LINK, serverUrl: 'http://tabard.example.com' };

@@ -82,7 +82,7 @@ describe('downloadFile', () => {
     expect(result).toMatchObject({ statusCode, contentType: null });
   });
 
-  it('leaves no earlier file behind after a 404', async () => {
+  it('deletes an existing file at the same path on a 404', async () => {
     mockPaths.add(PATH);
     mockDownload(async () => ({ statusCode: 404 }));
 

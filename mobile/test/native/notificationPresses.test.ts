@@ -16,13 +16,14 @@ function emitEvent(type, data) {
   return handleNotificationEvent({ type, detail: { notification: { data } } });
 }
 
-afterEach(() => jest.clearAllMocks());
-
 beforeEach(() => {
   notifee.getInitialNotification.mockResolvedValue(null);
 });
 
-afterEach(() => unsubscribe());
+afterEach(() => {
+  unsubscribe();
+  jest.clearAllMocks();
+});
 
 it.each([
   { screen: 'message', messageId: '1' },

@@ -1,4 +1,5 @@
 import { buildInboxMessage, buildUsage, TIMESTAMP } from '../support/builders';
+import { DAY_MS } from '../support/durations';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 
 describe('messages', () => {
@@ -93,7 +94,7 @@ describe('check-in reminder', () => {
     await checkIn();
 
     expect(services.notifier.scheduledNotifications).toMatchObject([
-      { delayMs: 5 * 24 * 60 * 60_000 },
+      { delayMs: 5 * DAY_MS },
     ]);
   });
 

@@ -94,7 +94,7 @@ describe('a paged list', () => {
     [409, 1],
     ['timeout', 1],
     [500, 2],
-  ])('answered with %s, makes %i attempts', async (fault, expectedCount) => {
+  ])('after the fault %s, makes %i attempts', async (fault, expectedCount) => {
     const app = await renderPolicies();
     app.server.setFault('GET /policies', fault);
 
@@ -104,7 +104,7 @@ describe('a paged list', () => {
     expect(app.getFetchCount()).toBe(expectedCount);
   });
 
-  it('keeps its items and toasts with a retry when a refresh fails', async () => {
+  it('keeps its items when a refresh fails', async () => {
     const app = await renderPolicies();
     app.server.setFault('GET /policies', 'timeout');
 
@@ -114,6 +114,14 @@ describe('a paged list', () => {
       items: [{ name: 'First' }],
       error: null,
     });
+  });
+
+  it('shows a toast with a retry when a refresh fails', async () => {
+    const app = await renderPolicies();
+    app.server.setFault('GET /policies', 'timeout');
+
+    await actAndFlush(app.getResult().list.refresh);
+
     expect(app.getToast()).toMatchObject({
       tone: 'error',
       onRetry: expect.any(Function),

@@ -108,7 +108,7 @@ describe('with failing storage', () => {
     expect(app.server.getRequests('POST /messages/:id/read')).toHaveLength(1);
   });
 
-  it('refuses a sign-in that it could not remember', async () => {
+  it('refuses a sign-in that it could not store', async () => {
     const app = await launchHeadlessApp({ session: 'signed_out' });
     app.services.keyValueStore.isDiskFull = true;
 

@@ -1,17 +1,17 @@
 import { AppState, type AppStateStatus } from 'react-native';
+import { Emitter } from '../fakes/Emitter';
 
-const listeners = new Set<(appState: AppStateStatus) => void>();
+let changes: Emitter<AppStateStatus>;
 
 export function resetAppState() {
-  listeners.clear();
+  changes = new Emitter();
   AppState.currentState = 'active';
-  AppState.addEventListener = (_type, listener) => {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  };
+  AppState.addEventListener = (_type, listener) => ({
+    remove: changes.subscribe(listener),
+  });
 }
 
 export function setAppState(appState: AppStateStatus) {
   AppState.currentState = appState;
-  listeners.forEach(listener => listener(appState));
+  changes.emit(appState);
 }

@@ -13,11 +13,11 @@ import { FakePayloadInstaller } from '../fakes/FakePayloadInstaller';
 import { FakeSecureStore } from '../fakes/FakeSecureStore';
 import { FakeUsageCounter } from '../fakes/FakeUsageCounter';
 import { createAxiosAdapter, fetchFile } from '../fakes/standIn/transports';
-import { StandInServer } from '../fakes/StandInServer';
+import type { StandInServer } from '../fakes/StandInServer';
 import { computeSha256 } from './payloads';
 
 /** Also routes every axios client created afterwards to `server`. */
-export function createFakeServices(server = new StandInServer()) {
+export function createFakeServices(server: StandInServer) {
   axios.defaults.adapter = createAxiosAdapter(server);
   return {
     buildConfig: {

@@ -40,3 +40,7 @@ export async function createTablet({
   }
   return { server, services, member };
 }
+
+export async function getOrCreateTablet(source: Tablet | TabletOptions) {
+  return 'server' in source ? source : createTablet(source);
+}

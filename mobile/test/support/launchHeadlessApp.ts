@@ -4,7 +4,11 @@ import { createSessionActions } from '../../src/session/sessionActions';
 import { getConnection } from '../../src/session/SessionState';
 import { createSessionStore } from '../../src/session/sessionStore';
 import { getErrorMessage } from '../../src/utils/getErrorMessage';
-import { createTablet, type Tablet, type TabletOptions } from './createTablet';
+import {
+  getOrCreateTablet,
+  type Tablet,
+  type TabletOptions,
+} from './createTablet';
 import { flushPromises } from './flushPromises';
 
 const cleanupTasks: (() => void)[] = [];
@@ -18,8 +22,7 @@ afterEach(terminateApp);
 /** The session and the agent without React. Launching on the same tablet again is a restart. */
 export async function launchHeadlessApp(source: Tablet | TabletOptions = {}) {
   terminateApp();
-  const { server, services, member } =
-    'server' in source ? source : await createTablet(source);
+  const { server, services, member } = await getOrCreateTablet(source);
   const toasts: { message: string; onRetry?: () => void }[] = [];
   const showError = (error: unknown, onRetry?: () => void) =>
     toasts.push({ message: getErrorMessage(error), onRetry });

@@ -1,6 +1,10 @@
 import { act, render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
-import { createTablet, type Tablet, type TabletOptions } from './createTablet';
+import {
+  getOrCreateTablet,
+  type Tablet,
+  type TabletOptions,
+} from './createTablet';
 import { flushPromises } from './flushPromises';
 
 /** Runs `action`, then waits for the requests and renders that it causes. */
@@ -16,7 +20,7 @@ export async function renderOnTablet(
   source: Tablet | TabletOptions,
   buildElement: (services: Tablet['services']) => ReactElement,
 ) {
-  const tablet = 'server' in source ? source : await createTablet(source);
+  const tablet = await getOrCreateTablet(source);
 
   async function launchApp() {
     render(buildElement(tablet.services));

@@ -1,4 +1,4 @@
-/** For a `describe` block whose failures the app logs on purpose. */
+/** Mocks `console.warn` in the enclosing file or `describe` block, whose tests make the app log an error. */
 export function silenceWarnings() {
   let warnSpy: jest.SpyInstance;
   beforeEach(() => {

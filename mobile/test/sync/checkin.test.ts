@@ -5,13 +5,23 @@ import {
   buildUsage,
 } from '../support/builders';
 import { createTablet } from '../support/createTablet';
+import { DAY_MS } from '../support/durations';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 import { silenceWarnings } from '../support/silenceWarnings';
 
-const DAY_MS = 24 * 60 * 60_000;
-
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+it('uploads the current inventory', async () => {
+  const { server, services, checkIn } = await launchHeadlessApp();
+  services.inventoryCollector.inventory.os_version = '26.1';
+
+  await checkIn();
+
+  expect(server.getLastBody('POST /checkin').inventory).toEqual(
+    services.inventoryCollector.inventory,
+  );
+});
 
 describe('cache', () => {
   it('has the view and the last-synced time when launched offline', async () => {
@@ -130,7 +140,7 @@ describe('usage', () => {
 });
 
 describe("when the tablet's clock is 400 days ahead", () => {
-  async function launchWithWrongClock(view = {}) {
+  async function launchWithClockSkew(view = {}) {
     const tablet = await createTablet({ view });
     tablet.server.state.clockOffsetMs = -400 * DAY_MS;
     tablet.services.usageCounter.access = 'granted';
@@ -143,13 +153,13 @@ describe("when the tablet's clock is 400 days ahead", () => {
       payload: buildPayload({ kind: 'certificate', expires_at: expiresAt }),
     });
 
-    const app = await launchWithWrongClock({ action_items: [item] });
+    const app = await launchWithClockSkew({ action_items: [item] });
 
     expect(app.getView().action_items).toEqual([item]);
   });
 
   it("uses the server's time", async () => {
-    const { server, getAgent } = await launchWithWrongClock();
+    const { server, getAgent } = await launchWithClockSkew();
 
     expect(getAgent().lastSyncedAt.getState()).toBe(
       server.state.getTimestamp(),
@@ -158,7 +168,7 @@ describe("when the tablet's clock is 400 days ahead", () => {
   });
 
   it("converts the period start to the tablet's clock", async () => {
-    const { services } = await launchWithWrongClock();
+    const { services } = await launchWithClockSkew();
 
     expect(services.usageCounter.lastStartMs).toBe(
       Date.parse('2026-03-01T00:00:00Z') + 400 * DAY_MS,

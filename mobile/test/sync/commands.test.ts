@@ -1,4 +1,5 @@
 import { buildAgentCommand } from '../support/builders';
+import { flushPromises } from '../support/flushPromises';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 import { silenceWarnings } from '../support/silenceWarnings';
 
@@ -39,6 +40,21 @@ it('acks each redelivered command once, in bounded batches', async () => {
     commandIds.slice(0, 200),
     commandIds.slice(200),
   ]);
+});
+
+it('keeps an ack queued through a failed check-in and a restart', async () => {
+  const command = buildAgentCommand();
+  const app = await launchWithCommands([command]);
+  const releaseResponses = app.server.holdResponses('POST /checkin');
+  const checkin = app.checkIn();
+  await flushPromises();
+  app.server.setFault('POST /checkin', 'timeout', 1);
+  releaseResponses();
+  await checkin;
+
+  await launchHeadlessApp(app);
+
+  expect(app.getAckBatches()).toEqual([[], [command.id], [command.id]]);
 });
 
 it('stops when the server repeats a command that was acked', async () => {

@@ -8,6 +8,8 @@ import {
 import { flushPromises } from '../support/flushPromises';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 
+jest.useFakeTimers();
+
 const STATE_ROUTE = 'POST /actions/:id/state';
 
 async function launchWithItem(initialState = 'awaiting_confirmation') {
@@ -85,8 +87,8 @@ it('updates compliance after a confirmation', async () => {
 
 it('never shows an earlier state while the queue drains', async () => {
   const app = await launchWithItem('pending');
-  app.server.state.view.device.name =
-    'Renamed, so that a whole view is in flight';
+  // The change makes the held response contain a whole view, in which the item is still pending.
+  app.server.state.view.device.name = 'Dock 4';
   const releaseResponses = app.server.holdResponses('POST /checkin');
   const checkin = app.checkIn();
   await flushPromises();

@@ -1,8 +1,7 @@
 import { setAppState } from '../support/appState';
+import { MINUTE_MS } from '../support/durations';
 import { flushPromises } from '../support/flushPromises';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
-
-const MINUTE_MS = 60_000;
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -111,15 +110,19 @@ describe('failures', () => {
     expect(getRetryDelaySeconds(app)).toBe(30);
   });
 
-  it.each([409, 500, 'timeout', 'captive_portal'])(
-    'keeps the cache and offers a retry after %s',
-    async fault => {
+  describe.each([409, 500, 'timeout', 'captive_portal'])('after %s', fault => {
+    it('keeps the cache', async () => {
       const app = await launchAndFail(fault);
 
       expect(app.getView()).toEqual(app.server.state.view);
+    });
+
+    it('offers a retry', async () => {
+      const app = await launchAndFail(fault);
+
       expect(app.toasts).toMatchObject([{ onRetry: expect.any(Function) }]);
-    },
-  );
+    });
+  });
 
   it("checks in when the toast's retry is pressed", async () => {
     const app = await launchAndFail(500);
@@ -130,14 +133,13 @@ describe('failures', () => {
     expect(app.getCheckinCount()).toBe(1);
   });
 
-  it('queues a retry when the server stays silent', async () => {
+  it('queues a retry when the request times out without a response', async () => {
     const app = await launchHeadlessApp();
+    const [{ timeoutMs }] = app.server.getRequests('POST /checkin');
     app.server.setFault('POST /checkin', 'silence');
 
     void app.checkIn();
-    await jest.advanceTimersByTimeAsync(
-      app.services.buildConfig.requestTimeoutMs * 3,
-    );
+    await jest.advanceTimersByTimeAsync(timeoutMs);
 
     expect(getRetryDelaySeconds(app)).toBe(30);
   });

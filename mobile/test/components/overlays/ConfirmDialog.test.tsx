@@ -4,6 +4,8 @@ import { ConfirmDialog } from '../../../src/components/overlays/ConfirmDialog';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
 
+jest.useFakeTimers();
+
 async function renderDialog() {
   const handlers = { onConfirm: jest.fn(), onClose: jest.fn() };
   await renderComponent(

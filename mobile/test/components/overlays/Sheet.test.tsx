@@ -4,6 +4,8 @@ import { Sheet, type SheetProps } from '../../../src/components/overlays/Sheet';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
 
+jest.useFakeTimers();
+
 function ExampleSheet(props: Partial<SheetProps>) {
   return (
     <Sheet title="Edit" onClose={jest.fn()} {...props}>

@@ -3,6 +3,8 @@ import { Text } from 'react-native';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
 
+jest.useFakeTimers();
+
 // React logs every error that a boundary catches.
 jest.spyOn(console, 'error').mockImplementation();
 

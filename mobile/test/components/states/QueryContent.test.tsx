@@ -7,6 +7,8 @@ import { QueryContent } from '../../../src/components/states/QueryContent';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
 
+jest.useFakeTimers();
+
 function PolicyName({ fetchName }: { fetchName: () => Promise<string> }) {
   const query = useQuery({ queryKey: ['name'], queryFn: fetchName });
   return (
@@ -33,7 +35,7 @@ it('keeps cached data when a refetch fails', async () => {
   expect(screen.getByText('Warehouse')).toBeOnTheScreen();
 });
 
-it('replaces cached data with the error when the record is gone', async () => {
+it('replaces cached data with the error when the record is not found', async () => {
   await renderWithRefetchError(new ApiError('not_found', 'Policy not found'));
 
   await pressButton('Refresh');

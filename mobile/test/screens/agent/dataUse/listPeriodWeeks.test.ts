@@ -1,4 +1,4 @@
-import { listPeriodWeeks } from '../../../src/screens/agent/dataUse/listPeriodWeeks';
+import { listPeriodWeeks } from '../../../../src/screens/agent/dataUse/listPeriodWeeks';
 
 it('puts a period that starts on a Friday in the fifth column', () => {
   const [firstWeek] = listPeriodWeeks('2026-12-18');

@@ -3,12 +3,12 @@ import {
   createTabletWithItem,
   ITEM_NAME,
   openItem,
-} from '../../support/installSteps';
-import { pressButton, pressControl } from '../../support/interactions';
-import { offerPayload } from '../../support/payloads';
-import { actAndFlush } from '../../support/renderOnTablet';
-import { returnToApp } from '../../support/returnToApp';
-import { silenceWarnings } from '../../support/silenceWarnings';
+} from '../../../support/installSteps';
+import { pressButton, pressControl } from '../../../support/interactions';
+import { offerPayload } from '../../../support/payloads';
+import { actAndFlush } from '../../../support/renderOnTablet';
+import { returnToApp } from '../../../support/returnToApp';
+import { silenceWarnings } from '../../../support/silenceWarnings';
 
 jest.useFakeTimers();
 
@@ -152,7 +152,7 @@ it('skips the hand-off when the user leaves during the download', async () => {
   expect(item.state).toBe('pending');
 });
 
-it('says so when the item is cancelled while its steps are open', async () => {
+it('reports an item that is cancelled while its steps are open', async () => {
   const { server } = await openItem(await createTabletWithItem());
   server.state.view.action_items = [];
 
@@ -162,7 +162,7 @@ it('says so when the item is cancelled while its steps are open', async () => {
   expect(screen.queryByText('I installed it')).not.toBeOnTheScreen();
 });
 
-it('says so when the item was cancelled after the last check-in', async () => {
+it('reports an item that was cancelled after the last check-in', async () => {
   const { server } = await openItem(await createTabletWithItem());
   server.state.view.action_items = [];
   server.state.payloadFiles.clear();

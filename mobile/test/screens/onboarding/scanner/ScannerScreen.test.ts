@@ -1,9 +1,9 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { actAndFlush } from '../../support/renderOnTablet';
-import { runScanner } from './steps';
+import { pressButton } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { actAndFlush } from '../../../support/renderOnTablet';
+import { runScanner } from '../steps';
 
 jest.useFakeTimers();
 

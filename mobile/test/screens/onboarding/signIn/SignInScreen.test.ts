@@ -1,10 +1,13 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
-import { createTablet, type TabletOptions } from '../../support/createTablet';
-import { fillField, pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { actAndFlush } from '../../support/renderOnTablet';
-import { enterCode, getHeading, runScanner, submitSignIn } from './steps';
+import {
+  createTablet,
+  type TabletOptions,
+} from '../../../support/createTablet';
+import { fillField, pressButton } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { actAndFlush } from '../../../support/renderOnTablet';
+import { enterCode, getHeading, runScanner, submitSignIn } from '../steps';
 
 jest.useFakeTimers();
 
@@ -41,7 +44,7 @@ it.each([500, 'timeout', 'captive_portal'] as const)(
   },
 );
 
-it('reports a silent server after the request timeout', async () => {
+it('reports an unresponsive server after the request timeout', async () => {
   const { server, member } = await openSignIn();
   server.setFault('POST /auth/login', 'silence');
 
@@ -136,7 +139,7 @@ describe('after the session was revoked', () => {
     expect(getHeading('Home')).toBeOnTheScreen();
   });
 
-  it('lets another member take the tablet over with a code', async () => {
+  it('lets another member re-enroll the tablet with a code', async () => {
     const { server } = await launchWithRevokedSession('employee');
     await submitSignIn(server.state.addMember({ email: 'next@example.com' }));
 

@@ -7,16 +7,17 @@ import {
   buildDevice,
   buildInboxMessage,
   buildUsage,
-} from '../../support/builders';
-import { createTabletWithItem, ITEM_NAME } from '../../support/installSteps';
+} from '../../../support/builders';
+import { MINUTE_MS } from '../../../support/durations';
+import { createTabletWithItem, ITEM_NAME } from '../../../support/installSteps';
 import {
   LANDSCAPE_TABLET_WINDOW,
   PHONE_WINDOW,
   pressButton,
   resizeWindow,
-} from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { actAndFlush } from '../../support/renderOnTablet';
+} from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { actAndFlush } from '../../../support/renderOnTablet';
 
 jest.useFakeTimers();
 
@@ -30,6 +31,27 @@ it('renders from the cache before the server answers any request', async () => {
   await restartApp();
 
   expect(screen.getByText('Compliant')).toBeOnTheScreen();
+});
+
+it.each([
+  ['compliant', 'Compliant'],
+  ['pending', 'Pending'],
+  ['noncompliant', 'Non-compliant'],
+] as const)(
+  'shows the compliance %s as "%s"',
+  async (compliance, expectedLabel) => {
+    await renderApp({ view: { device: buildDevice({ compliance }) } });
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  },
+);
+
+it('shows the time since the last check-in', async () => {
+  await renderApp();
+
+  await actAndFlush(() => jest.advanceTimersByTime(12 * MINUTE_MS));
+
+  expect(screen.getByText('12 min ago')).toBeOnTheScreen();
 });
 
 it('counts the items that are not installed', async () => {
@@ -181,7 +203,7 @@ describe('the urgent banner', () => {
 
 describe('a failed check-in', () => {
   it.each([500, 409, 'timeout', 'captive_portal'] as const)(
-    'is queued over the cached status after %s',
+    'is queued, with the cached status still shown, after %s',
     async fault => {
       const { server } = await renderApp();
       server.setFault('POST /checkin', fault);

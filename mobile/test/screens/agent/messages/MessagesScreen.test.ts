@@ -4,16 +4,17 @@ import {
   buildInboxMessage,
   generateId,
   TIMESTAMP,
-} from '../../support/builders';
+} from '../../../support/builders';
 import {
   LANDSCAPE_TABLET_WINDOW,
   PHONE_WINDOW,
   pressButton,
   pressControl,
   resizeWindow,
-} from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { actAndFlush } from '../../support/renderOnTablet';
+} from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { actAndFlush } from '../../../support/renderOnTablet';
+import { returnToApp } from '../../../support/returnToApp';
 
 jest.useFakeTimers();
 
@@ -30,6 +31,26 @@ it('says that there are no messages', async () => {
   expect(
     screen.getByText('No messages from your company yet.'),
   ).toBeOnTheScreen();
+});
+
+it("lists messages in the server's order, which is newest first", async () => {
+  await openInbox([
+    buildInboxMessage({
+      title: 'Newer notice',
+      sent_at: '2026-03-10T09:00:00Z',
+    }),
+    buildInboxMessage({
+      title: 'Older notice',
+      sent_at: '2026-03-09T09:00:00Z',
+    }),
+  ]);
+
+  const titles = screen.getAllByText(/notice$/);
+
+  expect(titles.map(title => title.props.children)).toEqual([
+    'Newer notice',
+    'Older notice',
+  ]);
 });
 
 it('marks only unread messages with a dot', async () => {
@@ -68,6 +89,31 @@ it('removes the dot of a message that is read offline', async () => {
   await pressButton('Back');
 
   expect(screen.queryByRole('img', { name: 'Unread' })).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['a cached message', 'Stocktake'],
+  ['the time of the last sync', /^Last synced/],
+])('shows %s after an offline restart', async (_description, expectedText) => {
+  const { services, restartApp } = await openInbox([
+    buildInboxMessage({ title: 'Stocktake' }),
+  ]);
+  await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+  await restartApp();
+  await pressControl('tab', /^Messages/);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('lists a new message when notification permission is denied', async () => {
+  const { server, services } = await openInbox([]);
+  services.notifier.isPermissionGranted = false;
+  server.state.view.messages = [buildInboxMessage({ title: 'Stocktake' })];
+
+  await returnToApp();
+
+  expect(screen.getByText('Stocktake')).toBeOnTheScreen();
 });
 
 describe('on a tablet', () => {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { enterCode, getHeading, submitSignIn } from './steps';
+import { fillField, pressButton } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { enterCode, getHeading, submitSignIn } from '../steps';
 
 jest.useFakeTimers();
 

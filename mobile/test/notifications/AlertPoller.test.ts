@@ -1,6 +1,7 @@
 import { setAppState } from '../support/appState';
 import { buildAlert } from '../support/builders';
 import { createTablet } from '../support/createTablet';
+import { MINUTE_MS } from '../support/durations';
 import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
@@ -14,7 +15,7 @@ async function renderWithAlerts(alerts, session = 'admin') {
 }
 
 const advanceToNextPoll = () =>
-  actAndFlush(() => jest.advanceTimersByTimeAsync(15 * 60_000));
+  actAndFlush(() => jest.advanceTimersByTimeAsync(15 * MINUTE_MS));
 
 it('does not notify for the alerts that exist at sign-in', async () => {
   const { services } = await renderWithAlerts([buildAlert()]);
@@ -42,7 +43,7 @@ it.each(['admin', 'enrolled_admin'])(
   },
 );
 
-it('summarises a burst of alerts', async () => {
+it('shows one notification for six new alerts', async () => {
   const { server, services } = await renderWithAlerts([]);
   server.state.alerts = Array.from({ length: 6 }, () => buildAlert());
 

@@ -4,10 +4,11 @@ import {
   buildActionItem,
   buildAssignedPolicy,
   buildPayload,
-} from '../../support/builders';
-import { pressButton, pressControl } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { returnToApp } from '../../support/returnToApp';
+} from '../../../support/builders';
+import { pressButton, pressControl } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { actAndFlush } from '../../../support/renderOnTablet';
+import { returnToApp } from '../../../support/returnToApp';
 
 jest.useFakeTimers();
 
@@ -48,6 +49,31 @@ it('names the policy that the strictest value comes from', async () => {
   });
 
   expect(screen.getByText('From Vans')).toBeOnTheScreen();
+});
+
+it('shows location reporting as off and read-only without a policy', async () => {
+  await openDevice();
+
+  expect(screen.getByText('Location reporting off')).toBeOnTheScreen();
+  expect(
+    screen.queryByRole(/button|switch/, { name: /Location/ }),
+  ).not.toBeOnTheScreen();
+});
+
+it.each([
+  ['the cached inventory', '41.2 GB free of 64 GB'],
+  ['the cached policy', 'Vans'],
+  ['the time of the last sync', /^Last synced/],
+])('shows %s after an offline restart', async (_description, expectedText) => {
+  const { services, restartApp } = await renderApp({
+    view: { policies: [buildAssignedPolicy({ name: 'Vans' })] },
+  });
+  await actAndFlush(() => services.networkMonitor.setOnline(false));
+
+  await restartApp();
+  await pressControl('tab', 'Device');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
 describe('denied location', () => {

@@ -1,8 +1,8 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
-import { fillField, pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { runScanner } from './steps';
+import { fillField, pressButton } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { runScanner } from '../steps';
 
 jest.useFakeTimers();
 

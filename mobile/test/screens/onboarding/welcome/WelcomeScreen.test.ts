@@ -5,13 +5,17 @@ import {
   PHONE_WINDOW,
   pressButton,
   resizeWindow,
-} from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { enterCode } from './steps';
+} from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { enterCode } from '../steps';
 
 jest.useFakeTimers();
 
 beforeEach(() => renderApp({ session: 'signed_out' }));
+
+it('explains that a company server is required', () => {
+  expect(screen.getByText(/requires your company's server/)).toBeOnTheScreen();
+});
 
 it.each(['abcd2345', 'ABCD-2345', '  ab cd – 23 45\n', 'ABCD23456789'])(
   'shows the input %j as ABCD-2345',

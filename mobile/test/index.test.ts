@@ -1,9 +1,9 @@
 import notifee from '@notifee/react-native';
 import { AppRegistry } from 'react-native';
-import { handleNotificationEvent } from '../../src/native/notificationPresses';
-import { flushPromises } from '../support/flushPromises';
+import { handleNotificationEvent } from '../src/native/notificationPresses';
+import { flushPromises } from './support/flushPromises';
 
-jest.mock('../../App', () => ({ App: 'App' }));
+jest.mock('../App', () => ({ App: 'App' }));
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
@@ -26,7 +26,7 @@ beforeAll(() => {
   const registerComponent = jest
     .spyOn(AppRegistry, 'registerComponent')
     .mockImplementation();
-  jest.requireActual('../../index');
+  jest.requireActual('../index');
 
   const [registeredName, getRoot] = registerComponent.mock.lastCall;
   const renderRoot = getRoot();

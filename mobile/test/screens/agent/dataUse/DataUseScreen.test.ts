@@ -1,11 +1,11 @@
 import type { Usage } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
-import type { UsageAccess } from '../../../src/services/UsageCounter';
-import { buildUsage } from '../../support/builders';
-import { createTablet } from '../../support/createTablet';
-import { pressButton, pressControl } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
-import { returnToApp } from '../../support/returnToApp';
+import type { UsageAccess } from '../../../../src/services/UsageCounter';
+import { buildUsage } from '../../../support/builders';
+import { createTablet } from '../../../support/createTablet';
+import { pressButton, pressControl } from '../../../support/interactions';
+import { renderApp } from '../../../support/renderApp';
+import { returnToApp } from '../../../support/returnToApp';
 
 jest.useFakeTimers({ now: Date.parse('2026-03-20T12:00:00Z') });
 
@@ -29,6 +29,25 @@ it('shows 850 of 1,000 MB as 85% in the warning state', async () => {
   expect(screen.getByText('Near limit')).toBeOnTheScreen();
 });
 
+it('shows "Limit reached" at 100%', async () => {
+  await openDataUse({ home_mb: 1000, roaming_mb: 0, home_limit_mb: 1000 });
+
+  expect(screen.getByText('Limit reached')).toBeOnTheScreen();
+});
+
+it('measures the roaming bar against the roaming limit', async () => {
+  await openDataUse({
+    home_mb: 100,
+    roaming_mb: 50,
+    home_limit_mb: 1000,
+    roaming_limit_mb: 200,
+  });
+
+  expect(
+    screen.getByRole('progressbar', { name: 'Roaming data' }),
+  ).toHaveAccessibilityValue({ now: 25 });
+});
+
 it('shows missing figures as missing, not as 0%', async () => {
   await openDataUse({ home_limit_mb: 1000 });
 
@@ -43,13 +62,15 @@ it('shows the amount and no bar without a limit', async () => {
   expect(screen.queryByRole('progressbar')).not.toBeOnTheScreen();
 });
 
-it('shows the period start and the days left', async () => {
-  await openDataUse({
-    period_start: '2026-03-01',
-    period_ends_at: '2026-04-01T00:00:00.000Z',
-  });
+it('shows the period start', async () => {
+  await openDataUse({ period_start: '2026-03-01' });
 
   expect(screen.getByText('1 Mar 2026')).toBeOnTheScreen();
+});
+
+it('shows the days until the period ends', async () => {
+  await openDataUse({ period_ends_at: '2026-04-01T00:00:00.000Z' });
+
   expect(screen.getByText('12 days')).toBeOnTheScreen();
 });
 
