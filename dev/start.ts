@@ -10,7 +10,7 @@ import { seedDatabaseOnce } from './seed/seedDatabaseOnce';
 import { TEST_ADMIN, TEST_EMPLOYEE } from './seed/members';
 import { createDatabaseIfMissing } from './stack/createDatabaseIfMissing';
 import { createPreviewConfig } from './stack/createPreviewConfig';
-import { formatLoopbackUrl, resolvePort } from './stack/ports';
+import { DEFAULT_PORTS, formatLoopbackUrl, resolvePort } from './stack/ports';
 import { servePreview } from './stack/servePreview';
 import { startDevServer } from './stack/startDevServer';
 import { startMetro } from './stack/startMetro';
@@ -26,9 +26,9 @@ function printRows(rows: Record<string, string>): void {
 }
 
 async function main(): Promise<void> {
-  const serverPort = await resolvePort('PORT', 8080);
-  const metroPort = await resolvePort('METRO_PORT', 8081);
-  const previewPort = await resolvePort('PREVIEW_PORT', 5173);
+  const serverPort = await resolvePort('PORT', DEFAULT_PORTS.server);
+  const metroPort = await resolvePort('METRO_PORT', DEFAULT_PORTS.metro);
+  const previewPort = await resolvePort('PREVIEW_PORT', DEFAULT_PORTS.preview);
   const config = loadConfig({
     DATABASE_URL: process.env.DATABASE_URL ?? getDatabaseUrl('tabard_dev'),
     ENCRYPTION_KEY: DEV_ENCRYPTION_KEY,

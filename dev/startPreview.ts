@@ -1,7 +1,7 @@
 import { exitWithError, OperatorError } from '@tabard/server/src/OperatorError';
 import axios from 'axios';
 import { createPreviewConfig } from './stack/createPreviewConfig';
-import { formatLoopbackUrl, resolvePort } from './stack/ports';
+import { DEFAULT_PORTS, formatLoopbackUrl, resolvePort } from './stack/ports';
 import { servePreview } from './stack/servePreview';
 
 // The production server sends no CORS headers, so the browser reaches it through the preview's origin.
@@ -17,9 +17,10 @@ async function assertServerHealthy(serverUrl: string): Promise<void> {
 }
 
 async function main(): Promise<void> {
-  const serverUrl = process.env.SERVER_URL || formatLoopbackUrl(8080);
+  const serverUrl =
+    process.env.SERVER_URL || formatLoopbackUrl(DEFAULT_PORTS.server);
   await assertServerHealthy(serverUrl);
-  const previewPort = await resolvePort('PREVIEW_PORT', 5173);
+  const previewPort = await resolvePort('PREVIEW_PORT', DEFAULT_PORTS.preview);
   const previewUrl = formatLoopbackUrl(previewPort);
   const proxy = {
     [PROXY_PATH]: {

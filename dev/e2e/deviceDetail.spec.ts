@@ -154,6 +154,25 @@ test('Who sent this command, did it arrive, and what came of it?', async ({
   await expect(page.getByLabel('OS version from 18.1 to 18.2')).toBeVisible();
 });
 
+test('"Request inventory" queues a command for the device', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  const device = await organisation.createEnrolledDevice({
+    inventory: INVENTORY,
+  });
+  await signInAsAdmin(tablet, organisation.admin);
+  await pressButton(page, /Bay 2 scanner/);
+
+  await pressButton(page, 'Request inventory');
+  await pressButton(page, 'Request');
+
+  await expect
+    .poll(() => device.checkIn())
+    .toMatchObject({ commands: [{ type: 'inventory' }] });
+});
+
 test('switching segments keeps the scroll position', async ({
   page,
   tablet,

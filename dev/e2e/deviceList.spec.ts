@@ -83,17 +83,14 @@ test('What did the fleet look like on the last day of last quarter?', async ({
   organisation,
   server,
 }) => {
-  const now = new Date();
-  const quarterStartMs = Date.UTC(
-    now.getUTCFullYear(),
-    now.getUTCMonth() - (now.getUTCMonth() % 3),
-  );
-  server.setClockOffset(quarterStartMs - DAY_MS / 2 - now.getTime());
+  server.setClockOffset(Date.parse('2026-03-31T12:00:00Z') - Date.now());
   const { serial } = await organisation.createEnrolledDevice({
     member: await organisation.createMember({ display_name: 'Jörg Weber' }),
     inventory: { name: 'Tablet reassigned', os_version: '17.5' },
   });
-  server.setClockOffset(quarterStartMs - now.getTime());
+  const exportTimeMs = Date.parse('2026-04-01T00:00:00Z');
+  server.setClockOffset(exportTimeMs - Date.now());
+  await page.clock.setSystemTime(exportTimeMs);
   await organisation.createEnrolledDevice({
     serial,
     inventory: { name: 'Tablet reassigned', os_version: '18.2' },
@@ -101,7 +98,6 @@ test('What did the fleet look like on the last day of last quarter?', async ({
   await organisation.createEnrolledDevice({
     inventory: { name: 'Tablet new' },
   });
-  server.setClockOffset(0);
   await signInAsAdmin(tablet, organisation.admin);
   const downloadEvent = page.waitForEvent('download');
 

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { enrollWithPolicy } from './support/enrollWithPolicy';
 import { expect, test } from './support/fixtures';
 
 async function reloadWithControlPanel(page: Page) {
@@ -24,4 +25,35 @@ test('treats a second tab as another tablet', async ({
   await reloadWithControlPanel(otherTablet.page);
 
   await expect(otherTablet.page.getByLabel('Airplane mode')).not.toBeChecked();
+});
+
+test('opens an enrollment link in the app', async ({ tablet: { page } }) => {
+  await reloadWithControlPanel(page);
+  await page.getByLabel('Enter code manually').waitFor();
+
+  await page.getByLabel('Enrollment link').fill('ABCD2345');
+  await page.getByRole('button', { name: 'Open', exact: true }).click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+});
+
+test('opens a message from its notification', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  await enrollWithPolicy(tablet, organisation);
+  await reloadWithControlPanel(page);
+  await adminClient.post('/messages', {
+    title: 'Stocktake',
+    body: 'First line\nSecond line',
+    filter: {},
+  });
+  const panel = page.getByRole('complementary', { name: 'Simulator' });
+  await panel.getByRole('button', { name: 'Return to the app' }).click();
+
+  await panel.getByRole('button', { name: 'Stocktake' }).click();
+
+  await expect(page.locator('#app').getByText('Second line')).toBeVisible();
 });

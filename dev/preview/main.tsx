@@ -4,8 +4,8 @@ import { createRoot } from 'react-dom/client';
 import { ControlPanel } from './panel/ControlPanel';
 import { createPreviewServices } from './services/createPreviewServices';
 import { blockRequestsInAirplaneMode } from './services/network';
-import { tabletControls } from './tablet/controls';
-import { restoreSettings } from './tablet/settings';
+import { handOffStore } from './tablet/handOffs';
+import { restoreSettings, updateSettings } from './tablet/settings';
 
 function renderRoot(containerId: string, element: ReactElement): void {
   const container = document.body.appendChild(document.createElement('div'));
@@ -15,7 +15,7 @@ function renderRoot(containerId: string, element: ReactElement): void {
 
 restoreSettings();
 blockRequestsInAirplaneMode();
-window.tabletControls = tabletControls;
+window.tabletControls = { updateSettings, listHandOffs: handOffStore.getState };
 
 renderRoot('app', <App services={createPreviewServices()} />);
 if (new URLSearchParams(window.location.search).get('panel') !== 'hidden') {

@@ -2,13 +2,13 @@ import { DAY_MS, MINUTE_MS, type Clock } from '@tabard/server/src/time';
 
 type Action = () => unknown;
 
-/** A clock that visits the time of each scheduled action in order. All times precede `endTime`. */
+/** A clock that advances to the time of each scheduled action in order. All times precede `endTime`. */
 export class Timeline implements Clock {
   private readonly events: { timeMs: number; action: Action }[] = [];
   private currentTimeMs: number;
 
   constructor(
-    readonly endTime: Date,
+    private readonly endTime: Date,
     dayCount: number,
   ) {
     this.currentTimeMs = this.getRelativeDate(-dayCount).getTime();

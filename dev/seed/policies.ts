@@ -1,7 +1,7 @@
 import type { Policy } from '@tabard/contract';
-import { addCertificate } from '../simulation/addCertificate';
 import type { ApiClient } from '../simulation/ApiClient';
 import type { PolicyRequest } from '../simulation/PolicyRequest';
+import { addCertificate } from './addCertificate';
 import type { Timeline } from './Timeline';
 
 export const STANDARD_POLICY_NAME = 'Standard tablet';

@@ -3,6 +3,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { OperatorError } from '@tabard/server/src/OperatorError';
 
 export const LOOPBACK_HOST = '127.0.0.1';
+export const DEFAULT_PORTS = { server: 8080, metro: 8081, preview: 5173 };
 
 export function formatLoopbackUrl(port: number): string {
   return `http://${LOOPBACK_HOST}:${port}`;

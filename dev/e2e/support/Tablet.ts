@@ -1,5 +1,4 @@
 import type { Page } from '@playwright/test';
-import type { LocalNotification } from '@tabard/mobile/src/services/Notifier';
 import type {
   HandOff,
   TabletSettings,
@@ -20,14 +19,6 @@ export class Tablet {
     return new Tablet(page);
   }
 
-  async restartApp(): Promise<void> {
-    await this.page.reload();
-  }
-
-  foregroundApp(): Promise<void> {
-    return this.page.evaluate(() => window.tabletControls.foregroundApp());
-  }
-
   updateSettings(changes: Partial<TabletSettings>): Promise<void> {
     return this.page.evaluate(
       value => window.tabletControls.updateSettings(value),
@@ -40,25 +31,6 @@ export class Tablet {
     const cameraInput = this.page.getByLabel('Simulated camera');
     await cameraInput.fill(text);
     await cameraInput.press('Enter');
-  }
-
-  openLink(url: string): Promise<void> {
-    return this.page.evaluate(
-      value => window.tabletControls.openLink(value),
-      url,
-    );
-  }
-
-  /** Oldest first, since the app last started. */
-  listNotifications(): Promise<LocalNotification[]> {
-    return this.page.evaluate(() => window.tabletControls.listNotifications());
-  }
-
-  pressNotification(id: string): Promise<void> {
-    return this.page.evaluate(
-      value => window.tabletControls.pressNotification(value),
-      id,
-    );
   }
 
   /** Oldest first, since the app last started. */

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import type {
-  Certificate,
   EnrollmentCode,
   Inventory,
   Member,
@@ -9,8 +8,7 @@ import type {
   Policy,
 } from '@tabard/contract';
 import { createOrganisation } from '@tabard/server/src/organisations/createOrganisation';
-import { DAY_MS } from '@tabard/server/src/time';
-import { addCertificate } from '../../simulation/addCertificate';
+import { addMilliseconds, DAY_MS } from '@tabard/server/src/time';
 import { ApiClient, type InProcessServer } from '../../simulation/ApiClient';
 import { ApiDevice } from '../../simulation/ApiDevice';
 import type { PolicyRequest } from '../../simulation/PolicyRequest';
@@ -46,7 +44,6 @@ function generateAccount(displayName: string): TestAccount {
 export class TestOrganisation {
   private constructor(
     private readonly server: InProcessServer,
-    readonly name: string,
     readonly admin: TestAccount,
     readonly adminClient: ApiClient,
   ) {}
@@ -56,7 +53,7 @@ export class TestOrganisation {
     const admin = generateAccount('Test Admin');
     await createOrganisation(server.context, { name, timeZone: 'UTC', admin });
     const adminClient = await ApiClient.logIn(server, admin);
-    return new TestOrganisation(server, name, admin, adminClient);
+    return new TestOrganisation(server, admin, adminClient);
   }
 
   async createMember(
@@ -80,16 +77,12 @@ export class TestOrganisation {
     });
   }
 
-  createCertificate(name: string, expiresAt: Date): Promise<Certificate> {
-    return addCertificate(this.adminClient, { name, expiresAt, isCa: true });
-  }
-
   /** Default: one use, valid for 30 days. */
   createEnrollmentCode(
     overrides: Partial<NewEnrollmentCode> = {},
   ): Promise<EnrollmentCode> {
     return this.adminClient.post('/enrollment-codes', {
-      expires_at: new Date(Date.now() + 30 * DAY_MS),
+      expires_at: addMilliseconds(this.server.context.clock.now(), 30 * DAY_MS),
       max_uses: 1,
       ...overrides,
     });

@@ -15,7 +15,7 @@ interface TestFixtures {
   /** The app, freshly installed, in `page`. */
   tablet: Tablet;
   /** Opens another tablet in a new tab. */
-  openTablet(settings?: Partial<TabletSettings>): Promise<Tablet>;
+  openTablet(): Promise<Tablet>;
 }
 
 interface WorkerFixtures {
@@ -60,11 +60,8 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
     );
   },
   openTablet: async ({ context, server }, use) => {
-    await use(async settings =>
-      Tablet.open(await context.newPage(), {
-        defaultServerUrl: server.url,
-        ...settings,
-      }),
+    await use(async () =>
+      Tablet.open(await context.newPage(), { defaultServerUrl: server.url }),
     );
   },
 });

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { tabletControls } from '../tablet/controls';
+import { linkListener } from '../services/linkListener';
+import { foregroundApp } from '../tablet/foregroundApp';
 import { settingsStore } from '../tablet/settings';
-import { useStoreValue } from '../tablet/Store';
+import { useStoreState } from '../tablet/useStoreState';
 import { CodeForm } from './CodeForm';
 import { CheckboxField, ChoiceField, NumberField } from './fields';
 import { SystemActivity } from './SystemActivity';
@@ -13,7 +14,7 @@ function eraseTablet(): void {
 
 export function ControlPanel(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { platform } = useStoreValue(settingsStore);
+  const { platform } = useStoreState(settingsStore);
 
   if (!isOpen) {
     return (
@@ -63,13 +64,11 @@ export function ControlPanel(): ReactElement {
       <CodeForm
         label="Enrollment link"
         submitLabel="Open"
-        onSubmit={tabletControls.openLink}
+        onSubmit={url => linkListener.openUrl(url)}
       />
       <SystemActivity />
       <footer className="row">
-        <button onClick={tabletControls.foregroundApp}>
-          Return to the app
-        </button>
+        <button onClick={foregroundApp}>Return to the app</button>
         <button onClick={eraseTablet}>Erase tablet</button>
       </footer>
     </aside>

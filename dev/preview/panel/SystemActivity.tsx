@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { notificationStore, pressNotification } from '../services/notifier';
 import { handOffStore } from '../tablet/handOffs';
-import { useStoreValue } from '../tablet/Store';
+import { useStoreState } from '../tablet/useStoreState';
 
 export function SystemActivity(): ReactElement {
-  const notifications = useStoreValue(notificationStore);
-  const handOffs = useStoreValue(handOffStore);
+  const notifications = useStoreState(notificationStore);
+  const handOffs = useStoreState(handOffStore);
   return (
     <>
       <h3>Notifications</h3>
       {notifications.length === 0 && <small>None</small>}
-      {notifications.toReversed().map(({ id, title, body }) => (
+      {notifications.toReversed().map(notification => (
         <button
-          key={id}
+          key={notification.id}
           className="entry"
-          onClick={() => pressNotification(id)}
+          onClick={() => pressNotification(notification)}
         >
-          {title}
-          <small>{body}</small>
+          {notification.title}
+          <small>{notification.body}</small>
         </button>
       ))}
       <h3>Handed to the system</h3>

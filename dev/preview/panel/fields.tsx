@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { settingsStore, updateSettings } from '../tablet/settings';
-import { useStoreValue } from '../tablet/Store';
+import { useStoreState } from '../tablet/useStoreState';
 import type { TabletSettings } from '../tablet/TabletControls';
 
 /** The names of the settings whose type is `Value`. */
@@ -19,7 +19,7 @@ export function CheckboxField({
   name,
   label,
 }: FieldProps<boolean>): ReactElement {
-  const settings = useStoreValue(settingsStore);
+  const settings = useStoreState(settingsStore);
   return (
     <label className="row">
       {label}
@@ -33,7 +33,7 @@ export function CheckboxField({
 }
 
 export function NumberField({ name, label }: FieldProps<number>): ReactElement {
-  const settings = useStoreValue(settingsStore);
+  const settings = useStoreState(settingsStore);
   return (
     <label className="row">
       {label}
@@ -57,7 +57,7 @@ export function ChoiceField({
 }: FieldProps<string> & {
   optionLabels: Record<string, string>;
 }): ReactElement {
-  const settings = useStoreValue(settingsStore);
+  const settings = useStoreState(settingsStore);
   return (
     <div className="row" role="group" aria-label={label}>
       {label}

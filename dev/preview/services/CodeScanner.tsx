@@ -2,13 +2,13 @@ import type { CodeScannerProps } from '@tabard/mobile/src/services/CodeScanner';
 import { useEffect, type ReactElement } from 'react';
 import { CodeForm } from '../panel/CodeForm';
 import { settingsStore } from '../tablet/settings';
-import { useStoreValue } from '../tablet/Store';
+import { useStoreState } from '../tablet/useStoreState';
 
 export function CodeScanner({
   onCodeScanned,
   onUnavailable,
 }: CodeScannerProps): ReactElement {
-  const { isCameraAllowed } = useStoreValue(settingsStore);
+  const { isCameraAllowed } = useStoreState(settingsStore);
 
   useEffect(() => {
     if (!isCameraAllowed) {

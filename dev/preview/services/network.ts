@@ -17,8 +17,8 @@ export function blockRequestsInAirplaneMode(): void {
 export function createNetworkMonitor(): NetworkMonitor {
   const networkMonitor = new FakeNetworkMonitor();
   networkMonitor.setOnline(!getSettings().isAirplaneMode);
-  settingsStore.changes.subscribe(settings => {
-    const isOnline = !settings.isAirplaneMode;
+  settingsStore.subscribe(() => {
+    const isOnline = !getSettings().isAirplaneMode;
     if (isOnline !== networkMonitor.isOnline) {
       networkMonitor.setOnline(isOnline);
     }

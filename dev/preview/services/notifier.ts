@@ -3,18 +3,18 @@ import type {
   NotificationTarget,
   Notifier,
 } from '@tabard/mobile/src/services/Notifier';
-import { Emitter } from '../tablet/Emitter';
+import { createStore } from '@tabard/mobile/src/utils/createStore';
+import { Emitter } from '@tabard/mobile/test/fakes/Emitter';
 import { getSettings } from '../tablet/settings';
-import { Store } from '../tablet/Store';
 
-export const notificationStore = new Store<LocalNotification[]>([]);
+export const notificationStore = createStore<LocalNotification[]>([]);
 const presses = new Emitter<NotificationTarget>();
 const timersByNotificationId = new Map<string, number>();
 
 function cancelNotification(id: string): void {
   window.clearTimeout(timersByNotificationId.get(id));
-  notificationStore.setValue(
-    notificationStore.getValue().filter(notification => notification.id !== id),
+  notificationStore.setState(
+    notificationStore.getState().filter(notification => notification.id !== id),
   );
 }
 
@@ -23,19 +23,13 @@ async function showNotification(
 ): Promise<void> {
   cancelNotification(notification.id);
   if (getSettings().areNotificationsAllowed) {
-    notificationStore.setValue([...notificationStore.getValue(), notification]);
+    notificationStore.setState([...notificationStore.getState(), notification]);
   }
 }
 
-export function pressNotification(id: string): void {
-  const notification = notificationStore
-    .getValue()
-    .find(candidate => candidate.id === id);
-  if (!notification) {
-    throw new Error(`No notification with id ${id} is shown`);
-  }
+export function pressNotification({ id, target }: LocalNotification): void {
   cancelNotification(id);
-  presses.emit(notification.target);
+  presses.emit(target);
 }
 
 export const notifier: Notifier = {
@@ -50,7 +44,7 @@ export const notifier: Notifier = {
   },
   async cancelAllNotifications() {
     timersByNotificationId.forEach(timer => window.clearTimeout(timer));
-    notificationStore.setValue([]);
+    notificationStore.setState([]);
   },
   subscribeToPresses: presses.subscribe,
 };

@@ -1,5 +1,4 @@
 import type { DevicePlatform } from '@tabard/contract';
-import type { LocalNotification } from '@tabard/mobile/src/services/Notifier';
 import type { DialogResult } from '@tabard/mobile/src/services/PayloadInstaller';
 
 export interface TabletSettings {
@@ -26,13 +25,9 @@ export interface HandOff {
   detail?: string;
 }
 
-/** What the control panel and the browser tests can do to the simulated tablet. */
+/** The browser tests' interface to the simulated tablet. */
 export interface TabletControls {
   updateSettings(changes: Partial<TabletSettings>): void;
-  openLink(url: string): void;
-  foregroundApp(): void;
-  listNotifications(): LocalNotification[];
-  pressNotification(id: string): void;
   listHandOffs(): HandOff[];
 }
 

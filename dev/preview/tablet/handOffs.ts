@@ -1,8 +1,8 @@
-import { Store } from './Store';
+import { createStore } from '@tabard/mobile/src/utils/createStore';
 import type { HandOff } from './TabletControls';
 
-export const handOffStore = new Store<HandOff[]>([]);
+export const handOffStore = createStore<HandOff[]>([]);
 
 export function recordHandOff(title: string, detail?: string): void {
-  handOffStore.setValue([...handOffStore.getValue(), { title, detail }]);
+  handOffStore.setState([...handOffStore.getState(), { title, detail }]);
 }

@@ -1,4 +1,4 @@
-import { Store } from './Store';
+import { createStore } from '@tabard/mobile/src/utils/createStore';
 import type { TabletSettings } from './TabletControls';
 
 const STORAGE_KEY = 'tablet-settings';
@@ -19,16 +19,16 @@ const DEFAULT_SETTINGS: TabletSettings = {
   dialogResult: 'installed',
 };
 
-export const settingsStore = new Store(DEFAULT_SETTINGS);
+export const settingsStore = createStore(DEFAULT_SETTINGS);
 
 export function getSettings(): TabletSettings {
-  return settingsStore.getValue();
+  return settingsStore.getState();
 }
 
 export function updateSettings(changes: Partial<TabletSettings>): void {
   const settings = { ...getSettings(), ...changes };
   sessionStorage.setItem(STORAGE_KEY, JSON.stringify(settings));
-  settingsStore.setValue(settings);
+  settingsStore.setState(settings);
 }
 
 /** sessionStorage belongs to one tab and survives a reload, which makes each tab one tablet. */

@@ -10,7 +10,6 @@ import {
 } from '@tabard/contract';
 import { createApp } from '@tabard/server/src/app';
 import type { ServerContext } from '@tabard/server/src/context';
-import { systemClock } from '@tabard/server/src/time';
 import { openTemporaryContext } from '../../e2e/support/openTemporaryContext';
 import { TestOrganisation } from '../../e2e/support/TestOrganisation';
 import { getDemoEnrollmentCode } from '../../seed/getDemoEnrollmentCode';
@@ -18,11 +17,13 @@ import { TEST_ADMIN } from '../../seed/members';
 import { seedDatabaseOnce } from '../../seed/seedDatabaseOnce';
 import { ApiClient, type InProcessServer } from '../../simulation/ApiClient';
 
+const FIXED_CLOCK = { now: () => new Date('2026-03-20T12:00:00Z') };
+
 let server: InProcessServer;
 let dropDatabase: () => Promise<void>;
 
 async function openServer() {
-  const { context, database } = await openTemporaryContext(systemClock);
+  const { context, database } = await openTemporaryContext(FIXED_CLOCK);
   server = { context, app: await createApp(context) };
   dropDatabase = database.drop;
 }

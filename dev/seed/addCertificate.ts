@@ -1,6 +1,6 @@
 import type { Certificate } from '@tabard/contract';
 import { generateCertificatePem } from '@tabard/server/test/support/generateCertificatePem';
-import type { ApiClient } from './ApiClient';
+import type { ApiClient } from '../simulation/ApiClient';
 
 interface CertificateOptions {
   name: string;
