@@ -15,6 +15,7 @@ function listUnlinkedLibraries(platform) {
 
 assert.equal(project.android.applicationId, 'com.tabard.agent');
 assert.match(project.ios.xcodeProject.name, /^Tabard\./);
+// mobile/react-native.config.js excludes react-native-maps on Android, where it needs a Google API key.
 assert.deepEqual(listUnlinkedLibraries('android'), ['react-native-maps']);
 assert.deepEqual(listUnlinkedLibraries('ios'), []);
 console.log(`Autolinking: ${libraries.length} native libraries`);
