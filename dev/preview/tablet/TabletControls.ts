@@ -26,7 +26,7 @@ export interface HandOff {
 }
 
 /** The browser tests' interface to the simulated tablet. */
-export interface TabletControls {
+interface TabletControls {
   updateSettings(changes: Partial<TabletSettings>): void;
   listHandOffs(): HandOff[];
 }
