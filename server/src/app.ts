@@ -1,9 +1,5 @@
 import Fastify, { type FastifyBaseLogger } from 'fastify';
-import {
-  serializerCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod';
-import * as z from 'zod';
+import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerActionRoutes } from './actions/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAccessControl } from './auth/accessControl';
@@ -19,7 +15,7 @@ import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
 import { ignoreEmptyBody } from './http/ignoreEmptyBody';
-import { convertZodError } from './http/parseInput';
+import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { sendError } from './http/sendError';
 import { registerMemberRoutes } from './members/routes';
 import { registerMessageRoutes } from './messages/routes';
@@ -68,14 +64,8 @@ export async function createApp(
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => {
-    const compiledSchema = z.compile(schema);
-    return input => {
-      const { data, error } = compiledSchema.safeParse(input);
-      return error ? { error: convertZodError(error) } : { value: data };
-    };
-  });
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler(compileValidator);
+  app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
     throw createNotFoundError('Route');
