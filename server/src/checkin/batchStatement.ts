@@ -30,14 +30,17 @@ const VOLATILE_ASSIGNMENTS = sql.raw(
  * Selects the device of one `request` row when its token is valid, its report equals what is stored
  * and its acks leave no command open.
  * SKIP LOCKED keeps a batch from waiting for, or deadlocking with, another transaction.
+ * The session is a subquery, because a locking query would execute the view's unused joins.
  */
 function selectUnchangedDevice(now: Date): RawBuilder<unknown> {
   return sql`
     SELECT devices.id AS device_id, devices.sync_version
-    FROM session_details
-    JOIN devices ON devices.id = session_details.device_id
-    WHERE access_token_hash = decode(request.token_hash, 'hex')
-      AND NOT is_enrollment_closed AND NOT is_revoked AND access_expires_at > ${now}
+    FROM devices
+    WHERE devices.id = (
+        SELECT device_id FROM session_details
+        WHERE access_token_hash = decode(request.token_hash, 'hex')
+          AND NOT is_enrollment_closed AND NOT is_revoked AND access_expires_at > ${now}
+      )
       AND ${IS_INVENTORY_UNCHANGED}
       AND (request.location_permission IS NULL OR request.location_permission = devices.location_permission)
       AND (request.period_start IS NULL OR (request.home_mb, request.roaming_mb) = (

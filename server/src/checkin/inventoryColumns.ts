@@ -24,5 +24,6 @@ export function getInventoryColumns({
   name,
   ...otherFields
 }: Inventory): InventoryColumns {
-  return { ...otherFields, reported_name: name };
+  // A property after a leading spread would make V8 allocate a hidden class for every check-in.
+  return { reported_name: name, ...otherFields };
 }
