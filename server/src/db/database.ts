@@ -17,6 +17,8 @@ import type { MonitoringTables } from './tables/monitoring';
 import type { PolicyTables } from './tables/policies';
 
 export const POOL_SIZE = 16;
+// JIT compilation takes longer than it saves, and a fleet-wide sort spills to disk at the default 4 MB.
+const SESSION_SETTINGS = "SET jit = off; SET work_mem = '32MB'";
 
 export type Tables = AccountTables &
   DeviceTables &
@@ -54,6 +56,7 @@ export async function connectPool(
     application_name: 'tabard',
     max: POOL_SIZE,
     types: createTypeParsers(),
+    onConnect: client => client.query(SESSION_SETTINGS),
   });
   // A lost connection emits `error` on its client and, when idle, on the pool. Unhandled, either ends the process.
   pool.on('error', error =>
