@@ -24,7 +24,7 @@ function findSecrets(text, secrets) {
 }
 
 /** Calls every route, and sends the secrets in requests that are refused too. */
-async function createUsedServer() {
+async function createServerAndCallRoutes() {
   const server = await createServerWithRecords();
   const { records, adminClient, anonymousClient } = server;
   const { pathname, search, searchParams } = records.downloadUrl;
@@ -59,7 +59,7 @@ async function createUsedServer() {
 }
 
 it('keeps every secret out of a database dump', async () => {
-  const { environment, secrets } = await createUsedServer();
+  const { environment, secrets } = await createServerAndCallRoutes();
 
   const dump = await dumpDatabase(environment.DATABASE_URL);
 
@@ -68,7 +68,7 @@ it('keeps every secret out of a database dump', async () => {
 });
 
 it('keeps every secret out of the log', async () => {
-  const { logLines, secrets } = await createUsedServer();
+  const { logLines, secrets } = await createServerAndCallRoutes();
 
   const log = logLines.join('');
 
@@ -90,7 +90,7 @@ it('keeps the failing row of a database error out of the log', async () => {
 });
 
 it('returns Wi-Fi and VPN secrets only inside payload files', async () => {
-  const { responseTexts } = await createUsedServer();
+  const { responseTexts } = await createServerAndCallRoutes();
 
   const routesWithSecrets = ROUTES.filter(
     route => findSecrets(responseTexts[route], POLICY_SECRETS).length > 0,

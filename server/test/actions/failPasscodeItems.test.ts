@@ -1,9 +1,7 @@
 import { expect, it } from 'vitest';
+import { listEventsOfType } from '../support/consoleQueries';
 import { installActionItem } from '../support/policies';
-import {
-  createPolicyScenario,
-  listEventsOfType,
-} from '../support/policyScenario';
+import { createPolicyScenario } from '../support/policyScenario';
 
 function createScenarioWithoutPasscode() {
   return createPolicyScenario(

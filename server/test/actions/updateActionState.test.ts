@@ -1,16 +1,13 @@
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
+import { getDeviceDetail, listEventsOfType } from '../support/consoleQueries';
 import { createEnrolledDevice } from '../support/devices';
 import {
   editPolicy,
   installActionItem,
   setActionState,
 } from '../support/policies';
-import {
-  createPolicyScenario,
-  getDeviceDetail,
-  listEventsOfType,
-} from '../support/policyScenario';
+import { createPolicyScenario } from '../support/policyScenario';
 
 function postState(device, item, state) {
   return device.client.post(`/actions/${item.id}/state`, { state });

@@ -1,11 +1,8 @@
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
 import { createAdminClient, createMemberClient } from '../support/accounts';
-import {
-  createServerWithDataLimit,
-  enterUsage,
-  listAlerts,
-} from '../support/usage';
+import { listAlerts } from '../support/consoleQueries';
+import { createServerWithDataLimit, enterUsage } from '../support/usage';
 
 /** The roaming alert is the newer of the two. */
 async function createServerWithTwoAlerts() {

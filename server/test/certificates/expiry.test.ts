@@ -5,16 +5,14 @@ import {
 } from '../../src/certificates/jobs';
 import { addMilliseconds, DAY_MS } from '../../src/time';
 import { createCertificate } from '../support/certificates';
+import { getDeviceDetail, listAlerts } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
 import {
   editPolicy,
   installActionItem,
   setActionState,
 } from '../support/policies';
-import {
-  createCertificateScenario,
-  getDeviceDetail,
-} from '../support/policyScenario';
+import { createCertificateScenario } from '../support/policyScenario';
 
 it('does not offer a certificate that has already expired', async () => {
   const { device } = await createCertificateScenario(-DAY_MS);
@@ -117,7 +115,7 @@ describe('alertExpiringCertificates', () => {
     await alertExpiringCertificates(context);
     await alertExpiringCertificates(context);
 
-    expect((await adminClient.get('/alerts')).data.items).toMatchObject([
+    expect(await listAlerts(adminClient)).toMatchObject([
       { type: 'certificate_expiring', certificate_id: certificate.id },
     ]);
   });
@@ -129,7 +127,7 @@ describe('alertExpiringCertificates', () => {
 
     await alertExpiringCertificates(context);
 
-    expect((await adminClient.get('/alerts')).data.items).toEqual([]);
+    expect(await listAlerts(adminClient)).toEqual([]);
   });
 
   it("names the expiry date in the organisation's time zone", async () => {
@@ -141,7 +139,7 @@ describe('alertExpiringCertificates', () => {
 
     await alertExpiringCertificates(context);
 
-    const [alert] = (await adminClient.get('/alerts')).data.items;
+    const [alert] = await listAlerts(adminClient);
     expect(alert.body).toContain("'Company CA' expires on 31 March 2030");
   });
 });

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
 import { listCommands, sendCommand } from '../support/commands';
+import { listEvents } from '../support/consoleQueries';
 import { createServerWithDevice } from '../support/devices';
 import { assignPolicy, createPolicy } from '../support/policies';
 
@@ -60,8 +61,8 @@ it('records the changes of tracked fields only', async () => {
     inventory: { ...device.inventory, os_version: '18.2', battery_pct: 5 },
   });
 
-  const events = await adminClient.get(`/devices/${device.id}/events`);
-  expect(events.data.items).toMatchObject([
+  const events = await listEvents(adminClient, device.id);
+  expect(events).toMatchObject([
     { field: 'os_version', old_value: '18.1', new_value: '18.2', actor: null },
     { type: 'enrolled' },
   ]);

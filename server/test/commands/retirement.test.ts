@@ -2,16 +2,14 @@ import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../../src/time';
 import { createSignedInClient } from '../support/accounts';
 import { deliverCommand, listCommands, sendCommand } from '../support/commands';
+import { getDeviceDetail, listEvents } from '../support/consoleQueries';
 import {
   createEnrolledDevice,
   createServerWithDevice,
 } from '../support/devices';
+import { sendMessage } from '../support/messages';
 import { assignPolicy, createPolicy } from '../support/policies';
 import { getData } from '../support/TestClient';
-
-function getDetail(adminClient, device) {
-  return getData(adminClient.get(`/devices/${device.id}`));
-}
 
 function deactivateAssignedUser(adminClient, device) {
   return getData(
@@ -27,7 +25,9 @@ describe('a retire command', () => {
 
     await sendCommand(adminClient, device, 'retire');
 
-    expect((await getDetail(adminClient, device)).status).toBe('enrolled');
+    expect((await getDeviceDetail(adminClient, device.id)).status).toBe(
+      'enrolled',
+    );
   });
 
   it('is queued once when it is sent twice', async () => {
@@ -69,11 +69,7 @@ describe('a retire command', () => {
 
   it('leaves a queued message undelivered', async () => {
     const { adminClient, device } = await createServerWithDevice();
-    await adminClient.post('/messages', {
-      title: 'Rota',
-      body: 'Updated',
-      filter: {},
-    });
+    await sendMessage(adminClient);
 
     await deliverCommand(adminClient, device, 'retire');
 
@@ -97,7 +93,7 @@ describe('a retire command', () => {
 
     await deliverCommand(adminClient, device, 'retire');
 
-    expect(await getDetail(adminClient, device)).toMatchObject({
+    expect(await getDeviceDetail(adminClient, device.id)).toMatchObject({
       compliance_reasons: [],
       action_items: [],
     });
@@ -109,8 +105,8 @@ describe('a retire command', () => {
 
     await deliverCommand(adminClient, device, 'retire');
 
-    const events = await adminClient.get(`/devices/${device.id}/events`);
-    expect(events.data.items[0]).toMatchObject({
+    const events = await listEvents(adminClient, device.id);
+    expect(events[0]).toMatchObject({
       old_value: 'retire_requested',
       new_value: 'retired',
       actor: { user_id: adminClient.account.user_id },
@@ -131,7 +127,9 @@ describe('retiring without a check-in', () => {
       delivered_at: null,
       result: { is_forced: true },
     });
-    expect((await getDetail(adminClient, device)).status).toBe('retired');
+    expect((await getDeviceDetail(adminClient, device.id)).status).toBe(
+      'retired',
+    );
   });
 
   it("turns a deactivated member's 401 into 410", async () => {

@@ -4,6 +4,7 @@ import { cancelExpiredItems } from '../../src/certificates/jobs';
 import { markOverdueDevices } from '../../src/compliance/jobs';
 import { addMilliseconds, HOUR_MS } from '../../src/time';
 import { createCertificate } from '../support/certificates';
+import { getDeviceDetail } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
 import {
@@ -14,7 +15,6 @@ import {
   setActionState,
   unassignPolicy,
 } from '../support/policies';
-import { getDeviceDetail } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
 import { ComplianceModel } from './ComplianceModel';
 

@@ -1,12 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { markOverdueDevices } from '../../src/compliance/jobs';
 import { DAY_MS, MINUTE_MS } from '../../src/time';
+import { forceRetireDevice } from '../support/commands';
+import { getDeviceDetail } from '../support/consoleQueries';
 import { installActionItem, MAIL, setActionState } from '../support/policies';
-import {
-  createPolicyScenario,
-  forceRetireDevice,
-  getDeviceDetail,
-} from '../support/policyScenario';
+import { createPolicyScenario } from '../support/policyScenario';
 
 it.each(['pending', 'downloaded', 'awaiting_confirmation'])(
   'is Pending while an item is %s',

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { recordComplianceSnapshots } from '../../src/devices/complianceTrend';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { getData } from '../support/TestClient';
 import {
@@ -7,7 +8,6 @@ import {
   createNamedDevice,
   createNoncompliantDevice,
   createPendingDevice,
-  retireDevice,
 } from './fixtures';
 
 // 23:30 on 31 March in Chicago.
@@ -64,7 +64,7 @@ it('keeps the last snapshot of a day', async () => {
   const { adminClient, context } = await createTestServer();
   const device = await createNamedDevice(adminClient, 'Tablet');
   await recordComplianceSnapshots(context);
-  await retireDevice(adminClient, device);
+  await forceRetireDevice(adminClient, device.id);
   await recordComplianceSnapshots(context);
   await advanceDays(adminClient, 1);
 

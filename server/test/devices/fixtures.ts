@@ -47,16 +47,6 @@ export async function createDeviceWithCertificate(
   return createNamedDevice(adminClient, name, { policyIds: [policy.id] });
 }
 
-export function retireDevice(adminClient, device) {
-  return getData(
-    adminClient.post('/commands', {
-      type: 'retire',
-      device_ids: [device.id],
-      force: true,
-    }),
-  );
-}
-
 /** Also refreshes the admin's access token, which the jump may have expired. */
 export async function setTime(adminClient, isoTime) {
   adminClient.server.clock.setTime(isoTime);

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createAdminClient } from '../support/accounts';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import {
   advanceDays,
@@ -7,7 +8,6 @@ import {
   createNamedDevice,
   createNoncompliantDevice,
   listDeviceNames,
-  retireDevice,
 } from './fixtures';
 
 async function createMixedFleet(adminClient) {
@@ -21,10 +21,8 @@ async function createMixedFleet(adminClient) {
   await createDeviceWithCertificate(adminClient, 'Two pending items', 20);
   const failedDevice = await createNoncompliantDevice(adminClient, 'Failed');
   await failedDevice.client.post('/unenroll-request');
-  await retireDevice(
-    adminClient,
-    await createNoncompliantDevice(adminClient, 'Retired'),
-  );
+  const retiredDevice = await createNoncompliantDevice(adminClient, 'Retired');
+  await forceRetireDevice(adminClient, retiredDevice.id);
   await createNoncompliantDevice(
     await createAdminClient(adminClient.server),
     'Foreign',

@@ -3,7 +3,7 @@ import { createTestServer } from '../support/createTestServer';
 import { getData } from '../support/TestClient';
 import { createNamedDevice } from './fixtures';
 
-function listEvents(adminClient, device, query) {
+function getEventPage(adminClient, device, query) {
   return getData(adminClient.get(`/devices/${device.id}/events`, query));
 }
 
@@ -12,7 +12,7 @@ it("records an admin's edit with its old value, new value and actor", async () =
   const device = await createNamedDevice(adminClient, 'iPad');
   await adminClient.patch(`/devices/${device.id}`, { name: 'Dock 1' });
 
-  const { items } = await listEvents(adminClient, device);
+  const { items } = await getEventPage(adminClient, device);
 
   expect(items[0]).toMatchObject({
     type: 'field_changed',
@@ -31,7 +31,7 @@ it('records a reported change as text, without an actor', async () => {
     inventory: { ...device.inventory, is_passcode_set: false },
   });
 
-  const { items } = await listEvents(adminClient, device);
+  const { items } = await getEventPage(adminClient, device);
 
   expect(items[0]).toMatchObject({
     field: 'is_passcode_set',
@@ -46,7 +46,7 @@ it('records nothing for an edit that changes nothing', async () => {
   const device = await createNamedDevice(adminClient, 'iPad');
   await adminClient.patch(`/devices/${device.id}`, { name: 'iPad', notes: '' });
 
-  const { items } = await listEvents(adminClient, device);
+  const { items } = await getEventPage(adminClient, device);
 
   expect(items.map(event => event.type)).toEqual(['enrolled']);
 });
@@ -58,8 +58,8 @@ it('pages from the newest event to the oldest', async () => {
     await adminClient.patch(`/devices/${device.id}`, { notes });
   }
 
-  const firstPage = await listEvents(adminClient, device, { limit: 2 });
-  const secondPage = await listEvents(adminClient, device, {
+  const firstPage = await getEventPage(adminClient, device, { limit: 2 });
+  const secondPage = await getEventPage(adminClient, device, {
     cursor: firstPage.next_cursor,
   });
 

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createPolicy } from '../support/policies';
 import {
@@ -7,7 +8,6 @@ import {
   createNoncompliantDevice,
   createPendingDevice,
   listDeviceNames,
-  retireDevice,
 } from './fixtures';
 
 it.each([
@@ -56,10 +56,8 @@ it.each([
   await createNamedDevice(adminClient, 'Enrolled');
   const requestingDevice = await createNamedDevice(adminClient, 'Requested');
   await requestingDevice.client.post('/unenroll-request');
-  await retireDevice(
-    adminClient,
-    await createNamedDevice(adminClient, 'Retired'),
-  );
+  const retiredDevice = await createNamedDevice(adminClient, 'Retired');
+  await forceRetireDevice(adminClient, retiredDevice.id);
 
   expect(await listDeviceNames(adminClient, filter)).toEqual(expectedNames);
 });

@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createPolicy } from '../support/policies';
 import { getData } from '../support/TestClient';
@@ -7,7 +8,6 @@ import {
   createDeviceWithCertificate,
   createNamedDevice,
   listDeviceNames,
-  retireDevice,
 } from './fixtures';
 
 async function getWarnings(adminClient, device) {
@@ -101,7 +101,7 @@ it('has no warning for a retired device', async () => {
     inventory: { storage_free_mb: 1 },
   });
 
-  await retireDevice(adminClient, device);
+  await forceRetireDevice(adminClient, device.id);
 
   expect(await getWarnings(adminClient, device)).toEqual([]);
 });

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import {
   createEnrolledDevice,
   createServerWithDevice,
 } from '../support/devices';
-import { forceRetireDevice } from '../support/policyScenario';
 
 it('returns 204 without a token for the open enrollment of a signed-out tablet', async () => {
   const { anonymousClient, device } = await createServerWithDevice();

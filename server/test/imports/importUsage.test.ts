@@ -2,8 +2,10 @@ import { expect, it } from 'vitest';
 import { importUsage } from '../../src/imports/importUsage';
 import { MINUTE_MS } from '../../src/time';
 import { createAdminClient } from '../support/accounts';
+import { forceRetireDevice } from '../support/commands';
+import { listAlerts } from '../support/consoleQueries';
 import { createEnrolledDevice } from '../support/devices';
-import { createServerWithDataLimit, listAlerts } from '../support/usage';
+import { createServerWithDataLimit } from '../support/usage';
 import { createImportRequest } from './createImportRequest';
 
 const HEADER = 'Serial Number,Home (MB),Roaming (MB)';
@@ -120,11 +122,7 @@ it("does not match another organisation's device", async () => {
 
 it('reports a retired device', async () => {
   const { adminClient, device } = await createServerWithDataLimit();
-  await adminClient.post('/commands', {
-    type: 'retire',
-    device_ids: [device.id],
-    force: true,
-  });
+  await forceRetireDevice(adminClient, device.id);
 
   const result = runImport(adminClient, [HEADER, `${device.serial},850,0`]);
 

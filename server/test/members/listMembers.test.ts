@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createAdminClient, createMemberClient } from '../support/accounts';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
 
@@ -73,11 +74,7 @@ it('counts the devices that are not retired', async () => {
   const { id } = await createEnrolledDevice(adminClient, {
     memberClient: adminClient,
   });
-  await adminClient.post('/commands', {
-    type: 'retire',
-    device_ids: [id],
-    force: true,
-  });
+  await forceRetireDevice(adminClient, id);
 
   const response = await adminClient.get('/members');
 

@@ -5,7 +5,7 @@ import {
   createServerWithMessage,
   listSentMessages,
   sendMessage,
-} from './messageFixtures';
+} from '../support/messages';
 
 it('lists the newest message first', async () => {
   const { adminClient, device, message } = await createServerWithMessage();

@@ -5,7 +5,7 @@ import {
   createServerWithMessage,
   listSentMessages,
   sendMessage,
-} from './messageFixtures';
+} from '../support/messages';
 
 it('counts the delivered and read recipients of each message', async () => {
   const { adminClient, device } = await createServerWithMessage();

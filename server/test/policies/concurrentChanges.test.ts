@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
 import { createPolicy, editPolicy, MAIL, WIFI } from '../support/policies';
-import {
-  createPolicyScenario,
-  forceRetireDevice,
-} from '../support/policyScenario';
+import { createPolicyScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
 import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 

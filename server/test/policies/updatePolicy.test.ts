@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createCertificate } from '../support/certificates';
+import { getDeviceDetail } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
 import {
   assignPolicy,
@@ -13,7 +14,6 @@ import {
 import {
   createCertificateScenario,
   createPolicyScenario,
-  getDeviceDetail,
 } from '../support/policyScenario';
 
 it.each([

@@ -27,3 +27,7 @@ export async function deliverCommand(adminClient, device, type) {
   await device.checkIn();
   return command;
 }
+
+export function forceRetireDevice(adminClient, deviceId) {
+  return sendCommand(adminClient, { id: deviceId }, 'retire', { force: true });
+}

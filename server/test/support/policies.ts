@@ -59,3 +59,10 @@ export async function installActionItem(device, itemId) {
   await setActionState(device, itemId, 'awaiting_confirmation');
   return setActionState(device, itemId, 'installed');
 }
+
+export async function createDownloadUrl({ device, item }) {
+  const { url } = await getData(
+    device.client.post(`/payloads/${item.payload.id}/download-url`),
+  );
+  return url;
+}

@@ -3,7 +3,6 @@ import { createCertificate } from './certificates';
 import { createTestServer } from './createTestServer';
 import { createEnrolledDevice } from './devices';
 import { createPolicy } from './policies';
-import { getData } from './TestClient';
 
 async function enrollWithPolicy(server, policyFields, inventory) {
   const { adminClient } = server;
@@ -29,27 +28,4 @@ export async function createCertificateScenario(lifetimeMs = DAY_MS) {
   });
   const policyFields = { wifi: null, cert_ids: [certificate.id] };
   return { ...(await enrollWithPolicy(server, policyFields, {})), certificate };
-}
-
-/** Reads the device as the console does, which unlike a check-in changes nothing. */
-export async function getDeviceDetail(adminClient, deviceId) {
-  await adminClient.refreshTokens();
-  return getData(adminClient.get(`/devices/${deviceId}`));
-}
-
-export async function listEventsOfType(adminClient, deviceId, type) {
-  const { items } = await getData(
-    adminClient.get(`/devices/${deviceId}/events`),
-  );
-  return items.filter(event => event.type === type);
-}
-
-export function forceRetireDevice(adminClient, deviceId) {
-  return getData(
-    adminClient.post('/commands', {
-      type: 'retire',
-      device_ids: [deviceId],
-      force: true,
-    }),
-  );
 }

@@ -1,13 +1,13 @@
 import { HOUR_MS } from '../../src/time';
 import { createAdminClient, generateCredentials } from './accounts';
 import { createCertificate } from './certificates';
-import { deliverCommand, sendCommand } from './commands';
+import { deliverCommand, forceRetireDevice, sendCommand } from './commands';
+import { listAlerts } from './consoleQueries';
 import { createTestServer } from './createTestServer';
 import { createEnrolledDevice, createEnrollmentCode } from './devices';
-import { createPolicy, VPN } from './policies';
-import { forceRetireDevice } from './policyScenario';
+import { sendMessage } from './messages';
+import { createDownloadUrl, createPolicy, VPN } from './policies';
 import { getData, TestClient } from './TestClient';
-import { listAlerts } from './usage';
 
 /** Gives the admin's organisation one record of each kind that a request can name. */
 export async function createRecords(adminClient) {
@@ -44,20 +44,8 @@ export async function createRecords(adminClient) {
     certificate: await createCertificate(adminClient),
     code: (await createEnrollmentCode(adminClient, { max_uses: 10_000 })).code,
     queuedCommand: await sendCommand(adminClient, device, 'inventory'),
-    message: await getData(
-      adminClient.post('/messages', {
-        title: 'Stocktake',
-        body: 'Friday',
-        device_ids: [device.id],
-      }),
-    ),
-    downloadUrl: new URL(
-      (
-        await getData(
-          device.client.post(`/payloads/${item.payload.id}/download-url`),
-        )
-      ).url,
-    ),
+    message: await sendMessage(adminClient, { device_ids: [device.id] }),
+    downloadUrl: new URL(await createDownloadUrl({ device, item })),
   };
 }
 

@@ -31,7 +31,3 @@ export function enterUsage(adminClient, device, totals) {
     }),
   );
 }
-
-export async function listAlerts(adminClient) {
-  return (await getData(adminClient.get('/alerts'))).items;
-}

@@ -1,10 +1,7 @@
 import { expect, it } from 'vitest';
+import { listAlerts } from '../support/consoleQueries';
 import { assignPolicy, createPolicy } from '../support/policies';
-import {
-  createServerWithDataLimit,
-  enterUsage,
-  listAlerts,
-} from '../support/usage';
+import { createServerWithDataLimit, enterUsage } from '../support/usage';
 
 it.each([
   [999, 1000, 0],

@@ -60,14 +60,17 @@ it.each([
   '2027-03-22T05:01:00Z',
   '2027-03-23T05:00:00Z',
   '2027-04-01T05:00:00Z',
-])('does not announce the same period again at %s', async isoTime => {
-  const server = await createServerWithDataLimit(PERIOD_OPTIONS);
-  await runJobAt(server, NEXT_PERIOD_START);
+])(
+  'does not increment sync_version again for the same period at %s',
+  async isoTime => {
+    const server = await createServerWithDataLimit(PERIOD_OPTIONS);
+    await runJobAt(server, NEXT_PERIOD_START);
 
-  const isIncremented = await runJobAt(server, isoTime);
+    const isIncremented = await runJobAt(server, isoTime);
 
-  expect(isIncremented).toBe(false);
-});
+    expect(isIncremented).toBe(false);
+  },
+);
 
 it.each([
   [NEXT_PERIOD_START, false],

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createMemberClient } from '../../support/accounts';
+import { forceRetireDevice } from '../../support/commands';
 import { createTestServer } from '../../support/createTestServer';
 import {
   assignPolicy,
@@ -11,7 +12,6 @@ import {
   createNoncompliantDevice,
   createPendingDevice,
   exportRecords,
-  retireDevice,
   setTime,
 } from '../fixtures';
 
@@ -126,7 +126,7 @@ it('includes a device that was retired since', async () => {
   const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
   const device = await createNamedDevice(adminClient, 'Tablet');
   await setTime(adminClient, APRIL_TIME);
-  await retireDevice(adminClient, device);
+  await forceRetireDevice(adminClient, device.id);
 
   expect(await exportEndOfMarch(adminClient)).toMatchObject([
     { Status: 'Enrolled' },
@@ -136,7 +136,7 @@ it('includes a device that was retired since', async () => {
 it('treats a device as retired when it enrolled again only later', async () => {
   const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
   const device = await createNamedDevice(adminClient, 'Tablet');
-  await retireDevice(adminClient, device);
+  await forceRetireDevice(adminClient, device.id);
   await setTime(adminClient, APRIL_TIME);
   await reassignDevice(adminClient, device, 'Next User');
 

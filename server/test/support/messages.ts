@@ -1,6 +1,6 @@
-import { createTestServer } from '../support/createTestServer';
-import { createEnrolledDevice } from '../support/devices';
-import { getData } from '../support/TestClient';
+import { createTestServer } from './createTestServer';
+import { createEnrolledDevice } from './devices';
+import { getData } from './TestClient';
 
 export const MESSAGE_TEXT = { title: 'Fire drill', body: 'Meet in the yard.' };
 

@@ -1,0 +1,24 @@
+import { getData } from './TestClient';
+
+/** Reads the device as the console does, which unlike a check-in changes nothing. */
+export async function getDeviceDetail(adminClient, deviceId) {
+  await adminClient.refreshTokens();
+  return getData(adminClient.get(`/devices/${deviceId}`));
+}
+
+/** Newest first. */
+export async function listEvents(adminClient, deviceId, query) {
+  const page = await getData(
+    adminClient.get(`/devices/${deviceId}/events`, query),
+  );
+  return page.items;
+}
+
+export async function listEventsOfType(adminClient, deviceId, type) {
+  const events = await listEvents(adminClient, deviceId);
+  return events.filter(event => event.type === type);
+}
+
+export async function listAlerts(adminClient) {
+  return (await getData(adminClient.get('/alerts'))).items;
+}
