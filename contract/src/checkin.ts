@@ -15,7 +15,7 @@ import { assignedPolicySchema } from './policies';
 import { usageReportSchema, usageSchema } from './usage';
 
 export const MAX_CHECKIN_BATCH_SIZE = 1000;
-export const MAX_COMMAND_FAILURE_LENGTH = 500;
+const MAX_COMMAND_FAILURE_LENGTH = 500;
 
 /** Invalid entries are dropped one by one, so that they cannot block the valid ones. */
 function buildBatchSchema<Entry>(

@@ -1,6 +1,6 @@
 import type { AssignedPolicy } from './policies';
 
-export interface EffectiveSetting {
+interface EffectiveSetting {
   value: number;
   policyName: string;
 }

@@ -55,7 +55,7 @@ export async function createServerWithRecords() {
 }
 
 /** The admin is signed in on an enrolled tablet, so that agent routes get as far as looking up the record. */
-export async function createForeignAdminClient(server) {
+async function createForeignAdminClient(server) {
   const adminClient = await createAdminClient(server);
   const { client } = await createEnrolledDevice(adminClient, {
     memberClient: adminClient,
