@@ -1,11 +1,9 @@
 import { exitWithError, OperatorError } from '@tabard/server/src/OperatorError';
 import axios from 'axios';
+import { API_PROXY_PATH, createApiProxy } from './stack/createApiProxy';
 import { createPreviewConfig } from './stack/createPreviewConfig';
 import { DEFAULT_PORTS, formatLoopbackUrl, resolvePort } from './stack/ports';
 import { servePreview } from './stack/servePreview';
-
-// The production server sends no CORS headers, so the browser reaches it through the preview's origin.
-const PROXY_PATH = '/api';
 
 async function assertServerHealthy(serverUrl: string): Promise<void> {
   await axios.get('/health', { baseURL: serverUrl }).catch((error: Error) => {
@@ -22,15 +20,9 @@ async function main(): Promise<void> {
   await assertServerHealthy(serverUrl);
   const previewPort = await resolvePort('PREVIEW_PORT', DEFAULT_PORTS.preview);
   const previewUrl = formatLoopbackUrl(previewPort);
-  const proxy = {
-    [PROXY_PATH]: {
-      target: serverUrl,
-      changeOrigin: true,
-      rewrite: (path: string) => path.slice(PROXY_PATH.length),
-    },
-  };
+  const proxy = createApiProxy(serverUrl);
   await servePreview(
-    { ...createPreviewConfig(previewUrl + PROXY_PATH), server: { proxy } },
+    { ...createPreviewConfig(previewUrl + API_PROXY_PATH), server: { proxy } },
     previewPort,
   );
   console.log(

@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { build, mergeConfig, preview } from 'vite';
+import { build, mergeConfig, preview, type InlineConfig } from 'vite';
 import { createPreviewConfig } from './createPreviewConfig';
 import { formatLoopbackUrl, LOOPBACK_HOST, probePort } from './ports';
 
@@ -11,11 +11,14 @@ export interface ServedPreview {
 }
 
 /** Builds the preview into a temporary directory and serves it on a free port. It has no default server. */
-export async function servePreviewBuild(): Promise<ServedPreview> {
-  // Vite bundles React's development build, which reports warnings, only with this value.
-  process.env.NODE_ENV = 'development';
+export async function servePreviewBuild(
+  overrides: InlineConfig = {},
+): Promise<ServedPreview> {
+  // NODE_ENV selects React's build, and only the development build reports warnings.
+  process.env.NODE_ENV = overrides.mode ?? 'development';
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'tabard-preview-'));
   const config = mergeConfig(createPreviewConfig(), {
+    ...overrides,
     build: {
       outDir: outputDirectory,
       emptyOutDir: true,
