@@ -42,8 +42,8 @@ export function listManualSettings(content: PayloadContent): ManualSetting[] {
           : [{ label: 'IPSec identifier', value: content.local_identifier }]),
         {
           label: 'Pre-shared key',
-          value: content.shared_secret ?? '',
-          isSecret: true,
+          value: content.shared_secret ?? 'Ask your IT administrator',
+          isSecret: content.shared_secret !== null,
         },
       ];
     default:
