@@ -5,9 +5,9 @@ import {
   useSyncStatus,
 } from '../../src/hooks/agentHooks';
 import { useIsOnline } from '../../src/hooks/useIsOnline';
+import { actAndFlush } from '../support/actAndFlush';
 import { buildInboxMessage } from '../support/builders';
 import { createTablet } from '../support/createTablet';
-import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { ApiError, createNetworkError } from '../../src/api/ApiError';
+import { actAndFlush } from '../support/actAndFlush';
 import { fillField, pressButton } from '../support/interactions';
-import { actAndFlush } from '../support/renderOnTablet';
 import { renderExampleForm } from './renderExampleForm';
 
 jest.useFakeTimers();

@@ -1,7 +1,7 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { useEnrollmentLinks } from '../../src/hooks/useEnrollmentLinks';
+import { actAndFlush } from '../support/actAndFlush';
 import { createTablet } from '../support/createTablet';
-import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
 jest.useFakeTimers();

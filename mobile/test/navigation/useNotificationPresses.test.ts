@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../support/actAndFlush';
 import { buildInboxMessage } from '../support/builders';
 import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-import { actAndFlush } from '../support/renderOnTablet';
 
 jest.useFakeTimers();
 

@@ -1,8 +1,8 @@
+import { actAndFlush } from '../support/actAndFlush';
 import { setAppState } from '../support/appState';
 import { buildAlert } from '../support/builders';
 import { createTablet } from '../support/createTablet';
 import { MINUTE_MS } from '../support/durations';
-import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
 beforeEach(() => jest.useFakeTimers());

@@ -98,6 +98,14 @@ describe('IPSec', () => {
     );
   });
 
+  it('refers to the administrator when the policy has no key', async () => {
+    await openItem(
+      await createAndroidTablet({ ...profile, shared_secret: null }),
+    );
+
+    expect(screen.getByText('Ask your IT administrator')).toBeOnTheScreen();
+  });
+
   it("links to the system's VPN settings", async () => {
     const { services } = await openItem(await createAndroidTablet(profile));
 

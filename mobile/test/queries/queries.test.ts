@@ -3,11 +3,11 @@ import { deletePolicy, listPolicies } from '../../src/api/policies';
 import { useApi } from '../../src/context/SessionContext';
 import { queryKeys } from '../../src/queries/queryKeys';
 import { usePagedList } from '../../src/queries/usePagedList';
+import { actAndFlush } from '../support/actAndFlush';
 import { setAppState } from '../support/appState';
 import { generateId } from '../support/builders';
 import { buildPage, buildPolicy } from '../support/consoleBuilders';
 import { createTablet } from '../support/createTablet';
-import { actAndFlush } from '../support/renderOnTablet';
 import { renderSessionHook } from '../support/renderSessionHook';
 
 function usePolicies() {

@@ -1,7 +1,7 @@
 import { listPolicies } from '../../src/api/policies';
 import { useSession } from '../../src/context/SessionContext';
 import { buildErrorResponse, NOT_FOUND } from '../fakes/standIn/http';
-import { actAndFlush } from '../support/renderOnTablet';
+import { actAndFlush } from '../support/actAndFlush';
 import { renderSessionHook } from '../support/renderSessionHook';
 import { returnToApp } from '../support/returnToApp';
 

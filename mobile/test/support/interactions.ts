@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { actAndFlush } from './renderOnTablet';
+import { actAndFlush } from './actAndFlush';
 
 export const PHONE_WINDOW = { width: 390, height: 844 };
 export const LANDSCAPE_TABLET_WINDOW = { width: 1180, height: 820 };

@@ -1,19 +1,11 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
+import { actAndFlush } from './actAndFlush';
 import {
   getOrCreateTablet,
   type Tablet,
   type TabletOptions,
 } from './createTablet';
-import { flushPromises } from './flushPromises';
-
-/** Runs `action`, then waits for the requests and renders that it causes. */
-export async function actAndFlush(action?: () => unknown) {
-  await act(async () => {
-    await action?.();
-    await flushPromises();
-  });
-}
 
 /** Resolves once the session is restored and the first requests are answered. */
 export async function renderOnTablet(

@@ -1,5 +1,5 @@
+import { actAndFlush } from './actAndFlush';
 import { setAppState } from './appState';
-import { actAndFlush } from './renderOnTablet';
 
 /** Moves the app to the background and back, which starts a check-in. */
 export function returnToApp() {

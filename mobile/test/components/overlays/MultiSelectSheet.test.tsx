@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { MultiSelectSheet } from '../../../src/components/overlays/MultiSelectSheet';
 import { usePagedList } from '../../../src/queries/usePagedList';
+import { actAndFlush } from '../../support/actAndFlush';
 import {
   fillField,
   pressButton,
   pressControl,
 } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

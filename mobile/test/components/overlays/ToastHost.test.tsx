@@ -3,9 +3,9 @@ import { Modal } from 'react-native';
 import { Button } from '../../../src/components/buttons/Button';
 import { Sheet } from '../../../src/components/overlays/Sheet';
 import { useToast } from '../../../src/context/ToastContext';
+import { actAndFlush } from '../../support/actAndFlush';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

@@ -5,10 +5,10 @@ import { ApiError } from '../../../src/api/ApiError';
 import { PagedItemList } from '../../../src/components/screen/PagedItemList';
 import { Screen } from '../../../src/components/screen/Screen';
 import { usePagedList } from '../../../src/queries/usePagedList';
+import { actAndFlush } from '../../support/actAndFlush';
 import { buildPage } from '../../support/consoleBuilders';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

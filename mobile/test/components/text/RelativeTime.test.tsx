@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { RelativeTime } from '../../../src/components/text/RelativeTime';
+import { actAndFlush } from '../../support/actAndFlush';
 import { renderComponent } from '../../support/renderComponent';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { darkPalette } from '../../../src/theme';
 import { buildErrorResponse } from '../../fakes/standIn/http';
+import { actAndFlush } from '../../support/actAndFlush';
 import { generateId } from '../../support/builders';
 import {
   fillField,
@@ -8,7 +9,6 @@ import {
   pressControl,
 } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

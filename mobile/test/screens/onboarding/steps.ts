@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../support/actAndFlush';
 import { fillField, pressButton } from '../../support/interactions';
-import { actAndFlush } from '../../support/renderOnTablet';
 
 export async function enterCode(code: string) {
   await fillField('Enter code manually', code);

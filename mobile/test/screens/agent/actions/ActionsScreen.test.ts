@@ -1,9 +1,9 @@
 import type { ActionItem } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildActionItem } from '../../../support/builders';
 import { pressControl } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

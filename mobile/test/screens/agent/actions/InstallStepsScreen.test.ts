@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   createTabletWithItem,
   ITEM_NAME,
@@ -6,7 +7,6 @@ import {
 } from '../../../support/installSteps';
 import { pressButton, pressControl } from '../../../support/interactions';
 import { offerPayload } from '../../../support/payloads';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { returnToApp } from '../../../support/returnToApp';
 import { silenceWarnings } from '../../../support/silenceWarnings';
 

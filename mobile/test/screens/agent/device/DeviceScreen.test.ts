@@ -1,5 +1,6 @@
 import type { ActionItem, DeviceView } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildActionItem,
   buildAssignedPolicy,
@@ -7,7 +8,6 @@ import {
 } from '../../../support/builders';
 import { pressButton, pressControl } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { returnToApp } from '../../../support/returnToApp';
 
 jest.useFakeTimers();

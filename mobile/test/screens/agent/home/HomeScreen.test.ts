@@ -1,5 +1,6 @@
 import type { ComplianceReason } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildActionItem,
   buildAssignedPolicy,
@@ -17,7 +18,6 @@ import {
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 jest.useFakeTimers();
 

@@ -1,5 +1,6 @@
 import type { InboxMessage } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildInboxMessage,
   generateId,
@@ -13,7 +14,6 @@ import {
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { returnToApp } from '../../../support/returnToApp';
 
 jest.useFakeTimers();

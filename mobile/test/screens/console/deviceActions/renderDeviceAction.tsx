@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import type { DeviceActionProps } from '../../../../src/screens/console/deviceActions/DeviceActionProps';
 import type { StandInServer } from '../../../fakes/StandInServer';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { createTablet } from '../../../support/createTablet';
 import { renderComponent } from '../../../support/renderComponent';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 export const TARGET = { filter: { compliance: 'noncompliant' } } as const;
 

@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildActionItem } from '../../../support/builders';
 import {
   LANDSCAPE_TABLET_WINDOW,
   pressButton,
   resizeWindow,
 } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   advanceLiveInterval,
   openDeviceDetail,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildAssignedPolicy } from '../../../support/builders';
 import {
   buildCommand,
@@ -6,7 +7,6 @@ import {
   buildPolicy,
 } from '../../../support/consoleBuilders';
 import { pressButton, pressControl } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { openDeviceDetail, renderDeviceList } from './openDeviceDetail';
 
 jest.useFakeTimers();

@@ -1,9 +1,9 @@
 import type { DeviceEnrollment, DeviceEvent } from '@tabard/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildComplianceReason, generateId } from '../../../support/builders';
 import { buildDeviceEvent, buildPage } from '../../../support/consoleBuilders';
 import { pressButton, pressControl } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { buildLocalTimestamp, openDeviceDetail } from './openDeviceDetail';
 
 jest.useFakeTimers({ now: new Date('2026-03-10T12:00') });

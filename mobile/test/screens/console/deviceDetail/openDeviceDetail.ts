@@ -1,5 +1,6 @@
 import type { DeviceDetail } from '@tabard/contract';
 import { LIVE_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildDeviceDetail,
   buildFleetSummary,
@@ -8,7 +9,6 @@ import {
 import { createTablet } from '../../../support/createTablet';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 /** Shows the Devices tab with one device, "Bay 2". `deviceRoute` serves its detail. */
 export async function renderDeviceList(overrides: Partial<DeviceDetail> = {}) {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { FLEET_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildAlert } from '../../../support/builders';
 import {
   buildDeviceListItem,
@@ -12,7 +13,6 @@ import {
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   chooseFilter,
   getDeviceRow,

@@ -1,13 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { FLEET_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildDeviceDetail,
   buildDeviceListItem,
   buildPage,
 } from '../../../support/consoleBuilders';
 import { PHONE_WINDOW, pressButton } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { renderDevicesTab } from './renderDevicesTab';
 
 jest.useFakeTimers();

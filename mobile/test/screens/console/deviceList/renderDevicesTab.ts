@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildComplianceReason } from '../../../support/builders';
 import {
   buildDeviceListItem,
@@ -14,7 +15,6 @@ import {
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 type Server = Tablet['server'];
 

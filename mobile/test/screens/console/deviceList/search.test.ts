@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildPage } from '../../../support/consoleBuilders';
 import { fillField, pressButton } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   chooseFilter,
   getLastQuery,

@@ -1,8 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { setPlatform } from '../../../native/setPlatform';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { pressButton, pressControl } from '../../../support/interactions';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import {
   chooseFilter,
   getDeviceRow,

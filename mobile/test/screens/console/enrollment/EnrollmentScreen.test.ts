@@ -2,6 +2,7 @@ import type { EnrollmentCode } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { LIVE_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildEnrollmentCode,
   buildPage,
@@ -13,7 +14,6 @@ import {
   pressControl,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 
 jest.mock('react-native-qrcode-svg', () => jest.fn());
 jest.useFakeTimers({ now: new Date('2026-03-10T09:30:00Z') });

@@ -1,8 +1,8 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { runScanner } from '../steps';
 
 jest.useFakeTimers();

@@ -1,12 +1,12 @@
 import { formatEnrollmentLink } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
 import {
   createTablet,
   type TabletOptions,
 } from '../../../support/createTablet';
 import { fillField, pressButton } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
-import { actAndFlush } from '../../../support/renderOnTablet';
 import { enterCode, getHeading, runScanner, submitSignIn } from '../steps';
 
 jest.useFakeTimers();
