@@ -24,14 +24,14 @@ function omitSentinel(text: string | null | undefined): string | null {
 }
 
 /** `bytes` is -1 when the reading failed. */
-function toMegabytes(bytes: number | null): number | null {
+function convertToMegabytes(bytes: number | null): number | null {
   return bytes === null || bytes < 0
     ? null
     : Math.round(bytes / BYTES_PER_MEGABYTE);
 }
 
 /** Without a reading, `level` is -1 on iPadOS and 0 on Android. */
-function toBatteryPercent(level: number | null): number | null {
+function convertToBatteryPercent(level: number | null): number | null {
   return level === null || level <= 0 ? null : Math.round(level * 100);
 }
 
@@ -61,16 +61,16 @@ export const inventoryCollector: InventoryCollector = {
       model: omitSentinel(DeviceInfo.getModel()),
       os_version: omitSentinel(DeviceInfo.getSystemVersion()),
       app_version: omitSentinel(DeviceInfo.getVersion()),
-      storage_total_mb: toMegabytes(
+      storage_total_mb: convertToMegabytes(
         await readOrNull(DeviceInfo.getTotalDiskCapacity()),
       ),
-      storage_free_mb: toMegabytes(
+      storage_free_mb: convertToMegabytes(
         await readOrNull(DeviceInfo.getFreeDiskStorage()),
       ),
-      memory_total_mb: toMegabytes(
+      memory_total_mb: convertToMegabytes(
         await readOrNull(DeviceInfo.getTotalMemory()),
       ),
-      battery_pct: toBatteryPercent(
+      battery_pct: convertToBatteryPercent(
         await readOrNull(DeviceInfo.getBatteryLevel()),
       ),
       is_charging: await readOrNull(DeviceInfo.isBatteryCharging()),

@@ -15,7 +15,7 @@ async function hasPermission(): Promise<boolean> {
 }
 
 /** On Android, Notifee parses the title and the body as HTML. */
-function toHtml(text: string): string {
+function convertToHtml(text: string): string {
   return text
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
@@ -34,12 +34,12 @@ async function buildNotification({
   }
   return {
     id,
-    title: toHtml(title),
-    body: toHtml(body),
+    title: convertToHtml(title),
+    body: convertToHtml(body),
     data: target,
     android: {
       ...(await prepareAndroidOptions(isUrgent ? 'urgent' : 'general')),
-      style: { type: AndroidStyle.BIGTEXT, text: toHtml(body) },
+      style: { type: AndroidStyle.BIGTEXT, text: convertToHtml(body) },
     },
   };
 }

@@ -7,7 +7,7 @@ import type { LocationMapProps } from '../../services/LocationMap';
 import { usePalette } from '../../theme';
 import { logError } from '../../utils/logError';
 import { MAP_HEIGHT, MapFrame } from './MapFrame';
-import { getMetersPerPoint, toLatitudeDegrees } from './mercator';
+import { getMetersPerPoint, convertToLatitudeDegrees } from './mercator';
 
 const TILE_DIRECTORY = `${RNFS.MainBundlePath}/tiles`;
 
@@ -31,7 +31,7 @@ export function LocationMap({
   }
   const metersPerPoint = getMetersPerPoint(latitude, tileset.maxZoom);
   // MapKit widens the longitude span to fit the view, so the height sets the scale.
-  const spanDegrees = toLatitudeDegrees(MAP_HEIGHT * metersPerPoint);
+  const spanDegrees = convertToLatitudeDegrees(MAP_HEIGHT * metersPerPoint);
   return (
     <MapFrame accuracyMeters={accuracyMeters} metersPerPoint={metersPerPoint}>
       <MapView

@@ -19,7 +19,7 @@ interface PositionedTile {
   top: number;
 }
 
-function toLatitudeRadians(latitude: number): number {
+function convertToLatitudeRadians(latitude: number): number {
   const clampedLatitude = Math.max(
     -MAX_LATITUDE,
     Math.min(MAX_LATITUDE, latitude),
@@ -39,11 +39,12 @@ function listTileIndexes(startPoints: number, lengthPoints: number): number[] {
 export function getMetersPerPoint(latitude: number, zoom: number): number {
   const worldSizePoints = TILE_SIZE_POINTS * 2 ** zoom;
   return (
-    (EQUATOR_METERS * Math.cos(toLatitudeRadians(latitude))) / worldSizePoints
+    (EQUATOR_METERS * Math.cos(convertToLatitudeRadians(latitude))) /
+    worldSizePoints
   );
 }
 
-export function toLatitudeDegrees(meters: number): number {
+export function convertToLatitudeDegrees(meters: number): number {
   return (meters / EQUATOR_METERS) * 360;
 }
 
@@ -57,7 +58,7 @@ export function listVisibleTiles({
 }: Viewport): PositionedTile[] {
   const tilesPerSide = 2 ** zoom;
   const worldSize = tilesPerSide * TILE_SIZE_POINTS;
-  const mercatorY = Math.asinh(Math.tan(toLatitudeRadians(latitude)));
+  const mercatorY = Math.asinh(Math.tan(convertToLatitudeRadians(latitude)));
   const originX = Math.round(worldSize * (0.5 + longitude / 360) - width / 2);
   const originY = Math.round(
     worldSize * (0.5 - mercatorY / (2 * Math.PI)) - height / 2,
