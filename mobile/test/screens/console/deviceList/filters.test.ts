@@ -24,7 +24,7 @@ it.each([
   ['OS version', 'Android 9', { platform: 'android', os_version: '9' }],
   ['Model', 'ET40', { model: 'ET40' }],
   ['Policy', 'Drivers', { policy_id: policy.id }],
-  ['Assigned user', 'Li Wei', { user_id: member.user_id }],
+  ['User', 'Li Wei', { user_id: member.user_id }],
   ['Status', 'Retired', { status: 'retired' }],
   ['Platform', 'iPadOS', { platform: 'ios' }],
 ])('filters by %s', async (facet, option, expectedFilter) => {

@@ -51,7 +51,7 @@ export const FACETS: Facet[] = [
   { key: 'os_version', label: 'OS version', listOptions: listOsVersionOptions },
   { key: 'model', label: 'Model', listOptions: listModelOptions },
   { key: 'policy_id', label: 'Policy' },
-  { key: 'user_id', label: 'Assigned user' },
+  { key: 'user_id', label: 'User' },
   { key: 'status', label: 'Status', listOptions: listStatusOptions },
   { key: 'platform', label: 'Platform', listOptions: listPlatformOptions },
 ];
