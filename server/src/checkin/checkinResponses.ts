@@ -1,14 +1,12 @@
 import type {
   AgentCommand,
   CheckinResponse,
+  DeviceView,
   InboxMessage,
 } from '@tabard/contract';
 import { listActionItems } from '../actions/listActionItems';
-import type { AgentSession } from '../auth/Session';
 import type { DatabaseTransaction } from '../db/database';
 import { getDevice } from '../devices/getDevice';
-import { listAssignedPolicies } from '../policies/listAssignedPolicies';
-import { getUsage } from '../usage/getUsage';
 
 export interface Delivery {
   commands: AgentCommand[];
@@ -41,19 +39,16 @@ export function buildUnchangedResponse(
 /** The device must be locked, so that `sync_version` identifies exactly the view that is returned. */
 export async function buildFullResponse(
   transaction: DatabaseTransaction,
-  { deviceId, timeZone }: AgentSession,
-  delivery: Delivery,
+  deviceId: string,
+  loadedFields: Delivery & Pick<DeviceView, 'policies' | 'usage'>,
   now: Date,
 ): Promise<Extract<CheckinResponse, { is_unchanged: false }>> {
-  const policies = await listAssignedPolicies(transaction, [deviceId]);
   return {
     server_time: now.toISOString(),
     sync_version: await getSyncVersion(transaction, deviceId),
     is_unchanged: false,
-    ...delivery,
+    ...loadedFields,
     device: await getDevice(transaction, deviceId),
     action_items: await listActionItems(transaction, deviceId, now),
-    policies,
-    usage: await getUsage(transaction, deviceId, policies, timeZone, now),
   };
 }

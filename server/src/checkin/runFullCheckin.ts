@@ -12,7 +12,9 @@ import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import { lockAgentDevice } from '../devices/lockDevices';
 import { deliverMessages } from '../messages/deliverMessages';
+import { listAssignedPolicies } from '../policies/listAssignedPolicies';
 import { createLimitAlerts } from '../usage/createLimitAlerts';
+import { getUsage } from '../usage/getUsage';
 import { recordReportedUsage } from '../usage/recordReportedUsage';
 import {
   buildFullResponse,
@@ -68,33 +70,52 @@ export function runFullCheckin(
       await recomputeCompliance(transaction, [device.id], now);
     }
 
-    // Usage changes often and affects no reason, so it is saved where it causes no recomputation.
-    const hasUsageChanged =
-      request.usage !== null &&
-      (await recordReportedUsage(transaction, session, request.usage, now));
-
     const commands = await listOpenCommands(transaction, device.id);
-    if (isViewCurrent && !hasUsageChanged && commands.length === 0) {
+    const isUpToDate = isViewCurrent && commands.length === 0;
+    if (isUpToDate && request.usage === null) {
       return buildUnchangedResponse(device.sync_version, now);
     }
+
+    const policies = await listAssignedPolicies(transaction, [device.id]);
+    const storedUsage = await getUsage(
+      transaction,
+      device.id,
+      policies,
+      session.timeZone,
+      now,
+    );
+    // Usage changes often and affects no reason, so it is saved where it causes no recomputation.
+    const updatedUsage = await recordReportedUsage(
+      transaction,
+      device.id,
+      storedUsage,
+      request.usage,
+      now,
+    );
+    if (isUpToDate && updatedUsage === null) {
+      return buildUnchangedResponse(device.sync_version, now);
+    }
+    if (updatedUsage === null) {
+      // A limit can be assigned or lowered below totals that are already stored.
+      await createLimitAlerts(
+        transaction,
+        [{ ...storedUsage, device_id: device.id }],
+        now,
+      );
+    }
+
     const delivery = await deliverCommandsAndMessages(
       transaction,
       session,
       commands,
       now,
     );
-    const response = await buildFullResponse(
+    const usage = updatedUsage ?? storedUsage;
+    return buildFullResponse(
       transaction,
-      session,
-      delivery,
+      device.id,
+      { ...delivery, policies, usage },
       now,
     );
-    // A limit can be assigned or lowered below totals that are already stored.
-    await createLimitAlerts(
-      transaction,
-      [{ ...response.usage, device_id: device.id }],
-      now,
-    );
-    return response;
   });
 }

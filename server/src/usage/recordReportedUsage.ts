@@ -1,30 +1,32 @@
-import type { UsageReport } from '@tabard/contract';
-import type { AgentSession } from '../auth/Session';
+import type { Usage, UsageReport } from '@tabard/contract';
 import type { DatabaseTransaction } from '../db/database';
-import { listAssignedPolicies } from '../policies/listAssignedPolicies';
-import { getUsage } from './getUsage';
 import { saveUsageSamples } from './saveUsageSamples';
 
 /**
- * Returns whether the totals changed. Ignores a report for another period, which the tablet
- * measured before it learned of the current one.
+ * Returns the updated usage, or null when the totals did not change. Ignores a report for another
+ * period, which the tablet measured before it learned of the current one.
  */
 export async function recordReportedUsage(
   transaction: DatabaseTransaction,
-  { deviceId, timeZone }: AgentSession,
-  report: UsageReport,
+  deviceId: string,
+  storedUsage: Usage,
+  report: UsageReport | null,
   now: Date,
-): Promise<boolean> {
-  const policies = await listAssignedPolicies(transaction, [deviceId]);
-  const usage = await getUsage(transaction, deviceId, policies, timeZone, now);
-  if (usage.period_start !== report.period_start) {
-    return false;
+): Promise<Usage | null> {
+  if (report === null || report.period_start !== storedUsage.period_start) {
+    return null;
   }
+  const usage = {
+    ...storedUsage,
+    ...report,
+    source: 'device',
+    recorded_at: now.toISOString(),
+  } satisfies Usage;
   const changedDeviceIds = await saveUsageSamples(
     transaction,
-    [{ ...usage, ...report, device_id: deviceId }],
-    'device',
+    [{ ...usage, device_id: deviceId }],
+    usage.source,
     now,
   );
-  return changedDeviceIds.length > 0;
+  return changedDeviceIds.length > 0 ? usage : null;
 }
