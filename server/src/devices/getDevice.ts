@@ -1,4 +1,4 @@
-import type { Device } from '@tabard/contract';
+import { inventorySchema, type Device } from '@tabard/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { selectOpenReasons } from '../compliance/openReasons';
 import type { Database, Tables } from '../db/database';
@@ -16,25 +16,10 @@ export function selectDevices(
       'devices.id',
       'devices.org_id',
       'devices.user_id',
-      'name',
       'serial',
       'serial_source',
       'asset_tag',
-      'platform',
-      'manufacturer',
-      'model',
-      'os_version',
-      'app_version',
-      'storage_total_mb',
-      'storage_free_mb',
-      'memory_total_mb',
-      'battery_pct',
-      'is_charging',
-      'is_passcode_set',
-      'connection_type',
-      'wifi_ssid',
-      'ip',
-      'carrier',
+      ...inventorySchema.keyof().options,
       'status',
       'compliance',
       'location_permission',
