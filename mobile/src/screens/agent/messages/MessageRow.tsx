@@ -2,11 +2,8 @@ import type { InboxMessage } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/rows/ListRow';
-import { RowMetadata } from '../../../components/rows/RowMetadata';
+import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { Dot } from '../../../components/status/Dot';
-import { UrgentBadge } from '../../../components/status/UrgentBadge';
-import { AppText } from '../../../components/text/AppText';
-import { RelativeTime } from '../../../components/text/RelativeTime';
 import { spacing } from '../../../theme';
 
 interface MessageRowProps {
@@ -32,12 +29,7 @@ export const MessageRow = memo(
         isSelected={isSelected}
         onPress={() => onOpen(message.id)}
       >
-        <RowMetadata>
-          {message.priority === 'urgent' && <UrgentBadge />}
-          <AppText variant="caption" color="muted">
-            <RelativeTime timestamp={message.sent_at} />
-          </AppText>
-        </RowMetadata>
+        <MessageMetadata message={message} />
       </ListRow>
     );
   },

@@ -1,10 +1,8 @@
 import type { SentMessage } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
-import { RowMetadata } from '../../../components/rows/RowMetadata';
-import { UrgentBadge } from '../../../components/status/UrgentBadge';
+import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { AppText } from '../../../components/text/AppText';
-import { RelativeTime } from '../../../components/text/RelativeTime';
 import { formatNumber } from '../../../utils/formatNumber';
 
 interface SentMessageRowProps {
@@ -29,12 +27,7 @@ export const SentMessageRow = memo(function SentMessageRowView({
         {formatNumber(message.recipient_count)} delivered ·{' '}
         {formatNumber(message.read_count)} read
       </AppText>
-      <RowMetadata>
-        {message.priority === 'urgent' && <UrgentBadge />}
-        <AppText variant="caption" color="muted">
-          <RelativeTime timestamp={message.sent_at} />
-        </AppText>
-      </RowMetadata>
+      <MessageMetadata message={message} />
     </ListRow>
   );
 });
