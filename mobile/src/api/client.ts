@@ -46,7 +46,7 @@ function createHttpClient({
       throw new ApiError('network', 'You are offline. Connect and try again.');
     }
     if (config.method === 'post') {
-      // An HTTP stack may label an empty POST as a form, which the server refuses with 415.
+      // The server refuses an empty body that an HTTP stack or a proxy sends with chunked encoding.
       config.data ??= {};
     }
     return config;
