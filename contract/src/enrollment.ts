@@ -1,30 +1,9 @@
 import * as z from 'zod';
-import {
-  buildIntegerSchema,
-  buildTextSchema,
-  countSchema,
-  idSchema,
-  requestIdSchema,
-  timestampInputSchema,
-  timestampSchema,
-} from './common';
+import { idSchema, requestIdSchema } from './common';
 import { deviceSchema } from './devices';
+import { codeRequestSchema } from './enrollmentCodes';
 import { inventorySchema } from './inventory';
-import { policyIdsSchema } from './policyAssignments';
 import { serialSchema, serialSourceSchema } from './serial';
-
-export const ENROLLMENT_CODE_LENGTH = 8;
-
-// A code of the wrong length is answered as invalid, like any other unknown code.
-export const codeRequestSchema = z.object({
-  code: buildTextSchema(100).toUpperCase(),
-});
-
-export const codeValidationSchema = z.object({
-  organisation_name: z.string(),
-  location_enabled: z.boolean(),
-});
-export type CodeValidation = z.infer<typeof codeValidationSchema>;
 
 export const enrollRequestSchema = codeRequestSchema.extend({
   serial: serialSchema,
@@ -39,25 +18,3 @@ export const enrollResponseSchema = z.object({
   device: deviceSchema,
 });
 export type EnrollResponse = z.infer<typeof enrollResponseSchema>;
-
-export const newEnrollmentCodeSchema = z.object({
-  expires_at: timestampInputSchema,
-  max_uses: buildIntegerSchema(1, 1_000_000),
-  policy_ids: policyIdsSchema,
-});
-export type NewEnrollmentCode = z.infer<typeof newEnrollmentCodeSchema>;
-
-export const enrollmentCodeSchema = z.object({
-  code: z.string(),
-  org_id: idSchema,
-  expires_at: timestampSchema,
-  max_uses: countSchema,
-  used: countSchema,
-  revoked: z.boolean(),
-  state: z.enum(['active', 'expired', 'used_up', 'revoked']),
-  enrollment_url: z.string(),
-  policy_ids: z.array(idSchema),
-  policy_names: z.array(z.string()),
-  created_at: timestampSchema,
-});
-export type EnrollmentCode = z.infer<typeof enrollmentCodeSchema>;
