@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import type {
   HandOff,
   TabletSettings,
@@ -31,6 +31,23 @@ export class Tablet {
     const cameraInput = this.page.getByLabel('Simulated camera');
     await cameraInput.fill(text);
     await cameraInput.press('Enter');
+  }
+
+  /** Presses `button`, which opens the file picker, and chooses a file. */
+  async chooseFile(
+    button: Locator,
+    name: string,
+    content: string | Uint8Array,
+  ): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      button.click(),
+    ]);
+    await fileChooser.setFiles({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(content),
+    });
   }
 
   /** Oldest first, since the app last started. */

@@ -1,9 +1,11 @@
 import type { Services } from '@tabard/mobile/src/services/Services';
 import { FakeHaptics } from '@tabard/mobile/test/fakes/FakeHaptics';
 import { APP_VERSION } from '../../simulation/tabletModels';
+import { recordHandOff } from '../tablet/handOffs';
 import { getSettings } from '../tablet/settings';
 import { CodeScanner } from './CodeScanner';
 import { fileDownloader } from './fileDownloader';
+import { filePicker } from './filePicker';
 import { inventoryCollector } from './inventoryCollector';
 import { linkListener } from './linkListener';
 import { LocationMap } from './LocationMap';
@@ -28,6 +30,10 @@ export function createPreviewServices(): Services {
     linkListener,
     inventoryCollector,
     fileDownloader,
+    filePicker,
+    shareSheet: {
+      shareLink: async ({ url }) => recordHandOff('Share link', url),
+    },
     payloadInstaller,
     notifier,
     locationTracker,

@@ -4,6 +4,7 @@ import { CodeScanner } from './CodeScanner';
 import { createLocationTracker } from './createLocationTracker';
 import { createNetworkMonitor } from './createNetworkMonitor';
 import { fileDownloader } from './fileDownloader';
+import { filePicker } from './filePicker';
 import { getBuildConfig } from './getBuildConfig';
 import { haptics } from './haptics';
 import { inventoryCollector } from './inventoryCollector';
@@ -12,6 +13,7 @@ import { LocationMap } from './map/LocationMap';
 import { notifier } from './notifier';
 import { payloadInstaller } from './payloadInstaller';
 import { secureStore } from './secureStore';
+import { shareSheet } from './shareSheet';
 import { usageCounter } from './usageCounter';
 
 export function createNativeServices(): Services {
@@ -24,6 +26,8 @@ export function createNativeServices(): Services {
     linkListener,
     inventoryCollector,
     fileDownloader,
+    filePicker,
+    shareSheet,
     payloadInstaller,
     notifier,
     locationTracker: createLocationTracker(),

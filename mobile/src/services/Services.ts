@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { CodeScannerProps } from './CodeScanner';
 import type { FileDownloader } from './FileDownloader';
+import type { FilePicker } from './FilePicker';
 import type { Haptics } from './Haptics';
 import type { InventoryCollector } from './InventoryCollector';
 import type { KeyValueStore } from './KeyValueStore';
@@ -11,6 +12,7 @@ import type { NetworkMonitor } from './NetworkMonitor';
 import type { Notifier } from './Notifier';
 import type { PayloadInstaller } from './PayloadInstaller';
 import type { SecureStore } from './SecureStore';
+import type { ShareSheet } from './ShareSheet';
 import type { UsageCounter } from './UsageCounter';
 
 export interface BuildConfig {
@@ -31,6 +33,8 @@ export interface Services {
   linkListener: LinkListener;
   inventoryCollector: InventoryCollector;
   fileDownloader: FileDownloader;
+  filePicker: FilePicker;
+  shareSheet: ShareSheet;
   payloadInstaller: PayloadInstaller;
   notifier: Notifier;
   locationTracker: LocationTracker;

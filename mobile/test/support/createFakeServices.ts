@@ -1,6 +1,7 @@
 import axios from 'axios';
 import { FakeCodeScanner } from '../fakes/FakeCodeScanner';
 import { FakeFileDownloader } from '../fakes/FakeFileDownloader';
+import { FakeFilePicker } from '../fakes/FakeFilePicker';
 import { FakeHaptics } from '../fakes/FakeHaptics';
 import { FakeInventoryCollector } from '../fakes/FakeInventoryCollector';
 import { FakeKeyValueStore } from '../fakes/FakeKeyValueStore';
@@ -11,6 +12,7 @@ import { FakeNetworkMonitor } from '../fakes/FakeNetworkMonitor';
 import { FakeNotifier } from '../fakes/FakeNotifier';
 import { FakePayloadInstaller } from '../fakes/FakePayloadInstaller';
 import { FakeSecureStore } from '../fakes/FakeSecureStore';
+import { FakeShareSheet } from '../fakes/FakeShareSheet';
 import { FakeUsageCounter } from '../fakes/FakeUsageCounter';
 import { createAxiosAdapter, fetchFile } from '../fakes/standIn/transports';
 import type { StandInServer } from '../fakes/StandInServer';
@@ -35,6 +37,8 @@ export function createFakeServices(server: StandInServer) {
       fetchFile: request => fetchFile(server, request),
       computeSha256,
     }),
+    filePicker: new FakeFilePicker(),
+    shareSheet: new FakeShareSheet(),
     payloadInstaller: new FakePayloadInstaller(),
     notifier: new FakeNotifier(),
     locationTracker: new FakeLocationTracker(),
