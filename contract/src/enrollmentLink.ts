@@ -12,7 +12,7 @@ export function formatEnrollmentLink({
   return `${LINK_PREFIX}server=${encodeURIComponent(serverUrl)}&code=${code}`;
 }
 
-/** Returns null when `text` is not an enrollment link. */
+/** Returns null when `text` is not an enrollment link. Its code may be grouped, as in `MDY4-WRA7`. */
 export function parseEnrollmentLink(text: string): EnrollmentLink | null {
   if (!text.startsWith(LINK_PREFIX)) {
     return null;
@@ -22,7 +22,7 @@ export function parseEnrollmentLink(text: string): EnrollmentLink | null {
       new URLSearchParams(text.slice(LINK_PREFIX.length)),
     );
     return server && code
-      ? { serverUrl: server, code: code.toUpperCase() }
+      ? { serverUrl: server, code: code.replace(/[\s-]/g, '').toUpperCase() }
       : null;
   } catch (error) {
     // React Native's URLSearchParams throws on a malformed percent escape.

@@ -26,3 +26,11 @@ it.each([
 ])('returns null for %s', text => {
   expect(parseEnrollmentLink(text)).toBeNull();
 });
+
+it('reads a code that is written with its hyphen', () => {
+  const link = parseEnrollmentLink(
+    'tabard://enroll?server=https%3A%2F%2Ftabard.example.com&code=MDY4-WRA7',
+  );
+
+  expect(link?.code).toBe('MDY4WRA7');
+});
