@@ -4,7 +4,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   transformIgnorePatterns: [
-    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee))',
+    'node_modules/(?!(react-native|@react-native|@react-navigation|@notifee|p-limit|yocto-queue))',
   ],
   testTimeout: 60_000,
 };

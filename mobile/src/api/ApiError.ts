@@ -1,8 +1,13 @@
 import { errorBodySchema, type ErrorCode } from '@tabard/contract';
 import { isAxiosError, isCancel } from 'axios';
+import { UserFacingError } from '../utils/getErrorMessage';
+import { parseServerData } from './parseServerData';
 
-/** `network`: no answer from the company server. `cancelled`: the session ended first. */
-type ApiErrorCode = ErrorCode | 'network' | 'cancelled';
+/**
+ * `network`: no answer from the company server. `invalid_response`: a JSON body that fails its schema.
+ * `cancelled`: the session ended first.
+ */
+type ApiErrorCode = ErrorCode | 'network' | 'invalid_response' | 'cancelled';
 
 interface ApiErrorDetails {
   status?: number;
@@ -16,8 +21,7 @@ const SESSION_ERROR_CODES: ApiErrorCode[] = [
 ];
 const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
 
-/** `message` is written for users. */
-export class ApiError extends Error {
+export class ApiError extends UserFacingError {
   readonly code: ApiErrorCode;
   readonly status: number | null;
   /** Messages by field path, such as `wifi.password`. */
@@ -73,7 +77,7 @@ export function convertToApiError(error: unknown): ApiError {
     return createNetworkError();
   }
   const { status } = error.response;
-  const body = errorBodySchema.safeParse(error.response.data).data;
+  const body = parseServerData(errorBodySchema, error.response.data).data;
   if (body) {
     return new ApiError(body.code, body.message, {
       status,

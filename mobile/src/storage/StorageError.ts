@@ -1,5 +1,6 @@
-/** `message` is written for users. */
-export class StorageError extends Error {
+import { UserFacingError } from '../utils/getErrorMessage';
+
+export class StorageError extends UserFacingError {
   constructor() {
     super('Tabard cannot save on this tablet. Free up some storage.');
   }

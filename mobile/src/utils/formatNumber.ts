@@ -29,3 +29,12 @@ export function formatMegabytes(megabytes: number): string {
   }
   return `${formatNumber(megabytes)} MB`;
 }
+
+/** "3,950 MB", "1.5 GB". For data use and limits, where a rounded figure would contradict its percentage. */
+export function formatExactMegabytes(megabytes: number): string {
+  const isExactInGigabytes =
+    megabytes >= MEGABYTES_PER_GIGABYTE && megabytes % 100 === 0;
+  return isExactInGigabytes
+    ? `${formatNumber(megabytes / MEGABYTES_PER_GIGABYTE)} GB`
+    : `${formatNumber(megabytes)} MB`;
+}

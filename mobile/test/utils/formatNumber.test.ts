@@ -1,4 +1,8 @@
-import { formatCount, formatMegabytes } from '../../src/utils/formatNumber';
+import {
+  formatCount,
+  formatExactMegabytes,
+  formatMegabytes,
+} from '../../src/utils/formatNumber';
 
 describe('formatCount', () => {
   it.each([
@@ -24,4 +28,14 @@ describe('formatMegabytes', () => {
   ])('formats %d as "%s"', (megabytes, expected) => {
     expect(formatMegabytes(megabytes)).toBe(expected);
   });
+});
+
+it.each([
+  [850, '850 MB'],
+  [1049, '1,049 MB'],
+  [1500, '1.5 GB'],
+  [3950, '3,950 MB'],
+  [5000, '5 GB'],
+])('formats %i MB without rounding as %s', (megabytes, expectedText) => {
+  expect(formatExactMegabytes(megabytes)).toBe(expectedText);
 });

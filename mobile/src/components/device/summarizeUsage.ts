@@ -1,5 +1,5 @@
 import { getUsageLevel, type UsageLevel } from '@tabard/contract';
-import { formatMegabytes, formatNumber } from '../../utils/formatNumber';
+import { formatExactMegabytes, formatNumber } from '../../utils/formatNumber';
 import type { StatusBadgeProps } from '../status/StatusBadge';
 
 interface UsageSummary {
@@ -22,16 +22,9 @@ export function formatLimit(limitMb: number | null): string {
   if (limitMb === null) {
     return 'No limit';
   }
-  return limitMb === 0 ? 'Not allowed' : `${formatMegabytes(limitMb)} limit`;
-}
-
-/** Rounding must not make 4,980 MB of 5,000 MB read "5 GB of 5 GB". */
-function formatUsedAmount(usedMb: number, limitMb: number): string {
-  const isRoundedToLimit =
-    usedMb !== limitMb && formatMegabytes(usedMb) === formatMegabytes(limitMb);
-  return isRoundedToLimit
-    ? `${formatNumber(usedMb)} MB`
-    : formatMegabytes(usedMb);
+  return limitMb === 0
+    ? 'Not allowed'
+    : `${formatExactMegabytes(limitMb)} limit`;
 }
 
 export function summarizeUsage(
@@ -40,7 +33,7 @@ export function summarizeUsage(
 ): UsageSummary {
   const badge = LEVEL_BADGES[getUsageLevel(usedMb, limitMb)];
   const amountSummary = {
-    headline: formatMegabytes(usedMb),
+    headline: formatExactMegabytes(usedMb),
     description: 'used this period',
     badge,
   };
@@ -55,7 +48,7 @@ export function summarizeUsage(
   return {
     percent,
     headline: `${formatNumber(percent)}%`,
-    description: `${formatUsedAmount(usedMb, limitMb)} of ${formatMegabytes(limitMb)}`,
+    description: `${formatExactMegabytes(usedMb)} of ${formatExactMegabytes(limitMb)}`,
     badge,
   };
 }
