@@ -12,7 +12,7 @@ export async function addCertificate(
   input: NewCertificate,
 ): Promise<Certificate> {
   const now = clock.now();
-  const { content, ...fields } = parseCertificate(
+  const { content, ...fields } = await parseCertificate(
     Buffer.from(input.content_base64, 'base64'),
     input.password ?? '',
   );

@@ -1,7 +1,7 @@
 import { X509Certificate } from 'node:crypto';
 import type { Certificate } from '@tabard/contract';
 import { ApiError, createInvalidInputError } from '../http/ApiError';
-import { readPkcs12 } from './readPkcs12';
+import { readPkcs12 } from './pkcs12/readPkcs12';
 
 const PEM_CERTIFICATE_PATTERN =
   /(?<=-----BEGIN CERTIFICATE-----)[^-]*(?=-----END CERTIFICATE-----)/g;
@@ -57,17 +57,7 @@ function describeCertificate(
   };
 }
 
-function decodeCertificateFile(
-  content: Buffer,
-  password: string,
-): ParsedCertificate {
-  if (content.subarray(0, PKCS12_HEADER_BYTES).includes(PKCS12_VERSION)) {
-    return {
-      ...describeCertificate(readPkcs12(content, password)),
-      type: 'pkcs12',
-      content,
-    };
-  }
+function decodeCertificateFile(content: Buffer): ParsedCertificate {
   const certificate = new X509Certificate(
     content.includes('-----BEGIN ') ? decodePem(content.toString()) : content,
   );
@@ -79,12 +69,19 @@ function decodeCertificateFile(
 }
 
 /** Reads a PEM, DER or PKCS#12 file. Throws a field error that names what is wrong with it. */
-export function parseCertificate(
+export async function parseCertificate(
   content: Buffer,
   password: string,
-): ParsedCertificate {
+): Promise<ParsedCertificate> {
+  if (content.subarray(0, PKCS12_HEADER_BYTES).includes(PKCS12_VERSION)) {
+    return {
+      ...describeCertificate(await readPkcs12(content, password)),
+      type: 'pkcs12',
+      content,
+    };
+  }
   try {
-    return decodeCertificateFile(content, password);
+    return decodeCertificateFile(content);
   } catch (error) {
     throw error instanceof ApiError
       ? error

@@ -1,5 +1,4 @@
 import { X509Certificate, generateKeyPairSync } from 'node:crypto';
-import { readFileSync } from 'node:fs';
 import forge from 'node-forge';
 import { parse } from 'plist';
 import { describe, expect, it } from 'vitest';
@@ -7,10 +6,7 @@ import { createTestServer } from '../support/createTestServer';
 import { editPolicy } from '../support/policies';
 import { createPolicyScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
-
-function readFixture(fileName) {
-  return readFileSync(new URL(`fixtures/${fileName}`, import.meta.url));
-}
+import { readFixture } from './readFixture';
 
 function postCertificate(adminClient, content, password) {
   return adminClient.post('/certificates', {

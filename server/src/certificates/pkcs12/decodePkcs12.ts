@@ -1,6 +1,6 @@
 import { createPrivateKey, X509Certificate, type KeyObject } from 'node:crypto';
 import forge from 'node-forge';
-import { createInvalidInputError } from '../http/ApiError';
+import { createInvalidInputError } from '../../http/ApiError';
 
 const { asn1, pkcs12, pki } = forge;
 
@@ -66,7 +66,10 @@ function decryptPkcs12(
 }
 
 /** Returns the certificate that belongs to the file's private key, wherever it is in the chain. */
-export function readPkcs12(content: Buffer, password: string): X509Certificate {
+export function decodePkcs12(
+  content: Buffer,
+  password: string,
+): X509Certificate {
   const bags = decryptPkcs12(content, password).safeContents.flatMap(
     ({ safeBags }) => safeBags,
   );
