@@ -5,7 +5,7 @@
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" />
-    <!-- Scanning the enrollment code. -->
+    <!-- Scanning the enrollment code and the asset tag. -->
     <uses-permission android:name="android.permission.CAMERA" />
     <!-- Location reporting. The service starts while the app is visible, so ACCESS_BACKGROUND_LOCATION is not needed. -->
     <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
@@ -42,6 +42,9 @@
         <intent>
             <action android:name="android.intent.action.VIEW" />
             <data android:mimeType="*/*" />
+        </intent>
+        <intent>
+            <action android:name="android.settings.LOCATION_SOURCE_SETTINGS" />
         </intent>
         <intent>
             <action android:name="android.settings.SECURITY_SETTINGS" />
@@ -89,5 +92,15 @@
             android:exported="false"
             android:foregroundServiceType="location"
             tools:replace="android:foregroundServiceType" />
+
+        <!--
+            The scanner's ML Kit uploads metrics to Google through the backend that this service registers.
+            Without it the transport runtime drops each event. Its job service and alarm receiver stay,
+            because scheduling a job for an undeclared service throws.
+        -->
+        <service
+            android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+            tools:ignore="MissingClass"
+            tools:node="remove" />
     </application>
 </manifest>
