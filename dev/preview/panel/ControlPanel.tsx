@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { linkListener } from '../services/linkListener';
 import { foregroundApp } from '../tablet/foregroundApp';
 import { settingsStore } from '../tablet/settings';
-import { useStoreState } from '../tablet/useStoreState';
 import { CodeForm } from './CodeForm';
-import { CheckboxField, ChoiceField, NumberField } from './fields';
+import { CheckboxField, ChoiceField, NumberField, TextField } from './fields';
 import { SystemActivity } from './SystemActivity';
 
 function eraseTablet(): void {
@@ -14,7 +14,7 @@ function eraseTablet(): void {
 
 export function ControlPanel(): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const { platform } = useStoreState(settingsStore);
+  const { platform } = useStore(settingsStore);
 
   if (!isOpen) {
     return (
@@ -36,7 +36,15 @@ export function ControlPanel(): ReactElement {
       />
       <CheckboxField name="isAirplaneMode" label="Airplane mode" />
       <CheckboxField name="isPasscodeSet" label="Passcode set" />
+      <CheckboxField name="isSystemLocationOn" label="Location services" />
       <CheckboxField name="isDownloadCorrupted" label="Corrupt downloads" />
+
+      <h3>Inventory</h3>
+      <TextField name="deviceName" label="Name" />
+      <TextField name="osVersion" label="OS version" />
+      <TextField name="wifiSsid" label="Wi-Fi network" />
+      <NumberField name="freeStorageMb" label="Free storage (MB)" />
+      <CheckboxField name="isInventoryUnreadable" label="Unreadable" />
 
       <h3>Permissions</h3>
       <CheckboxField name="isCameraAllowed" label="Camera" />
@@ -49,6 +57,7 @@ export function ControlPanel(): ReactElement {
           <h3>Android</h3>
           <NumberField name="homeUsageMb" label="Home data (MB)" />
           <NumberField name="roamingUsageMb" label="Roaming data (MB)" />
+          <NumberField name="usageAgeDays" label="Used (days ago)" />
           <ChoiceField
             name="dialogResult"
             label="Dialogs"

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { notificationStore, pressNotification } from '../services/notifier';
 import { handOffStore } from '../tablet/handOffs';
-import { useStoreState } from '../tablet/useStoreState';
 
 export function SystemActivity(): ReactElement {
-  const notifications = useStoreState(notificationStore);
-  const handOffs = useStoreState(handOffStore);
+  const notifications = useStore(notificationStore);
+  const handOffs = useStore(handOffStore);
   return (
     <>
       <h3>Notifications</h3>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { settingsStore, updateSettings } from '../tablet/settings';
-import { useStoreState } from '../tablet/useStoreState';
 import type { TabletSettings } from '../tablet/TabletControls';
 
 /** The names of the settings whose type is `Value`. */
@@ -19,7 +19,7 @@ export function CheckboxField({
   name,
   label,
 }: FieldProps<boolean>): ReactElement {
-  const settings = useStoreState(settingsStore);
+  const settings = useStore(settingsStore);
   return (
     <label className="row">
       {label}
@@ -33,7 +33,7 @@ export function CheckboxField({
 }
 
 export function NumberField({ name, label }: FieldProps<number>): ReactElement {
-  const settings = useStoreState(settingsStore);
+  const settings = useStore(settingsStore);
   return (
     <label className="row">
       {label}
@@ -49,6 +49,20 @@ export function NumberField({ name, label }: FieldProps<number>): ReactElement {
   );
 }
 
+export function TextField({ name, label }: FieldProps<string>): ReactElement {
+  const settings = useStore(settingsStore);
+  return (
+    <label className="row">
+      {label}
+      <input
+        type="text"
+        value={settings[name]}
+        onChange={event => updateSettings({ [name]: event.target.value })}
+      />
+    </label>
+  );
+}
+
 /** Buttons, because the focus trap of an open dialog in the app would close a `select`. */
 export function ChoiceField({
   name,
@@ -57,7 +71,7 @@ export function ChoiceField({
 }: FieldProps<string> & {
   optionLabels: Record<string, string>;
 }): ReactElement {
-  const settings = useStoreState(settingsStore);
+  const settings = useStore(settingsStore);
   return (
     <div className="row" role="group" aria-label={label}>
       {label}

@@ -53,6 +53,9 @@
     color: #111827;
     background: #e2e8f0;
   }
+  .row input[type='text'] {
+    width: 140px;
+  }
   input[type='number'] {
     width: 90px;
   }

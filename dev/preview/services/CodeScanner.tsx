@@ -1,14 +1,14 @@
 import type { CodeScannerProps } from '@tabard/mobile/src/services/CodeScanner';
 import { useEffect, type ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { CodeForm } from '../panel/CodeForm';
 import { settingsStore } from '../tablet/settings';
-import { useStoreState } from '../tablet/useStoreState';
 
 export function CodeScanner({
   onCodeScanned,
   onUnavailable,
 }: CodeScannerProps): ReactElement {
-  const { isCameraAllowed } = useStoreState(settingsStore);
+  const { isCameraAllowed } = useStore(settingsStore);
 
   useEffect(() => {
     if (!isCameraAllowed) {

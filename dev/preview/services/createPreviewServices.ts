@@ -34,6 +34,7 @@ export function createPreviewServices(): Services {
     shareSheet: {
       shareLink: async ({ url }) => recordHandOff('Share link', url),
     },
+    urlOpener: { openUrl: async url => recordHandOff('Open link', url) },
     payloadInstaller,
     notifier,
     locationTracker,

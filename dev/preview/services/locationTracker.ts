@@ -13,10 +13,15 @@ let trackingTimer: number | undefined;
 export const locationTracker: LocationTracker = {
   requestPermission: async () => getSettings().isLocationAllowed,
   hasPermission: async () => getSettings().isLocationAllowed,
-  openPermissionSettings: async () => recordHandOff('Open location settings'),
+  getPermission: async () =>
+    getSettings().isLocationAllowed ? 'granted' : 'denied',
+  isLocationEnabled: async () => getSettings().isSystemLocationOn,
+  openPermissionSettings: async () => recordHandOff("Open the app's settings"),
+  openLocationSettings: async () => recordHandOff('Open location settings'),
   async startTracking(intervalMs, onPosition) {
     function reportPosition(): void {
-      if (getSettings().isLocationAllowed) {
+      const { isLocationAllowed, isSystemLocationOn } = getSettings();
+      if (isLocationAllowed && isSystemLocationOn) {
         onPosition({ ...LEEDS_POSITION, timestampMs: Date.now() });
       }
     }

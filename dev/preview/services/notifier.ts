@@ -3,18 +3,20 @@ import type {
   NotificationTarget,
   Notifier,
 } from '@tabard/mobile/src/services/Notifier';
-import { createStore } from '@tabard/mobile/src/utils/createStore';
 import { Emitter } from '@tabard/mobile/test/fakes/Emitter';
+import { createStore } from 'zustand';
 import { getSettings } from '../tablet/settings';
 
-export const notificationStore = createStore<LocalNotification[]>([]);
+export const notificationStore = createStore<LocalNotification[]>(() => []);
 const presses = new Emitter<NotificationTarget>();
 const timersByNotificationId = new Map<string, number>();
 
 function cancelNotification(id: string): void {
   window.clearTimeout(timersByNotificationId.get(id));
   notificationStore.setState(
-    notificationStore.getState().filter(notification => notification.id !== id),
+    notifications =>
+      notifications.filter(notification => notification.id !== id),
+    true,
   );
 }
 
@@ -23,7 +25,10 @@ async function showNotification(
 ): Promise<void> {
   cancelNotification(notification.id);
   if (getSettings().areNotificationsAllowed) {
-    notificationStore.setState([...notificationStore.getState(), notification]);
+    notificationStore.setState(
+      notifications => [...notifications, notification],
+      true,
+    );
   }
 }
 
@@ -42,9 +47,10 @@ export const notifier: Notifier = {
       window.setTimeout(showNotification, delayMs, notification),
     );
   },
+  cancelNotifications: async ids => ids.forEach(cancelNotification),
   async cancelAllNotifications() {
     timersByNotificationId.forEach(timer => window.clearTimeout(timer));
-    notificationStore.setState([]);
+    notificationStore.setState([], true);
   },
   subscribeToPresses: presses.subscribe,
 };

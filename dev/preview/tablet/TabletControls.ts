@@ -9,6 +9,13 @@ export interface TabletSettings {
   defaultServerUrl: string | null;
   isAirplaneMode: boolean;
   isPasscodeSet: boolean;
+  isSystemLocationOn: boolean;
+  /** Empty selects a default, as for `osVersion`. */
+  deviceName: string;
+  osVersion: string;
+  wifiSsid: string;
+  freeStorageMb: number;
+  isInventoryUnreadable: boolean;
   isDownloadCorrupted: boolean;
   isCameraAllowed: boolean;
   isLocationAllowed: boolean;
@@ -16,6 +23,8 @@ export interface TabletSettings {
   isUsageAccessAllowed: boolean;
   homeUsageMb: number;
   roamingUsageMb: number;
+  /** How long ago that data was used. A period that started since does not count it. */
+  usageAgeDays: number;
   dialogResult: DialogResult;
 }
 

@@ -1,8 +1,8 @@
-import { createStore } from '@tabard/mobile/src/utils/createStore';
+import { createStore } from 'zustand';
 import type { HandOff } from './TabletControls';
 
-export const handOffStore = createStore<HandOff[]>([]);
+export const handOffStore = createStore<HandOff[]>(() => []);
 
 export function recordHandOff(title: string, detail?: string): void {
-  handOffStore.setState([...handOffStore.getState(), { title, detail }]);
+  handOffStore.setState(handOffs => [...handOffs, { title, detail }], true);
 }

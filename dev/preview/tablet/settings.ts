@@ -1,4 +1,4 @@
-import { createStore } from '@tabard/mobile/src/utils/createStore';
+import { createStore } from 'zustand';
 import type { TabletSettings } from './TabletControls';
 
 const STORAGE_KEY = 'tablet-settings';
@@ -9,6 +9,12 @@ const DEFAULT_SETTINGS: TabletSettings = {
   defaultServerUrl: import.meta.env.SERVER_URL || null,
   isAirplaneMode: false,
   isPasscodeSet: true,
+  isSystemLocationOn: true,
+  deviceName: '',
+  osVersion: '',
+  wifiSsid: 'Alderway Staff',
+  freeStorageMb: 74_000,
+  isInventoryUnreadable: false,
   isDownloadCorrupted: false,
   isCameraAllowed: true,
   isLocationAllowed: true,
@@ -16,10 +22,11 @@ const DEFAULT_SETTINGS: TabletSettings = {
   isUsageAccessAllowed: false,
   homeUsageMb: 1840,
   roamingUsageMb: 120,
+  usageAgeDays: 0,
   dialogResult: 'installed',
 };
 
-export const settingsStore = createStore(DEFAULT_SETTINGS);
+export const settingsStore = createStore(() => DEFAULT_SETTINGS);
 
 export function getSettings(): TabletSettings {
   return settingsStore.getState();
