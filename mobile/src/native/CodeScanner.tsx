@@ -1,13 +1,38 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import {
+  AppState,
+  Dimensions,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {
   Camera,
   useCameraDevice,
   useCameraPermission,
   useCodeScanner,
+  type CodeType,
 } from 'react-native-vision-camera';
 import type { CodeScannerProps } from '../services/CodeScanner';
 import { logError } from '../utils/logError';
+
+const BARCODE_TYPES: CodeType[] = [
+  'code-128',
+  'code-39',
+  'data-matrix',
+  'ean-13',
+  'ean-8',
+];
+
+/** iPadOS then shows a black camera view and reports no error. */
+function useIsIpadMultitasking(): boolean {
+  const window = useWindowDimensions();
+  const screen = Dimensions.get('screen');
+  return (
+    Platform.OS === 'ios' &&
+    window.width * window.height < screen.width * screen.height
+  );
+}
 
 /** The system takes the camera from a background app, which an active session reports as an error. */
 function useIsForeground(): boolean {
@@ -20,6 +45,7 @@ function useIsForeground(): boolean {
 }
 
 export function CodeScanner({
+  acceptsBarcodes,
   onCodeScanned,
   onUnavailable,
 }: CodeScannerProps): ReactNode {
@@ -29,9 +55,10 @@ export function CodeScanner({
   const hasCamera = camera !== undefined;
   const { hasPermission, requestPermission } = useCameraPermission();
   const isForeground = useIsForeground();
+  const isMultitasking = useIsIpadMultitasking();
   const reportUnavailable = useEffectEvent(onUnavailable);
   const codeScanner = useCodeScanner({
-    codeTypes: ['qr'],
+    codeTypes: acceptsBarcodes ? ['qr', ...BARCODE_TYPES] : ['qr'],
     onCodeScanned: codes => {
       for (const { value } of codes) {
         if (value) {
@@ -44,6 +71,8 @@ export function CodeScanner({
   useEffect(() => {
     if (!hasCamera) {
       reportUnavailable('no_camera');
+    } else if (isMultitasking) {
+      reportUnavailable('not_full_screen');
     } else if (!hasPermission) {
       void requestPermission()
         .catch(logError)
@@ -53,7 +82,7 @@ export function CodeScanner({
           }
         });
     }
-  }, [hasCamera, hasPermission, requestPermission]);
+  }, [hasCamera, isMultitasking, hasPermission, requestPermission]);
 
   if (!hasCamera || !hasPermission) {
     return null;

@@ -1,8 +1,9 @@
 import { Linking, Platform } from 'react-native';
+import DeviceInfo from 'react-native-device-info';
 import type { LocationTracker } from '../services/LocationTracker';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import {
-  hasLocationPermission,
+  getLocationPermission,
   requestLocationPermission,
 } from './locationPermission';
 import { createLocationService } from './locationService';
@@ -15,8 +16,15 @@ export function createLocationTracker(): LocationTracker {
 
   return {
     requestPermission: requestLocationPermission,
-    hasPermission: hasLocationPermission,
+    getPermission: getLocationPermission,
+    hasPermission: async () => (await getLocationPermission()) === 'granted',
     openPermissionSettings: () => Linking.openSettings(),
+    isLocationEnabled: () => DeviceInfo.isLocationEnabled(),
+    // iPadOS lets an app open only its own page in Settings.
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : Linking.openSettings(),
 
     async startTracking(intervalMs, onPosition) {
       // The library ignores the options of a second concurrent watch.

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Linking } from 'react-native';
 import type { Services } from '../services/Services';
 import { CodeScanner } from './CodeScanner';
 import { createLocationTracker } from './createLocationTracker';
@@ -12,14 +13,14 @@ import { linkListener } from './linkListener';
 import { LocationMap } from './map/LocationMap';
 import { notifier } from './notifier';
 import { payloadInstaller } from './payloadInstaller';
-import { secureStore } from './secureStore';
+import { createSecureStore } from './secureStore';
 import { shareSheet } from './shareSheet';
 import { usageCounter } from './usageCounter';
 
 export function createNativeServices(): Services {
   return {
     buildConfig: getBuildConfig(),
-    secureStore,
+    secureStore: createSecureStore('session'),
     // The default instance is excluded from iCloud backups, which would copy the enrollment to another iPad.
     keyValueStore: AsyncStorage,
     networkMonitor: createNetworkMonitor(),
@@ -28,6 +29,7 @@ export function createNativeServices(): Services {
     fileDownloader,
     filePicker,
     shareSheet,
+    urlOpener: { openUrl: url => Linking.openURL(url) },
     payloadInstaller,
     notifier,
     locationTracker: createLocationTracker(),

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import DeviceInfo from 'react-native-device-info';
 import type { InventoryCollector } from '../services/InventoryCollector';
 import { logError } from '../utils/logError';
+import { getPlatformId, storeEnrolledPlatformId } from './platformId';
 
 // What the libraries return for a text value that they cannot read.
 const TEXT_SENTINELS = new Set(['unknown', '--', '0.0.0.0']);
@@ -45,9 +46,11 @@ export const inventoryCollector: InventoryCollector = {
   async getIdentifiers() {
     return {
       hardwareSerial: await DeviceInfo.getSerialNumber(),
-      platformId: await DeviceInfo.getUniqueId(),
+      platformId: await getPlatformId(),
     };
   },
+
+  storeEnrolledPlatformId,
 
   async collectInventory() {
     // `fetch` returns a cached state, which lacks the SSID if location was granted since.

@@ -1,41 +1,37 @@
-import { PermissionsAndroid, Platform, type Permission } from 'react-native';
-import Geolocation from 'react-native-geolocation-service';
+import type { LocationPermission } from '@tabard/contract';
+import { Platform } from 'react-native';
+import {
+  checkMultiple,
+  PERMISSIONS,
+  requestMultiple,
+  type Permission,
+} from 'react-native-permissions';
 
-// Since Android 12 the user can grant approximate location alone, which is accepted.
-const ANDROID_PERMISSIONS: Permission[] = [
-  'android.permission.ACCESS_FINE_LOCATION',
-  'android.permission.ACCESS_COARSE_LOCATION',
-];
-
-let pendingAuthorization: Promise<Geolocation.AuthorizationResult> | null =
-  null;
-
-/** Prompts only while undetermined. With the background mode, `whenInUse` continues in the background. */
-async function requestIosAuthorization(): Promise<boolean> {
-  // A second native call during the prompt would leave the first one unsettled.
-  pendingAuthorization ??= Geolocation.requestAuthorization(
-    'whenInUse',
-  ).finally(() => {
-    pendingAuthorization = null;
-  });
-  return (await pendingAuthorization) === 'granted';
+/**
+ * Any one of these suffices. With the background mode, "while in use" continues in the background
+ * on iPadOS. Since Android 12 the user can grant approximate location alone.
+ */
+function listPermissions(): Permission[] {
+  return Platform.OS === 'ios'
+    ? [PERMISSIONS.IOS.LOCATION_WHEN_IN_USE]
+    : [
+        PERMISSIONS.ANDROID.ACCESS_FINE_LOCATION,
+        PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+      ];
 }
 
 export async function requestLocationPermission(): Promise<boolean> {
-  if (Platform.OS === 'ios') {
-    return requestIosAuthorization();
-  }
-  const results = await PermissionsAndroid.requestMultiple(ANDROID_PERMISSIONS);
-  return Object.values(results).includes('granted');
+  const statuses = Object.values(await requestMultiple(listPermissions()));
+  return statuses.includes('granted');
 }
 
-export async function hasLocationPermission(): Promise<boolean> {
-  if (Platform.OS === 'ios') {
-    // The library has no call that only reads the status.
-    return requestIosAuthorization();
+export async function getLocationPermission(): Promise<LocationPermission> {
+  const statuses = Object.values(await checkMultiple(listPermissions()));
+  if (statuses.includes('granted')) {
+    return 'granted';
   }
-  const results = await Promise.all(
-    ANDROID_PERMISSIONS.map(permission => PermissionsAndroid.check(permission)),
-  );
-  return results.includes(true);
+  // On iPadOS the library reports a refusal as `blocked`, and "not determined" as `denied`.
+  return Platform.OS === 'ios' && statuses.includes('denied')
+    ? 'undetermined'
+    : 'denied';
 }

@@ -12,7 +12,7 @@ type PressListener = (target: NotificationTarget) => void;
 
 const targetSchema: z.ZodType<NotificationTarget> = z.union([
   z.object({ screen: z.literal('message'), messageId: z.string() }),
-  z.object({ screen: z.enum(['home', 'dataUse', 'alerts']) }),
+  z.object({ screen: z.enum(['home', 'messages', 'dataUse', 'alerts']) }),
 ]);
 
 // Notifee takes one background handler for the whole process, outside React.

@@ -68,6 +68,10 @@ export const notifier: Notifier = {
     }
   },
 
+  async cancelNotifications(ids) {
+    await Promise.all(ids.map(id => notifee.cancelNotification(id)));
+  },
+
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
 
   subscribeToPresses,

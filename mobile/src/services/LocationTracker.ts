@@ -1,3 +1,5 @@
+import type { LocationPermission } from '@tabard/contract';
+
 export interface Position {
   latitude: number;
   longitude: number;
@@ -9,10 +11,20 @@ export interface Position {
 export interface LocationTracker {
   /** Shows the system prompt and resolves to whether permission is granted. */
   requestPermission(): Promise<boolean>;
-  /** Call only after `requestPermission` was answered once: iPadOS prompts otherwise. */
+  /**
+   * Never prompts. iPadOS is `undetermined` before the first answer and after "Allow Once" has
+   * expired. Android cannot tell that from `denied`.
+   */
+  getPermission(): Promise<LocationPermission>;
   hasPermission(): Promise<boolean>;
   openPermissionSettings(): Promise<void>;
-  /** Continues in the background. `onPosition` can be called more often than `intervalMs`. */
+  /** The system's switch for all apps. */
+  isLocationEnabled(): Promise<boolean>;
+  openLocationSettings(): Promise<void>;
+  /**
+   * Continues in the background, and replaces an earlier call. `onPosition` can be called more
+   * often than `intervalMs`.
+   */
   startTracking(
     intervalMs: number,
     onPosition: (position: Position) => void,

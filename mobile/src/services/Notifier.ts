@@ -3,7 +3,7 @@ import type { Unsubscribe } from './Unsubscribe';
 /** What pressing a notification opens. */
 export type NotificationTarget =
   | { screen: 'message'; messageId: string }
-  | { screen: 'home' | 'dataUse' | 'alerts' };
+  | { screen: 'home' | 'messages' | 'dataUse' | 'alerts' };
 
 export interface LocalNotification {
   /** A notification replaces an earlier one with the same id, shown or scheduled. */
@@ -22,6 +22,8 @@ export interface Notifier {
     notification: LocalNotification,
     delayMs: number,
   ): Promise<void>;
+  /** Shown or scheduled. An unknown id is ignored. */
+  cancelNotifications(ids: string[]): Promise<void>;
   cancelAllNotifications(): Promise<void>;
   /** Includes the press that launched the app. */
   subscribeToPresses(

@@ -13,6 +13,7 @@ import type { Notifier } from './Notifier';
 import type { PayloadInstaller } from './PayloadInstaller';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
+import type { UrlOpener } from './UrlOpener';
 import type { UsageCounter } from './UsageCounter';
 
 export interface BuildConfig {
@@ -35,6 +36,7 @@ export interface Services {
   fileDownloader: FileDownloader;
   filePicker: FilePicker;
   shareSheet: ShareSheet;
+  urlOpener: UrlOpener;
   payloadInstaller: PayloadInstaller;
   notifier: Notifier;
   locationTracker: LocationTracker;

@@ -1,4 +1,4 @@
-import type { Inventory } from '@tabard/contract';
+import { inventorySchema, type Inventory } from '@tabard/contract';
 import type {
   DeviceIdentifiers,
   InventoryCollector,
@@ -29,12 +29,21 @@ export class FakeInventoryCollector implements InventoryCollector {
     platformId: 'FCDBD8EF-62FC-4ECB-B2F5-92C9E79AC7F9',
   };
   inventory: Inventory = { ...IPAD_INVENTORY };
+  /** Every reading fails, so every field but `platform` is null. */
+  isUnreadable = false;
+  isPlatformIdStored = false;
 
   async getIdentifiers(): Promise<DeviceIdentifiers> {
     return this.identifiers;
   }
 
+  async storeEnrolledPlatformId(): Promise<void> {
+    this.isPlatformIdStored = true;
+  }
+
   async collectInventory(): Promise<Inventory> {
-    return { ...this.inventory };
+    return this.isUnreadable
+      ? inventorySchema.parse({ platform: this.inventory.platform })
+      : { ...this.inventory };
   }
 }

@@ -1,3 +1,4 @@
+import type { LocationPermission } from '@tabard/contract';
 import type {
   LocationTracker,
   Position,
@@ -6,19 +7,39 @@ import type {
 export class FakeLocationTracker implements LocationTracker {
   /** The answer to the prompt, and afterwards the value in system settings. */
   isPermissionGranted = true;
+  /** iPadOS withdraws "Allow Once" when the user leaves the app. */
+  isPermissionExpired = false;
+  isSystemLocationOn = true;
   permissionRequestCount = 0;
   settingsOpenCount = 0;
+  locationSettingsOpenCount = 0;
   /** Null while not tracking. */
   intervalMs: number | null = null;
   private onPosition: ((position: Position) => void) | null = null;
 
   async requestPermission(): Promise<boolean> {
     this.permissionRequestCount += 1;
+    this.isPermissionExpired = false;
     return this.isPermissionGranted;
   }
 
   async hasPermission(): Promise<boolean> {
     return this.isPermissionGranted;
+  }
+
+  async getPermission(): Promise<LocationPermission> {
+    if (this.isPermissionExpired) {
+      return 'undetermined';
+    }
+    return this.isPermissionGranted ? 'granted' : 'denied';
+  }
+
+  async isLocationEnabled(): Promise<boolean> {
+    return this.isSystemLocationOn;
+  }
+
+  async openLocationSettings(): Promise<void> {
+    this.locationSettingsOpenCount += 1;
   }
 
   async openPermissionSettings(): Promise<void> {
@@ -39,6 +60,12 @@ export class FakeLocationTracker implements LocationTracker {
   }
 
   emitPosition(position: Position): void {
-    this.onPosition?.(position);
+    if (
+      this.isPermissionGranted &&
+      !this.isPermissionExpired &&
+      this.isSystemLocationOn
+    ) {
+      this.onPosition?.(position);
+    }
   }
 }

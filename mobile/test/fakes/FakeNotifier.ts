@@ -36,6 +36,12 @@ export class FakeNotifier implements Notifier {
     ];
   }
 
+  async cancelNotifications(ids: string[]): Promise<void> {
+    const isKept = ({ id }: LocalNotification) => !ids.includes(id);
+    this.shownNotifications = this.shownNotifications.filter(isKept);
+    this.scheduledNotifications = this.scheduledNotifications.filter(isKept);
+  }
+
   async cancelAllNotifications(): Promise<void> {
     this.shownNotifications = [];
     this.scheduledNotifications = [];

@@ -7,6 +7,8 @@ import type {
 export class FakeUsageCounter implements UsageCounter {
   access: UsageAccess = 'unsupported';
   usage: UsageBytes = { homeBytes: 0, roamingBytes: 0 };
+  /** When `usage` was transferred, by the tablet's clock. Null is the time of the reading. */
+  usedAtMs: number | null = null;
   settingsOpenCount = 0;
   lastStartMs: number | null = null;
 
@@ -20,6 +22,11 @@ export class FakeUsageCounter implements UsageCounter {
 
   async readUsageSince(startMs: number): Promise<UsageBytes> {
     this.lastStartMs = startMs;
-    return this.usage;
+    if (this.access !== 'granted') {
+      throw new Error('Usage access is not granted');
+    }
+    return this.usedAtMs !== null && this.usedAtMs < startMs
+      ? { homeBytes: 0, roamingBytes: 0 }
+      : this.usage;
   }
 }

@@ -1,4 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   useCameraDevice,
   useCameraPermission,
@@ -7,6 +8,7 @@ import { CodeScanner } from '../../src/native/CodeScanner';
 import { setAppState } from '../support/appState';
 import { flushPromises } from '../support/flushPromises';
 import { silenceWarnings } from '../support/silenceWarnings';
+import { setPlatform } from './setPlatform';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
@@ -15,6 +17,7 @@ jest.mock('react-native-vision-camera', () => ({
   useCodeScanner: codeScanner => codeScanner,
 }));
 
+const SCREEN_SIZE = { width: 1180, height: 820, scale: 2, fontScale: 1 };
 const onCodeScanned = jest.fn();
 const onUnavailable = jest.fn();
 const requestPermission = jest.fn();
@@ -22,7 +25,12 @@ const requestPermission = jest.fn();
 async function renderScanner({
   cameraPositions = ['back', 'front'],
   hasPermission = true,
+  windowWidth = SCREEN_SIZE.width,
 } = {}) {
+  Dimensions.set({
+    screen: SCREEN_SIZE,
+    window: { ...SCREEN_SIZE, width: windowWidth },
+  });
   useCameraDevice.mockImplementation(position =>
     cameraPositions.includes(position) ? { position } : undefined,
   );
@@ -103,6 +111,17 @@ it('reports a camera that fails to start', async () => {
   getCameraProps().onError(new Error('device/camera-already-in-use'));
 
   expect(onUnavailable.mock.calls).toEqual([['no_camera']]);
+});
+
+it.each([
+  ['ios', [['not_full_screen']]],
+  ['android', []],
+])('in split view on %s, reports %j', async (platform, expectedCalls) => {
+  setPlatform(platform);
+
+  await renderScanner({ windowWidth: 585 });
+
+  expect(onUnavailable.mock.calls).toEqual(expectedCalls);
 });
 
 it('releases the camera in the background', async () => {

@@ -9,6 +9,8 @@ import { setPlatform } from './setPlatform';
 jest.mock('@notifee/react-native', () =>
   jest.requireActual('@notifee/react-native/jest-mock'),
 );
+jest.mock('react-native-device-info', () => ({}));
+jest.mock('react-native-permissions', () => ({}));
 jest.mock('react-native-geolocation-service', () => ({
   // The library's first watch id is 0.
   watchPosition: jest.fn(() => 0),
@@ -118,6 +120,14 @@ it('replaces the watch when the interval changes', async () => {
 
   expect(Geolocation.clearWatch.mock.calls).toEqual([[0]]);
   expect(Geolocation.watchPosition.mock.lastCall[2].interval).toBe(300_000);
+});
+
+it('keeps the foreground service when the interval changes', async () => {
+  const { tracker } = await startTracker();
+
+  await tracker.startTracking(300_000, onPosition);
+
+  expect(notifee.stopForegroundService).not.toHaveBeenCalled();
 });
 
 it('clears the watch when tracking stops', async () => {

@@ -5,6 +5,7 @@ import { silenceWarnings } from '../support/silenceWarnings';
 import { setPlatform } from './setPlatform';
 
 jest.mock('@react-native-community/netinfo', () => ({ refresh: jest.fn() }));
+jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-device-info', () =>
   jest.requireActual(
     'react-native-device-info/jest/react-native-device-info-mock',
@@ -112,6 +113,7 @@ it('keeps the other fields when one reading rejects', async () => {
 });
 
 it('returns the placeholder serial together with the platform id', async () => {
+  setPlatform('android');
   DeviceInfo.getSerialNumber.mockResolvedValue('unknown');
   DeviceInfo.getUniqueId.mockResolvedValue('dd96dec43fb81c97');
 

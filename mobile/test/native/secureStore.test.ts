@@ -1,5 +1,5 @@
 import * as Keychain from 'react-native-keychain';
-import { secureStore } from '../../src/native/secureStore';
+import { createSecureStore } from '../../src/native/secureStore';
 
 jest.mock('react-native-keychain', () => {
   const entries = new Map();
@@ -18,6 +18,16 @@ jest.mock('react-native-keychain', () => {
     ),
     resetGenericPassword: async ({ service }) => entries.delete(service),
   };
+});
+
+const secureStore = createSecureStore('session');
+
+it('reads the entry that version 1.0 wrote', async () => {
+  await Keychain.setGenericPassword('session', 'earlier tokens', {
+    service: 'com.tabard.agent.session',
+  });
+
+  expect(await secureStore.readSecret()).toBe('earlier tokens');
 });
 
 it('reads the secret that was written', async () => {

@@ -13,6 +13,7 @@ import { FakeNotifier } from '../fakes/FakeNotifier';
 import { FakePayloadInstaller } from '../fakes/FakePayloadInstaller';
 import { FakeSecureStore } from '../fakes/FakeSecureStore';
 import { FakeShareSheet } from '../fakes/FakeShareSheet';
+import { FakeUrlOpener } from '../fakes/FakeUrlOpener';
 import { FakeUsageCounter } from '../fakes/FakeUsageCounter';
 import { createAxiosAdapter, fetchFile } from '../fakes/standIn/transports';
 import type { StandInServer } from '../fakes/StandInServer';
@@ -39,6 +40,7 @@ export function createFakeServices(server: StandInServer) {
     }),
     filePicker: new FakeFilePicker(),
     shareSheet: new FakeShareSheet(),
+    urlOpener: new FakeUrlOpener(),
     payloadInstaller: new FakePayloadInstaller(),
     notifier: new FakeNotifier(),
     locationTracker: new FakeLocationTracker(),
