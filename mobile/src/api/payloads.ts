@@ -4,7 +4,7 @@ import {
   type Payload,
 } from '@tabard/contract';
 import type { FileDownloader } from '../services/FileDownloader';
-import { getLockWaitTimeoutMs, type ApiClient } from './client';
+import type { ApiClient } from './client';
 import { downloadFile } from './downloadFile';
 import { parseBody } from './responses';
 
@@ -12,9 +12,7 @@ export async function createDownloadUrl(
   api: ApiClient,
   payloadId: string,
 ): Promise<DownloadUrl> {
-  const response = await api.post(`/payloads/${payloadId}/download-url`, null, {
-    timeout: getLockWaitTimeoutMs(api),
-  });
+  const response = await api.post(`/payloads/${payloadId}/download-url`);
   return parseBody(downloadUrlSchema, response);
 }
 
@@ -27,6 +25,5 @@ export function downloadPayloadFile(
   return downloadFile(api, fileDownloader, {
     url: `/payloads/${payload.id}/file`,
     fileName: payload.file_name,
-    timeout: getLockWaitTimeoutMs(api),
   });
 }

@@ -1,4 +1,5 @@
 import { BYTES_PER_MEGABYTE } from '@tabard/contract';
+import { UserFacingError } from '../utils/getErrorMessage';
 
 const BYTES_PER_KILOBYTE = 1000;
 
@@ -17,8 +18,7 @@ export interface FilePicker {
   pickFile(maxBytes: number): Promise<PickedFile | null>;
 }
 
-/** `message` is written for users. */
-export class FilePickerError extends Error {}
+export class FilePickerError extends UserFacingError {}
 
 export function assertFileSize(
   name: string,
