@@ -16,6 +16,13 @@ export const codeRequestSchema = z.object({
   code: buildTextSchema(100).toUpperCase(),
 });
 
+export const codeValidationRequestSchema = codeRequestSchema.extend({
+  serial: buildTextSchema(100)
+    .optional()
+    .describe('Includes the policies that this tablet keeps in a hand-over'),
+});
+export type CodeValidationRequest = z.infer<typeof codeValidationRequestSchema>;
+
 export const codeValidationSchema = z.object({
   organisation_name: z.string(),
   location_enabled: z.boolean(),

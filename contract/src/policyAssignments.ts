@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { countSchema, idSchema } from './common';
+import { countSchema, idSchema, requestIdSchema } from './common';
 import { deviceTargetSchema } from './deviceFilter';
 
 export const policyIdsSchema = z
@@ -11,6 +11,7 @@ export const assignmentChangeSchema = deviceTargetSchema
   .safeExtend({
     add_policy_ids: policyIdsSchema,
     remove_policy_ids: policyIdsSchema,
+    request_id: requestIdSchema,
   })
   .refine(
     change =>
@@ -28,3 +29,25 @@ export const assignmentResultSchema = z.object({
   removed_count: countSchema,
 });
 export type AssignmentResult = z.infer<typeof assignmentResultSchema>;
+
+export const policyScopeSchema = z.object({
+  includes_all_devices: z.boolean().default(false),
+  group_ids: z
+    .array(idSchema)
+    .max(1000, 'Choose at most 1,000 groups')
+    .default([]),
+  request_id: requestIdSchema,
+});
+export type PolicyScope = z.infer<typeof policyScopeSchema>;
+
+export const groupAssignmentSchema = deviceTargetSchema.safeExtend({
+  group_id: idSchema.nullable().describe('Null removes the group'),
+  request_id: requestIdSchema,
+});
+export type GroupAssignment = z.infer<typeof groupAssignmentSchema>;
+
+export const groupAssignmentResultSchema = z.object({
+  device_count: countSchema,
+  changed_device_count: countSchema,
+});
+export type GroupAssignmentResult = z.infer<typeof groupAssignmentResultSchema>;

@@ -10,7 +10,14 @@ export const MAX_POLICY_NAME_LENGTH = 60;
 const MAX_SSID_BYTES = 32;
 const WIFI_PASSWORD_MESSAGE = 'Use 8 to 63 characters';
 
+export const policyReferenceSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+});
+
 export const wifiSecuritySchema = z.enum(['WPA2', 'WPA3', 'open']);
+export const eapMethodSchema = z.enum(['peap', 'tls']);
+export const mailTypeSchema = z.enum(['imap', 'exchange']);
 export const vpnTypeSchema = z.enum(['IKEv2', 'IPSec']);
 
 /** For text that is written into a profile: XML cannot hold these characters. */

@@ -14,7 +14,7 @@ function buildWifiPayload({
     SSID_STR: ssid,
     AutoJoin: true,
     EncryptionType: security === 'open' ? 'None' : security,
-    ...(password !== null && { Password: password }),
+    ...(password && { Password: password }),
   };
 }
 
@@ -27,8 +27,8 @@ function buildMailPayload(mail: SettingsOf<'mail'>): ApplePayload {
     IncomingMailServerPortNumber: mail.port,
     IncomingMailServerUseSSL: mail.ssl,
     IncomingMailServerAuthentication: 'EmailAuthPassword',
-    OutgoingMailServerHostName: mail.outgoing_server,
-    OutgoingMailServerPortNumber: mail.outgoing_port,
+    OutgoingMailServerHostName: mail.outgoing_server ?? mail.server,
+    OutgoingMailServerPortNumber: mail.outgoing_port ?? mail.port,
     OutgoingMailServerUseSSL: mail.ssl,
     OutgoingMailServerAuthentication: 'EmailAuthPassword',
     OutgoingPasswordSameAsIncomingPassword: true,
@@ -41,7 +41,7 @@ function buildIkev2Settings(vpn: SettingsOf<'vpn'>): PlistValue {
     RemoteAddress: vpn.server,
     RemoteIdentifier: vpn.remote_identifier,
     LocalIdentifier: vpn.local_identifier,
-    ...(vpn.shared_secret === null
+    ...(!vpn.shared_secret
       ? { AuthenticationMethod: 'None', ExtendedAuthEnabled: 1 }
       : {
           AuthenticationMethod: 'SharedSecret',
@@ -58,7 +58,7 @@ function buildIpsecSettings(vpn: SettingsOf<'vpn'>): PlistValue {
     AuthenticationMethod: 'SharedSecret',
     XAuthEnabled: 1,
     // Apple's schema types this key as data here and as a string for IKEv2.
-    ...(vpn.shared_secret !== null && {
+    ...(vpn.shared_secret && {
       SharedSecret: Buffer.from(vpn.shared_secret),
     }),
     ...(hasGroupName && {

@@ -1,9 +1,9 @@
-import type { AndroidProfile, PolicyInput } from '@tabard/contract';
+import type { AndroidProfileFile, PolicyInput } from '@tabard/contract';
 
 const MAIL_SUBMISSION_PORT = 587;
 
 /** One policy section with its defaults filled in. Android receives it as JSON. */
-export type ProfileSettings = AndroidProfile;
+export type ProfileSettings = AndroidProfileFile;
 
 export function listProfileSettings(policy: PolicyInput): ProfileSettings[] {
   const { passcode_required, min_passcode_len, wifi, mail, vpn } = policy;
