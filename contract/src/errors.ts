@@ -10,6 +10,7 @@ const errorCodeSchema = z.enum([
   'not_found',
   'conflict',
   'version_conflict',
+  'target_changed',
   'policy_in_use',
   'certificate_in_use',
   'invalid_transition',

@@ -10,7 +10,6 @@ import type { ApiServer } from '@tabard/server/src/http/ApiServer';
 import { createLogger } from '@tabard/server/src/logger';
 import { systemClock } from '@tabard/server/src/time';
 import { jsonSchemaTransformObject } from 'fastify-type-provider-zod';
-import pg from 'pg';
 import * as z from 'zod';
 import { describeRoute } from './describeRoute';
 
@@ -31,19 +30,14 @@ const COMPONENT_SCHEMAS = {
   Usage: contract.usageSchema,
 };
 
-/** Registering the routes runs no query, so the pool never connects. */
+/** Registering the routes runs no query, so no pool connects. */
 function createUnconnectedContext(): ServerContext {
   const config = loadConfig({
     DATABASE_URL: 'postgres://',
     ENCRYPTION_KEY: randomBytes(32).toString('base64'),
     PUBLIC_URL: 'https://mdm.example.com',
   });
-  return createContext(
-    config,
-    systemClock,
-    createLogger('silent'),
-    new pg.Pool(),
-  );
+  return createContext(config, systemClock, createLogger('silent'));
 }
 
 async function registerSwagger(app: ApiServer): Promise<void> {

@@ -3,6 +3,6 @@ import { SCHEDULED_JOBS } from '@tabard/server/src/jobs/scheduledJobs';
 
 export async function runScheduledJobs(context: ServerContext): Promise<void> {
   for (const job of SCHEDULED_JOBS) {
-    await job.run(context);
+    await job.run(context, new AbortController().signal);
   }
 }

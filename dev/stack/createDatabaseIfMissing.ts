@@ -1,4 +1,4 @@
-import { describeConnectionError } from '@tabard/server/src/db/database';
+import { describeConnectionError } from '@tabard/server/src/db/pools';
 import { OperatorError } from '@tabard/server/src/OperatorError';
 import { runMaintenanceQuery } from '@tabard/server/test/support/temporaryDatabase';
 import pg from 'pg';

@@ -17,6 +17,7 @@ import type { ApiServer } from './http/ApiServer';
 import { ignoreEmptyBody } from './http/ignoreEmptyBody';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { sendError } from './http/sendError';
+import { refuseUnknownKeys } from './http/unknownKeys';
 import { registerMemberRoutes } from './members/routes';
 import { registerMessageRoutes } from './messages/routes';
 import { registerPayloadRoutes } from './payloads/routes';
@@ -78,6 +79,8 @@ export async function createApp(
     });
     done();
   });
+
+  app.addHook('onRoute', refuseUnknownKeys);
 
   await registerPlugins?.(app);
   registerAccessControl(app, context);

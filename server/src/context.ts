@@ -1,63 +1,97 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
 import {
+  createTokenAuthenticator,
+  type TokenAuthenticator,
+} from './auth/authenticateToken';
+import {
   createFailureLimiter,
   type FailureLimiter,
 } from './auth/failureLimits';
+import {
+  createRequestLimiter,
+  type RequestLimiter,
+} from './auth/requestLimits';
 import type { Config } from './config';
 import {
   createAgentTransactionRunner,
   type AgentTransactionRunner,
 } from './db/agentTransactions';
-import { connectPool, createDatabase, type Database } from './db/database';
+import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
+import { createPool, POOL_OPTIONS, verifyConnection } from './db/pools';
 import { verifyEncryptionKey } from './encryption/verifyEncryptionKey';
+import { requestJob } from './jobs/requestJob';
 import type { Clock } from './time';
 
 export interface ServerContext {
   config: Config;
   clock: Clock;
   logger: Logger;
-  failureLimiter: FailureLimiter;
+  /** For the console, jobs and the command line. */
   db: Database;
+  /**
+   * For tablets' requests, on a pool that admins cannot exhaust. Its statements are prepared and
+   * planned as index look-ups, so they pass lists as arrays or JSON and never scan a fleet.
+   */
+  agentDb: Database;
   /** Every write that a tablet requests and that can wait for a device lock goes through this. */
   runAgentTransaction: AgentTransactionRunner;
-  /** The pool behind `db`. Ending it releases everything that the context holds. */
+  /** The pool behind `db`. */
   pool: Pool;
+  healthPool: Pool;
+  authenticateToken: TokenAuthenticator;
+  limitRequestRate: RequestLimiter;
+  failureLimiter: FailureLimiter;
+  requestJob(name: string): Promise<void>;
+  /** Ends every pool. */
+  close(): Promise<void>;
 }
 
 export function createContext(
   config: Config,
   clock: Clock,
   logger: Logger,
-  pool: Pool,
 ): ServerContext {
+  const { databaseUrl } = config;
+  const pool = createPool(databaseUrl, logger, POOL_OPTIONS.general);
+  const agentPool = createPool(databaseUrl, logger, POOL_OPTIONS.agent);
+  const healthPool = createPool(databaseUrl, logger, POOL_OPTIONS.health);
   const db = createDatabase(pool);
+  const agentDb = createDatabase(agentPool, { preparesStatements: true });
   return {
     config,
     clock,
     logger,
-    failureLimiter: createFailureLimiter(pool),
     db,
+    agentDb,
     runAgentTransaction: createAgentTransactionRunner(db),
     pool,
+    healthPool,
+    authenticateToken: createTokenAuthenticator(agentDb, clock),
+    limitRequestRate: createRequestLimiter(clock),
+    failureLimiter: createFailureLimiter(agentPool),
+    requestJob: name => requestJob(pool, name),
+    async close() {
+      await Promise.all([pool.end(), agentPool.end(), healthPool.end()]);
+    },
   };
 }
 
-/** Connects to the database, applies pending migrations and verifies the encryption key. */
+/** Verifies the connection, applies pending migrations and verifies the encryption key. */
 export async function openContext(
   config: Config,
   clock: Clock,
   logger: Logger,
 ): Promise<ServerContext> {
-  const pool = await connectPool(config.databaseUrl, logger);
-  const context = createContext(config, clock, logger, pool);
+  const pool = createPool(config.databaseUrl, logger, POOL_OPTIONS.maintenance);
   try {
-    await migrateDatabase(context.db);
-    await verifyEncryptionKey(context.db, config.encryptionKey);
-  } catch (error) {
+    await verifyConnection(pool);
+    const db = createDatabase(pool);
+    await migrateDatabase(db);
+    await verifyEncryptionKey(db, config.encryptionKey);
+  } finally {
     await pool.end();
-    throw error;
   }
-  return context;
+  return createContext(config, clock, logger);
 }

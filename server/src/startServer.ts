@@ -6,7 +6,7 @@ import { OperatorError } from './OperatorError';
 
 export interface RunningServer {
   address: string;
-  /** Finishes the requests and jobs in progress, then ends the context's pool. */
+  /** Finishes the requests and jobs in progress, then closes the context. */
   stop(): Promise<void>;
 }
 
@@ -27,7 +27,7 @@ export async function startServer(
     address,
     async stop() {
       await Promise.all([app.close(), stopJobs()]);
-      await context.pool.end();
+      await context.close();
     },
   };
 }

@@ -2,7 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
-import { authenticateToken, requireEnrollment } from './authenticateToken';
+import { requireEnrollment } from './authenticateToken';
 import type { AgentSession, Session } from './Session';
 
 declare module 'fastify' {
@@ -37,12 +37,13 @@ export function registerAccessControl(
     if (request.is404 || access === 'public' || access === 'handler') {
       return;
     }
-    request.session = await authenticateToken(
-      context,
+    request.session = await context.authenticateToken(
       'access',
       getBearerToken(request),
     );
-    if (access === 'admin' && request.session.role !== 'admin') {
+    if (access !== 'admin') {
+      context.limitRequestRate(request.session);
+    } else if (request.session.role !== 'admin') {
       throw new ApiError('forbidden', 'Only an administrator can do this');
     }
     if (access === 'agent') {

@@ -5,7 +5,7 @@ import { assertEnrollmentOpen } from '../enrollment/assertEnrollmentOpen';
 import { ApiError } from '../http/ApiError';
 import type { FailureLimit } from './failureLimits';
 import { verifyPassword } from './passwords';
-import { createTokenPair, getTokenColumns } from './tokens';
+import { createTokenPair, getExpiryColumns, hashToken } from './tokens';
 
 interface VerifiedMember {
   user_id: string;
@@ -85,7 +85,9 @@ export async function logIn(
       .values({
         user_id: member.user_id,
         enrollment_id: request.enrollment_id,
-        ...getTokenColumns(tokens, context.clock.now()),
+        access_token_hash: hashToken(tokens.access_token),
+        refresh_token_hash: hashToken(tokens.refresh_token),
+        ...getExpiryColumns(context.clock.now()),
       })
       .execute();
   });

@@ -11,12 +11,15 @@ import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { changePassword } from './changePassword';
 import { getAccount } from './getAccount';
 import { logIn } from './logIn';
-import { refreshSession, revokeSession } from './sessions';
+import { createSessionRefresher } from './refreshSession';
+import { revokeSession } from './sessions';
 
 export function registerAuthRoutes(
   app: ApiServer,
   context: ServerContext,
 ): void {
+  const refreshSession = createSessionRefresher(context);
+
   app.post(
     '/auth/login',
     {
@@ -34,13 +37,15 @@ export function registerAuthRoutes(
     '/auth/refresh',
     {
       config: { access: 'public' },
+      // Every tablet refreshes once an hour.
+      logLevel: 'warn',
       schema: {
         summary: 'Get a new access token',
         body: refreshRequestSchema,
         response: { 200: tokenPairSchema },
       },
     },
-    request => refreshSession(context, request.body.refresh_token),
+    request => refreshSession(request.body.refresh_token),
   );
 
   app.post(

@@ -1,24 +1,6 @@
-import type { TokenPair } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
-import { authenticateToken } from './authenticateToken';
 import type { Session } from './Session';
-import { createTokenPair, getTokenColumns } from './tokens';
-
-/** The refresh token is not rotated, so that a lost response cannot sign the tablet out. */
-export async function refreshSession(
-  context: ServerContext,
-  refreshToken: string,
-): Promise<TokenPair> {
-  const session = await authenticateToken(context, 'refresh', refreshToken);
-  const tokens = createTokenPair(refreshToken);
-  await context.db
-    .updateTable('sessions')
-    .set(getTokenColumns(tokens, context.clock.now()))
-    .where('id', '=', session.id)
-    .execute();
-  return tokens;
-}
 
 export async function revokeSession(
   { db, clock }: ServerContext,

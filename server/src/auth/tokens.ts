@@ -5,10 +5,8 @@ import { addMilliseconds, DAY_MS, HOUR_MS } from '../time';
 const ACCESS_TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * DAY_MS;
 
-interface TokenColumns {
-  access_token_hash: Buffer;
+interface ExpiryColumns {
   access_expires_at: Date;
-  refresh_token_hash: Buffer;
   refresh_expires_at: Date;
 }
 
@@ -30,11 +28,9 @@ export function createTokenPair(
   };
 }
 
-export function getTokenColumns(tokens: TokenPair, now: Date): TokenColumns {
+export function getExpiryColumns(now: Date): ExpiryColumns {
   return {
-    access_token_hash: hashToken(tokens.access_token),
     access_expires_at: addMilliseconds(now, ACCESS_TOKEN_LIFETIME_MS),
-    refresh_token_hash: hashToken(tokens.refresh_token),
     refresh_expires_at: addMilliseconds(now, REFRESH_TOKEN_LIFETIME_MS),
   };
 }

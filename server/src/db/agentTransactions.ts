@@ -1,7 +1,8 @@
 import pLimit from 'p-limit';
-import { POOL_SIZE, type Database, type DatabaseTransaction } from './database';
+import type { Database, DatabaseTransaction } from './database';
+import { POOL_OPTIONS } from './pools';
 
-export const MAX_AGENT_TRANSACTIONS = POOL_SIZE - 4;
+export const MAX_AGENT_TRANSACTIONS = POOL_OPTIONS.general.size - 4;
 
 export type AgentTransactionRunner = <Result>(
   runStatements: (transaction: DatabaseTransaction) => Promise<Result>,

@@ -1,4 +1,4 @@
-import { promisify } from 'node:util';
+import { hash } from 'node:crypto';
 import {
   Kysely,
   PostgresDialect,
@@ -6,9 +6,9 @@ import {
   type Transaction,
 } from 'kysely';
 import pg from 'pg';
-import type { Logger } from 'pino';
-import { OperatorError } from '../OperatorError';
+import { rethrowDriverError } from './errors';
 import type { AccountTables } from './tables/accounts';
+import type { AuditTables } from './tables/audit';
 import type { CommandTables } from './tables/commands';
 import type { DeviceTables } from './tables/devices';
 import type { EnrollmentTables } from './tables/enrollment';
@@ -16,11 +16,8 @@ import type { MessageTables } from './tables/messages';
 import type { MonitoringTables } from './tables/monitoring';
 import type { PolicyTables } from './tables/policies';
 
-export const POOL_SIZE = 16;
-// JIT compilation takes longer than it saves, and a fleet-wide sort spills to disk at the default 4 MB.
-const SESSION_SETTINGS = "SET jit = off; SET work_mem = '32MB'";
-
 export type Tables = AccountTables &
+  AuditTables &
   DeviceTables &
   PolicyTables &
   EnrollmentTables &
@@ -30,71 +27,46 @@ export type Tables = AccountTables &
 export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
-/** Rows carry the values that the API returns: ISO 8601 text for times, numbers for bigint. */
-function createTypeParsers(): pg.CustomTypesConfig {
-  const { INT8, DATE, TIMESTAMPTZ } = pg.types.builtins;
-  const typeParsers = new pg.TypeOverrides();
-  typeParsers.setTypeParser(INT8, Number);
-  typeParsers.setTypeParser(DATE, String);
-  typeParsers.setTypeParser(TIMESTAMPTZ, text => new Date(text).toISOString());
-  return typeParsers;
+interface DatabaseOptions {
+  /** Each connection keeps every statement that has parameters, so its text must not vary with the input. */
+  preparesStatements?: boolean;
 }
 
-export function describeConnectionError(error: unknown): string {
-  // A host name with several addresses fails with an AggregateError whose message is empty.
-  const cause: unknown =
-    error instanceof AggregateError ? error.errors[0] : error;
-  return `Cannot connect to PostgreSQL at DATABASE_URL: ${cause instanceof Error ? cause.message : String(cause)}`;
-}
+async function acquireClient(
+  pool: pg.Pool,
+  { preparesStatements }: DatabaseOptions,
+): Promise<PostgresPoolClient> {
+  const client = await pool.connect().catch(rethrowDriverError);
 
-export async function connectPool(
-  databaseUrl: string,
-  logger: Logger,
-): Promise<pg.Pool> {
-  const pool = new pg.Pool({
-    connectionString: databaseUrl,
-    application_name: 'tabard',
-    max: POOL_SIZE,
-    types: createTypeParsers(),
-    onConnect: client => client.query(SESSION_SETTINGS),
-  });
-  // A lost connection emits `error` on its client and, when idle, on the pool. Unhandled, either ends the process.
-  pool.on('error', error =>
-    logger.debug({ err: error }, 'Idle database connection removed'),
-  );
-  pool.on('connect', client =>
-    client.on('error', error =>
-      logger.warn({ err: error }, 'Database connection lost'),
-    ),
-  );
-  try {
-    await pool.query('SELECT 1');
-  } catch (error) {
-    await pool.end();
-    throw new OperatorError(describeConnectionError(error), { cause: error });
+  function runQuery(text: string, values: unknown[]): Promise<unknown> {
+    const name =
+      preparesStatements && values.length > 0 ? hash('sha1', text) : undefined;
+    return client.query({ name, text, values }).catch((error: Error) => {
+      // After query_timeout the connection still waits for its response, and ROLLBACK would queue behind it.
+      if (!(error instanceof pg.DatabaseError)) {
+        void client.end();
+      }
+      rethrowDriverError(error);
+    });
   }
-  return pool;
-}
 
-/**
- * V8 allocates the closure behind pg's own promises in the old generation, where it keeps each result
- * until a major collection and adds 100 MB under load. The callback form of `query` does not.
- */
-async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
-  const client = await pool.connect();
   return {
     // The type also has an overload for cursors, which Kysely calls only when `cursor` is configured.
-    query: promisify<string, unknown[], unknown>(
-      client.query.bind(client),
-    ) as PostgresPoolClient['query'],
+    query: runQuery as PostgresPoolClient['query'],
     release: client.release,
   };
 }
 
-export function createDatabase(pool: pg.Pool): Database {
+export function createDatabase(
+  pool: pg.Pool,
+  options: DatabaseOptions = {},
+): Database {
   return new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+      pool: {
+        connect: () => acquireClient(pool, options),
+        end: () => pool.end(),
+      },
     }),
   });
 }

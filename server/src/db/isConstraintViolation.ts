@@ -1,10 +1,1 @@
-import pg from 'pg';
-
-export function isConstraintViolation(
-  error: unknown,
-  constraintName: string,
-): boolean {
-  return (
-    error instanceof pg.DatabaseError && error.constraint === constraintName
-  );
-}
+export { isConstraintViolation } from './errors';

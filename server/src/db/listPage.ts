@@ -22,7 +22,7 @@ export async function listPageNewestFirst<Table extends keyof Tables, Row>(
   return createPage(rows, limit, row => row[column]);
 }
 
-/** Returns one page of `query`, ordered by case-insensitive name and then by id. */
+/** Returns one page of `query`, ordered by name in the `natural_order` collation and then by id. */
 export async function listPageByName<
   Table extends keyof Tables,
   Row extends { id: string; name: string },
@@ -30,11 +30,13 @@ export async function listPageByName<
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Simplify<Row>>> {
-  let pageQuery = query.orderBy(sql`lower(name), id`).limit(limit + 1);
+  let pageQuery = query
+    .orderBy(sql`name COLLATE natural_order, id`)
+    .limit(limit + 1);
   if (cursor !== undefined) {
     const [name, id] = decodeCursor(cursor, nameCursorSchema);
     pageQuery = pageQuery.where(
-      sql<boolean>`(lower(name), id) > (lower(${name}), ${id})`,
+      sql<boolean>`(name COLLATE natural_order, id) > (${name}, ${id})`,
     );
   }
   return createPage(await pageQuery.execute(), limit, row => [

@@ -11,11 +11,11 @@ async function rejectAfterTimeout(): Promise<never> {
 }
 
 export async function checkHealth({
-  pool,
+  healthPool,
   logger,
 }: ServerContext): Promise<{ status: 'ok' }> {
   try {
-    await Promise.race([pool.query('SELECT 1'), rejectAfterTimeout()]);
+    await Promise.race([healthPool.query('SELECT 1'), rejectAfterTimeout()]);
   } catch (error) {
     logger.error({ err: error }, 'Health check failed');
     throw new ApiError('unavailable', 'The database is not answering');

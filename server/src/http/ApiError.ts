@@ -8,6 +8,7 @@ const STATUS_CODES: Record<ErrorCode, number> = {
   not_found: 404,
   conflict: 409,
   version_conflict: 409,
+  target_changed: 409,
   policy_in_use: 409,
   certificate_in_use: 409,
   invalid_transition: 409,

@@ -1,7 +1,7 @@
 import type { ZodError, ZodType } from 'zod';
 import { createInvalidInputError, type ApiError } from './ApiError';
 
-const MAX_FIELD_ERRORS = 50;
+export const MAX_FIELD_ERRORS = 50;
 
 export function convertZodError({ issues }: ZodError): ApiError {
   const fieldErrors: Record<string, string> = {};

@@ -1,5 +1,6 @@
 import type { ErrorBody } from '@tabard/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { DatabaseUnavailableError } from '../db/errors';
 import { ApiError } from './ApiError';
 
 export function sendError(
@@ -16,6 +17,12 @@ export function sendError(
     reply.status(error.statusCode).send({
       code: 'invalid_input',
       message: error.message,
+    } satisfies ErrorBody);
+  } else if (error instanceof DatabaseUnavailableError) {
+    request.log.error({ err: error, req: request }, 'Database unavailable');
+    reply.status(503).send({
+      code: 'unavailable',
+      message: 'The server is busy. Try again.',
     } satisfies ErrorBody);
   } else {
     request.log.error({ err: error, req: request }, 'Request failed');

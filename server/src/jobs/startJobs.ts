@@ -3,10 +3,19 @@ import PgBoss from 'pg-boss';
 import type { ServerContext } from '../context';
 import { createTaskTracker } from './taskTracker';
 
+const POLLING_INTERVAL_SECONDS = 1;
+// A killed process's job is retried after it has expired and pg-boss's maintenance has run.
+const JOB_EXPIRY_SECONDS = 75;
+const MAINTENANCE_INTERVAL_SECONDS = 15;
+
 export interface ScheduledJob {
   name: string;
   cron: string;
-  run(context: ServerContext): Promise<void>;
+  /**
+   * Returns within a minute, and soon after `stopSignal` is aborted. A job with more to do calls
+   * `context.requestJob`, because a run that outlasts `JOB_EXPIRY_SECONDS` overlaps the next.
+   */
+  run(context: ServerContext, stopSignal: AbortSignal): Promise<void>;
 }
 
 /** Processes that create the same queue at once deadlock in pg-boss, so an advisory lock serializes them. */
@@ -21,12 +30,15 @@ function createQueues(
     );
     for (const job of jobs) {
       // A stately queue holds at most one waiting and one running job.
-      await boss.createQueue(job.name, {
+      const queue: PgBoss.Queue = {
         name: job.name,
         policy: 'stately',
-        retryLimit: 0,
-        expireInMinutes: 5,
-      });
+        retryLimit: 2,
+        expireInSeconds: JOB_EXPIRY_SECONDS,
+      };
+      await boss.createQueue(job.name, queue);
+      // createQueue leaves the options of an existing queue as they are.
+      await boss.updateQueue(job.name, queue);
     }
   });
 }
@@ -39,8 +51,11 @@ export async function startJobs(
   const { pool, logger } = context;
   // boss.stop() resolves while a worker may still be fetching a job, which then runs and needs the pool.
   const { trackTask, waitUntilIdle } = createTaskTracker();
+  const stopController = new AbortController();
   const boss = new PgBoss({
     db: { executeSql: (text, values) => trackTask(pool.query(text, values)) },
+    pollingIntervalSeconds: POLLING_INTERVAL_SECONDS,
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
   });
   boss.on('error', error => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
@@ -50,13 +65,16 @@ export async function startJobs(
     await boss.schedule(job.name, job.cron);
     await boss.send(job.name, {});
     await boss.work(job.name, () =>
-      trackTask(job.run(context)).catch((error: unknown) => {
-        logger.error({ err: error, job: job.name }, 'Job failed');
-        throw error;
-      }),
+      trackTask(job.run(context, stopController.signal)).catch(
+        (error: unknown) => {
+          logger.error({ err: error, job: job.name }, 'Job failed');
+          throw error;
+        },
+      ),
     );
   }
   return async () => {
+    stopController.abort();
     await boss.stop();
     await waitUntilIdle();
   };

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { cancelActionItems } from '../../src/actions/cancelActionItems';
 import { MAX_AGENT_TRANSACTIONS } from '../../src/db/agentTransactions';
-import { POOL_SIZE } from '../../src/db/database';
+import { POOL_OPTIONS } from '../../src/db/pools';
 import { lockDevices } from '../../src/devices/lockDevices';
 import { createServerWithRecords } from '../support/routeScenario';
 import { sendValidRequest } from '../support/validRequests';
@@ -17,7 +17,10 @@ async function listDevicesDuringWrites(
   const response = await context.db.transaction().execute(async transaction => {
     await lockDevices(transaction, deviceIds);
     await cancelActionItems(transaction, deviceIds, records.now);
-    pendingWrites = Array.from({ length: 2 * POOL_SIZE }, sendWrite);
+    pendingWrites = Array.from(
+      { length: 2 * POOL_OPTIONS.general.size },
+      sendWrite,
+    );
     await waitForBlockedQueries(context, MAX_AGENT_TRANSACTIONS);
     return adminClient.get('/devices');
   });

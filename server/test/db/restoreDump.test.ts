@@ -31,7 +31,7 @@ async function restoreServer({ config, clock, logger }, dump) {
     clock,
     logger,
   );
-  onTestFinished(() => context.pool.end());
+  onTestFinished(() => context.close());
   return { app: await createApp(context), context, clock };
 }
 

@@ -42,7 +42,7 @@ it('returns 503 while the database refuses connections', async () => {
 
 it('returns 503 when the database never answers', async () => {
   const { anonymousClient, context } = await createTestServer();
-  vi.spyOn(context.pool, 'query').mockReturnValue(new Promise(() => {}));
+  vi.spyOn(context.healthPool, 'query').mockReturnValue(new Promise(() => {}));
 
   const response = await anonymousClient.get('/health');
 

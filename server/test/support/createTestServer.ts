@@ -35,7 +35,7 @@ export async function createTestServer({ timeZone, startTime } = {}) {
       console.error(logLines.filter(line => line.includes('"err"')).join(''));
     }
     await app.close();
-    await context.pool.end();
+    await context.close();
   });
 
   const server = { app, context, clock, environment, logLines };

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
-import { describeConnectionError } from '../../src/db/database';
+import { describeConnectionError } from '../../src/db/pools';
 import { OperatorError } from '../../src/OperatorError';
 
 export interface TemporaryDatabase {
