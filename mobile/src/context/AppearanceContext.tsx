@@ -7,7 +7,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
-import { darkPalette, lightPalette, type Palette } from '../theme/palette';
+import { darkPalette, lightPalette, PaletteContext } from '../theme';
 import { logError } from '../utils/logError';
 import { useServices } from './ServicesContext';
 import { useRequiredContext } from './useRequiredContext';
@@ -17,7 +17,6 @@ const STORAGE_KEY = 'appearance';
 type AppearancePreference = 'system' | 'light' | 'dark';
 
 interface Appearance {
-  palette: Palette;
   preference: AppearancePreference;
   setPreference(preference: AppearancePreference): void;
 }
@@ -50,25 +49,26 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactNode {
     if (preference === null) {
       return null;
     }
-    const scheme = preference === 'system' ? systemScheme : preference;
     return {
-      palette: scheme === 'dark' ? darkPalette : lightPalette,
       preference,
       setPreference: nextPreference => {
         setPreference(nextPreference);
         keyValueStore.setItem(STORAGE_KEY, nextPreference).catch(logError);
       },
     };
-  }, [keyValueStore, preference, systemScheme]);
+  }, [keyValueStore, preference]);
 
   if (appearance === null) {
     return null;
   }
-  const isDark = appearance.palette.scheme === 'dark';
+  const isDark =
+    (preference === 'system' ? systemScheme : preference) === 'dark';
   return (
     <AppearanceContext value={appearance}>
       <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
+      <PaletteContext value={isDark ? darkPalette : lightPalette}>
+        {children}
+      </PaletteContext>
     </AppearanceContext>
   );
 }

@@ -17,12 +17,14 @@ export interface Toast {
   message: string;
   tone: 'success' | 'error' | 'info';
   onRetry?: () => void;
+  /** The form or control whose request failed. Its toast has no timeout. */
+  ownerId?: string;
 }
 
 interface ToastActions {
-  /** Replaces the current toast. */
   showToast(toast: Toast): void;
   dismissToast(): void;
+  dismissOwnedToast(ownerId: string): void;
   registerHost(hostId: string): Unsubscribe;
 }
 
@@ -34,13 +36,22 @@ interface ToastState {
 const ToastActionsContext = createContext<ToastActions | null>(null);
 const ToastStateContext = createContext<ToastState | null>(null);
 
+/** The newer toast, except that a failed refetch must not replace the Retry of a failed write. */
+function chooseToast(currentToast: Toast | null, nextToast: Toast): Toast {
+  const isRefetchError =
+    nextToast.onRetry !== undefined && nextToast.ownerId === undefined;
+  return currentToast?.ownerId !== undefined && isRefetchError
+    ? currentToast
+    : nextToast;
+}
+
 /** Holds the current toast. `ToastHost` draws it. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
   const [hostIds, setHostIds] = useState<string[]>([]);
 
   useEffect(() => {
-    if (toast === null) {
+    if (toast === null || toast.ownerId !== undefined) {
       return;
     }
     const timer = setTimeout(
@@ -52,8 +63,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
 
   const actions = useMemo<ToastActions>(
     () => ({
-      showToast: setToast,
+      showToast: nextToast =>
+        setToast(currentToast => chooseToast(currentToast, nextToast)),
       dismissToast: () => setToast(null),
+      dismissOwnedToast: ownerId =>
+        setToast(currentToast =>
+          currentToast?.ownerId === ownerId ? null : currentToast,
+        ),
       registerHost: hostId => {
         setHostIds(ids => [...ids, hostId]);
         return () => setHostIds(ids => ids.filter(id => id !== hostId));

@@ -8,7 +8,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { DiscardDialog } from '../components/overlays/DiscardDialog';
 import type { FormProps } from './FieldProps';
 
-/** Asks before a screen with an edited form is removed. The form's submit handler can leave freely. */
+/** Asks before a screen is removed while its form is edited or saving. After a save, leave with `useUnguardedExit`. */
 export function DiscardGuard<Values extends FieldValues, Output>({
   form,
 }: FormProps<Values, Output>): ReactNode {
@@ -18,13 +18,14 @@ export function DiscardGuard<Values extends FieldValues, Output>({
     null,
   );
 
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) =>
+  usePreventRemove(isDirty || isSubmitting, ({ data }) =>
     setBlockedAction(data.action),
   );
 
   return (
     blockedAction && (
       <DiscardDialog
+        isSaving={isSubmitting}
         onDiscard={() => navigation.dispatch(blockedAction)}
         onClose={() => setBlockedAction(null)}
       />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/icons/Icon';
 import { AppText } from '../components/text/AppText';
 import { spacing } from '../theme';
+import { useErrorScrollTarget } from './errorScrolling';
 
 interface FieldFrameProps {
   label: string;
@@ -21,8 +22,9 @@ export function FieldFrame({
   counter,
   children,
 }: FieldFrameProps): ReactNode {
+  const viewRef = useErrorScrollTarget(errorMessage !== undefined);
   return (
-    <View style={styles.field}>
+    <View ref={viewRef} style={styles.field}>
       <View style={styles.line}>
         <AppText variant="section" color="secondary" style={styles.text}>
           {label}

@@ -22,11 +22,12 @@ export function FormSheet<Values extends FieldValues, Output>({
   children,
   ...sheetProps
 }: FormSheetProps<Values, Output>): ReactNode {
-  const { isDirty } = useFormState({ control: form.control });
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
   return (
     <Sheet
       {...sheetProps}
       hasUnsavedChanges={isDirty}
+      isSaving={isSubmitting}
       footer={
         <SubmitButton form={form} label={submitLabel} onPress={onSubmit} />
       }

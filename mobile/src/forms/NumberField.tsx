@@ -4,13 +4,18 @@ import { AppText } from '../components/text/AppText';
 import { FITTED_TEXT_PROPS } from '../theme';
 import { TextField, type TextFieldProps } from './TextField';
 
-/** Blank text is null. Anything but digits is NaN, which the schema refuses. */
+// "1500", "1,500" or "1 500". "1,5" and "1.500" could be decimals.
+const WHOLE_NUMBER_PATTERN = /^(\d+|[1-9]\d{0,2}([,\s]\d{3})+)$/;
+
+/** Blank text is null. Anything but a whole number is NaN, which the schema refuses. */
 function parseWholeNumber(text: string): number | null {
-  const digits = text.trim();
-  if (digits === '') {
+  const trimmedText = text.trim();
+  if (trimmedText === '') {
     return null;
   }
-  return /^\d+$/.test(digits) ? Number(digits) : NaN;
+  return WHOLE_NUMBER_PATTERN.test(trimmedText)
+    ? Number(trimmedText.replace(/\D/g, ''))
+    : NaN;
 }
 
 /** A field whose form value is a whole number or null. */

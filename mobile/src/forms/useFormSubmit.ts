@@ -1,53 +1,48 @@
-import { useRef } from 'react';
+import { useEffect, useReducer } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { ApiError } from '../api/ApiError';
-import { useToast } from '../context/ToastContext';
+import { useSubmission } from '../hooks/useSubmission';
 import { applyServerErrors } from './applyServerErrors';
+import { scrollToFirstError } from './errorScrolling';
 import type { Form } from './useSchemaForm';
 
-function isServerFailure(error: ApiError): boolean {
-  return error.code === 'network' || (error.status ?? 0) >= 500;
-}
-
 /**
- * Returns the form's submit handler. The input is kept whatever `onValid` throws:
- * a refusal appears in the form, and a server failure as a toast with a retry.
+ * Returns the form's submit handler. The input is kept whatever `saveOutput` throws: a refusal
+ * appears in the form, and a server failure as a toast whose Retry submits the current input.
+ * Close or navigate in `onSaved`, which is not called after the form has been left.
  */
-export function useFormSubmit<Values extends FieldValues, Output>(
+export function useFormSubmit<Values extends FieldValues, Output, Result>(
   form: Form<Values, Output>,
-  onValid: (output: Output) => unknown,
+  saveOutput: (output: Output) => Result | Promise<Result>,
+  onSaved?: (result: Result) => void,
 ): () => Promise<void> {
-  const { showToast } = useToast();
-  // The keyboard's done key stays enabled while a request is in flight.
-  const isSubmittingRef = useRef(false);
+  const [refusalCount, countRefusal] = useReducer(
+    (count: number) => count + 1,
+    0,
+  );
 
-  async function saveOutput(output: Output): Promise<void> {
-    try {
-      await onValid(output);
-    } catch (error) {
-      if (error instanceof ApiError && isServerFailure(error)) {
-        showToast({
-          message: error.message,
-          tone: 'error',
-          onRetry: submitForm,
-        });
-      } else {
-        applyServerErrors(form, error);
-      }
+  // The effect runs after the fields have rendered their errors.
+  useEffect(() => {
+    if (refusalCount > 0) {
+      scrollToFirstError();
     }
+  }, [refusalCount]);
+
+  /** Resolves to null when the input is invalid. */
+  async function validateAndSave(): Promise<{ result: Result } | null> {
+    let outcome = null;
+    await form.handleSubmit(async output => {
+      outcome = { result: await saveOutput(output) };
+    })();
+    return outcome;
   }
 
-  async function submitForm(): Promise<void> {
-    if (isSubmittingRef.current) {
-      return;
-    }
-    isSubmittingRef.current = true;
-    try {
-      await form.handleSubmit(saveOutput)();
-    } finally {
-      isSubmittingRef.current = false;
-    }
-  }
-
-  return submitForm;
+  const { submitInput } = useSubmission(validateAndSave, {
+    onSuccess: outcome =>
+      outcome ? onSaved?.(outcome.result) : countRefusal(),
+    onRefusal(error) {
+      applyServerErrors(form, error);
+      countRefusal();
+    },
+  });
+  return () => submitInput();
 }

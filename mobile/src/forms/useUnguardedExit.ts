@@ -1,4 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useRoute,
+} from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 interface UnguardedExit {
@@ -7,16 +11,22 @@ interface UnguardedExit {
   exitScreen(): void;
 }
 
-/** Goes back from outside the form's submit handler, in the render after the guard has unmounted. */
+/** Removes the calling screen from its stack, in the render after the guard has unmounted. */
 export function useUnguardedExit(): UnguardedExit {
   const navigation = useNavigation();
+  const routeKey = useRoute().key;
   const [isExiting, setIsExiting] = useState(false);
 
   useEffect(() => {
     if (isExiting) {
-      navigation.goBack();
+      // `goBack` would remove a screen that was pushed above this one during the save.
+      navigation.dispatch({
+        ...StackActions.pop(),
+        source: routeKey,
+        target: navigation.getState()?.key,
+      });
     }
-  }, [isExiting, navigation]);
+  }, [isExiting, navigation, routeKey]);
 
   return { isExiting, exitScreen: () => setIsExiting(true) };
 }

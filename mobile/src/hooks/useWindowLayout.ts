@@ -1,9 +1,13 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 const MIN_WIDE_WIDTH = 700;
 const MIN_WIDE_HEIGHT = 500;
 const MIN_SIDEBAR_WIDTH = 1000;
+
+/** True inside one of two panes, which has no room for further columns. */
+export const IsInPaneContext = createContext(false);
 
 interface WindowLayout {
   /** The smallest phones, and a tablet's narrowest split view. */
@@ -15,10 +19,11 @@ interface WindowLayout {
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
+  const isInPane = useContext(IsInPaneContext);
   const isWide = width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT;
   return {
     isNarrow: width < MIN_REGULAR_WIDTH,
-    isWide,
+    isWide: isWide && !isInPane,
     hasSidebar: isWide && width >= MIN_SIDEBAR_WIDTH && width > height,
   };
 }

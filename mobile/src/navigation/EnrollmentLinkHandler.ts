@@ -1,6 +1,6 @@
 import { useSession } from '../context/SessionContext';
 import { useEnrollmentLinks } from '../hooks/useEnrollmentLinks';
-import { useAppNavigation } from './useAppNavigation';
+import { useAppNavigation } from '../routing/useAppNavigation';
 
 export function EnrollmentLinkHandler(): null {
   const navigation = useAppNavigation();

@@ -5,10 +5,10 @@ import {
 import type { ReactNode } from 'react';
 import { useSignedInSession } from '../context/SessionContext';
 import { useWindowLayout } from '../hooks/useWindowLayout';
-import type { TabParamList } from './routes';
+import type { TabParamList } from '../routing/routes';
 import { CapsuleTabBar } from './shell/CapsuleTabBar';
 import { Sidebar } from './shell/Sidebar';
-import { TABS } from './tabs';
+import { TABS } from './shell/tabs';
 import { TabStack } from './TabStack';
 import { useNotificationPresses } from './useNotificationPresses';
 

@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { renderWithErrorBoundary } from '../components/screen/ScreenErrorBoundary';
+import { renderScreenLayout } from '../components/screen/screenLayout';
 import { useSession } from '../context/SessionContext';
 import { ConsentScreen } from '../screens/onboarding/consent/ConsentScreen';
 import { EnrollDeviceScreen } from '../screens/onboarding/enrollDevice/EnrollDeviceScreen';
@@ -9,7 +9,7 @@ import { ScannerScreen } from '../screens/onboarding/scanner/ScannerScreen';
 import { SignInScreen } from '../screens/onboarding/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/onboarding/welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
-import type { RootStackParamList } from './routes';
+import type { RootStackParamList } from '../routing/routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -20,7 +20,7 @@ export function RootStack(): ReactNode {
   return (
     <Stack.Navigator
       screenOptions={{ headerShown: false }}
-      screenLayout={renderWithErrorBoundary}
+      screenLayout={renderScreenLayout}
     >
       <Stack.Group navigationKey={status}>
         {status === 'unreadable' && (

@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { renderWithErrorBoundary } from '../components/screen/ScreenErrorBoundary';
+import { renderScreenLayout } from '../components/screen/screenLayout';
+import type { TabStackParamList } from '../routing/routes';
+import { TabSectionContext } from '../routing/tabSections';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { ActionsScreen } from '../screens/agent/actions/ActionsScreen';
 import { InstallStepsScreen } from '../screens/agent/actions/InstallStepsScreen';
@@ -18,18 +20,17 @@ import { FleetOverviewScreen } from '../screens/console/fleetOverview/FleetOverv
 import { MembersScreen } from '../screens/console/members/MembersScreen';
 import { PoliciesScreen } from '../screens/console/policies/PoliciesScreen';
 import { PolicyEditorScreen } from '../screens/console/policyEditor/PolicyEditorScreen';
-import type { TabStackParamList } from './routes';
-import { TabContext, type Tab } from './tabs';
+import type { Tab } from './shell/tabs';
 
 const Stack = createNativeStackNavigator<TabStackParamList>();
 
 export function TabStack({ tab }: { tab: Tab }): ReactNode {
   return (
-    <TabContext value={tab}>
+    <TabSectionContext value={tab.section}>
       <Stack.Navigator
         initialRouteName={tab.rootScreen}
         screenOptions={{ headerShown: false }}
-        screenLayout={renderWithErrorBoundary}
+        screenLayout={renderScreenLayout}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Actions" component={ActionsScreen} />
@@ -49,6 +50,6 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
-    </TabContext>
+    </TabSectionContext>
   );
 }

@@ -1,4 +1,1 @@
-import { useNavigation } from '@react-navigation/native';
-import type { AppNavigation } from './routes';
-
-export const useAppNavigation = useNavigation<AppNavigation>;
+export { useAppNavigation } from '../routing/useAppNavigation';

@@ -3,8 +3,8 @@ import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../context/ServicesContext';
 import { useSignedInSession } from '../context/SessionContext';
 import type { NotificationTarget } from '../services/Notifier';
-import type { TabParamList } from './routes';
-import { useAppNavigation } from './useAppNavigation';
+import type { TabParamList } from '../routing/routes';
+import { useAppNavigation } from '../routing/useAppNavigation';
 
 // `initial: false` keeps the tab's root screen below a detail, so that Back has a destination.
 function getTargetRoute(

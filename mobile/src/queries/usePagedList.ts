@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Page } from '@tabard/contract';
 import {
   keepPreviousData,
@@ -11,11 +12,9 @@ import { useMemo } from 'react';
 import { isSessionError } from '../api/ApiError';
 import { useToast } from '../context/ToastContext';
 import { getErrorMessage } from '../utils/getErrorMessage';
+import { getLiveIntervalMs, LIVE_INTERVAL_MS } from './useLiveQuery';
 
 type Cursor = string | undefined;
-
-// A refetch requests every loaded page in turn, so a long list is not refetched each time it is shown.
-const MULTI_PAGE_STALE_TIME_MS = 5 * 60_000;
 
 /** Returns the milliseconds until the next refetch, or false for none. */
 export type RefetchInterval = (query: {
@@ -30,8 +29,14 @@ interface PagedListOptions {
   shouldKeepPreviousItems?: boolean;
 }
 
-export interface PagedList<Item> {
+export interface PagedList<Item, PageExtras = unknown> {
   items: Item[];
+  /** For what a response carries beside its items, such as a count. */
+  firstPage: PageExtras | undefined;
+  /** `items` are those of the previous key. */
+  isPlaceholder: boolean;
+  /** `items` hold every page of this key. */
+  isComplete: boolean;
   /** True until the first page has loaded or failed. */
   isLoading: boolean;
   /** Set only when there is nothing to show. A later failure is a toast. */
@@ -39,25 +44,23 @@ export interface PagedList<Item> {
   isLoadingMore: boolean;
   /** By the tablet's clock. 0 before the first page. */
   updatedAtMs: number;
-  refresh(): Promise<void>;
+  refreshItems(): Promise<void>;
   loadMore(): Promise<void>;
 }
 
-export function usePagedList<Item>(
+/** A list that follows the freshness rule of `useLiveQuery`. */
+export function usePagedList<Item, PageExtras = unknown>(
   queryKey: QueryKey,
-  fetchPage: (cursor: Cursor) => Promise<Page<Item>>,
-  {
-    refetchInterval,
-    isEnabled,
-    shouldKeepPreviousItems,
-  }: PagedListOptions = {},
-): PagedList<Item> {
+  fetchPage: (cursor: Cursor) => Promise<Page<Item> & PageExtras>,
+  { isEnabled = true, shouldKeepPreviousItems }: PagedListOptions = {},
+): PagedList<Item, PageExtras> {
+  const isFocused = useIsFocused();
   const queryClient = useQueryClient();
   const { showToast } = useToast();
   const query = useInfiniteQuery<
-    Page<Item>,
+    Page<Item> & PageExtras,
     Error,
-    InfiniteData<Page<Item>>,
+    InfiniteData<Page<Item> & PageExtras>,
     QueryKey,
     Cursor
   >({
@@ -65,15 +68,13 @@ export function usePagedList<Item>(
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined,
     getNextPageParam: page => page.next_cursor,
-    // Scaling by the page count keeps the request rate constant.
-    refetchInterval({ state }) {
-      const intervalMs = refetchInterval?.({ state });
-      return intervalMs && intervalMs * (state.data?.pages.length ?? 1);
-    },
-    enabled: isEnabled,
-    placeholderData: shouldKeepPreviousItems ? keepPreviousData : undefined,
+    enabled: isEnabled && isFocused,
+    // A refetch requests every loaded page in turn. Scaling by their count keeps the request rate constant.
+    refetchInterval: ({ state }) =>
+      getLiveIntervalMs({ state }) * (state.data?.pages.length ?? 1),
     staleTime: ({ state }) =>
-      state.data && state.data.pages.length > 1 ? MULTI_PAGE_STALE_TIME_MS : 0,
+      LIVE_INTERVAL_MS * ((state.data?.pages.length ?? 1) - 1),
+    placeholderData: shouldKeepPreviousItems ? keepPreviousData : undefined,
   });
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
@@ -81,7 +82,7 @@ export function usePagedList<Item>(
   );
 
   /** A list is pulled to refresh at its top, so later pages are dropped instead of refetched. */
-  async function refresh(): Promise<void> {
+  async function refreshItems(): Promise<void> {
     queryClient.setQueryData<InfiniteData<Page<Item>>>(
       queryKey,
       data =>
@@ -116,13 +117,19 @@ export function usePagedList<Item>(
 
   return {
     items,
+    firstPage: query.data?.pages[0],
+    isPlaceholder: query.isPlaceholderData,
+    isComplete:
+      query.data !== undefined &&
+      !query.isPlaceholderData &&
+      !query.hasNextPage,
     // The previous key's empty result says nothing about this key.
     isLoading:
       query.isPending || (query.isPlaceholderData && items.length === 0),
     error: query.data ? null : query.error,
     isLoadingMore: query.isFetchingNextPage,
     updatedAtMs: query.dataUpdatedAt,
-    refresh,
+    refreshItems,
     loadMore,
   };
 }

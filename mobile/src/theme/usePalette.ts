@@ -1,6 +1,8 @@
-import { useAppearance } from '../context/AppearanceContext';
-import type { Palette } from './palette';
+import { createContext, useContext } from 'react';
+import { lightPalette, type Palette } from './palette';
+
+export const PaletteContext = createContext(lightPalette);
 
 export function usePalette(): Palette {
-  return useAppearance().palette;
+  return useContext(PaletteContext);
 }

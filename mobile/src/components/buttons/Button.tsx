@@ -13,6 +13,7 @@ import {
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
 import type { Action } from './Action';
+import { useIsDoubleTapGuarded } from './doubleTapGuard';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'destructive' | 'plain';
@@ -44,12 +45,14 @@ export function Button({
 }: ButtonProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles(createStyles);
+  const isGuarded = useIsDoubleTapGuarded(label);
   const color = LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
+      isInert={isGuarded}
       onPress={onPress}
       style={[styles.button, styles[variant], isCompact && styles.compact]}
     >

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, sizes } from '../../theme';
 import { Icon } from '../icons/Icon';
-import { CountBadge, formatLabelWithCount } from '../status/CountBadge';
+import { CountBadge, formatLabelWithCount } from '../icons/CountBadge';
 import type { IconAction } from './Action';
 import { Touchable } from './Touchable';
 

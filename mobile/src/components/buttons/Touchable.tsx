@@ -7,10 +7,13 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useStyles, type Palette } from '../../theme';
+import { recordTouch } from './doubleTapGuard';
 
 interface TouchableProps extends ViewProps, Pick<PressableProps, 'disabled'> {
   /** Buttons fade; rows are highlighted. */
   feedback?: 'fade' | 'highlight';
+  /** Refuses presses without looking disabled. */
+  isInert?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
@@ -21,6 +24,7 @@ export function Touchable({
   onPress,
   onLongPress,
   disabled,
+  isInert,
   style,
   ...viewProps
 }: TouchableProps): ReactNode {
@@ -32,7 +36,8 @@ export function Touchable({
     <Pressable
       role="button"
       {...viewProps}
-      disabled={disabled}
+      disabled={disabled || isInert}
+      onPressIn={recordTouch}
       onPress={() => onPress()}
       onLongPress={onLongPress}
       style={({ pressed }) => [

@@ -25,7 +25,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
-  /** Awaited. If it rejects, the dialog stays open and shows the error. */
+  /** Awaited. If it rejects, the dialog stays open with the error. */
   onConfirm: () => unknown;
   /** Called on cancellation, and after `onConfirm` succeeds. */
   onClose: () => void;
@@ -47,7 +47,7 @@ export function ConfirmDialog({
   const styles = useStyles(createStyles);
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const scale = useAnimatedNumber(1, { initialValue: 0.94 });
-  const { confirm, isPending, errorMessage } = useConfirmation(
+  const { submitInput, isPending, refusalMessage } = useConfirmation(
     onConfirm,
     onClose,
   );
@@ -74,8 +74,8 @@ export function ConfirmDialog({
           {children}
         </ScrollView>
         <View style={styles.footer}>
-          {errorMessage !== undefined && (
-            <Banner tone="danger" message={errorMessage} />
+          {refusalMessage !== undefined && (
+            <Banner tone="danger" message={refusalMessage} />
           )}
           <ButtonRow>
             <Button
@@ -89,7 +89,7 @@ export function ConfirmDialog({
               variant={isDestructive ? 'destructive' : 'primary'}
               isLoading={isPending}
               isDisabled={isConfirmDisabled}
-              onPress={confirm}
+              onPress={submitInput}
             />
           </ButtonRow>
         </View>

@@ -9,7 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing, useStyles, type Palette } from '../../theme';
-import { ModalLayer, type ModalLayerProps } from './ModalLayer';
+import { ModalLayer, type ModalLayerProps } from './ModalHost';
 
 interface OverlayProps extends ModalLayerProps {
   isCentered: boolean;
@@ -20,21 +20,21 @@ interface OverlayProps extends ModalLayerProps {
 export function Overlay({
   isCentered,
   backdropOpacity,
+  onRequestClose,
   children,
-  ...layerProps
 }: OverlayProps): ReactNode {
   const styles = useStyles(createStyles);
   const paddingTop = useSafeAreaInsets().top + spacing.lg;
   const paddingBottom = useBottomInset();
   return (
-    <ModalLayer {...layerProps}>
+    <ModalLayer onRequestClose={onRequestClose}>
       <Animated.View
         style={[StyleSheet.absoluteFill, { opacity: backdropOpacity }]}
       >
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={() => layerProps.onRequestClose()}
+          onPress={() => onRequestClose()}
           style={styles.backdrop}
         />
       </Animated.View>

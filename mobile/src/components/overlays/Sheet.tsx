@@ -34,6 +34,8 @@ export interface SheetProps {
   onClose: () => void;
   /** Closing then asks first. */
   hasUnsavedChanges?: boolean;
+  /** Closing then asks first, and says that the save may still succeed. */
+  isSaving?: boolean;
   /** For a list, whose height would otherwise change with each result. */
   isFullHeight?: boolean;
   /** Stays visible below the content and above the keyboard. */
@@ -49,6 +51,7 @@ export function Sheet({
   title,
   onClose,
   hasUnsavedChanges,
+  isSaving = false,
   isFullHeight,
   footer,
   upperLayer,
@@ -68,7 +71,7 @@ export function Sheet({
   });
 
   function requestClose(): void {
-    if (hasUnsavedChanges) {
+    if (hasUnsavedChanges || isSaving) {
       setIsConfirmingDiscard(true);
     } else {
       setIsClosing(true);
@@ -81,6 +84,7 @@ export function Sheet({
   });
   const discardDialog = isConfirmingDiscard && (
     <DiscardDialog
+      isSaving={isSaving}
       onDiscard={() => setIsClosing(true)}
       onClose={() => setIsConfirmingDiscard(false)}
     />
@@ -90,7 +94,6 @@ export function Sheet({
       isCentered={isWide}
       backdropOpacity={progress}
       onRequestClose={requestClose}
-      upperLayer={discardDialog || upperLayer}
     >
       <Animated.View
         style={[
@@ -126,6 +129,8 @@ export function Sheet({
         </ContentLayoutContext>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
+      {upperLayer}
+      {discardDialog}
     </Overlay>
   );
 }

@@ -1,11 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import {
-  AccessibilityInfo,
-  Animated,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -24,6 +18,7 @@ import {
   type Palette,
 } from '../../theme';
 import { Button } from '../buttons/Button';
+import { Touchable } from '../buttons/Touchable';
 import { Icon } from '../icons/Icon';
 import { TONE_ICONS } from '../status/toneIcons';
 import { AppText } from '../text/AppText';
@@ -65,15 +60,14 @@ function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
       ]}
     >
       <Icon name={TONE_ICONS[iconTone]} size={22} color="inverse" />
-      <Pressable
-        accessible={false}
-        onPress={dismissToast}
+      <AppText
+        role="alert"
+        variant="section"
+        color="inverse"
         style={styles.message}
       >
-        <AppText role="alert" variant="section" color="inverse">
-          {message}
-        </AppText>
-      </Pressable>
+        {message}
+      </AppText>
       {onRetry && (
         <Button
           label="Retry"
@@ -83,6 +77,15 @@ function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
             onRetry();
           }}
         />
+      )}
+      {onRetry && (
+        <Touchable
+          aria-label="Dismiss"
+          onPress={dismissToast}
+          style={styles.dismissButton}
+        >
+          <Icon name="close" color="inverse" />
+        </Touchable>
       )}
     </Animated.View>
   );
@@ -106,6 +109,13 @@ function createStyles(palette: Palette) {
       borderRadius: radii.dialog,
       backgroundColor: palette.primary,
       boxShadow: shadows.overlay,
+    },
+    dismissButton: {
+      width: sizes.touchTarget,
+      height: sizes.touchTarget,
+      marginLeft: -spacing.sm,
+      alignItems: 'center',
+      justifyContent: 'center',
     },
     passive: { pointerEvents: 'none' },
     message: { flexShrink: 1, padding: spacing.sm },

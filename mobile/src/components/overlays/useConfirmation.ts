@@ -1,32 +1,26 @@
 import { useState } from 'react';
+import { useSubmission, type Submission } from '../../hooks/useSubmission';
 import { getErrorMessage } from '../../utils/getErrorMessage';
 
-interface Confirmation {
-  confirm(): Promise<void>;
-  isPending: boolean;
-  errorMessage: string | undefined;
+interface Confirmation<Input> extends Submission<Input> {
+  refusalMessage: string | undefined;
 }
 
-/** Awaits `onConfirm`, then calls `onSuccess`. A rejection becomes `errorMessage`. */
-export function useConfirmation(
-  onConfirm: () => unknown,
+/** The submission of a dialog or picker, which shows a refusal itself. */
+export function useConfirmation<Input = void>(
+  onConfirm: (input: Input) => unknown,
   onSuccess: () => void,
-): Confirmation {
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
-
-  async function confirm(): Promise<void> {
-    setIsPending(true);
-    setErrorMessage(undefined);
-    try {
-      await onConfirm();
-      onSuccess();
-    } catch (error) {
-      setErrorMessage(getErrorMessage(error));
-    } finally {
-      setIsPending(false);
-    }
-  }
-
-  return { confirm, isPending, errorMessage };
+): Confirmation<Input> {
+  const [refusalMessage, setRefusalMessage] = useState<string>();
+  const submission = useSubmission(
+    (input: Input) => {
+      setRefusalMessage(undefined);
+      return onConfirm(input);
+    },
+    {
+      onSuccess: () => onSuccess(),
+      onRefusal: error => setRefusalMessage(getErrorMessage(error)),
+    },
+  );
+  return { ...submission, refusalMessage };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import {
   FlatList,
+  RefreshControl,
   StyleSheet,
   View,
   type ListRenderItemInfo,
@@ -9,7 +10,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { Divider } from '../rows/Divider';
 import { useContentLayout } from './ContentLayoutContext';
-import { useRefreshControl } from './useRefreshControl';
+import { useRefreshControlProps } from './useRefreshControlProps';
 
 export interface ItemListProps<Item> {
   items: readonly Item[];
@@ -42,7 +43,7 @@ export function ItemList<Item>({
   const styles = useStyles(createStyles);
   const { isWide } = useWindowLayout();
   const { contentStyle, heading } = useContentLayout();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControlProps = useRefreshControlProps(onRefresh);
   const isGrid = layout === 'cards' && isWide;
 
   function renderCard({ item, index }: ListRenderItemInfo<Item>): ReactElement {
@@ -89,7 +90,7 @@ export function ItemList<Item>({
       ListFooterComponent={
         footer ? <View style={styles.footer}>{footer}</View> : null
       }
-      refreshControl={refreshControl}
+      refreshControl={<RefreshControl {...refreshControlProps} />}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.fill]}

@@ -34,7 +34,7 @@ export function PagedItemList<Item>({
   );
 
   function refreshAll(): Promise<unknown> {
-    return Promise.all([list.refresh(), onRefreshHeader?.()]);
+    return Promise.all([list.refreshItems(), onRefreshHeader?.()]);
   }
 
   return (

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
-import { useScreenChrome } from '../../navigation/useScreenChrome';
 import {
   maxWidths,
   sizes,
@@ -17,6 +16,7 @@ import {
 } from './ContentLayoutContext';
 import { EdgeFade } from './EdgeFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useScreenChrome } from './useScreenChrome';
 
 interface ScreenProps extends Omit<ScreenHeaderProps, 'title'> {
   /** Without it the screen has no header. */

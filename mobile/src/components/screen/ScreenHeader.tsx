@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AccountButton } from '../../navigation/shell/AccountButton';
-import { SectionSwitch } from '../../navigation/shell/SectionSwitch';
-import { useScreenChrome } from '../../navigation/useScreenChrome';
 import { sizes, spacing } from '../../theme';
 import type { IconAction } from '../buttons/Action';
 import type { IconButtonProps } from '../buttons/IconButton';
 import { IconButtonGroup } from '../buttons/IconButtonGroup';
 import { AppText } from '../text/AppText';
+import { AccountButton } from './AccountButton';
+import { SectionSwitch } from './SectionSwitch';
+import { useScreenChrome } from './useScreenChrome';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -59,7 +59,7 @@ export function ScreenHeader({
       </View>
     );
   }
-  // Equal sides centre the title. The leading side gives way when the title needs the room.
+  // Equal sides centre the title. The leading side shrinks first when the title needs the width.
   const sideWidth =
     sizes.control + Math.max(actions.length - 1, 0) * sizes.touchTarget;
   return (

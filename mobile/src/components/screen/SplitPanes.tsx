@@ -1,15 +1,22 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { IsInPaneContext } from '../../hooks/useWindowLayout';
 import { spacing } from '../../theme';
 import { ContentLayoutContext, useContentLayout } from './ContentLayoutContext';
 
 interface SplitPanesProps {
   left: ReactNode;
   right: ReactNode;
+  /** Without it, the panes are equally wide. */
+  leftWidth?: number;
 }
 
 /** A screen's body as two panes that scroll separately. Each is a `ScrollContent` or a list. */
-export function SplitPanes({ left, right }: SplitPanesProps): ReactNode {
+export function SplitPanes({
+  left,
+  right,
+  leftWidth,
+}: SplitPanesProps): ReactNode {
   const { contentStyle, heading } = useContentLayout();
   const paneLayout = {
     heading: null,
@@ -26,8 +33,16 @@ export function SplitPanes({ left, right }: SplitPanesProps): ReactNode {
       {heading}
       <View style={styles.panes}>
         <ContentLayoutContext value={paneLayout}>
-          <View style={styles.pane}>{left}</View>
-          <View style={styles.pane}>{right}</View>
+          <IsInPaneContext value>
+            <View
+              style={
+                leftWidth === undefined ? styles.pane : { width: leftWidth }
+              }
+            >
+              {left}
+            </View>
+            <View style={styles.pane}>{right}</View>
+          </IsInPaneContext>
         </ContentLayoutContext>
       </View>
     </View>

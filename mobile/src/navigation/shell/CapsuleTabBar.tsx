@@ -6,7 +6,7 @@ import { Icon } from '../../components/icons/Icon';
 import {
   CountBadge,
   formatLabelWithCount,
-} from '../../components/status/CountBadge';
+} from '../../components/icons/CountBadge';
 import { AppText } from '../../components/text/AppText';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -24,7 +24,7 @@ import {
 } from '../../theme';
 import { useTabItems, type TabItem } from './useTabItems';
 
-/** The current section's tabs. The bar makes way for a pushed screen and for the keyboard. */
+/** The current section's tabs. Hidden while a screen is pushed or the keyboard is open. */
 export function CapsuleTabBar(props: BottomTabBarProps): ReactNode {
   const styles = useStyles(createStyles);
   const items = useTabItems(props);

@@ -8,7 +8,7 @@ import { Icon } from '../../components/icons/Icon';
 import { RowContent } from '../../components/rows/RowContent';
 import { useSignedInSession } from '../../context/SessionContext';
 import { sizes, spacing, useStyles, type Palette } from '../../theme';
-import { TAB_SECTIONS } from '../tabs';
+import { TAB_SECTIONS } from '../../routing/tabSections';
 import { SidebarGroup } from './SidebarGroup';
 import { useTabItems } from './useTabItems';
 

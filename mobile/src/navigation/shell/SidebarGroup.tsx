@@ -5,7 +5,7 @@ import { Icon } from '../../components/icons/Icon';
 import {
   CountBadge,
   formatLabelWithCount,
-} from '../../components/status/CountBadge';
+} from '../../components/icons/CountBadge';
 import { AppText } from '../../components/text/AppText';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import type { TabItem } from './useTabItems';

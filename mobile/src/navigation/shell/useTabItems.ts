@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useServices } from '../../context/ServicesContext';
 import { useAgentCounts } from '../../hooks/useAgentCounts';
-import type { TabName } from '../routes';
-import { TABS, type Tab } from '../tabs';
+import type { TabName } from '../../routing/routes';
+import { TABS, type Tab } from './tabs';
 
 export interface TabItem extends Tab {
   count: number;

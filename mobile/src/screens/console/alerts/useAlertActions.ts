@@ -4,7 +4,7 @@ import { useCallback } from 'react';
 import { markAlertRead, markAllAlertsRead } from '../../../api/alerts';
 import { useApi } from '../../../context/SessionContext';
 import { useErrorToast } from '../../../hooks/useErrorToast';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 
 interface AlertActions {
   /** Also marks the alert read. Its identity is stable. */

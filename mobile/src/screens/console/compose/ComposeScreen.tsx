@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routing/routes';
 import { ComposerWithSentList } from './ComposerWithSentList';
 import { TargetedComposer } from './TargetedComposer';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { MemberCard } from '../../../components/cards/MemberCard';
+import { MemberCard } from '../../../components/rows/MemberCard';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { ValueRow } from '../../../components/rows/ValueRow';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { AppText } from '../../../components/text/AppText';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { formatNumber } from '../../../utils/formatNumber';
 import type { MemberOverlayProps } from './MemberOverlayProps';
 

@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
+import { ModalHost } from '../overlays/ModalHost';
 import { EmptyState } from '../states/EmptyState';
 import { Screen } from './Screen';
 import { ScrollContent } from './ScrollContent';
@@ -44,8 +45,12 @@ class ScreenErrorBoundary extends Component<PropsWithChildren, BoundaryState> {
 }
 
 /** A navigator's `screenLayout`. */
-export function renderWithErrorBoundary({
+export function renderScreenLayout({
   children,
 }: PropsWithChildren): ReactElement {
-  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+  return (
+    <ScreenErrorBoundary>
+      <ModalHost>{children}</ModalHost>
+    </ScreenErrorBoundary>
+  );
 }

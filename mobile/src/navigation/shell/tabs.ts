@@ -1,13 +1,6 @@
-import { createContext } from 'react';
-import type { IconName } from '../components/icons/Icon';
-import type { TabName, TabStackParamList } from './routes';
-
-export type TabSection = 'agent' | 'console';
-
-export const TAB_SECTIONS = [
-  { value: 'agent', label: 'This device' },
-  { value: 'console', label: 'Console' },
-] as const;
+import type { IconName } from '../../components/icons/Icon';
+import type { TabName, TabStackParamList } from '../../routing/routes';
+import type { TabSection } from '../../routing/tabSections';
 
 export interface Tab {
   name: TabName;
@@ -89,6 +82,3 @@ export const TABS: Tab[] = [
     icon: 'people-outline',
   },
 ];
-
-/** The tab that contains a screen. Null during onboarding. */
-export const TabContext = createContext<Tab | null>(null);

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SegmentedControl } from '../../components/inputs/SegmentedControl';
+import { SegmentedControl } from '../inputs/SegmentedControl';
 import { spacing } from '../../theme';
-import { TAB_SECTIONS, type TabSection } from '../tabs';
-import { useAppNavigation } from '../useAppNavigation';
+import { TAB_SECTIONS, type TabSection } from '../../routing/tabSections';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 
 export function SectionSwitch({ section }: { section: TabSection }): ReactNode {
   const navigation = useAppNavigation();

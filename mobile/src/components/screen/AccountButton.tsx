@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Touchable } from '../../components/buttons/Touchable';
-import { Avatar } from '../../components/icons/Avatar';
+import { Touchable } from '../buttons/Touchable';
+import { Avatar } from '../icons/Avatar';
 import { useSignedInSession } from '../../context/SessionContext';
 import { sizes } from '../../theme';
-import { useAppNavigation } from '../useAppNavigation';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 
 export function AccountButton(): ReactNode {
   const navigation = useAppNavigation();

@@ -2,9 +2,9 @@ import type { Member } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { Avatar } from '../icons/Avatar';
-import { ListRow } from '../rows/ListRow';
-import { RowGroup } from '../rows/RowGroup';
-import { ValueRow } from '../rows/ValueRow';
+import { ListRow } from './ListRow';
+import { RowGroup } from './RowGroup';
+import { ValueRow } from './ValueRow';
 
 interface MemberCardProps {
   member: Pick<Member, 'display_name' | 'email' | 'role'>;

@@ -1,11 +1,11 @@
 import { useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext } from 'react';
-import { useSession } from '../context/SessionContext';
-import { useBottomInset } from '../hooks/useBottomInset';
-import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { useWindowLayout } from '../hooks/useWindowLayout';
-import { sizes, spacing } from '../theme';
-import { TabContext, type TabSection } from './tabs';
+import { useSession } from '../../context/SessionContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
+import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { TabSectionContext, type TabSection } from '../../routing/tabSections';
+import { sizes, spacing } from '../../theme';
 
 interface ScreenChrome {
   hasBackButton: boolean;
@@ -19,7 +19,7 @@ interface ScreenChrome {
 
 /** The navigation controls that surround the current screen. */
 export function useScreenChrome(): ScreenChrome {
-  const tab = useContext(TabContext);
+  const section = useContext(TabSectionContext);
   const session = useSession();
   const route = useRoute();
   const isStackRoot = useNavigationState(
@@ -29,15 +29,15 @@ export function useScreenChrome(): ScreenChrome {
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
 
-  const hasTabBar = tab !== null && isStackRoot && !hasSidebar;
+  const hasTabBar = section !== null && isStackRoot && !hasSidebar;
   const hasBothSections =
     session.status === 'signed_in' && session.isAdmin && session.isEnrolled;
   const tabBarHeight = hasTabBar ? sizes.tabBar + spacing.sm : 0;
   return {
     hasBackButton: !isStackRoot,
     hasTabBar,
-    isBesideSidebar: tab !== null && hasSidebar,
-    switchableSection: hasTabBar && hasBothSections ? tab.section : null,
+    isBesideSidebar: section !== null && hasSidebar,
+    switchableSection: hasTabBar && hasBothSections ? section : null,
     bottomClearance: isKeyboardVisible
       ? spacing.md
       : bottomInset + tabBarHeight,

@@ -1,0 +1,1 @@
+export { renderScreenLayout as renderWithErrorBoundary } from './screenLayout';

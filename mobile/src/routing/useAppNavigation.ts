@@ -1,0 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
+import type { AppNavigation } from './routes';
+
+export const useAppNavigation = useNavigation<AppNavigation>;
