@@ -6,11 +6,7 @@ import {
   type PageQuery,
   type SentMessage,
 } from '@tabard/contract';
-import {
-  BULK_REQUEST_TIMEOUT_MS,
-  getLockWaitTimeoutMs,
-  type ApiClient,
-} from './client';
+import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function listSentMessages(
@@ -35,8 +31,6 @@ export async function sendReadReceipt(
   api: ApiClient,
   messageId: string,
 ): Promise<void> {
-  const response = await api.post(`/messages/${messageId}/read`, null, {
-    timeout: getLockWaitTimeoutMs(api),
-  });
+  const response = await api.post(`/messages/${messageId}/read`);
   assertNoContent(response);
 }

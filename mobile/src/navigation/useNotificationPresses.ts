@@ -15,6 +15,11 @@ function getTargetRoute(
       return { screen: 'HomeTab', params: { screen: 'Home', pop: true } };
     case 'dataUse':
       return { screen: 'DataUseTab', params: { screen: 'DataUse', pop: true } };
+    case 'messages':
+      return {
+        screen: 'MessagesTab',
+        params: { screen: 'Messages', pop: true },
+      };
     case 'alerts':
       return {
         screen: 'DeviceListTab',

@@ -41,6 +41,9 @@ export type TabStackParamList = {
   Compose: { target: DeviceTarget; draft?: MessageDraft } | undefined;
   Members: undefined;
   Alerts: undefined;
+  /** With `subject`, it lists the changes to that one record. */
+  Activity: { subject: { id: string; name: string } } | undefined;
+  Import: { kind: 'assets' | 'members' | 'usage' };
   Account: undefined;
 };
 

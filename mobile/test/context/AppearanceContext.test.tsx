@@ -2,13 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { Text, useColorScheme } from 'react-native';
 import { Button } from '../../src/components/buttons/Button';
 import { useAppearance } from '../../src/context/AppearanceContext';
+import { usePalette } from '../../src/theme';
 import { pressButton } from '../support/interactions';
 import { renderComponent } from '../support/renderComponent';
 
 jest.useFakeTimers();
 
 function AppearanceProbe() {
-  const { palette, setPreference } = useAppearance();
+  const { setPreference } = useAppearance();
+  const palette = usePalette();
   return (
     <>
       <Text>{palette.scheme}</Text>

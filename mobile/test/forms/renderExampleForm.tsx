@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import * as z from 'zod';
 import { Screen } from '../../src/components/screen/Screen';
 import { ChoiceField } from '../../src/forms/ChoiceField';
@@ -10,6 +9,7 @@ import { SubmitButton } from '../../src/forms/SubmitButton';
 import { SwitchField } from '../../src/forms/SwitchField';
 import { useFormSubmit } from '../../src/forms/useFormSubmit';
 import { useSchemaForm } from '../../src/forms/useSchemaForm';
+import { useUnguardedExit } from '../../src/forms/useUnguardedExit';
 import { renderComponent } from '../support/renderComponent';
 
 const schema = z.object({
@@ -25,17 +25,14 @@ const SECURITY_OPTIONS = [
 ];
 
 function ExampleForm({ onSave }: { onSave: (output: unknown) => unknown }) {
-  const navigation = useNavigation();
+  const { isExiting, exitScreen } = useUnguardedExit();
   const form = useSchemaForm(schema, {
     name: '',
     port: 993,
     ssl: false,
     wifi: { security: 'WPA2', password: '' },
   });
-  const submitForm = useFormSubmit(form, async output => {
-    await onSave(output);
-    navigation.goBack();
-  });
+  const submitForm = useFormSubmit(form, onSave, exitScreen);
   return (
     <Screen title="Example">
       <CountedTextField form={form} name="name" label="Name" maxLength={10} />
@@ -54,7 +51,7 @@ function ExampleForm({ onSave }: { onSave: (output: unknown) => unknown }) {
         onSubmit={submitForm}
       />
       <SubmitButton form={form} label="Save" onPress={submitForm} />
-      <DiscardGuard form={form} />
+      {!isExiting && <DiscardGuard form={form} />}
     </Screen>
   );
 }

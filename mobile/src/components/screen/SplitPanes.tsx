@@ -5,6 +5,7 @@ import { spacing } from '../../theme';
 import { ContentLayoutContext, useContentLayout } from './ContentLayoutContext';
 
 interface SplitPanesProps {
+  /** Without it the right pane fills the screen, and keeps its state. */
   left: ReactNode;
   right: ReactNode;
   /** Without it, the panes are equally wide. */
@@ -33,14 +34,16 @@ export function SplitPanes({
       {heading}
       <View style={styles.panes}>
         <ContentLayoutContext value={paneLayout}>
-          <IsInPaneContext value>
-            <View
-              style={
-                leftWidth === undefined ? styles.pane : { width: leftWidth }
-              }
-            >
-              {left}
-            </View>
+          <IsInPaneContext value={Boolean(left)}>
+            {Boolean(left) && (
+              <View
+                style={
+                  leftWidth === undefined ? styles.pane : { width: leftWidth }
+                }
+              >
+                {left}
+              </View>
+            )}
             <View style={styles.pane}>{right}</View>
           </IsInPaneContext>
         </ContentLayoutContext>
