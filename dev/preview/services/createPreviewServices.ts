@@ -32,6 +32,7 @@ export function createPreviewServices(): Services {
     fileDownloader,
     filePicker,
     shareSheet: {
+      shareText: async ({ text }) => recordHandOff('Share text', text),
       shareLink: async ({ url }) => recordHandOff('Share link', url),
     },
     urlOpener: { openUrl: async url => recordHandOff('Open link', url) },

@@ -1,12 +1,14 @@
 import { Share } from 'react-native';
-import type { ShareSheet } from '../services/ShareSheet';
+import type { SharedText, ShareSheet } from '../services/ShareSheet';
+
+async function shareText({ title, text }: SharedText): Promise<void> {
+  // Android takes the subject from `title`, and iPadOS from `subject`.
+  await Share.share({ title, message: text }, { subject: title });
+}
 
 export const shareSheet: ShareSheet = {
-  async shareLink({ title, message, url }) {
-    // Android ignores a separate `url`. It takes the subject from `title`, and iPadOS from `subject`.
-    await Share.share(
-      { title, message: `${message}\n${url}` },
-      { subject: title },
-    );
-  },
+  shareText,
+  // Android ignores a separate `url`.
+  shareLink: ({ title, message, url }) =>
+    shareText({ title, text: `${message}\n${url}` }),
 };

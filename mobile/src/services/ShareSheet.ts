@@ -6,7 +6,14 @@ export interface SharedLink {
   url: string;
 }
 
+export interface SharedText {
+  /** An e-mail's subject. */
+  title: string;
+  text: string;
+}
+
+/** Each method also resolves when the user shares nothing, which Android does not report. */
 export interface ShareSheet {
-  /** Also resolves when the user shares nothing, which Android does not report. */
+  shareText(content: SharedText): Promise<void>;
   shareLink(link: SharedLink): Promise<void>;
 }
