@@ -12,6 +12,6 @@ export async function runWithContext(
   try {
     await action(context);
   } finally {
-    await context.pool.end();
+    await context.close();
   }
 }

@@ -49,7 +49,7 @@ export async function createUpgradedServer() {
   clock.setTime(RELEASED_CLIENTS.dumped_at);
   clock.advanceTime(DOWNTIME_MS);
   const context = await openContext(config, clock, createLogger('error'));
-  onTestFinished(() => context.pool.end());
+  onTestFinished(() => context.close());
   const server = { app: await createApp(context), context, clock };
   return {
     ...server,
