@@ -34,3 +34,11 @@ export async function updateMember(
   const response = await api.patch(`/members/${userId}`, update);
   return parseBody(memberSchema, response);
 }
+
+export async function eraseMember(
+  api: ApiClient,
+  userId: string,
+): Promise<Member> {
+  const response = await api.post(`/members/${userId}/erase`);
+  return parseBody(memberSchema, response);
+}

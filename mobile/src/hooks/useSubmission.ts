@@ -20,7 +20,9 @@ export interface Submission<Input> {
 function isServerFailure(error: unknown): boolean {
   return (
     error instanceof ApiError &&
-    (error.code === 'network' || (error.status ?? 0) >= 500)
+    (error.code === 'network' ||
+      error.code === 'unavailable' ||
+      (error.status ?? 0) >= 500)
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { radii, sizes } from '../../theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { radii, sizes, usePalette } from '../../theme';
 import { Icon } from '../icons/Icon';
 import { CountBadge, formatLabelWithCount } from '../icons/CountBadge';
 import type { IconAction } from './Action';
@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 export interface IconButtonProps extends IconAction {
   count?: number;
+  isLoading?: boolean;
 }
 
 export function IconButton({
@@ -15,17 +16,24 @@ export function IconButton({
   label,
   onPress,
   isDisabled,
+  isLoading,
   count = 0,
 }: IconButtonProps): ReactNode {
+  const palette = usePalette();
   return (
     <Touchable
       aria-label={formatLabelWithCount(label, count)}
       feedback="highlight"
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       onPress={onPress}
       style={styles.button}
     >
-      <Icon name={icon} size={21} />
+      {isLoading ? (
+        <ActivityIndicator color={palette.text.default} />
+      ) : (
+        <Icon name={icon} size={21} />
+      )}
       <View style={styles.count}>
         <CountBadge count={count} />
       </View>

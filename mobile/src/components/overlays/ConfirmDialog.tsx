@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import {
   getCardStyle,
   maxWidths,
@@ -15,7 +16,6 @@ import { ButtonRow } from '../buttons/ButtonRow';
 import { Banner } from '../status/Banner';
 import { AppText } from '../text/AppText';
 import { Overlay } from './Overlay';
-import { useConfirmation } from './useConfirmation';
 
 interface ConfirmDialogProps {
   title: string;
@@ -26,8 +26,9 @@ interface ConfirmDialogProps {
   isDestructive?: boolean;
   isConfirmDisabled?: boolean;
   /** Awaited. If it rejects, the dialog stays open with the error. */
-  onConfirm: () => unknown;
-  /** Called on cancellation, and after `onConfirm` succeeds. */
+  onConfirm?: () => unknown;
+  /** Called after `onConfirm` succeeds, to open the next step. The default is `onClose`. */
+  onSuccess?: () => void;
   onClose: () => void;
   children?: ReactNode;
 }
@@ -42,14 +43,15 @@ export function ConfirmDialog({
   isConfirmDisabled,
   onConfirm,
   onClose,
+  onSuccess = onClose,
   children,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles(createStyles);
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const scale = useAnimatedNumber(1, { initialValue: 0.94 });
   const { submitInput, isPending, refusalMessage } = useConfirmation(
-    onConfirm,
-    onClose,
+    () => onConfirm?.(),
+    () => onSuccess(),
   );
   return (
     <Overlay

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useConfirmation } from '../../hooks/useConfirmation';
 import { spacing } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { toggleId } from '../../utils/toggleId';
@@ -9,7 +10,6 @@ import { Banner } from '../status/Banner';
 import { AppText } from '../text/AppText';
 import { PickerList, type PickerItem, type PickerSource } from './PickerList';
 import { Sheet, type SheetProps } from './Sheet';
-import { useConfirmation } from './useConfirmation';
 
 interface MultiSelectSheetProps<Item>
   extends PickerSource<Item>, Pick<SheetProps, 'title' | 'onClose'> {
@@ -32,7 +32,7 @@ export function MultiSelectSheet<Item extends PickerItem>({
   const [openingIds] = useState(initialIds);
   const { submitInput, isPending, refusalMessage } = useConfirmation(
     () => onConfirm(selectedIds),
-    onClose,
+    () => onClose(),
   );
   const isChanged =
     selectedIds.length !== openingIds.length ||

@@ -18,7 +18,8 @@ import {
   type ContentLayout,
 } from '../screen/ContentLayoutContext';
 import { AppText } from '../text/AppText';
-import { DiscardDialog } from './DiscardDialog';
+import { ConfirmDialog } from './ConfirmDialog';
+import { getLeaveWarning, type SaveState } from './leaveWarnings';
 import { Overlay } from './Overlay';
 import { useSwipeDown } from './useSwipeDown';
 
@@ -29,13 +30,9 @@ const CONTENT_LAYOUT: ContentLayout = {
   contentStyle: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 };
 
-export interface SheetProps {
+export interface SheetProps extends SaveState {
   title: string;
   onClose: () => void;
-  /** Closing then asks first. */
-  hasUnsavedChanges?: boolean;
-  /** Closing then asks first, and says that the save may still succeed. */
-  isSaving?: boolean;
   /** For a list, whose height would otherwise change with each result. */
   isFullHeight?: boolean;
   /** Stays visible below the content and above the keyboard. */
@@ -51,7 +48,7 @@ export function Sheet({
   title,
   onClose,
   hasUnsavedChanges,
-  isSaving = false,
+  isSaving,
   isFullHeight,
   footer,
   upperLayer,
@@ -63,7 +60,8 @@ export function Sheet({
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isClosing, setIsClosing] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const leaveWarning = getLeaveWarning({ hasUnsavedChanges, isSaving });
   const { dragOffset, responderHandlers } = useSwipeDown(requestClose);
   const progress = useAnimatedNumber(isClosing ? 0 : 1, {
     initialValue: 0,
@@ -71,8 +69,8 @@ export function Sheet({
   });
 
   function requestClose(): void {
-    if (hasUnsavedChanges || isSaving) {
-      setIsConfirmingDiscard(true);
+    if (leaveWarning) {
+      setIsConfirmingClose(true);
     } else {
       setIsClosing(true);
     }
@@ -82,13 +80,6 @@ export function Sheet({
     inputRange: [0, 1],
     outputRange: [height, 0],
   });
-  const discardDialog = isConfirmingDiscard && (
-    <DiscardDialog
-      isSaving={isSaving}
-      onDiscard={() => setIsClosing(true)}
-      onClose={() => setIsConfirmingDiscard(false)}
-    />
-  );
   return (
     <Overlay
       isCentered={isWide}
@@ -130,7 +121,14 @@ export function Sheet({
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
       {upperLayer}
-      {discardDialog}
+      {isConfirmingClose && leaveWarning && (
+        <ConfirmDialog
+          {...leaveWarning}
+          isDestructive
+          onConfirm={() => setIsClosing(true)}
+          onClose={() => setIsConfirmingClose(false)}
+        />
+      )}
     </Overlay>
   );
 }

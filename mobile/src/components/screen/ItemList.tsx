@@ -24,7 +24,7 @@ export interface ItemListProps<Item> {
   header?: ReactNode;
   footer?: ReactNode;
   emptyState: ReactNode;
-  onRefresh: () => Promise<unknown>;
+  onRefresh?: () => Promise<unknown>;
   onEndReached?: () => void;
 }
 
@@ -90,7 +90,7 @@ export function ItemList<Item>({
       ListFooterComponent={
         footer ? <View style={styles.footer}>{footer}</View> : null
       }
-      refreshControl={<RefreshControl {...refreshControlProps} />}
+      refreshControl={onRefresh && <RefreshControl {...refreshControlProps} />}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, styles.fill]}

@@ -8,13 +8,23 @@ import { RelativeTime } from '../../../components/text/RelativeTime';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { Tone } from '../../../theme';
 
-const ALERT_ICONS: Record<AdminAlert['type'], { icon: IconName; tone: Tone }> =
-  {
-    limit_reached: { icon: 'cellular-outline', tone: 'danger' },
-    unenroll_requested: { icon: 'exit-outline', tone: 'warning' },
-    assigned_user_changed: { icon: 'swap-horizontal-outline', tone: 'info' },
-    certificate_expiring: { icon: 'ribbon-outline', tone: 'warning' },
-  };
+interface AlertIcon {
+  icon: IconName;
+  tone: Tone;
+}
+
+const ALERT_ICONS: Record<AdminAlert['type'], AlertIcon> = {
+  limit_reached: { icon: 'cellular-outline', tone: 'danger' },
+  unenroll_requested: { icon: 'exit-outline', tone: 'warning' },
+  assigned_user_changed: { icon: 'swap-horizontal-outline', tone: 'info' },
+  certificate_expiring: { icon: 'ribbon-outline', tone: 'warning' },
+  retirement_cancelled: { icon: 'arrow-undo-outline', tone: 'warning' },
+  asset_tag_unlinked: { icon: 'pricetag-outline', tone: 'warning' },
+  lost_device_enrollment: { icon: 'warning-outline', tone: 'danger' },
+};
+
+/** For a type that only a newer server knows. */
+const DEFAULT_ICON: AlertIcon = { icon: 'notifications-outline', tone: 'info' };
 
 interface AlertRowProps {
   alert: AdminAlert;
@@ -26,7 +36,7 @@ export const AlertRow = memo(function AlertRowView({
   onPress,
 }: AlertRowProps): ReactNode {
   const { isWide } = useWindowLayout();
-  const { icon, tone } = ALERT_ICONS[alert.type];
+  const { icon, tone } = ALERT_ICONS[alert.type] ?? DEFAULT_ICON;
   const isUnread = alert.read_at === null;
   const time = (
     <AppText variant="caption" color="muted">

@@ -1,12 +1,13 @@
 import { newMemberSchema } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { useToast } from '../../../context/ToastContext';
 import { FormSheet } from '../../../forms/FormSheet';
 import { TextField } from '../../../forms/TextField';
-import { useFormSubmit } from '../../../forms/useFormSubmit';
+import { useEditSubmit } from '../../../forms/useEditSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
+import { useUpdateMember } from '../../../queries/members';
 import { EMAIL_FIELD_PROPS, NAME_FIELD_PROPS } from './memberFields';
 import type { MemberOverlayProps } from './MemberOverlayProps';
-import { useMemberUpdate } from './useMemberUpdate';
 
 const editFormSchema = newMemberSchema.pick({
   display_name: true,
@@ -17,15 +18,21 @@ export function EditMemberSheet({
   member,
   onClose,
 }: MemberOverlayProps): ReactNode {
-  const saveUpdate = useMemberUpdate(member);
+  const { showToast } = useToast();
+  const updateMember = useUpdateMember(member.user_id);
   const form = useSchemaForm(editFormSchema, {
     display_name: member.display_name,
     email: member.email,
   });
-  const submitForm = useFormSubmit(form, async update => {
-    await saveUpdate(update, 'Member saved');
-    onClose();
-  });
+  const submitForm = useEditSubmit(
+    form,
+    member,
+    async edit => {
+      await updateMember(edit);
+      showToast({ message: 'Member saved', tone: 'success' });
+    },
+    onClose,
+  );
   return (
     <FormSheet
       form={form}

@@ -7,20 +7,30 @@ import { Screen } from '../../../components/screen/Screen';
 import { NoMatchState } from '../../../components/states/NoMatchState';
 import { useSignedInSession } from '../../../context/SessionContext';
 import { useSearch } from '../../../hooks/useSearch';
-import { useMemberList } from '../../../queries/useMemberList';
+import { useMemberList } from '../../../queries/members';
+import type { ScreenProps } from '../../../routing/routes';
 import { MemberActions } from './MemberActions';
 import { MemberRow } from './MemberRow';
 import { NewMemberSheet } from './NewMemberSheet';
 
-export function MembersScreen(): ReactNode {
+export function MembersScreen({
+  navigation,
+}: ScreenProps<'Members'>): ReactNode {
   const { account } = useSignedInSession();
   const search = useSearch();
-  const list = useMemberList(search.term);
+  const list = useMemberList({ search: search.term });
   const [isAdding, setIsAdding] = useState(false);
   const [selectedMember, setSelectedMember] = useState<Member | null>(null);
   return (
     <Screen
       title="Members"
+      actions={[
+        {
+          icon: 'cloud-upload-outline',
+          label: 'Import members',
+          onPress: () => navigation.push('Import', { kind: 'members' }),
+        },
+      ]}
       floatingControls={
         <>
           <SearchPill label="Search members" search={search} />
@@ -47,7 +57,11 @@ export function MembersScreen(): ReactNode {
       {isAdding && <NewMemberSheet onClose={() => setIsAdding(false)} />}
       {selectedMember && (
         <MemberActions
-          member={selectedMember}
+          member={
+            list.items.find(
+              member => member.user_id === selectedMember.user_id,
+            ) ?? selectedMember
+          }
           isCurrentUser={selectedMember.user_id === account.user_id}
           onClose={() => setSelectedMember(null)}
         />

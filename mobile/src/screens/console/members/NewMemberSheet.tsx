@@ -1,8 +1,5 @@
-import { newMemberSchema, roleSchema, type NewMember } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
+import { newMemberSchema, roleSchema } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { createMember } from '../../../api/members';
-import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
 import { ChoiceField } from '../../../forms/ChoiceField';
 import { FormSheet } from '../../../forms/FormSheet';
@@ -10,6 +7,7 @@ import { PasswordField } from '../../../forms/PasswordField';
 import { TextField } from '../../../forms/TextField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
+import { useCreateMember } from '../../../queries/members';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
 import {
   EMAIL_FIELD_PROPS,
@@ -27,22 +25,22 @@ export function NewMemberSheet({
 }: {
   onClose: () => void;
 }): ReactNode {
-  const api = useApi();
   const { showToast } = useToast();
-  const mutation = useMutation({
-    mutationFn: (member: NewMember) => createMember(api, member),
-  });
+  const createMember = useCreateMember();
   const form = useSchemaForm(newMemberSchema, {
     display_name: '',
     email: '',
     password: '',
     role: 'employee',
   });
-  const submitForm = useFormSubmit(form, async member => {
-    await mutation.mutateAsync(member);
-    showToast({ message: `${member.display_name} added`, tone: 'success' });
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    form,
+    async member => {
+      await createMember(member);
+      showToast({ message: `${member.display_name} added`, tone: 'success' });
+    },
+    onClose,
+  );
   return (
     <FormSheet
       form={form}

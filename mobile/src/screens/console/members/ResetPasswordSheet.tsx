@@ -1,13 +1,14 @@
 import { newMemberSchema } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/status/Banner';
+import { useToast } from '../../../context/ToastContext';
 import { FormSheet } from '../../../forms/FormSheet';
 import { PasswordField } from '../../../forms/PasswordField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
+import { useUpdateMember } from '../../../queries/members';
 import { PASSWORD_FIELD_PROPS } from './memberFields';
 import type { MemberOverlayProps } from './MemberOverlayProps';
-import { useMemberUpdate } from './useMemberUpdate';
 
 const resetFormSchema = newMemberSchema.pick({ password: true });
 
@@ -15,12 +16,17 @@ export function ResetPasswordSheet({
   member,
   onClose,
 }: MemberOverlayProps): ReactNode {
-  const saveUpdate = useMemberUpdate(member);
+  const { showToast } = useToast();
+  const updateMember = useUpdateMember(member.user_id);
   const form = useSchemaForm(resetFormSchema, { password: '' });
-  const submitForm = useFormSubmit(form, async update => {
-    await saveUpdate(update, 'Password reset');
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    form,
+    async update => {
+      await updateMember(update);
+      showToast({ message: 'Password reset', tone: 'success' });
+    },
+    onClose,
+  );
   return (
     <FormSheet
       form={form}

@@ -2,7 +2,7 @@ import type { Member, MemberUpdate } from '@tabard/contract';
 import { formatCount } from '../../../utils/formatNumber';
 
 /** An update, with the wording of the dialog that confirms it. */
-interface AccessChange {
+export interface AccessChange {
   update: MemberUpdate;
   title: string;
   message: string;

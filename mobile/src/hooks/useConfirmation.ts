@@ -1,24 +1,24 @@
 import { useState } from 'react';
-import { useSubmission, type Submission } from '../../hooks/useSubmission';
-import { getErrorMessage } from '../../utils/getErrorMessage';
+import { getErrorMessage } from '../utils/getErrorMessage';
+import { useSubmission, type Submission } from './useSubmission';
 
 interface Confirmation<Input> extends Submission<Input> {
   refusalMessage: string | undefined;
 }
 
-/** The submission of a dialog or picker, which shows a refusal itself. */
-export function useConfirmation<Input = void>(
-  onConfirm: (input: Input) => unknown,
-  onSuccess: () => void,
+/** The submission of a dialog, picker or step without fields, which shows a refusal in a banner. */
+export function useConfirmation<Input = void, Result = unknown>(
+  sendInput: (input: Input) => Result | Promise<Result>,
+  onSuccess: (result: Result) => void,
 ): Confirmation<Input> {
   const [refusalMessage, setRefusalMessage] = useState<string>();
   const submission = useSubmission(
     (input: Input) => {
       setRefusalMessage(undefined);
-      return onConfirm(input);
+      return sendInput(input);
     },
     {
-      onSuccess: () => onSuccess(),
+      onSuccess,
       onRefusal: error => setRefusalMessage(getErrorMessage(error)),
     },
   );
