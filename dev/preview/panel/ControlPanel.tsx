@@ -58,6 +58,11 @@ export function ControlPanel(): ReactElement {
           <NumberField name="homeUsageMb" label="Home data (MB)" />
           <NumberField name="roamingUsageMb" label="Roaming data (MB)" />
           <NumberField name="usageAgeDays" label="Used (days ago)" />
+          <CheckboxField name="isPatternLock" label="Pattern as screen lock" />
+          <CheckboxField
+            name="isCertificatePasswordWrong"
+            label="Wrong certificate password"
+          />
           <ChoiceField
             name="dialogResult"
             label="Dialogs"

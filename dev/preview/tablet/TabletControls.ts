@@ -26,6 +26,12 @@ export interface TabletSettings {
   /** How long ago that data was used. A period that started since does not count it. */
   usageAgeDays: number;
   dialogResult: DialogResult;
+  /** Counts as a passcode, but has too low a complexity for any policy. */
+  isPatternLock: boolean;
+  isCertificatePasswordWrong: boolean;
+  trustedCaHashes: string[];
+  /** The server of the app's one VPN profile. */
+  vpnServer: string | null;
 }
 
 /** A request that the app passed to the operating system. */

@@ -24,6 +24,10 @@ const DEFAULT_SETTINGS: TabletSettings = {
   roamingUsageMb: 120,
   usageAgeDays: 0,
   dialogResult: 'installed',
+  isPatternLock: false,
+  isCertificatePasswordWrong: false,
+  trustedCaHashes: [],
+  vpnServer: null,
 };
 
 export const settingsStore = createStore(() => DEFAULT_SETTINGS);

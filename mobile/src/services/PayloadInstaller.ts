@@ -1,31 +1,37 @@
-export type DialogResult = 'installed' | 'cancelled' | 'failed';
-export type PasscodeComplexity = 'medium' | 'high';
+import type {
+  DialogResult,
+  NetworkLogin,
+  PasscodeComplexity,
+  VpnProfile,
+  WifiNetwork,
+} from '../../specs/NativeDeviceSetup';
 
-export interface WifiNetwork {
-  ssid: string;
-  security: 'WPA2' | 'WPA3' | 'open';
-  password: string | null;
-}
-
-type VpnCredentials =
-  { sharedSecret: string } | { username: string; password: string };
-
-export interface VpnProfile {
-  server: string;
-  localIdentifier: string;
-  credentials: VpnCredentials;
-}
+export type {
+  DialogResult,
+  NetworkLogin,
+  PasscodeComplexity,
+  VpnProfile,
+  WifiNetwork,
+};
 
 /** The system's installers. `openProfileUrl` is for iPadOS; every other method is for Android. */
 export interface PayloadInstaller {
   openProfileUrl(url: string): Promise<void>;
-  addWifiNetwork(network: WifiNetwork): Promise<DialogResult>;
   openPasscodeSettings(complexity: PasscodeComplexity): Promise<void>;
-  /** Replaces the app's one IKEv2 profile. */
-  provisionVpn(profile: VpnProfile): Promise<DialogResult>;
-  connectVpn(): Promise<void>;
-  disconnectVpn(): Promise<void>;
+  /** Whether the screen lock has `complexity` or a higher one. */
+  hasPasscodeComplexity(complexity: PasscodeComplexity): Promise<boolean>;
   saveCertificateToDownloads(path: string, fileName: string): Promise<void>;
   openSecuritySettings(): Promise<void>;
-  openVpnSettings(): Promise<void>;
+  /** `sha256` is the lower-case hexadecimal digest of the certificate's DER encoding. */
+  hasCaCertificate(sha256: string): Promise<boolean>;
+  canOpenPkcs12(pkcs12Base64: string, password: string): Promise<boolean>;
+  /** Rejects before any dialog when Android refuses the settings, as does `provisionVpn`. */
+  addWifiNetwork(network: WifiNetwork): Promise<DialogResult>;
+  /** Replaces the app's one IKEv2 profile. */
+  provisionVpn(profile: VpnProfile): Promise<DialogResult>;
+  /** Rejects without a profile. */
+  connectVpn(): Promise<void>;
+  disconnectVpn(): Promise<void>;
+  /** Disconnects first. Succeeds without a profile, also on iPadOS. */
+  deleteVpn(): Promise<void>;
 }

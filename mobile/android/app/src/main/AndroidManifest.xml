@@ -17,6 +17,8 @@
     <uses-permission android:name="android.permission.VIBRATE" />
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.WAKE_LOCK" />
+    <!-- Enterprise Wi-Fi on Android 11, where the app suggests the network instead of opening a dialog. -->
+    <uses-permission android:name="android.permission.CHANGE_WIFI_STATE" android:maxSdkVersion="30" />
     <!-- The passcode profile. -->
     <uses-permission android:name="android.permission.REQUEST_PASSWORD_COMPLEXITY" />
     <!-- Data use. The user grants it in Settings, as usage access. -->
@@ -51,9 +53,6 @@
         </intent>
         <intent>
             <action android:name="android.settings.USAGE_ACCESS_SETTINGS" />
-        </intent>
-        <intent>
-            <action android:name="android.settings.VPN_SETTINGS" />
         </intent>
     </queries>
 
