@@ -44,6 +44,10 @@ export const accountSchema = memberSchema
     role: true,
   })
   .extend({
+    enrollment_id: idSchema
+      .nullable()
+      .default(null)
+      .describe('The enrollment that the token is bound to'),
     organisation: z.object({
       id: idSchema,
       name: z.string(),

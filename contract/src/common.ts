@@ -37,6 +37,14 @@ export function buildTextSchema(maxLength: number): z.ZodString {
 /** The client chooses it. A request that repeats it gets the first result. */
 export const requestIdSchema = buildTextSchema(100).min(1).optional();
 
+export const expectedValuesSchema = z
+  .record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))
+  .optional()
+  .describe(
+    'Field values as the editor last saw them. A field that has changed since then gives 409',
+  );
+export type ExpectedValues = z.infer<typeof expectedValuesSchema>;
+
 export function buildIntegerSchema(min: number, max: number): z.ZodInt {
   const message = `Enter a whole number from ${min} to ${max.toLocaleString('en-US')}`;
   return z.int(message).min(min, message).max(max, message);

@@ -2,8 +2,10 @@ import * as z from 'zod';
 import {
   buildTextSchema,
   countSchema,
+  expectedValuesSchema,
   idSchema,
   rawTextSchema,
+  requestIdSchema,
   timestampSchema,
 } from './common';
 import { pageQuerySchema } from './pagination';
@@ -38,6 +40,7 @@ export const memberSchema = memberReferenceSchema.extend({
   email: z.string(),
   role: roleSchema,
   is_active: z.boolean(),
+  is_erased: z.boolean().default(false),
   device_count: countSchema,
   created_at: timestampSchema,
 });
@@ -45,6 +48,7 @@ export type Member = z.infer<typeof memberSchema>;
 
 export const memberListQuerySchema = pageQuerySchema.extend({
   search: buildTextSchema(200).optional(),
+  role: roleSchema.optional(),
 });
 export type MemberListQuery = z.infer<typeof memberListQuerySchema>;
 
@@ -54,6 +58,7 @@ export const newMemberSchema = z.object({
   role: roleSchema.default('employee'),
   password: newPasswordSchema,
   is_active: z.boolean().default(true),
+  request_id: requestIdSchema,
 });
 export type NewMember = z.infer<typeof newMemberSchema>;
 
@@ -64,6 +69,8 @@ export const memberUpdateSchema = z
     role: roleSchema,
     password: newPasswordSchema,
     is_active: z.boolean(),
+    expected_values: expectedValuesSchema,
+    request_id: requestIdSchema,
   })
   .partial();
 export type MemberUpdate = z.infer<typeof memberUpdateSchema>;

@@ -16,6 +16,7 @@ const ACCESS_DESCRIPTIONS = {
 
 /** These routes send bytes, which their response schemas cannot describe. */
 const FILE_CONTENT_TYPES: Record<string, string> = {
+  '/audit-events/export': 'text/csv',
   '/devices/export': 'text/csv',
   '/payloads/:id/file': '*/*',
   '/downloads/:id': '*/*',

@@ -2,6 +2,7 @@ import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerActionRoutes } from './actions/routes';
 import { registerAlertRoutes } from './alerts/routes';
+import { registerAuditRoutes } from './audit/routes';
 import { registerAccessControl } from './auth/accessControl';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCertificateRoutes } from './certificates/routes';
@@ -14,6 +15,7 @@ import { registerEnrollmentRoutes } from './enrollment/routes';
 import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
+import { registerCsvExports } from './http/csvExport';
 import { ignoreEmptyBody } from './http/ignoreEmptyBody';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { sendError } from './http/sendError';
@@ -46,6 +48,7 @@ const ROUTE_MODULES = [
   registerMessageRoutes,
   registerUsageRoutes,
   registerAlertRoutes,
+  registerAuditRoutes,
 ];
 
 /** Registers Fastify plugins before access control and the routes. */
@@ -83,6 +86,7 @@ export async function createApp(
   app.addHook('onRoute', refuseUnknownKeys);
 
   await registerPlugins?.(app);
+  registerCsvExports(app);
   registerAccessControl(app, context);
   for (const registerRoutes of ROUTE_MODULES) {
     registerRoutes(app, context);

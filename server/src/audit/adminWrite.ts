@@ -11,9 +11,12 @@ export interface Actor {
 
 type AfterCommitTask = (context: ServerContext) => Promise<void>;
 
-export interface AdminWrite extends Actor {
+interface WriteScope extends Actor {
   transaction: DatabaseTransaction;
   now: Date;
+}
+
+export interface AdminWrite extends WriteScope {
   auditEventId: number;
   /** `runAdminWrite` awaits `task`. Its failure is only logged, because the write has succeeded. */
   afterCommit(task: AfterCommitTask): void;
@@ -35,13 +38,10 @@ export interface WriteOutcome<Result> {
   commandCount?: number;
 }
 
-/** Returns undefined for a repeated `requestId`, after waiting for its first transaction to commit. */
 async function insertEvent(
-  transaction: DatabaseTransaction,
-  { orgId, userId }: Actor,
+  { transaction, orgId, userId, now }: WriteScope,
   { action, requestId }: WriteRequest,
-  now: Date,
-): Promise<number | undefined> {
+): Promise<number> {
   const event = await transaction
     .insertInto('audit_events')
     .values({
@@ -51,25 +51,30 @@ async function insertEvent(
       request_id: requestId,
       created_at: now,
     })
-    .onConflict(conflict => conflict.doNothing())
     .returning('id')
-    .executeTakeFirst();
-  return event?.id;
+    .executeTakeFirstOrThrow();
+  return event.id;
 }
 
-async function getStoredResult<Result>(
-  transaction: DatabaseTransaction,
-  { userId }: Actor,
+/** A concurrent repeat of `requestId` waits for the advisory lock and then finds the first one's event. */
+async function findEarlierEvent(
+  { transaction, userId }: WriteScope,
   { action, requestId }: WriteRequest,
-): Promise<Result> {
-  const { result } = await transaction
+): Promise<{ result: unknown } | undefined> {
+  if (requestId === undefined) {
+    return undefined;
+  }
+  const lockName = `${action}:${userId}:${requestId}`;
+  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(
+    transaction,
+  );
+  return transaction
     .selectFrom('audit_events')
     .select('result')
     .where('actor_user_id', '=', userId)
     .where('action', '=', action)
-    .where('request_id', '=', requestId ?? null)
-    .executeTakeFirstOrThrow();
-  return result as Result;
+    .where('request_id', '=', requestId)
+    .executeTakeFirst();
 }
 
 async function saveOutcome(
@@ -96,6 +101,16 @@ async function saveOutcome(
   `.execute(transaction);
 }
 
+/** For the one write that `runAdminWrite` cannot wrap, because it creates the event's organisation. */
+export async function recordAuditEvent(
+  scope: WriteScope,
+  action: AuditAction,
+  outcome: WriteOutcome<unknown>,
+): Promise<void> {
+  const auditEventId = await insertEvent(scope, { action });
+  await saveOutcome(scope.transaction, auditEventId, outcome);
+}
+
 /**
  * Commits `applyWrite` and its audit event in one transaction, and returns its `result`. When the
  * same actor repeats an action's `requestId`, it returns the first `result` and writes nothing.
@@ -106,18 +121,16 @@ export async function runAdminWrite<Result>(
   request: WriteRequest,
   applyWrite: (write: AdminWrite) => Promise<WriteOutcome<Result>>,
 ): Promise<Result> {
-  const actor = { orgId, userId };
   const tasks: AfterCommitTask[] = [];
   const result = await context.db.transaction().execute(async transaction => {
-    const now = context.clock.now();
-    const auditEventId = await insertEvent(transaction, actor, request, now);
-    if (auditEventId === undefined) {
-      return getStoredResult<Result>(transaction, actor, request);
+    const scope = { orgId, userId, transaction, now: context.clock.now() };
+    const earlierEvent = await findEarlierEvent(scope, request);
+    if (earlierEvent) {
+      return earlierEvent.result as Result;
     }
+    const auditEventId = await insertEvent(scope, request);
     const outcome = await applyWrite({
-      ...actor,
-      transaction,
-      now,
+      ...scope,
       auditEventId,
       afterCommit: task => tasks.push(task),
     });

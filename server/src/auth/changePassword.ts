@@ -1,63 +1,79 @@
 import type { PasswordChange } from '@tabard/contract';
 import type { ServerContext } from '../context';
-import { createInvalidInputError, type ApiError } from '../http/ApiError';
+import { createInvalidInputError } from '../http/ApiError';
 import { hashPassword, verifyPassword } from './passwords';
 import type { Session } from './Session';
 import { revokeMemberSessions } from './sessions';
 
-function createWrongPasswordError(): ApiError {
-  return createInvalidInputError({
-    current_password: 'This is not your current password',
-  });
-}
-
-/** Returns the stored hash that `password` matches. */
-async function verifyCurrentPassword(
-  { db, failureLimiter }: ServerContext,
+/** Returns the stored hash that `current_password` matches, or null when `new_password` is already set. */
+async function findHashToReplace(
+  { agentDb, failureLimiter }: ServerContext,
   userId: string,
-  password: string,
-): Promise<string> {
-  const limits = [{ key: `password-change:${userId}`, maxFailures: 10 }];
-  await failureLimiter.assertBelowLimits(limits);
-  const { password_hash: passwordHash } = await db
+  change: PasswordChange,
+): Promise<string | null> {
+  const { password_hash: passwordHash } = await agentDb
     .selectFrom('members')
     .select('password_hash')
     .where('user_id', '=', userId)
     .executeTakeFirstOrThrow();
-  const isCorrect = await verifyPassword(passwordHash, password);
-  if (!isCorrect) {
+  const limits = [
+    { key: `password-change:${userId}:${passwordHash}`, maxFailures: 10 },
+  ];
+  await failureLimiter.assertBelowLimits(limits);
+  const isCurrent = await verifyPassword(passwordHash, change.current_password);
+  const isAccepted =
+    isCurrent || (await verifyPassword(passwordHash, change.new_password));
+  if (!isAccepted) {
     await failureLimiter.recordFailure(limits);
   }
   // Concurrent guesses all pass the first check.
   await failureLimiter.assertBelowLimits(limits);
-  if (!isCorrect) {
-    throw createWrongPasswordError();
+  if (!isAccepted) {
+    throw createInvalidInputError({
+      current_password: 'This is not your current password',
+    });
   }
-  return passwordHash;
+  return isCurrent ? passwordHash : null;
 }
 
-/** Ends the member's other sessions, because the old password may have been known to someone else. */
-export async function changePassword(
-  context: ServerContext,
+/** Returns false when the stored hash is no longer `oldHash`. */
+function replacePasswordHash(
+  { db, clock }: ServerContext,
   { id: sessionId, userId }: Session,
-  change: PasswordChange,
-): Promise<void> {
-  const { db, clock } = context;
-  const oldHash = await verifyCurrentPassword(
-    context,
-    userId,
-    change.current_password,
-  );
-  const newHash = await hashPassword(change.new_password);
-  await db.transaction().execute(async transaction => {
-    // Matching `oldHash` keeps this from overwriting a reset that committed meanwhile.
-    await transaction
+  oldHash: string,
+  newHash: string,
+): Promise<boolean> {
+  return db.transaction().execute(async transaction => {
+    const member = await transaction
       .updateTable('members')
       .set({ password_hash: newHash })
       .where('user_id', '=', userId)
       .where('password_hash', '=', oldHash)
       .returning('user_id')
-      .executeTakeFirstOrThrow(() => createWrongPasswordError());
-    await revokeMemberSessions(transaction, userId, clock.now(), sessionId);
+      .executeTakeFirst();
+    if (member) {
+      await revokeMemberSessions(transaction, userId, clock.now(), sessionId);
+    }
+    return member !== undefined;
   });
+}
+
+/**
+ * Ends the member's other sessions, because the old password may have been known to someone else.
+ * Repeating a change succeeds and does nothing.
+ */
+export async function changePassword(
+  context: ServerContext,
+  session: Session,
+  change: PasswordChange,
+): Promise<void> {
+  const oldHash = await findHashToReplace(context, session.userId, change);
+  if (oldHash === null) {
+    return;
+  }
+  const newHash = await hashPassword(change.new_password);
+  if (!(await replacePasswordHash(context, session, oldHash, newHash))) {
+    // A reset or a repeat of this request committed meanwhile, so `change` is verified again.
+    await changePassword(context, session, change);
+  }
 }

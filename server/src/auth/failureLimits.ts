@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Pool } from 'pg';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { rethrowDriverError } from '../db/errors';
 import { ApiError } from '../http/ApiError';
 import { MINUTE_MS } from '../time';
 
@@ -34,7 +35,9 @@ export function createFailureLimiter(pool: Pool): FailureLimiter {
   return {
     async assertBelowLimits(limits) {
       for (const limit of limits) {
-        const counter = await counters.get(getStorageKey(limit));
+        const counter = await counters
+          .get(getStorageKey(limit))
+          .catch(rethrowDriverError);
         if (counter && counter.consumedPoints >= limit.maxFailures) {
           const remainingMinutes = Math.ceil(counter.msBeforeNext / MINUTE_MS);
           throw new ApiError(
@@ -47,7 +50,7 @@ export function createFailureLimiter(pool: Pool): FailureLimiter {
     async recordFailure(limits) {
       await Promise.all(
         limits.map(limit => counters.penalty(getStorageKey(limit))),
-      );
+      ).catch(rethrowDriverError);
     },
   };
 }

@@ -3,10 +3,10 @@ import type { ServerContext } from '../context';
 import type { Session } from './Session';
 
 export async function getAccount(
-  { db }: ServerContext,
+  { agentDb }: ServerContext,
   session: Session,
 ): Promise<Account> {
-  const { name, time_zone, ...member } = await db
+  const { name, time_zone, ...member } = await agentDb
     .selectFrom('members')
     .innerJoin('organisations', 'organisations.id', 'members.org_id')
     .select([
@@ -20,5 +20,9 @@ export async function getAccount(
     ])
     .where('user_id', '=', session.userId)
     .executeTakeFirstOrThrow();
-  return { ...member, organisation: { id: member.org_id, name, time_zone } };
+  return {
+    ...member,
+    enrollment_id: session.enrollmentId,
+    organisation: { id: member.org_id, name, time_zone },
+  };
 }

@@ -1,11 +1,14 @@
 import type { LoginRequest, TokenPair } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
-import { assertEnrollmentOpen } from '../enrollment/assertEnrollmentOpen';
 import { ApiError } from '../http/ApiError';
 import type { FailureLimit } from './failureLimits';
 import { verifyPassword } from './passwords';
-import { createTokenPair, getExpiryColumns, hashToken } from './tokens';
+import {
+  assertEnrollmentOpen,
+  createSession,
+  limitSignInRate,
+} from './sessions';
 
 interface VerifiedMember {
   user_id: string;
@@ -16,31 +19,38 @@ function createInvalidCredentialsError(): ApiError {
   return new ApiError('invalid_credentials', 'Wrong e-mail or password');
 }
 
-function getLoginLimits(email: string, clientAddress: string): FailureLimit[] {
+/** An account's failures count against its current `passwordHash`, so a reset ends the lockout. */
+function getLoginLimits(
+  email: string,
+  passwordHash: string,
+  clientAddress: string,
+): FailureLimit[] {
   return [
-    { key: `login:${email}:${clientAddress}`, maxFailures: 10 },
-    { key: `login-account:${email}`, maxFailures: 100 },
+    { key: `login:${email}:${passwordHash}:${clientAddress}`, maxFailures: 10 },
+    { key: `login-account:${email}:${passwordHash}`, maxFailures: 100 },
     // A whole site signs in from one address, so this limit leaves room for its typing errors.
     { key: `login-address:${clientAddress}`, maxFailures: 2000 },
   ];
 }
 
 async function verifyCredentials(
-  { db, failureLimiter }: ServerContext,
-  { email, password }: LoginRequest,
+  { agentDb, clock, failureLimiter }: ServerContext,
+  { email, password, enrollment_id: enrollmentId = null }: LoginRequest,
   clientAddress: string,
 ): Promise<VerifiedMember> {
-  const limits = getLoginLimits(email, clientAddress);
-  await failureLimiter.assertBelowLimits(limits);
-  const member = await db
+  const member = await agentDb
     .selectFrom('members')
     .select(['user_id', 'password_hash'])
     .where('email', '=', email)
     .executeTakeFirst();
-  const isPasswordCorrect = await verifyPassword(
-    member?.password_hash,
-    password,
-  );
+  const passwordHash = member?.password_hash;
+  const limits = getLoginLimits(email, passwordHash ?? '', clientAddress);
+  await failureLimiter.assertBelowLimits(limits);
+  if (member) {
+    const owner = { userId: member.user_id, enrollmentId };
+    await limitSignInRate(agentDb, owner, clock.now());
+  }
+  const isPasswordCorrect = await verifyPassword(passwordHash, password);
   // Concurrent guesses all pass the first check, so the limit is checked again before answering.
   await failureLimiter.assertBelowLimits(limits);
   if (!member || !isPasswordCorrect) {
@@ -71,25 +81,16 @@ export async function logIn(
   clientAddress: string,
 ): Promise<TokenPair> {
   const member = await verifyCredentials(context, request, clientAddress);
-  const tokens = createTokenPair();
-  await context.db.transaction().execute(async transaction => {
-    if (request.enrollment_id) {
+  const { enrollment_id: enrollmentId = null } = request;
+  return context.agentDb.transaction().execute(async transaction => {
+    if (enrollmentId !== null) {
       await assertEnrollmentOpen(transaction, {
-        id: request.enrollment_id,
+        id: enrollmentId,
         user_id: member.user_id,
       });
     }
     await lockActiveMember(transaction, member);
-    await transaction
-      .insertInto('sessions')
-      .values({
-        user_id: member.user_id,
-        enrollment_id: request.enrollment_id,
-        access_token_hash: hashToken(tokens.access_token),
-        refresh_token_hash: hashToken(tokens.refresh_token),
-        ...getExpiryColumns(context.clock.now()),
-      })
-      .execute();
+    const owner = { userId: member.user_id, enrollmentId };
+    return createSession(transaction, owner, context.clock.now());
   });
-  return tokens;
 }

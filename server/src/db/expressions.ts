@@ -29,3 +29,19 @@ export function selectMemberReference(
     FROM members WHERE members.user_id = ${sql.ref(userIdColumn)}
   )`;
 }
+
+/** The entry of `labels` for the text of `column`. */
+export function selectLabel(
+  column: string,
+  labels: Record<string, string>,
+): RawBuilder<string | null> {
+  return sql`${JSON.stringify(labels)}::jsonb ->> ${sql.ref(column)}::text`;
+}
+
+/** A form that spreadsheets read as a date and time. */
+export function selectLocalTime(
+  column: string,
+  timeZone: string,
+): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} AT TIME ZONE ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
+}

@@ -7,9 +7,10 @@ import {
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { createMember } from './createMember';
-import { listMembers } from './listMembers';
-import { updateMember } from './updateMember';
+import { getMember, listMembers } from './readMembers';
+import { createMember, updateMember } from './saveMember';
+
+const memberParamsSchema = memberSchema.pick({ user_id: true });
 
 export function registerMemberRoutes(
   app: ApiServer,
@@ -40,8 +41,22 @@ export function registerMemberRoutes(
     },
     (request, reply) => {
       reply.status(201);
-      return createMember(context, request.session.orgId, request.body);
+      return createMember(context, request.session, request.body);
     },
+  );
+
+  app.get(
+    '/members/:user_id',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Get a member',
+        params: memberParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    ({ session, params }) =>
+      getMember(context.db, session.orgId, params.user_id),
   );
 
   app.patch(
@@ -50,12 +65,12 @@ export function registerMemberRoutes(
       config: { access: 'admin' },
       schema: {
         summary: "Change a member's details, role, password or active state",
-        params: memberSchema.pick({ user_id: true }),
+        params: memberParamsSchema,
         body: memberUpdateSchema,
         response: { 200: memberSchema },
       },
     },
     ({ session, params, body }) =>
-      updateMember(context, session.orgId, params.user_id, body),
+      updateMember(context, session, params.user_id, body),
   );
 }

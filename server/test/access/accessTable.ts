@@ -78,7 +78,10 @@ export const ACCESS_TABLE = {
 
   'GET /members': ANY_ADMIN,
   'POST /members': ANY_ADMIN,
+  'GET /members/:user_id': OWN_ADMIN,
   'PATCH /members/:user_id': OWN_ADMIN,
+  'GET /audit-events': ANY_ADMIN,
+  'GET /audit-events/export': ANY_ADMIN,
 
   'GET /me': ANY_MEMBER,
   'PUT /me/password': ANY_MEMBER,

@@ -19,6 +19,7 @@ it('creates an active employee by default and returns no password', async () => 
     display_name: 'Ada Okafor',
     role: 'employee',
     is_active: true,
+    is_erased: false,
     device_count: 0,
     created_at: clock.now().toISOString(),
   });

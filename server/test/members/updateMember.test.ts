@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { updateMember } from '../../src/members/updateMember';
+import { updateMember } from '../../src/members/saveMember';
 import {
   createAdminClient,
   createMemberClient,
@@ -27,7 +27,7 @@ it.each([
   {},
 ])('changes only the fields of %j', async update => {
   const { adminClient, memberClient } = await createServerWithMember();
-  const { organisation, ...member } = memberClient.account;
+  const { organisation, enrollment_id, ...member } = memberClient.account;
 
   const response = await patchMember(adminClient, memberClient, update);
 
@@ -145,7 +145,12 @@ it.each(ADMIN_REMOVALS)(
 
     const results = await Promise.allSettled(
       [adminClient, ...otherClients].map(({ account }) =>
-        updateMember(context, account.org_id, account.user_id, update),
+        updateMember(
+          context,
+          { orgId: account.org_id, userId: null },
+          account.user_id,
+          update,
+        ),
       ),
     );
 

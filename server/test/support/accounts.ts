@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { insertMember } from '../../src/members/insertMember';
+import { hashPassword } from '../../src/auth/passwords';
+import { insertMember } from '../../src/members/saveMember';
 import { createOrganisation } from '../../src/organisations/createOrganisation';
 import { getData, TestClient } from './TestClient';
 
@@ -29,20 +30,17 @@ export async function createAdminClient(server, timeZone = 'UTC') {
 
 /** Adds a member to the admin's organisation and signs in as that member. */
 export async function createMemberClient({ server, account }, overrides = {}) {
-  const member = {
+  const { password, ...member } = {
     ...generateCredentials(),
     display_name: 'Test Employee',
     role: 'employee',
     ...overrides,
   };
-  await insertMember(
-    server.context.db,
-    account.org_id,
-    member,
-    server.clock.now(),
-  );
-  return createSignedInClient(server, {
-    email: member.email,
-    password: member.password,
+  await insertMember(server.context.db, {
+    ...member,
+    org_id: account.org_id,
+    password_hash: await hashPassword(password),
+    created_at: server.clock.now(),
   });
+  return createSignedInClient(server, { email: member.email, password });
 }

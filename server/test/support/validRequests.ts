@@ -53,6 +53,17 @@ function buildHistoryRequest({ device }) {
   return { id: device.id, query: SEQUENCE_PAGE };
 }
 
+function buildAuditFilter({ adminClient, policy, now }) {
+  const today = now.toISOString().slice(0, 10);
+  return {
+    actor_id: adminClient.account.user_id,
+    kind: 'policy',
+    subject_id: policy.id,
+    from: today,
+    to: today,
+  };
+}
+
 /** Routes without an entry take no input. `id` replaces the parameter in the route's path. */
 const REQUEST_BUILDERS = {
   'POST /auth/login': (_records, client) => ({
@@ -65,7 +76,10 @@ const REQUEST_BUILDERS = {
     body: { current_password: password, new_password: password },
   }),
 
-  'GET /members': () => ({ query: { ...NAME_PAGE, search: 'test' } }),
+  'GET /members': () => ({
+    query: { ...NAME_PAGE, search: 'test', role: 'admin' },
+  }),
+  'GET /members/:user_id': ({ userId }) => ({ id: userId }),
   'POST /members': () => ({
     body: { ...generateCredentials(), display_name: 'Ada', role: 'admin' },
   }),
@@ -189,6 +203,15 @@ const REQUEST_BUILDERS = {
   'POST /messages/:id/read': ({ message }) => ({ id: message.id }),
   'GET /alerts': () => ({ query: SEQUENCE_PAGE }),
   'POST /alerts/:id/read': ({ alert }) => ({ id: alert.id }),
+
+  'GET /audit-events': records => ({
+    query: {
+      ...buildAuditFilter(records),
+      limit: 10,
+      cursor: encodeCursor([records.now, 1_000_000_000]),
+    },
+  }),
+  'GET /audit-events/export': records => ({ query: buildAuditFilter(records) }),
 };
 
 export const ROUTES_WITH_INPUT = Object.keys(REQUEST_BUILDERS);

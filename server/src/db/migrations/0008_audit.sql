@@ -6,6 +6,12 @@ CREATE INDEX members_by_name ON members (org_id, display_name COLLATE natural_or
 CREATE INDEX policies_by_name ON policies (org_id, name COLLATE natural_order, id);
 CREATE INDEX certificates_by_name ON certificates (org_id, name COLLATE natural_order, id);
 
+ALTER TABLE members ADD COLUMN is_erased boolean NOT NULL DEFAULT false CHECK (NOT (is_erased AND is_active));
+
+-- NULL for a session that is older than this column.
+ALTER TABLE sessions ADD COLUMN created_at timestamptz;
+CREATE INDEX sessions_without_enrollment ON sessions (user_id) WHERE enrollment_id IS NULL;
+
 -- A write inserts its row first, and sets the subject, changes and result before it commits.
 CREATE TABLE audit_events (
   id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,

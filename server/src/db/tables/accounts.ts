@@ -19,7 +19,9 @@ export interface AccountTables {
     role: Role;
     password_hash: string;
     is_active: Generated<boolean>;
+    is_erased: Generated<boolean>;
     created_at: Timestamp;
     search_text: GeneratedAlways<string>;
   };
+  sessions: { created_at: Timestamp | null };
 }
