@@ -2,47 +2,61 @@ import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 import tileset from '../../mobile/assets/tileset.json';
-import { TILE_SIZE_POINTS } from '../../mobile/src/native/map/mercator';
 import { renderWorldMap } from './renderWorldMap';
+import { selectTowns } from './selectTowns';
 import { MOBILE_DIRECTORY, writeMobileFile } from './writeMobileFile';
 
 const TILE_DIRECTORY = 'assets/bundled/tiles';
-const { maxZoom, tileSizePixels } = tileset;
+const { tileZoom, tileSizePixels, displayZoom } = tileset;
 
-async function writeZoomLevel(zoom: number): Promise<void> {
-  const tilesPerSide = 2 ** zoom;
-  const svg = renderWorldMap(
-    tilesPerSide * TILE_SIZE_POINTS,
-    tilesPerSide * tileSizePixels,
-  );
-  const world = await sharp(Buffer.from(svg))
-    .removeAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-
+async function writeTiles(): Promise<void> {
+  const tilesPerSide = 2 ** tileZoom;
+  const worldSizePixels = tilesPerSide * tileSizePixels;
+  const worldMap = renderWorldMap(worldSizePixels);
   let byteCount = 0;
+  // One column at a time, because the whole world's pixels take 800 MB.
   for (let x = 0; x < tilesPerSide; x++) {
+    const viewBox = [x * tileSizePixels, 0, tileSizePixels, worldSizePixels];
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox.join(' ')}">${worldMap}</svg>`;
+    const column = await sharp(Buffer.from(svg), { unlimited: true })
+      .removeAlpha()
+      .raw()
+      .toBuffer({ resolveWithObject: true });
     for (let y = 0; y < tilesPerSide; y++) {
-      const tile = await sharp(world.data, { raw: world.info })
+      const tile = await sharp(column.data, { raw: column.info })
         .extract({
-          left: x * tileSizePixels,
+          left: 0,
           top: y * tileSizePixels,
           width: tileSizePixels,
           height: tileSizePixels,
         })
-        .png({ colors: 16, dither: 0, compressionLevel: 9 })
+        .png({ colors: 16, dither: 0, effort: 1, compressionLevel: 9 })
         .toBuffer();
-      await writeMobileFile(`${TILE_DIRECTORY}/${zoom}/${x}/${y}.png`, tile);
+      await writeMobileFile(
+        `${TILE_DIRECTORY}/${tileZoom}/${x}/${y}.png`,
+        tile,
+      );
       byteCount += tile.length;
     }
   }
-  console.log(`Zoom ${zoom}: ${tilesPerSide ** 2} tiles, ${byteCount} bytes`);
+  console.log(`${tilesPerSide ** 2} tiles, ${byteCount} bytes`);
+}
+
+/** One array per field, which is half the size of one object per town. */
+async function writeTowns(): Promise<void> {
+  const towns = selectTowns(displayZoom);
+  const json = JSON.stringify({
+    names: towns.map(town => town.name),
+    x: towns.map(town => town.x),
+    y: towns.map(town => town.y),
+  });
+  await writeMobileFile('assets/towns.json', json);
+  console.log(`${towns.length} towns, ${Buffer.byteLength(json)} bytes`);
 }
 
 await rm(path.join(MOBILE_DIRECTORY, TILE_DIRECTORY), {
   recursive: true,
   force: true,
 });
-for (let zoom = 0; zoom <= maxZoom; zoom++) {
-  await writeZoomLevel(zoom);
-}
+await writeTiles();
+await writeTowns();

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import RNFS from 'react-native-fs';
 import MapView, { UrlTile } from 'react-native-maps';
 import tileset from '../../../assets/tileset.json';
@@ -8,6 +8,7 @@ import { usePalette } from '../../theme';
 import { logError } from '../../utils/logError';
 import { MAP_HEIGHT, MapFrame } from './MapFrame';
 import { getMetersPerPoint, convertToLatitudeDegrees } from './mercator';
+import { TownLabels } from './TownLabels';
 
 const TILE_DIRECTORY = `${RNFS.MainBundlePath}/tiles`;
 
@@ -20,7 +21,7 @@ export function LocationMap({
   const [hasTiles, setHasTiles] = useState(false);
 
   useEffect(() => {
-    RNFS.exists(`${TILE_DIRECTORY}/${tileset.maxZoom}`).then(
+    RNFS.exists(`${TILE_DIRECTORY}/${tileset.tileZoom}`).then(
       setHasTiles,
       logError,
     );
@@ -29,28 +30,33 @@ export function LocationMap({
   if (!hasTiles) {
     return null;
   }
-  const metersPerPoint = getMetersPerPoint(latitude, tileset.maxZoom);
+  const metersPerPoint = getMetersPerPoint(latitude, tileset.displayZoom);
   // MapKit widens the longitude span to fit the view, so the height sets the scale.
   const spanDegrees = convertToLatitudeDegrees(MAP_HEIGHT * metersPerPoint);
   return (
     <MapFrame accuracyMeters={accuracyMeters} metersPerPoint={metersPerPoint}>
-      <MapView
+      <View
         style={[StyleSheet.absoluteFill, scheme === 'dark' && styles.darkMap]}
-        region={{
-          latitude,
-          longitude,
-          latitudeDelta: spanDegrees,
-          longitudeDelta: spanDegrees,
-        }}
       >
-        {/* MapKit can request a zoom level above maxZoom. UrlTile scales a tile up for it, whereas LocalTile stays blank. */}
-        <UrlTile
-          urlTemplate={`file://${encodeURI(TILE_DIRECTORY)}/{z}/{x}/{y}.png`}
-          tileSize={tileset.tileSizePixels}
-          maximumNativeZ={tileset.maxZoom}
-          shouldReplaceMapContent
-        />
-      </MapView>
+        <MapView
+          style={StyleSheet.absoluteFill}
+          region={{
+            latitude,
+            longitude,
+            latitudeDelta: spanDegrees,
+            longitudeDelta: spanDegrees,
+          }}
+        >
+          {/* MapKit requests a zoom level above tileZoom. UrlTile scales a tile up for it, whereas LocalTile stays blank. */}
+          <UrlTile
+            urlTemplate={`file://${encodeURI(TILE_DIRECTORY)}/{z}/{x}/{y}.png`}
+            tileSize={tileset.tileSizePixels}
+            maximumNativeZ={tileset.tileZoom}
+            shouldReplaceMapContent
+          />
+        </MapView>
+        <TownLabels latitude={latitude} longitude={longitude} />
+      </View>
     </MapFrame>
   );
 }

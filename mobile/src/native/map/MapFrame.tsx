@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import tileset from '../../../assets/tileset.json';
 import { AppText } from '../../components/text/AppText';
 import {
-  FITTED_TEXT_PROPS,
   getCardStyle,
   radii,
   spacing,
@@ -12,12 +11,14 @@ import {
 } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 
-export const MAP_HEIGHT = 220;
+export const MAP_HEIGHT = 240;
 
 const METERS_PER_KILOMETER = 1000;
-const MARKER_DIAMETER = 20;
+const MARKER_DIAMETER = 18;
 // Covers the widest map; a larger view would only cost memory.
 const MAX_ACCURACY_DIAMETER = 1200;
+const MAX_SCALE_WIDTH = 72;
+const SCALE_DISTANCES_METERS = [50_000, 20_000, 10_000, 5000, 2000];
 
 interface MapFrameProps extends PropsWithChildren {
   accuracyMeters: number;
@@ -30,7 +31,16 @@ function formatDistance(meters: number): string {
     : `${formatNumber(meters / METERS_PER_KILOMETER)} km`;
 }
 
-/** Draws the marker, its accuracy and the credit over a static map that is centred on the location. */
+/** The longest round distance whose bar fits. */
+function getScaleMeters(metersPerPoint: number): number {
+  return (
+    SCALE_DISTANCES_METERS.find(
+      meters => meters / metersPerPoint <= MAX_SCALE_WIDTH,
+    ) ?? METERS_PER_KILOMETER
+  );
+}
+
+/** Adds the marker, its accuracy, the scale and the credit to a static map that is centred on the location. */
 export function MapFrame({
   accuracyMeters,
   metersPerPoint,
@@ -41,32 +51,34 @@ export function MapFrame({
     (2 * accuracyMeters) / metersPerPoint,
     MAX_ACCURACY_DIAMETER,
   );
-  const accuracyText = `Within ${formatDistance(accuracyMeters)}`;
+  const scaleMeters = getScaleMeters(metersPerPoint);
 
   return (
     <View
       accessible
       accessibilityRole="image"
-      accessibilityLabel={`Map of the last location. ${accuracyText}`}
+      accessibilityLabel={`Map of the last location. Within ${formatDistance(accuracyMeters)}`}
       style={styles.frame}
     >
-      {children}
-      <View
-        testID="accuracy-circle"
-        style={[styles.accuracyCircle, { width: diameter, height: diameter }]}
-      />
-      <View style={styles.marker} />
-      <View style={styles.footer}>
-        <View style={styles.tag}>
-          <AppText variant="badge" {...FITTED_TEXT_PROPS}>
-            {accuracyText}
-          </AppText>
-        </View>
-        <View style={styles.tag}>
-          <AppText variant="badge" color="muted" {...FITTED_TEXT_PROPS}>
-            {tileset.attribution}
-          </AppText>
-        </View>
+      <View style={styles.map}>
+        {children}
+        <View
+          testID="accuracy-circle"
+          style={[styles.accuracyCircle, { width: diameter, height: diameter }]}
+        />
+        <View style={styles.marker} />
+      </View>
+      <View style={styles.legend}>
+        <View
+          testID="scale-bar"
+          style={[styles.scaleBar, { width: scaleMeters / metersPerPoint }]}
+        />
+        <AppText variant="badge" color="secondary">
+          {formatDistance(scaleMeters)}
+        </AppText>
+        <AppText variant="badge" color="muted" style={styles.attribution}>
+          {tileset.attribution}
+        </AppText>
       </View>
     </View>
   );
@@ -76,12 +88,15 @@ function createStyles(palette: Palette) {
   return StyleSheet.create({
     frame: {
       ...getCardStyle(palette),
+      overflow: 'hidden',
+      pointerEvents: 'none',
+    },
+    map: {
       backgroundColor: palette.mutedSurface,
       height: MAP_HEIGHT,
       alignItems: 'center',
       justifyContent: 'center',
       overflow: 'hidden',
-      pointerEvents: 'none',
     },
     accuracyCircle: {
       position: 'absolute',
@@ -98,21 +113,20 @@ function createStyles(palette: Palette) {
       backgroundColor: palette.tones.info.fill,
       boxShadow: `0 0 0 1px ${palette.tones.info.fill}`,
     },
-    footer: {
-      position: 'absolute',
-      left: spacing.sm,
-      right: spacing.sm,
-      bottom: spacing.sm,
+    legend: {
       flexDirection: 'row',
-      justifyContent: 'space-between',
-      gap: spacing.sm,
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.sm,
+      paddingHorizontal: spacing.md,
+      paddingVertical: spacing.sm,
     },
-    tag: {
-      ...getCardStyle(palette),
-      borderRadius: radii.pill,
-      flexShrink: 1,
-      paddingHorizontal: spacing.sm,
-      paddingVertical: spacing.xs,
+    scaleBar: {
+      height: 6,
+      borderWidth: 1.5,
+      borderTopWidth: 0,
+      borderColor: palette.text.secondary,
     },
+    attribution: { marginLeft: 'auto', fontWeight: '400' },
   });
 }

@@ -4,11 +4,8 @@ import tileset from '../../../assets/tileset.json';
 import type { LocationMapProps } from '../../services/LocationMap';
 import { usePalette } from '../../theme';
 import { MAP_HEIGHT, MapFrame } from './MapFrame';
-import {
-  getMetersPerPoint,
-  listVisibleTiles,
-  TILE_SIZE_POINTS,
-} from './mercator';
+import { getMetersPerPoint, listVisibleTiles } from './mercator';
+import { TownLabels } from './TownLabels';
 
 interface TileMapProps extends LocationMapProps {
   /** Contains `{z}/{x}/{y}.png`. */
@@ -29,32 +26,40 @@ export function TileMap({
   if (isTileMissing) {
     return null;
   }
-  const tiles = listVisibleTiles({
-    latitude,
-    longitude,
-    zoom: tileset.maxZoom,
-    width,
-    height: MAP_HEIGHT,
-  });
+  const tiles = listVisibleTiles(
+    {
+      latitude,
+      longitude,
+      zoom: tileset.displayZoom,
+      width,
+      height: MAP_HEIGHT,
+    },
+    tileset.tileZoom,
+  );
   return (
     <MapFrame
       accuracyMeters={accuracyMeters}
-      metersPerPoint={getMetersPerPoint(latitude, tileset.maxZoom)}
+      metersPerPoint={getMetersPerPoint(latitude, tileset.displayZoom)}
     >
       <View
         testID="tile-layer"
         style={[StyleSheet.absoluteFill, scheme === 'dark' && styles.darkLayer]}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
       >
-        {tiles.map(({ path, left, top }) => (
+        {tiles.map(({ path, left, top, size }) => (
           <Image
             key={path}
             testID="tile"
             source={{ uri: `${tileDirectoryUri}/${path}` }}
-            style={[styles.tile, { left, top }]}
+            // The extra point overlaps the next tile, which hides seams at fractional pixel ratios.
+            style={[
+              styles.tile,
+              { left, top, width: size + 1, height: size + 1 },
+            ]}
             onError={() => setIsTileMissing(true)}
           />
         ))}
+        <TownLabels latitude={latitude} longitude={longitude} />
       </View>
     </MapFrame>
   );
@@ -63,10 +68,5 @@ export function TileMap({
 const styles = StyleSheet.create({
   // Inverts lightness and keeps hue, so that one tile set serves both themes.
   darkLayer: { filter: 'invert(0.92) hue-rotate(180deg)' },
-  // The extra point overlaps the next tile, which hides seams at fractional pixel ratios.
-  tile: {
-    position: 'absolute',
-    width: TILE_SIZE_POINTS + 1,
-    height: TILE_SIZE_POINTS + 1,
-  },
+  tile: { position: 'absolute' },
 });

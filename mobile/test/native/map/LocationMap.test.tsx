@@ -30,7 +30,7 @@ describe('on iPadOS', () => {
   it('scales tiles up above the highest bundled zoom level', async () => {
     await renderMap(<LocationMap {...BERLIN} />);
 
-    expect(getTileProps().maximumNativeZ).toBe(4);
+    expect(getTileProps().maximumNativeZ).toBe(5);
   });
 
   it("replaces Apple's map content", async () => {

@@ -15,16 +15,13 @@ function listTileUris() {
 }
 
 it('covers the measured width with tiles from the given directory', async () => {
-  await renderMap(<TileMap {...BERLIN} tileDirectoryUri="/tiles" />);
+  await renderMap(
+    <TileMap {...BERLIN} longitude={-0.5} tileDirectoryUri="/tiles" />,
+  );
 
   setMapWidth(280);
 
-  expect(listTileUris()).toEqual([
-    '/tiles/4/8/4.png',
-    '/tiles/4/9/4.png',
-    '/tiles/4/8/5.png',
-    '/tiles/4/9/5.png',
-  ]);
+  expect(listTileUris()).toEqual(['/tiles/5/15/10.png', '/tiles/5/16/10.png']);
 });
 
 it('renders nothing when a tile is missing', async () => {
@@ -41,5 +38,5 @@ it("reads the APK's assets on Android", async () => {
 
   setMapWidth(280);
 
-  expect(listTileUris()).toContain('asset:/tiles/4/8/5.png');
+  expect(listTileUris()).toContain('asset:/tiles/5/17/10.png');
 });
