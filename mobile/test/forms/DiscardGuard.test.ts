@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { createNetworkError } from '../../src/api/ApiError';
+import { actAndFlush } from '../support/actAndFlush';
 import { fillField, pressButton } from '../support/interactions';
 import { renderExampleForm } from './renderExampleForm';
 
@@ -38,5 +40,41 @@ describe('with an edited form', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+  });
+});
+
+describe('during a slow save', () => {
+  async function pressBackWhileSaving() {
+    const { onSave } = await renderExampleForm();
+    const save = Promise.withResolvers<void>();
+    onSave.mockReturnValue(save.promise);
+    await fillField('Name', 'Drivers');
+    await pressButton('Save');
+    await pressButton('Back');
+    return save;
+  }
+
+  it('asks before leaving', async () => {
+    await pressBackWhileSaving();
+
+    expect(screen.getByText('Leave while saving?')).toBeOnTheScreen();
+  });
+
+  it('leaves when the save succeeds behind the question', async () => {
+    const save = await pressBackWhileSaving();
+
+    await actAndFlush(() => save.resolve());
+
+    expect(screen.getByText('Previous screen')).toBeOnTheScreen();
+  });
+
+  it('reports a failure after leaving, without a Retry', async () => {
+    const save = await pressBackWhileSaving();
+    await pressButton('Leave');
+
+    await actAndFlush(() => save.reject(createNetworkError()));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Cannot reach/);
+    expect(screen.queryByText('Retry')).not.toBeOnTheScreen();
   });
 });

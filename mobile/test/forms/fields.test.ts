@@ -7,6 +7,8 @@ jest.useFakeTimers();
 it.each([
   ['443', 443],
   ['0', 0],
+  ['1,500', 1500],
+  ['1 000 000', 1_000_000],
   ['', null],
 ])('submits the number text "%s" as %s', async (text, expectedPort) => {
   const { onSave } = await renderExampleForm();
@@ -17,7 +19,7 @@ it.each([
   expect(onSave.mock.lastCall[0].port).toBe(expectedPort);
 });
 
-it.each(['1,5', '1.000', '1e3'])(
+it.each(['1,5', '0,500', '1.000', '1e3'])(
   'refuses the number text "%s" and keeps it',
   async text => {
     await renderExampleForm();

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { Screen } from '../../src/components/screen/Screen';
+import { ScrollContent } from '../../src/components/screen/ScrollContent';
 import { ChoiceField } from '../../src/forms/ChoiceField';
 import { CountedTextField } from '../../src/forms/CountedTextField';
 import { DiscardGuard } from '../../src/forms/DiscardGuard';
@@ -35,21 +36,23 @@ function ExampleForm({ onSave }: { onSave: (output: unknown) => unknown }) {
   const submitForm = useFormSubmit(form, onSave, exitScreen);
   return (
     <Screen title="Example">
-      <CountedTextField form={form} name="name" label="Name" maxLength={10} />
-      <NumberField form={form} name="port" label="Port" />
-      <SwitchField form={form} name="ssl" label="SSL" />
-      <ChoiceField
-        form={form}
-        name="wifi.security"
-        label="Security"
-        options={SECURITY_OPTIONS}
-      />
-      <PasswordField
-        form={form}
-        name="wifi.password"
-        label="Password"
-        onSubmit={submitForm}
-      />
+      <ScrollContent>
+        <CountedTextField form={form} name="name" label="Name" maxLength={10} />
+        <NumberField form={form} name="port" label="Port" />
+        <SwitchField form={form} name="ssl" label="SSL" />
+        <ChoiceField
+          form={form}
+          name="wifi.security"
+          label="Security"
+          options={SECURITY_OPTIONS}
+        />
+        <PasswordField
+          form={form}
+          name="wifi.password"
+          label="Password"
+          onSubmit={submitForm}
+        />
+      </ScrollContent>
       <SubmitButton form={form} label="Save" onPress={submitForm} />
       {!isExiting && <DiscardGuard form={form} />}
     </Screen>

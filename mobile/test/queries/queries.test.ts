@@ -1,24 +1,30 @@
-import { useMutation } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
+import { createElement } from 'react';
 import { deletePolicy, listPolicies } from '../../src/api/policies';
 import { useApi } from '../../src/context/SessionContext';
-import { queryKeys } from '../../src/queries/queryKeys';
+import { LIVE_INTERVAL_MS } from '../../src/queries/useLiveQuery';
 import { usePagedList } from '../../src/queries/usePagedList';
+import { ignoreNotFound, useWrite } from '../../src/queries/useWrite';
+import { useAppNavigation } from '../../src/routing/useAppNavigation';
 import { actAndFlush } from '../support/actAndFlush';
 import { setAppState } from '../support/appState';
 import { generateId } from '../support/builders';
 import { buildPage, buildPolicy } from '../support/consoleBuilders';
 import { createTablet } from '../support/createTablet';
-import { renderSessionHook } from '../support/renderSessionHook';
+import { pressButton } from '../support/interactions';
+import { renderComponent } from '../support/renderComponent';
 
 function usePolicies() {
   const api = useApi();
   return {
-    list: usePagedList(queryKeys.policyList, cursor =>
-      listPolicies(api, { cursor }),
+    navigation: useAppNavigation(),
+    list: usePagedList(['policies'], cursor => listPolicies(api, { cursor })),
+    deletePolicy: useWrite(() =>
+      ignoreNotFound(deletePolicy(api, generateId())),
     ),
-    deletion: useMutation({
-      mutationFn: () => deletePolicy(api, generateId()),
-    }),
+    createPolicy: useWrite((_api, name: string, request_id) =>
+      api.post('/policies', { name, request_id }),
+    ),
   };
 }
 
@@ -30,11 +36,17 @@ async function renderPolicies({ isOnline = true } = {}) {
       ? buildPage([buildPolicy({ name: 'Second' })])
       : buildPage([buildPolicy({ name: 'First' })], 'page-2'),
   );
-  const app = await renderSessionHook(usePolicies, tablet);
+  let result: ReturnType<typeof usePolicies>;
+  function HookProbe() {
+    result = usePolicies();
+    return null;
+  }
+  const app = await renderComponent(createElement(HookProbe), tablet);
   app.server.clearRequests();
   return {
     ...app,
-    getNames: () => app.getResult().list.items.map(({ name }) => name),
+    getResult: () => result,
+    getNames: () => result.list.items.map(({ name }) => name),
     getFetchCount: () => app.server.getRequests('GET /policies').length,
   };
 }
@@ -56,7 +68,7 @@ describe('a paged list', () => {
   it('loads the next page when asked during a refresh', async () => {
     const app = await renderPolicies();
     const releaseResponses = app.server.holdResponses('GET /policies');
-    await actAndFlush(() => void app.getResult().list.refresh());
+    await actAndFlush(() => void app.getResult().list.refreshItems());
 
     await actAndFlush(() => void app.getResult().list.loadMore());
     await actAndFlush(releaseResponses);
@@ -81,6 +93,33 @@ describe('a paged list', () => {
     expect(app.getNames()).toEqual(['First']);
   });
 
+  it('refetches at an interval while its screen is focused', async () => {
+    const app = await renderPolicies();
+
+    await actAndFlush(() => jest.advanceTimersByTime(LIVE_INTERVAL_MS));
+
+    expect(app.getFetchCount()).toBe(1);
+  });
+
+  it('does not refetch while another screen is open', async () => {
+    const app = await renderPolicies();
+    await actAndFlush(() => app.getResult().navigation.push('Previous'));
+
+    await actAndFlush(() => jest.advanceTimersByTime(LIVE_INTERVAL_MS));
+
+    expect(app.getFetchCount()).toBe(0);
+  });
+
+  it('refetches on return to its screen', async () => {
+    const app = await renderPolicies();
+    await actAndFlush(() => app.getResult().navigation.push('Previous'));
+
+    await actAndFlush(() => app.getResult().navigation.goBack());
+    await actAndFlush();
+
+    expect(app.getFetchCount()).toBe(1);
+  });
+
   it('refetches on foreground', async () => {
     const app = await renderPolicies();
     await actAndFlush(() => setAppState('background'));
@@ -98,8 +137,10 @@ describe('a paged list', () => {
     const app = await renderPolicies();
     app.server.setFault('GET /policies', fault);
 
-    await actAndFlush(() => void app.getResult().list.refresh());
-    await actAndFlush(() => jest.advanceTimersByTimeAsync(60_000));
+    await actAndFlush(() => void app.getResult().list.refreshItems());
+    await actAndFlush(() =>
+      jest.advanceTimersByTimeAsync(LIVE_INTERVAL_MS - 1),
+    );
 
     expect(app.getFetchCount()).toBe(expectedCount);
   });
@@ -108,7 +149,7 @@ describe('a paged list', () => {
     const app = await renderPolicies();
     app.server.setFault('GET /policies', 'timeout');
 
-    await actAndFlush(app.getResult().list.refresh);
+    await actAndFlush(app.getResult().list.refreshItems);
 
     expect(app.getResult().list).toMatchObject({
       items: [{ name: 'First' }],
@@ -120,12 +161,9 @@ describe('a paged list', () => {
     const app = await renderPolicies();
     app.server.setFault('GET /policies', 'timeout');
 
-    await actAndFlush(app.getResult().list.refresh);
+    await actAndFlush(app.getResult().list.refreshItems);
 
-    expect(app.getToast()).toMatchObject({
-      tone: 'error',
-      onRetry: expect.any(Function),
-    });
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   });
 
   it("loads a page that failed when the toast's retry is pressed", async () => {
@@ -133,19 +171,27 @@ describe('a paged list', () => {
     app.server.setFault('GET /policies', 'timeout', 1);
     await actAndFlush(app.getResult().list.loadMore);
 
-    await actAndFlush(app.getToast().onRetry);
+    await pressButton('Retry');
 
     expect(app.getNames()).toEqual(['First', 'Second']);
   });
 });
 
-describe('a mutation', () => {
+describe('a write', () => {
+  async function settleWrite(startWrite: () => Promise<unknown>) {
+    let outcome;
+    await actAndFlush(async () => {
+      [outcome] = await Promise.allSettled([startWrite()]);
+    });
+    return outcome;
+  }
+
   it('refreshes mounted lists', async () => {
     const app = await renderPolicies();
     app.server.setResponse('DELETE /policies/:id');
     app.server.setResponse('GET /policies', buildPage([]));
 
-    await actAndFlush(app.getResult().deletion.mutate);
+    await settleWrite(app.getResult().deletePolicy);
 
     expect(app.getNames()).toEqual([]);
   });
@@ -154,7 +200,7 @@ describe('a mutation', () => {
     const app = await renderPolicies();
     app.server.setFault('DELETE /policies/:id', 'lost_response');
 
-    await actAndFlush(app.getResult().deletion.mutate);
+    await settleWrite(app.getResult().deletePolicy);
 
     expect(app.getFetchCount()).toBe(1);
   });
@@ -163,11 +209,37 @@ describe('a mutation', () => {
     const app = await renderPolicies();
     await actAndFlush(() => app.services.networkMonitor.setOnline(false));
 
-    await actAndFlush(app.getResult().deletion.mutate);
+    const outcome = await settleWrite(app.getResult().deletePolicy);
 
-    expect(app.getResult().deletion).toMatchObject({
-      isPaused: false,
-      error: { code: 'network' },
-    });
+    expect(outcome).toMatchObject({ reason: { code: 'network' } });
   });
+
+  it('deletes a record that is already gone without an error', async () => {
+    const app = await renderPolicies();
+
+    const outcome = await settleWrite(app.getResult().deletePolicy);
+
+    expect(outcome).toMatchObject({ status: 'fulfilled' });
+  });
+
+  it.each([
+    { expectedIdCount: 1, failureCount: 1, secondName: 'Drivers' },
+    { expectedIdCount: 2, failureCount: 1, secondName: 'Pickers' },
+    { expectedIdCount: 2, failureCount: 0, secondName: 'Drivers' },
+  ])(
+    'uses $expectedIdCount request ids for Drivers and $secondName after $failureCount failures',
+    async ({ expectedIdCount, failureCount, secondName }) => {
+      const { server, getResult } = await renderPolicies();
+      server.setResponse('POST /policies', buildPolicy());
+      server.setFault('POST /policies', 'lost_response', failureCount);
+      await settleWrite(() => getResult().createPolicy('Drivers'));
+
+      await settleWrite(() => getResult().createPolicy(secondName));
+
+      const requestIds = server
+        .getRequests('POST /policies')
+        .map(({ body }) => body.request_id);
+      expect(new Set(requestIds).size).toBe(expectedIdCount);
+    },
+  );
 });

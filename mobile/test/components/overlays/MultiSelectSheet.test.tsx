@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { MultiSelectSheet } from '../../../src/components/overlays/MultiSelectSheet';
+import { LIVE_INTERVAL_MS } from '../../../src/queries/useLiveQuery';
 import { usePagedList } from '../../../src/queries/usePagedList';
 import { actAndFlush } from '../../support/actAndFlush';
 import {
@@ -23,9 +24,12 @@ const SECOND_PAGE = {
   next_cursor: null,
 };
 
-function PolicySheet({ onConfirm = jest.fn() }) {
+function PolicySheet({
+  onConfirm = jest.fn(),
+  getFirstPage = () => FIRST_PAGE,
+}) {
   const list = usePagedList(['policies'], async cursor =>
-    cursor ? SECOND_PAGE : FIRST_PAGE,
+    cursor ? SECOND_PAGE : getFirstPage(),
   );
   return (
     <MultiSelectSheet
@@ -82,4 +86,36 @@ it('says when nothing matches the search', async () => {
   await searchPolicies('kiosk');
 
   expect(screen.getByText('No matches')).toBeOnTheScreen();
+});
+
+describe('when a selected item is deleted', () => {
+  async function deleteSelectedItem() {
+    const onConfirm = jest.fn();
+    const getFirstPage = jest.fn(() => FIRST_PAGE);
+    await renderComponent(
+      <PolicySheet onConfirm={onConfirm} getFirstPage={getFirstPage} />,
+    );
+    await pressControl('checkbox', /Drivers/);
+    getFirstPage.mockReturnValue({
+      ...FIRST_PAGE,
+      items: FIRST_PAGE.items.slice(1),
+    });
+    await actAndFlush(() => jest.advanceTimersByTime(LIVE_INTERVAL_MS));
+    await actAndFlush();
+    return onConfirm;
+  }
+
+  it('names it', async () => {
+    await deleteSelectedItem();
+
+    expect(screen.getByText(/'Baseline' was deleted/)).toBeOnTheScreen();
+  });
+
+  it('confirms without it', async () => {
+    const onConfirm = await deleteSelectedItem();
+
+    await pressButton('Done');
+
+    expect(onConfirm).toHaveBeenCalledWith(['drivers']);
+  });
 });

@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Modal, Text } from 'react-native';
+import { MenuSheet } from '../../../src/components/overlays/MenuSheet';
 import { Sheet, type SheetProps } from '../../../src/components/overlays/Sheet';
 import { pressButton } from '../../support/interactions';
 import { renderComponent } from '../../support/renderComponent';
@@ -44,9 +46,12 @@ it('closes when the user discards unsaved changes', async () => {
   await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
 });
 
-it('shares one native modal with its upper layer', async () => {
+it('shares one native modal with a sheet that opens above it', async () => {
   await renderComponent(
-    <ExampleSheet upperLayer={<ExampleSheet title="Policies" />} />,
+    <>
+      <ExampleSheet />
+      <ExampleSheet title="Policies" />
+    </>,
   );
 
   expect(screen.getByRole('heading')).toHaveTextContent('Policies');
@@ -57,14 +62,45 @@ it("closes only the upper layer on Android's back button", async () => {
   const onCloseLower = jest.fn();
   const onCloseUpper = jest.fn();
   await renderComponent(
-    <ExampleSheet
-      onClose={onCloseLower}
-      upperLayer={<ExampleSheet onClose={onCloseUpper} />}
-    />,
+    <>
+      <ExampleSheet onClose={onCloseLower} />
+      <ExampleSheet onClose={onCloseUpper} />
+    </>,
   );
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
   await waitFor(() => expect(onCloseUpper).toHaveBeenCalledTimes(1));
   expect(onCloseLower).not.toHaveBeenCalled();
+});
+
+it('keeps the native modal mounted when it replaces a menu', async () => {
+  function MenuThenSheet() {
+    const [overlay, setOverlay] = useState<string | null>('menu');
+    const editAction = {
+      icon: 'create-outline',
+      label: 'Open editor',
+      onPress: () => setOverlay('sheet'),
+    } as const;
+    return (
+      <>
+        {overlay === 'menu' && (
+          <MenuSheet
+            title="Menu"
+            actions={[editAction]}
+            onClose={() => setOverlay(null)}
+          />
+        )}
+        {overlay === 'sheet' && <ExampleSheet />}
+      </>
+    );
+  }
+  await renderComponent(<MenuThenSheet />);
+  const menuModal = screen.UNSAFE_getByType(Modal).instance;
+
+  await pressButton('Open editor');
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Edit');
+  expect(screen.UNSAFE_getByType(Modal).instance === menuModal).toBe(true);
+  expect(menuModal).not.toBeNull();
 });
