@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import type { TabletSettings } from '../../preview/tablet/TabletControls';
 import type { ApiClient } from '../../simulation/ApiClient';
-import { collectPageProblems } from './collectPageProblems';
+import { collectBrowserErrors } from './collectBrowserErrors';
 import { startTestServer, type TestServer } from './startTestServer';
 import { Tablet } from './Tablet';
 import { TestOrganisation } from './TestOrganisation';
@@ -46,9 +46,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
 
   baseURL: process.env.PREVIEW_URL,
   context: async ({ context, server }, use) => {
-    const problems = collectPageProblems(context, server.url);
+    const errorMessages = collectBrowserErrors(context, server.url);
     await use(context);
-    expect(problems, 'page errors and console warnings').toEqual([]);
+    expect(errorMessages, 'page errors and console warnings').toEqual([]);
   },
   tabletSettings: [{}, { option: true }],
   tablet: async ({ page, server, tabletSettings }, use) => {

@@ -26,7 +26,15 @@ export type TabStackParamList = {
   FleetOverview: undefined;
   DeviceDetail: { deviceId: string };
   Assets:
-    | { view: 'never_enrolled' | 'in_stock' | 'in_repair' | 'lost' | 'all' }
+    | {
+        view:
+          | 'never_enrolled'
+          | 'in_stock'
+          | 'in_repair'
+          | 'lost'
+          | 'warranty_expiring'
+          | 'all';
+      }
     | undefined;
   /** With `certificateId`, it opens that certificate's sheet. */
   Policies:

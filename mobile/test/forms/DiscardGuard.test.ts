@@ -46,8 +46,12 @@ describe('with an edited form', () => {
 describe('during a slow save', () => {
   async function pressBackWhileSaving() {
     const { onSave } = await renderExampleForm();
-    const save = Promise.withResolvers<void>();
-    onSave.mockReturnValue(save.promise);
+    const save = { resolve: () => {}, reject: (_error: Error) => {} };
+    onSave.mockReturnValue(
+      new Promise((resolve, reject) =>
+        Object.assign(save, { resolve, reject }),
+      ),
+    );
     await fillField('Name', 'Drivers');
     await pressButton('Save');
     await pressButton('Back');

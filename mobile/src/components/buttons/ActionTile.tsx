@@ -37,7 +37,7 @@ function createStyles(palette: Palette) {
       flexGrow: 1,
       alignItems: 'center',
       gap: spacing.xs,
-      paddingHorizontal: spacing.xxs,
+      paddingHorizontal: spacing.sm,
       paddingVertical: spacing.md,
     },
   });

@@ -11,7 +11,7 @@ import {
 interface ProgressBarProps {
   /** Read by screen readers only. */
   label: string;
-  /** Clamped to 0–100. */
+  /** Clamped to 0–100. NaN, the share of an empty total, is 0. */
   percent: number;
   tone?: Tone;
   markPercent?: number;
@@ -25,7 +25,7 @@ export function ProgressBar({
 }: ProgressBarProps): ReactNode {
   const palette = usePalette();
   const styles = useStyles(createStyles);
-  const filledPercent = Math.min(Math.max(percent, 0), 100);
+  const filledPercent = Math.min(Math.max(percent || 0, 0), 100);
   const backgroundColor = tone ? palette.tones[tone].fill : palette.primary;
   return (
     <View

@@ -15,14 +15,14 @@ function isExpectedNetworkFailure(
 }
 
 /** The returned array grows with each uncaught error, console error and console warning of any tab. */
-export function collectPageProblems(
+export function collectBrowserErrors(
   context: BrowserContext,
   serverUrl: string,
 ): string[] {
-  const problems: string[] = [];
+  const errorMessages: string[] = [];
   context.on('weberror', webError => {
     const { stack, message } = webError.error();
-    problems.push(stack ?? message);
+    errorMessages.push(stack ?? message);
   });
   context.on('console', message => {
     if (
@@ -30,8 +30,8 @@ export function collectPageProblems(
       !message.text().startsWith(NATIVE_DRIVER_WARNING) &&
       !isExpectedNetworkFailure(message, serverUrl)
     ) {
-      problems.push(`${message.text()} (${message.location().url})`);
+      errorMessages.push(`${message.text()} (${message.location().url})`);
     }
   });
-  return problems;
+  return errorMessages;
 }
