@@ -1,5 +1,11 @@
 import {
+  assetStateSchema,
   formatEnrollmentLink,
+  reasonCodeSchema,
+  warningCodeSchema,
+  type Asset,
+  type AssetDevice,
+  type AssetSummary,
   type Certificate,
   type Command,
   type DeviceDetail,
@@ -7,6 +13,7 @@ import {
   type DeviceListItem,
   type EnrollmentCode,
   type FleetSummary,
+  type Group,
   type Member,
   type MemberReference,
   type Page,
@@ -38,25 +45,78 @@ export function buildPage<Item>(
   return { items, next_cursor: nextCursor };
 }
 
+/** A count for each of `keys`, which is 0 unless `counts` has it. */
+export function buildCounts<Key extends string>(
+  keys: readonly Key[],
+  counts: Partial<Record<NoInfer<Key>, number>> = {},
+): Record<Key, number> {
+  return Object.fromEntries(keys.map(key => [key, counts[key] ?? 0])) as Record<
+    Key,
+    number
+  >;
+}
+
 export const buildMember = defineBuilder<Member>(() => ({
   ...buildAccount(),
   is_active: true,
+  is_erased: false,
   device_count: 0,
   created_at: TIMESTAMP,
+}));
+
+const EMPTY_ASSET_FIELDS = {
+  hardware_serial: null,
+  purchase_date: null,
+  warranty_end_date: null,
+  cost_centre: null,
+  phone_number: null,
+};
+
+export const buildAsset = defineBuilder<Asset>(() => ({
+  ...EMPTY_ASSET_FIELDS,
+  id: generateId(),
+  name: 'AS-1017',
+  asset_tag: 'AS-1017',
+  model: null,
+  asset_state: 'in_stock',
+  device: null,
+}));
+
+export const buildAssetDevice = defineBuilder<AssetDevice>(() => ({
+  id: generateId(),
+  name: 'Van 3',
+  status: 'enrolled',
+  enrolled_at: TIMESTAMP,
+  assigned_user: { user_id: generateId(), display_name: 'Marcus Bell' },
+}));
+
+export const buildAssetSummary = defineBuilder<AssetSummary>(() => ({
+  total: 0,
+  never_enrolled: 0,
+  warranty_expiring: 0,
+  by_state: buildCounts(assetStateSchema.options),
 }));
 
 export const buildDeviceListItem = defineBuilder<DeviceListItem>(() => {
   const { user_id, display_name, email } = buildAccount();
   return {
     ...buildDevice({ user_id }),
+    ...EMPTY_ASSET_FIELDS,
     assigned_user: { user_id, display_name, email },
+    group: null,
+    is_retire_queued: false,
+    warning_codes: [],
+    asset_id: generateId(),
+    asset_state: 'in_use',
   };
 });
 
 export const buildDeviceDetail = defineBuilder<DeviceDetail>(() => ({
   ...buildDeviceListItem(),
   notes: null,
-  is_retire_queued: false,
+  claimed_asset_tag: null,
+  asset_devices: [],
+  downloaded_credentials: [],
   warnings: [],
   policies: [],
   action_items: [],
@@ -84,6 +144,7 @@ export const buildCommand = defineBuilder<Command>(() => ({
   done_at: null,
   result: null,
   failure_reason: null,
+  cancellation_reason: null,
   message_title: null,
 }));
 
@@ -91,7 +152,19 @@ export const buildPolicy = defineBuilder<Policy>(() => ({
   ...buildAssignedPolicy(),
   updated_at: TIMESTAMP,
   device_count: 0,
+  queued_device_count: 0,
+  includes_all_devices: false,
+  group_ids: [],
+  groups: [],
+  certificates: [],
   rollout: { installed: 0, pending: 0, failed: 0 },
+}));
+
+export const buildGroup = defineBuilder<Group>(() => ({
+  id: generateId(),
+  name: 'Bristol',
+  device_count: 0,
+  policies: [],
 }));
 
 export const buildCertificate = defineBuilder<Certificate>(() => ({
@@ -102,8 +175,13 @@ export const buildCertificate = defineBuilder<Certificate>(() => ({
   issuer: 'CN=Example Root CA',
   fingerprint: '0'.repeat(64),
   expires_at: '2099-01-01T00:00:00.000Z',
+  valid_from: TIMESTAMP,
   validity: 'valid',
+  is_intermediate_ca: false,
+  key_type: null,
+  alt_name: null,
   policy_count: 0,
+  policies: [],
   created_at: TIMESTAMP,
 }));
 
@@ -121,6 +199,8 @@ export const buildEnrollmentCode = defineBuilder<EnrollmentCode>(() => ({
   }),
   policy_ids: [],
   policy_names: [],
+  group_id: null,
+  group: null,
   created_at: TIMESTAMP,
 }));
 
@@ -136,18 +216,10 @@ export const buildFleetSummary = defineBuilder<FleetSummary>(() => ({
   total: 0,
   by_compliance: { compliant: 0, pending: 0, noncompliant: 0 },
   by_status: { enrolled: 0, retire_requested: 0, retired: 0 },
-  by_reason: {
-    payload_failed: 0,
-    checkin_overdue: 0,
-    location_permission_denied: 0,
-    action_pending: 0,
-  },
-  by_warning: {
-    certificate_expiring: 0,
-    certificate_expired: 0,
-    storage_low: 0,
-    no_policy_assigned: 0,
-  },
+  retire_queued_count: 0,
+  by_asset_state: buildCounts(assetStateSchema.options),
+  by_reason: buildCounts(reasonCodeSchema.options),
+  by_warning: buildCounts(warningCodeSchema.options),
   by_last_seen: { '24h': 0, '7d': 0, over_7d: 0, over_30d: 0 },
   by_os_version: [],
   by_model: [],
