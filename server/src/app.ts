@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerActionRoutes } from './actions/routes';
@@ -17,6 +18,7 @@ import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
 import { registerCsvExports } from './http/csvExport';
 import { ignoreEmptyBody } from './http/ignoreEmptyBody';
+import { limitPendingRequests } from './http/pendingRequests';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { sendError } from './http/sendError';
 import { refuseUnknownKeys } from './http/unknownKeys';
@@ -28,6 +30,8 @@ import { MINUTE_MS } from './time';
 import { registerUsageRoutes } from './usage/routes';
 
 const MAX_BODY_BYTES = 1024 * 1024;
+// A smaller response fits in one packet anyway.
+const MIN_COMPRESSED_BYTES = 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = MINUTE_MS;
 // A socket is also idle while its handler runs, so this exceeds the slowest bulk action.
 const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -84,7 +88,19 @@ export async function createApp(
   });
 
   app.addHook('onRoute', refuseUnknownKeys);
+  app.addHook('onRoute', route => {
+    route.handler = limitPendingRequests(route.handler);
+  });
+  // close() ends only the connections that are idle now, and would wait for the others to time out.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: MIN_COMPRESSED_BYTES,
+    globalDecompression: false,
+  });
   await registerPlugins?.(app);
   registerCsvExports(app);
   registerAccessControl(app, context);

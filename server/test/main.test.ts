@@ -1,12 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { connect, createServer } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { DAY_MS } from '../src/time';
 import { createTestServer } from './support/createTestServer';
 import { createEnrolledDevice } from './support/devices';
 import { startProcess } from './support/startProcess';
 import { createTemporaryDatabase } from './support/temporaryDatabase';
+import { waitForBlockedQueries } from './support/waitForBlockedQueries';
 
 const POLL_OPTIONS = { timeout: 50_000, interval: 100 };
 
@@ -71,6 +73,35 @@ it('exits with code 0 and logs no error on SIGTERM', async () => {
 
   expect(await server.result).toMatchObject({ exitCode: 0, stderr: '' });
   expect(server.output.stdout).not.toContain('"err"');
+});
+
+it('answers a keep-alive request that is in progress at SIGTERM, then exits with code 0', async () => {
+  const { environment, adminClient, context } = await createTestServer();
+  const server = startServerProcess(environment);
+  const address = await waitForAddress(server);
+  const transaction = await context.db.startTransaction().execute();
+  await transaction
+    .selectFrom('members')
+    .select('user_id')
+    .where('user_id', '=', adminClient.account.user_id)
+    .forUpdate()
+    .execute();
+  const socket = connect(new URL(address).port, '127.0.0.1');
+  const body = JSON.stringify(adminClient.credentials);
+  socket.write(
+    `POST /auth/login HTTP/1.1\r\nHost: localhost\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+  );
+  await waitForBlockedQueries(context, 1);
+
+  server.child.kill('SIGTERM');
+  await vi.waitUntil(
+    () => server.output.stdout.includes('Shutting down'),
+    POLL_OPTIONS,
+  );
+  await transaction.commit().execute();
+
+  expect(await text(socket)).toMatch(/^HTTP\/1.1 200/);
+  expect(await server.result).toMatchObject({ exitCode: 0 });
 });
 
 it.each([

@@ -36,6 +36,8 @@ export interface WriteOutcome<Result> {
   relatedIds?: readonly string[];
   /** The number of commands that were inserted with this write's `auditEventId`. */
   commandCount?: number;
+  /** The request left everything as it was, so no event is recorded. */
+  isUnchanged?: boolean;
 }
 
 async function insertEvent(
@@ -134,7 +136,14 @@ export async function runAdminWrite<Result>(
       auditEventId,
       afterCommit: task => tasks.push(task),
     });
-    await saveOutcome(transaction, auditEventId, outcome);
+    if (outcome.isUnchanged) {
+      await transaction
+        .deleteFrom('audit_events')
+        .where('id', '=', auditEventId)
+        .execute();
+    } else {
+      await saveOutcome(transaction, auditEventId, outcome);
+    }
     return outcome.result;
   });
   for (const runTask of tasks) {

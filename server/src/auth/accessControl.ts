@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
+import { limitPendingRequests } from '../http/pendingRequests';
 import { requireEnrollment } from './authenticateToken';
 import type { AgentSession, Session } from './Session';
 
@@ -26,28 +27,38 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
+async function checkAccess(
+  context: ServerContext,
+  request: FastifyRequest,
+): Promise<void> {
+  const { access = 'admin' } = request.routeOptions.config;
+  if (request.is404 || access === 'public' || access === 'handler') {
+    return;
+  }
+  request.session = await context.authenticateToken(
+    'access',
+    getBearerToken(request),
+  );
+  if (access !== 'admin') {
+    context.limitRequestRate(request.session);
+  } else if (request.session.role !== 'admin') {
+    throw new ApiError('forbidden', 'Only an administrator can do this');
+  }
+  if (access === 'agent') {
+    request.agentSession = requireEnrollment(request.session);
+  }
+}
+
 export function registerAccessControl(
   app: ApiServer,
   context: ServerContext,
 ): void {
   app.decorateRequest('session');
   app.decorateRequest('agentSession');
-  app.addHook('onRequest', async request => {
-    const { access = 'admin' } = request.routeOptions.config;
-    if (request.is404 || access === 'public' || access === 'handler') {
-      return;
-    }
-    request.session = await context.authenticateToken(
-      'access',
-      getBearerToken(request),
-    );
-    if (access !== 'admin') {
-      context.limitRequestRate(request.session);
-    } else if (request.session.role !== 'admin') {
-      throw new ApiError('forbidden', 'Only an administrator can do this');
-    }
-    if (access === 'agent') {
-      request.agentSession = requireEnrollment(request.session);
-    }
-  });
+  app.addHook(
+    'onRequest',
+    limitPendingRequests((request: FastifyRequest) =>
+      checkAccess(context, request),
+    ),
+  );
 }

@@ -25,10 +25,10 @@ async function* fetchBatches(
   const fetchStatement = sql<CsvRow>`FETCH ${sql.lit(BATCH_ROW_COUNT)} FROM csv_rows`;
   while (true) {
     const { rows } = await fetchStatement.execute(transaction);
-    if (rows.length === 0) {
+    yield rows;
+    if (rows.length < BATCH_ROW_COUNT) {
       return;
     }
-    yield rows;
   }
 }
 
@@ -37,9 +37,13 @@ async function* formatBatches(
   batches: AsyncIterable<CsvRow[]>,
 ): AsyncGenerator<string> {
   // Without the byte order mark, Excel reads the file in the system's legacy encoding.
-  yield stringify([headers], { bom: true });
+  let prefix = stringify([headers], { bom: true });
+  // The header waits for the first batch, so that a failed query can still be answered with an error.
   for await (const rows of batches) {
-    yield stringify(rows.map(Object.values), { escape_formulas: true });
+    yield (
+      prefix + stringify(rows.map(Object.values), { escape_formulas: true })
+    );
+    prefix = '';
   }
 }
 

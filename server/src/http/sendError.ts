@@ -2,14 +2,15 @@ import type { ErrorBody } from '@tabard/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { DatabaseUnavailableError } from '../db/errors';
 import { ApiError } from './ApiError';
+import { createUnavailableError } from './pendingRequests';
 
 export function sendError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
-  // A route that streams a file has already set its own content type.
-  reply.type('application/json');
+  // A route that streams a file has already set its own content type and encoding.
+  reply.type('application/json').removeHeader('content-encoding');
   if (error instanceof ApiError) {
     reply.status(error.statusCode).send(error.body);
   } else if (error.statusCode !== undefined && error.statusCode < 500) {
@@ -20,10 +21,7 @@ export function sendError(
     } satisfies ErrorBody);
   } else if (error instanceof DatabaseUnavailableError) {
     request.log.error({ err: error, req: request }, 'Database unavailable');
-    reply.status(503).send({
-      code: 'unavailable',
-      message: 'The server is busy. Try again.',
-    } satisfies ErrorBody);
+    reply.status(503).send(createUnavailableError().body);
   } else {
     request.log.error({ err: error, req: request }, 'Request failed');
     reply.status(500).send({

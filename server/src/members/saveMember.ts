@@ -90,10 +90,12 @@ async function applyMemberUpdate(
   if (password !== undefined || !is_active) {
     await revokeMemberSessions(transaction, userId, now);
   }
+  const changes = listChanges(oldMember, { ...newMember, password });
   return {
     result: null,
     subject: { type: 'member', id: userId, name: display_name },
-    changes: listChanges(oldMember, { ...newMember, password }),
+    changes,
+    isUnchanged: changes.length === 0,
   };
 }
 

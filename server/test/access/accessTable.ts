@@ -93,6 +93,13 @@ export const ACCESS_TABLE = {
 
 export const ROUTES = Object.keys(ACCESS_TABLE);
 
+export const ADMIN_WRITE_ROUTES = ROUTES.filter(
+  route =>
+    ACCESS_TABLE[route].employee === 403 &&
+    !route.startsWith('GET') &&
+    !route.endsWith('preview'),
+);
+
 export function getAuthorizedClient(route, { device, adminClient }) {
   return ACCESS_TABLE[route].employee === SUCCESS ? device.client : adminClient;
 }

@@ -77,6 +77,36 @@ it('applies the failure limit to concurrent guesses', async () => {
     Array.from({ length: 20 }, () => adminClient.put('/me/password', body)),
   );
 
-  const answeredGuesses = responses.filter(({ status }) => status !== 429);
-  expect(answeredGuesses.length).toBeLessThanOrEqual(10);
+  const nonRateLimitedResponses = responses.filter(
+    ({ status }) => status !== 429,
+  );
+  expect(nonRateLimitedResponses.length).toBeLessThanOrEqual(10);
+});
+
+it('reports success when a change is repeated', async () => {
+  const { adminClient } = await createTestServer();
+  const change = {
+    current_password: adminClient.credentials.password,
+    new_password: randomUUID(),
+  };
+  await adminClient.put('/me/password', change);
+
+  const response = await adminClient.put('/me/password', change);
+
+  expect(response.status).toBe(204);
+});
+
+it('reports success for both of two concurrent equal changes', async () => {
+  const { adminClient } = await createTestServer();
+  const change = {
+    current_password: adminClient.credentials.password,
+    new_password: randomUUID(),
+  };
+
+  const responses = await Promise.all([
+    adminClient.put('/me/password', change),
+    adminClient.put('/me/password', change),
+  ]);
+
+  expect(responses.map(response => response.status)).toEqual([204, 204]);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { generateCredentials } from '../support/accounts';
+import { createMemberClient, generateCredentials } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
 
 async function repeatLogin(client, credentials, attemptCount) {
@@ -84,6 +84,22 @@ it('returns 429 from another server instance after ten failures', async () => {
   );
 
   expect(response.status).toBe(429);
+});
+
+it('accepts a reset password at once after ten failures', async () => {
+  const { adminClient, anonymousClient } = await createTestServer();
+  const { account } = await createMemberClient(adminClient);
+  const { email } = account;
+  const { password } = generateCredentials();
+  await repeatLogin(anonymousClient, { email, password: 'wrong' }, 10);
+  await adminClient.patch(`/members/${account.user_id}`, { password });
+
+  const response = await anonymousClient.post('/auth/login', {
+    email,
+    password,
+  });
+
+  expect(response.status).toBe(200);
 });
 
 it('does not count successful sign-ins towards the limit', async () => {

@@ -1,5 +1,7 @@
 import { expect, it, onTestFinished, vi } from 'vitest';
+import { POOL_OPTIONS } from '../../src/db/pools';
 import { createTestServer } from '../support/createTestServer';
+import { exhaustPool } from '../support/exhaustPool';
 import { runMaintenanceQuery } from '../support/temporaryDatabase';
 
 /** Ends and refuses connections to the test's own database. Returns the function that allows them again. */
@@ -47,6 +49,16 @@ it('returns 503 when the database never answers', async () => {
   const response = await anonymousClient.get('/health');
 
   expect(response.status).toBe(503);
+});
+
+it('returns 200 while every other connection is in use', async () => {
+  const { anonymousClient, context } = await createTestServer();
+  await exhaustPool(context.db, POOL_OPTIONS.general);
+  await exhaustPool(context.agentDb, POOL_OPTIONS.agent);
+
+  const response = await anonymousClient.get('/health');
+
+  expect(response.status).toBe(200);
 });
 
 it('returns 200 again when the database is back', async () => {

@@ -1,6 +1,6 @@
 import { errorBodySchema } from '@tabard/contract';
 import fc from 'fast-check';
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { getAuthorizedClient } from '../access/accessTable';
 import { createTestServer } from '../support/createTestServer';
 import { createServerWithRecords } from '../support/routeScenario';
@@ -41,6 +41,7 @@ function replaceValue(parent, [key, ...remainingKeys], value) {
 /** Replaces one field at a time, so that a value that passes validation reaches the SQL. */
 async function expectNoServerError(route, adjustRequest = request => request) {
   const { context, records } = await createServerWithRecords();
+  vi.spyOn(context, 'limitRequestRate').mockReturnValue();
   const client = getAuthorizedClient(route, records);
   const buildRequest = () =>
     buildValidRequest(route, records, client).then(adjustRequest);

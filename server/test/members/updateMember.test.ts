@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { updateMember } from '../../src/members/saveMember';
 import {
   createAdminClient,
@@ -159,3 +159,53 @@ it.each(ADMIN_REMOVALS)(
     ).toMatchObject([{ reason: { body: { code: 'last_admin' } } }]);
   },
 );
+
+describe('with expected_values', () => {
+  const RENAME = {
+    display_name: 'Ada Okafor',
+    expected_values: { display_name: 'Test Employee' },
+  };
+
+  it('refuses to overwrite a field that another admin changed', async () => {
+    const { adminClient, memberClient } = await createServerWithMember();
+    await patchMember(adminClient, memberClient, { display_name: 'Ada Lee' });
+
+    const response = await patchMember(adminClient, memberClient, RENAME);
+
+    expect(response.status).toBe(409);
+    expect(response.data).toMatchObject({
+      code: 'version_conflict',
+      field_errors: {
+        display_name: 'Another administrator changed this to "Ada Lee".',
+      },
+    });
+    expect((await memberClient.get('/me')).data.display_name).toBe('Ada Lee');
+  });
+
+  it.each([{ role: 'admin' }, { display_name: 'Ada Okafor' }])(
+    'saves after another admin set %j',
+    async otherUpdate => {
+      const { adminClient, memberClient } = await createServerWithMember();
+      await patchMember(adminClient, memberClient, otherUpdate);
+
+      const response = await patchMember(adminClient, memberClient, RENAME);
+
+      expect(response.data).toMatchObject({
+        ...otherUpdate,
+        display_name: 'Ada Okafor',
+      });
+    },
+  );
+
+  it('names a field that a member does not have', async () => {
+    const { adminClient, memberClient } = await createServerWithMember();
+
+    const response = await patchMember(adminClient, memberClient, {
+      expected_values: { name: 'Ada' },
+    });
+
+    expect(response.data.field_errors).toEqual({
+      'expected_values.name': 'Unknown field',
+    });
+  });
+});
