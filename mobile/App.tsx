@@ -1,25 +1,37 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { SessionProvider } from './src/app/SessionProvider';
+import {
+  createSessionRuntime,
+  type SessionRuntime,
+} from './src/app/sessionRuntime';
 import { ToastHost } from './src/components/overlays/ToastHost';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesContext } from './src/context/ServicesContext';
-import { SessionProvider } from './src/context/SessionProvider';
 import { ToastProvider } from './src/context/ToastContext';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import type { Services } from './src/services/Services';
 
-export function App({ services }: { services: Services }): ReactNode {
+interface AppProps {
+  services: Services;
+  sessionRuntime?: SessionRuntime;
+}
+
+export function App({ services, sessionRuntime }: AppProps): ReactNode {
+  const [runtime] = useState(
+    () => sessionRuntime ?? createSessionRuntime(services),
+  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <AppearanceProvider>
             <ToastProvider>
-              <SessionProvider>
+              <SessionProvider runtime={runtime}>
                 <AppNavigator />
               </SessionProvider>
               <ToastHost />

@@ -3,7 +3,7 @@ import {
   type ActionItem,
   type ActionStateUpdate,
 } from '@tabard/contract';
-import { getLockWaitTimeoutMs, type ApiClient } from './client';
+import type { ApiClient } from './client';
 import { parseBody } from './responses';
 
 export async function updateActionState(
@@ -11,8 +11,6 @@ export async function updateActionState(
   itemId: string,
   update: ActionStateUpdate,
 ): Promise<ActionItem> {
-  const response = await api.post(`/actions/${itemId}/state`, update, {
-    timeout: getLockWaitTimeoutMs(api),
-  });
+  const response = await api.post(`/actions/${itemId}/state`, update);
   return parseBody(actionItemSchema, response);
 }

@@ -1,20 +1,18 @@
 import {
   accountSchema,
-  tokenPairSchema,
   type Account,
   type LoginRequest,
   type PasswordChange,
-  type TokenPair,
 } from '@tabard/contract';
-import type { ApiClient } from './client';
+import { parseTokens, type ApiClient, type SessionTokens } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function logIn(
   api: ApiClient,
   request: LoginRequest,
-): Promise<TokenPair> {
+): Promise<SessionTokens> {
   const response = await api.post('/auth/login', request);
-  return parseBody(tokenPairSchema, response);
+  return parseTokens(response);
 }
 
 export async function logOut(api: ApiClient): Promise<void> {

@@ -1,13 +1,25 @@
-import { tokenPairSchema, type TokenPair } from '@tabard/contract';
+import { tokenPairSchema } from '@tabard/contract';
 import { onlineManager } from '@tanstack/react-query';
-import axios, { type AxiosError, type AxiosInstance } from 'axios';
+import axios, {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosResponse,
+} from 'axios';
+import * as z from 'zod';
 import { ApiError, convertToApiError } from './ApiError';
 import { parseBody } from './responses';
 
 /** For console writes and exports that can cover a whole fleet. */
 export const BULK_REQUEST_TIMEOUT_MS = 120_000;
 
-const LOCK_WAIT_TIMEOUT_FACTOR = 3;
+// An access token is replaced this long before it expires, so that it cannot expire in transit.
+const EXPIRY_MARGIN_MS = 60_000;
+
+export const sessionTokensSchema = tokenPairSchema.extend({
+  /** By the tablet's clock. Tokens that were stored without it count as expired. */
+  expiresAtMs: z.number().default(0),
+});
+export type SessionTokens = z.infer<typeof sessionTokensSchema>;
 
 /** Rejects only with `ApiError`. */
 export type ApiClient = AxiosInstance;
@@ -20,15 +32,15 @@ interface ClientOptions {
 }
 
 interface AuthenticatedClientOptions extends ClientOptions {
-  tokens: TokenPair;
-  onTokensRefreshed?(tokens: TokenPair): void;
+  tokens: SessionTokens;
+  onTokensRefreshed?(tokens: SessionTokens): void;
   /** Called with each final error. `unauthorized` is final only after a token refresh. */
   onError?(error: ApiError): void;
 }
 
-/** For an agent request that locks its device row, which a fleet-wide write can hold for about 40 s. */
-export function getLockWaitTimeoutMs(api: ApiClient): number {
-  return Number(api.defaults.timeout) * LOCK_WAIT_TIMEOUT_FACTOR;
+export function parseTokens(response: AxiosResponse<unknown>): SessionTokens {
+  const tokens = parseBody(tokenPairSchema, response);
+  return { ...tokens, expiresAtMs: Date.now() + tokens.expires_in * 1000 };
 }
 
 function createHttpClient({
@@ -74,26 +86,31 @@ export function createApiClient(
     return `Bearer ${tokens.access_token}`;
   }
 
-  /** `timeout` is that of the refused request, because both wait for the server's connection pool. */
-  async function refreshTokens(timeout?: number): Promise<void> {
-    try {
-      const response = await anonymousClient.post(
-        '/auth/refresh',
-        { refresh_token: tokens.refresh_token },
-        { timeout },
-      );
-      tokens = parseBody(tokenPairSchema, response);
-      options.onTokensRefreshed?.(tokens);
-    } finally {
-      pendingRefresh = null;
-    }
+  async function requestNewTokens(): Promise<void> {
+    const response = await anonymousClient.post('/auth/refresh', {
+      refresh_token: tokens.refresh_token,
+    });
+    tokens = parseTokens(response);
+    options.onTokensRefreshed?.(tokens);
   }
 
-  client.interceptors.request.use(config => {
+  /** Concurrent requests share one refresh. */
+  function refreshTokens(): Promise<void> {
+    pendingRefresh ??= requestNewTokens().finally(() => {
+      pendingRefresh = null;
+    });
+    return pendingRefresh;
+  }
+
+  client.interceptors.request.use(async config => {
+    if (Date.now() >= tokens.expiresAtMs - EXPIRY_MARGIN_MS) {
+      await refreshTokens();
+    }
     config.headers.setAuthorization(getAuthorization());
     return config;
   });
 
+  // The tablet's clock can be set back, so a 401 is also answered with a refresh.
   client.interceptors.response.use(null, async (error: AxiosError) => {
     const { config } = error;
     const apiError = convertToApiError(error);
@@ -102,9 +119,8 @@ export function createApiClient(
     }
     // A slow request can be refused for a token that has been replaced since it was sent.
     if (config.headers.Authorization === getAuthorization()) {
-      pendingRefresh ??= refreshTokens(config.timeout);
+      await refreshTokens();
     }
-    await pendingRefresh;
     config.headers.setAuthorization(getAuthorization());
     return anonymousClient.request(config);
   });

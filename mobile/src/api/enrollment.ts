@@ -5,14 +5,18 @@ import {
   type EnrollRequest,
   type EnrollResponse,
 } from '@tabard/contract';
-import { getLockWaitTimeoutMs, type ApiClient } from './client';
+import type { ApiClient } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function validateEnrollmentCode(
   api: ApiClient,
   code: string,
+  serial: string,
 ): Promise<CodeValidation> {
-  const response = await api.post('/enrollment-codes/validate', { code });
+  const response = await api.post('/enrollment-codes/validate', {
+    code,
+    serial,
+  });
   return parseBody(codeValidationSchema, response);
 }
 
@@ -20,9 +24,7 @@ export async function enrollDevice(
   api: ApiClient,
   request: EnrollRequest,
 ): Promise<EnrollResponse> {
-  const response = await api.post('/enroll', request, {
-    timeout: getLockWaitTimeoutMs(api),
-  });
+  const response = await api.post('/enroll', request);
   return parseBody(enrollResponseSchema, response);
 }
 
@@ -36,9 +38,7 @@ export async function assertEnrollmentOpen(
 }
 
 export async function requestUnenrollment(api: ApiClient): Promise<void> {
-  const response = await api.post('/unenroll-request', null, {
-    timeout: getLockWaitTimeoutMs(api),
-  });
+  const response = await api.post('/unenroll-request');
   assertNoContent(response);
 }
 

@@ -1,24 +1,22 @@
-import type { DeviceView, Inventory } from '@tabard/contract';
+import type { Inventory } from '@tabard/contract';
 import { useQueryClient } from '@tanstack/react-query';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
 import { useOptionalAgent } from '../context/SessionContext';
 import type { LocationStatus } from '../location/locationReporter';
 import { POLLING_KEY } from '../queries/polling';
 import type { UsageAccess } from '../services/UsageCounter';
 import type { Agent, AgentActions } from '../sync/agent';
+import type { AgentView } from '../sync/agentView';
+import type { ProvisionedVpn } from '../sync/provisionedVpn';
 import type { SchedulerStatus } from '../sync/scheduler';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
 
 /** Times are by the server's clock. */
 export interface SyncStatus extends SchedulerStatus {
   lastSyncedAt: string | null;
 }
 
-const UNENROLLED_VIEW = createStore(null);
-
-function useStore<State>(store: ReadonlyStore<State>): State {
-  return useSyncExternalStore(store.subscribe, store.getState);
-}
+const UNENROLLED_VIEW = createStore<AgentView | null>(() => null);
 
 function useAgent(): Agent {
   const agent = useOptionalAgent();
@@ -31,7 +29,7 @@ function useAgent(): Agent {
 }
 
 /** Null before the first check-in and on a tablet that is not enrolled. */
-export function useDeviceView(): DeviceView | null {
+export function useDeviceView(): AgentView | null {
   return useStore(useOptionalAgent()?.view ?? UNENROLLED_VIEW);
 }
 
@@ -48,12 +46,17 @@ export function useInventory(): Inventory | null {
   return useStore(useAgent().inventory);
 }
 
-export function useUsageAccess(): UsageAccess {
+/** Null until it has been read. */
+export function useUsageAccess(): UsageAccess | null {
   return useStore(useAgent().usageAccess);
 }
 
 export function useLocationStatus(): LocationStatus {
   return useStore(useAgent().locationStatus);
+}
+
+export function useProvisionedVpn(): ProvisionedVpn | null {
+  return useStore(useAgent().provisionedVpn);
 }
 
 export function useAgentActions(): AgentActions {

@@ -8,10 +8,16 @@ interface AgentCounts {
 
 export function useAgentCounts(): AgentCounts {
   const view = useDeviceView();
+  if (view === null) {
+    return { openActionCount: 0, unreadMessageCount: 0 };
+  }
+  const openItems = view.action_items.filter(
+    item => item.state !== 'installed',
+  );
   return {
-    openActionCount:
-      view?.action_items.filter(item => item.state !== 'installed').length ?? 0,
-    unreadMessageCount:
-      view?.messages.filter(message => message.read_at === null).length ?? 0,
+    openActionCount: openItems.length + view.unsupportedItems.length,
+    unreadMessageCount: view.messages.filter(
+      message => message.read_at === null,
+    ).length,
   };
 }

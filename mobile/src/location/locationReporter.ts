@@ -1,30 +1,35 @@
 import {
   getEffectiveSettings,
   locationPermissionSchema,
+  type DeviceView,
   type LocationPermission,
 } from '@tabard/contract';
+import { createStore } from 'zustand';
 import type { ScopedStorage } from '../storage/createStorage';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
 import { logError } from '../utils/logError';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
 import { createLocationSampler, type SamplerOptions } from './locationSampler';
 
-/** `off`: no policy asks for location. `needs_permission`: the battery warning is due. */
-export type LocationStatus =
-  'off' | 'needs_permission' | 'requesting' | 'denied' | 'on';
+/** Shown before every request for location permission. */
+export const BATTERY_WARNING =
+  'GPS in the background can drain the battery heavily.';
 
-const STATUS_BY_PERMISSION: Record<LocationPermission, LocationStatus> = {
-  undetermined: 'needs_permission',
-  denied: 'denied',
-  granted: 'on',
-};
+/**
+ * `off`: no policy asks for location. `needs_permission`: the battery warning is due.
+ * `disabled`: location is switched off for the whole tablet.
+ */
+export type LocationStatus =
+  'off' | 'needs_permission' | 'requesting' | 'denied' | 'disabled' | 'on';
 
 interface ReporterOptions extends SamplerOptions {
+  view: ReadonlyStore<DeviceView | null>;
   storage: ScopedStorage;
   signal: AbortSignal;
 }
 
 export interface LocationReporter {
   status: ReadonlyStore<LocationStatus>;
+  /** What a check-in reports. Location that is switched off counts as denied, as it does on iPadOS. */
   getPermission(): LocationPermission;
   /** Picks up a change made in system settings. Never prompts and never rejects. */
   refreshPermission(): Promise<void>;
@@ -35,67 +40,89 @@ export interface LocationReporter {
 export async function loadLocationReporter(
   options: ReporterOptions,
 ): Promise<LocationReporter> {
-  const { tracker, cache, storage, signal } = options;
+  const { tracker, view, storage, signal } = options;
   const sampler = createLocationSampler(options);
-  const status = createStore<LocationStatus>('off');
+  // The answer to the current request. The system's own grant outlasts the policy that it was given for.
   let permission =
     (await storage.readRecord(
       'locationPermission',
       locationPermissionSchema,
     )) ?? 'undetermined';
+  let isSystemLocationOn = true;
   let isRequesting = false;
+  const status = createStore(getStatus);
 
   function getPolicyIntervalMs(): number | null {
-    const policies = cache.view.getState()?.policies ?? [];
+    const policies = view.getState()?.policies ?? [];
     const { locationIntervalMin } = getEffectiveSettings(policies);
     return locationIntervalMin && locationIntervalMin.value * 60_000;
   }
 
-  function updateStatus(): void {
-    const permissionStatus = isRequesting
-      ? 'requesting'
-      : STATUS_BY_PERMISSION[permission];
-    status.setState(getPolicyIntervalMs() === null ? 'off' : permissionStatus);
+  function getStatus(): LocationStatus {
+    if (getPolicyIntervalMs() === null) {
+      return 'off';
+    }
+    if (permission === 'undetermined') {
+      return isRequesting ? 'requesting' : 'needs_permission';
+    }
+    if (!isSystemLocationOn) {
+      return 'disabled';
+    }
+    return permission === 'granted' ? 'on' : 'denied';
   }
 
   function updateTracking(): void {
-    const isAllowed = permission === 'granted' && !signal.aborted;
+    const isTracking = getStatus() === 'on' && !signal.aborted;
     sampler
-      .setSamplingInterval(isAllowed ? getPolicyIntervalMs() : null)
+      .setSamplingInterval(isTracking ? getPolicyIntervalMs() : null)
       .catch(logError);
-    updateStatus();
+    status.setState(getStatus());
   }
 
-  async function savePermission(isGranted: boolean): Promise<void> {
-    permission = isGranted ? 'granted' : 'denied';
+  async function savePermission(
+    newPermission: LocationPermission,
+  ): Promise<void> {
+    const isChanged = newPermission !== permission;
+    permission = newPermission;
     updateTracking();
-    await storage.writeRecord('locationPermission', permission);
+    if (isChanged) {
+      await storage.writeRecord('locationPermission', permission);
+    }
   }
 
-  async function refreshPermission(): Promise<void> {
+  /** Without a location policy the answer is forgotten, so that the next one cannot resume tracking unannounced. */
+  function applyPolicies(): Promise<void> {
+    const hasRequestEnded =
+      view.getState() !== null && getPolicyIntervalMs() === null;
+    return savePermission(hasRequestEnded ? 'undetermined' : permission);
+  }
+
+  async function readSystemSettings(): Promise<void> {
     if (permission !== 'undetermined') {
-      await tracker.hasPermission().then(savePermission, logError);
+      isSystemLocationOn = await tracker.isLocationEnabled();
+      await savePermission(await tracker.getPermission());
+      await applyPolicies();
     }
   }
 
   async function requestPermission(): Promise<void> {
     isRequesting = true;
-    updateStatus();
+    status.setState(getStatus());
     try {
-      await savePermission(await tracker.requestPermission());
+      const isGranted = await tracker.requestPermission();
+      await savePermission(isGranted ? 'granted' : 'denied');
     } finally {
       isRequesting = false;
-      updateStatus();
+      status.setState(getStatus());
     }
   }
 
-  cache.view.subscribe(updateTracking);
+  view.subscribe(applyPolicies);
   signal.addEventListener('abort', updateTracking);
-  updateStatus();
   return {
     status,
-    getPermission: () => permission,
-    refreshPermission,
+    getPermission: () => (getStatus() === 'disabled' ? 'denied' : permission),
+    refreshPermission: () => readSystemSettings().catch(logError),
     requestPermission,
   };
 }

@@ -1,15 +1,15 @@
+import type { LocationSample } from '@tabard/contract';
+import pLimit from 'p-limit';
 import type { LocationTracker, Position } from '../services/LocationTracker';
-import type { DeviceCache } from '../sync/deviceCache';
-import type { Outbox } from '../sync/outbox';
-import { createSerialQueue } from '../utils/createSerialQueue';
 
 // The system delivers positions slightly early or late. A strict threshold would skip every second one.
 const MIN_INTERVAL_FRACTION = 0.9;
 
 export interface SamplerOptions {
   tracker: LocationTracker;
-  cache: DeviceCache;
-  outbox: Outbox;
+  /** The server's clock minus the tablet's. */
+  getClockOffsetMs(): number;
+  onSample(sample: LocationSample): void;
 }
 
 interface LocationSampler {
@@ -17,13 +17,13 @@ interface LocationSampler {
   setSamplingInterval(intervalMs: number | null): Promise<void>;
 }
 
-/** Buffers one position per interval in the outbox, timed by the server's clock. */
+/** Passes one position per interval to `onSample`, timed by the server's clock. */
 export function createLocationSampler({
   tracker,
-  cache,
-  outbox,
+  getClockOffsetMs,
+  onSample,
 }: SamplerOptions): LocationSampler {
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
   let activeIntervalMs: number | null = null;
   let lastSampleMs = -Infinity;
 
@@ -34,37 +34,36 @@ export function createLocationSampler({
       return;
     }
     lastSampleMs = position.timestampMs;
-    const serverTimeMs = position.timestampMs + cache.getClockOffsetMs();
-    void outbox.addEntry({
-      type: 'location',
-      sample: {
-        lat: position.latitude,
-        lng: position.longitude,
-        accuracy_m: position.accuracyMeters,
-        recorded_at: new Date(serverTimeMs).toISOString(),
-      },
+    const serverTimeMs = position.timestampMs + getClockOffsetMs();
+    onSample({
+      lat: position.latitude,
+      lng: position.longitude,
+      accuracy_m: position.accuracyMeters,
+      recorded_at: new Date(serverTimeMs).toISOString(),
     });
+  }
+
+  async function stopTracking(): Promise<void> {
+    await tracker.stopTracking();
+    activeIntervalMs = null;
   }
 
   async function applyInterval(intervalMs: number | null): Promise<void> {
     if (intervalMs === activeIntervalMs) {
       return;
     }
-    if (activeIntervalMs !== null) {
-      await tracker.stopTracking();
-      activeIntervalMs = null;
-    }
     if (intervalMs === null) {
-      return;
+      return stopTracking();
     }
     try {
+      // No stop precedes a change of interval: Android crashes when its service's stop overlaps a start.
       await tracker.startTracking(intervalMs, position =>
         recordPosition(position, intervalMs),
       );
       activeIntervalMs = intervalMs;
     } catch (error) {
       // A start that failed halfway may already be delivering positions.
-      await tracker.stopTracking();
+      await stopTracking();
       throw error;
     }
   }

@@ -2,12 +2,17 @@ import {
   getUsageLevel,
   type DeviceView,
   type InboxMessage,
+  type MessagePriority,
   type Usage,
 } from '@tabard/contract';
-import type { LocalNotification, Notifier } from '../services/Notifier';
-import type { ScopedStorage } from '../storage/createStorage';
-import { loadNotificationLog } from './notificationLog';
-import { showNotifications } from './showNotifications';
+import type { LocalNotification } from '../services/Notifier';
+import { formatCount } from '../utils/formatNumber';
+import { logError } from '../utils/logError';
+import {
+  loadNotificationSet,
+  type NotificationGroup,
+  type NotifierOptions,
+} from './notificationSet';
 
 const REMINDER_DELAY_MS = 5 * 24 * 60 * 60_000;
 
@@ -19,19 +24,45 @@ const CHECKIN_REMINDER: LocalNotification = {
   target: { screen: 'home' },
 };
 
-function buildMessageNotifications(
+const SUMMARY_NOUNS: Record<MessagePriority, string> = {
+  normal: 'unread message',
+  urgent: 'urgent message',
+};
+
+/** Neither method rejects. */
+interface AgentNotifier {
+  /** Leaves one notification for each unread message and each reached limit of `view`. */
+  updateNotifications(view: DeviceView | null): Promise<void>;
+  /** Call after each successful check-in. */
+  scheduleReminder(): Promise<void>;
+}
+
+/** Each priority has its own summary, so that an urgent message is not lost among normal ones. */
+function buildMessageGroup(
   messages: InboxMessage[],
-): LocalNotification[] {
-  return messages
-    .filter(message => message.read_at === null)
-    .reverse()
-    .map(({ id, title, body, priority }) => ({
+  priority: MessagePriority,
+): NotificationGroup {
+  const isUrgent = priority === 'urgent';
+  const unreadMessages = messages.filter(
+    message =>
+      message.read_at === null && (message.priority === 'urgent') === isUrgent,
+  );
+  return {
+    notifications: unreadMessages.reverse().map(({ id, title, body }) => ({
       id: `message-${id}`,
       title,
       body,
-      isUrgent: priority === 'urgent',
+      isUrgent,
       target: { screen: 'message', messageId: id },
-    }));
+    })),
+    summary: {
+      id: `messages-${priority}`,
+      title: formatCount(unreadMessages.length, SUMMARY_NOUNS[priority]),
+      body: 'Open Tabard to read them.',
+      isUrgent,
+      target: { screen: 'messages' },
+    },
+  };
 }
 
 function buildLimitNotifications(usage: Usage): LocalNotification[] {
@@ -50,24 +81,27 @@ function buildLimitNotifications(usage: Usage): LocalNotification[] {
     }));
 }
 
-/** Returns the function to call after each successful check-in. */
 export async function loadAgentNotifier(
-  notifier: Notifier,
-  storage: ScopedStorage,
-  signal: AbortSignal,
-): Promise<(view: DeviceView | null) => Promise<void>> {
-  const log = await loadNotificationLog(storage, 'notifiedUpdates');
-  return async view => {
-    if (!view || signal.aborted) {
-      return;
-    }
-    const notifications = await log.claimNewNotifications([
-      ...buildLimitNotifications(view.usage),
-      ...buildMessageNotifications(view.messages),
-    ]);
-    await showNotifications(notifier, notifications, signal);
-    if (!signal.aborted) {
-      await notifier.scheduleNotification(CHECKIN_REMINDER, REMINDER_DELAY_MS);
-    }
+  options: NotifierOptions,
+): Promise<AgentNotifier> {
+  const { notifier, signal } = options;
+  const notificationSet = await loadNotificationSet('notifiedUpdates', options);
+  return {
+    async updateNotifications(view) {
+      if (view) {
+        await notificationSet.updateNotifications([
+          { notifications: buildLimitNotifications(view.usage) },
+          buildMessageGroup(view.messages, 'normal'),
+          buildMessageGroup(view.messages, 'urgent'),
+        ]);
+      }
+    },
+    async scheduleReminder() {
+      if (!signal.aborted) {
+        await notifier
+          .scheduleNotification(CHECKIN_REMINDER, REMINDER_DELAY_MS)
+          .catch(logError);
+      }
+    },
   };
 }

@@ -1,12 +1,9 @@
 import type { AdminAlert, AlertPage } from '@tabard/contract';
-import type { LocalNotification, Notifier } from '../services/Notifier';
-import type { ScopedStorage } from '../storage/createStorage';
-import { loadNotificationLog } from './notificationLog';
-import { showNotifications } from './showNotifications';
+import type { LocalNotification } from '../services/Notifier';
+import { formatCount } from '../utils/formatNumber';
+import { loadNotificationSet, type NotifierOptions } from './notificationSet';
 
-/** More new alerts than this become one summary. */
-const MAX_SEPARATE_ALERTS = 5;
-
+/** Never rejects. */
 export type NotifyAlerts = (page: AlertPage) => Promise<void>;
 
 function buildNotification({
@@ -25,31 +22,21 @@ function buildNotification({
 
 /** Returns the function to call with each poll's newest alerts. Those found at sign-in do not notify. */
 export async function loadAlertNotifier(
-  notifier: Notifier,
-  storage: ScopedStorage,
-  signal: AbortSignal,
+  options: NotifierOptions,
 ): Promise<NotifyAlerts> {
-  const log = await loadNotificationLog(storage, 'notifiedAlerts');
-  return async ({ items, unread_count }) => {
-    const isFirstPoll = !log.isInitialized();
-    const unreadAlerts = items
+  const notificationSet = await loadNotificationSet('notifiedAlerts', options);
+  return ({ items, unread_count }) => {
+    const notifications = items
       .filter(alert => alert.read_at === null)
-      .reverse();
-    const notifications = await log.claimNewNotifications(
-      unreadAlerts.map(buildNotification),
-    );
-    if (isFirstPoll) {
-      return;
-    }
+      .reverse()
+      .map(buildNotification);
     const summary = buildNotification({
       id: 'summary',
-      title: `${unread_count} unread alerts`,
+      title: formatCount(unread_count, 'unread alert'),
       body: 'Open the console to review them.',
     });
-    await showNotifications(
-      notifier,
-      notifications.length > MAX_SEPARATE_ALERTS ? [summary] : notifications,
-      signal,
-    );
+    return notificationSet.isInitialized()
+      ? notificationSet.updateNotifications([{ notifications, summary }])
+      : notificationSet.saveNotifications(notifications);
   };
 }

@@ -1,7 +1,13 @@
 import type { Account } from '@tabard/contract';
 import type { ApiClient } from '../api/client';
 import type { NotifyAlerts } from '../notifications/alertNotifier';
+import type { BuildConfig } from '../services/Services';
 import type { Agent } from '../sync/agent';
+import type {
+  SessionEndReason,
+  SessionRecord,
+  SignedInRecord,
+} from './sessionRecord';
 
 /** The objects whose lifetime is one sign-in. */
 export interface Connection {
@@ -26,13 +32,23 @@ export interface SignedInState extends AuthenticatedState {
 interface ConsentState extends AuthenticatedState {
   status: 'awaiting_consent';
   isLocationEnabled: boolean;
+  /** The member can use the console without enrolling. */
+  hasConsoleAccess: boolean;
+}
+
+interface SignInRequiredState {
+  status: 'sign_in_required';
+  serverUrl: string;
+  isEnrolled: boolean;
+  /** Set when the session ended at Consent. */
+  enrollmentCode?: string;
 }
 
 export type SessionState =
   | { status: 'loading' }
   | { status: 'unreadable' }
   | { status: 'signed_out'; serverUrl: string | null }
-  | { status: 'sign_in_required'; serverUrl: string; isEnrolled: boolean }
+  | SignInRequiredState
   | ConsentState
   | SignedInState;
 
@@ -43,6 +59,35 @@ export function getConnection(state: SessionState): Connection {
   return state.connection;
 }
 
-/** `enrollment_closed` and `reset` clear everything. The others keep the server address, enrollment and outbox. */
-export type SessionEndReason =
-  'signed_out' | 'unauthorized' | 'demoted' | 'enrollment_closed' | 'reset';
+export function buildSignedInState(
+  { serverUrl, enrollmentId, login }: SignedInRecord,
+  connection: Connection,
+): SessionState {
+  const { account, pendingEnrollment } = login;
+  const authenticatedState = { serverUrl, account, connection };
+  const isEnrolled = enrollmentId !== null;
+  const isAdmin = account.role === 'admin';
+  return pendingEnrollment
+    ? {
+        ...authenticatedState,
+        status: 'awaiting_consent',
+        isLocationEnabled: pendingEnrollment.isLocationEnabled,
+        hasConsoleAccess: isAdmin && !isEnrolled,
+      }
+    : { ...authenticatedState, status: 'signed_in', isEnrolled, isAdmin };
+}
+
+export function buildSignedOutState(
+  record: SessionRecord | null,
+  reason: SessionEndReason,
+  { defaultServerUrl }: BuildConfig,
+): SessionState {
+  if (record === null) {
+    return { status: 'signed_out', serverUrl: defaultServerUrl };
+  }
+  const { serverUrl, enrollmentCode } = record;
+  const isEnrolled = record.enrollmentId !== null;
+  return isEnrolled || enrollmentCode || reason === 'unauthorized'
+    ? { status: 'sign_in_required', serverUrl, isEnrolled, enrollmentCode }
+    : { status: 'signed_out', serverUrl };
+}

@@ -1,13 +1,15 @@
-import type { LoginRequest, TokenPair } from '@tabard/contract';
+import type { Account } from '@tabard/contract';
 import { ApiError, hasErrorCode } from '../api/ApiError';
-import { getAccount, logIn } from '../api/auth';
+import { getAccount, logIn, logOut } from '../api/auth';
 import {
   createAnonymousClient,
   createApiClient,
   type ApiClient,
+  type SessionTokens,
 } from '../api/client';
+import type { Services } from '../services/Services';
+import { logError } from '../utils/logError';
 import { createCodeError, prepareEnrollment } from './enrollment';
-import { revokeTokens } from './revokeTokens';
 import { getServerHost } from './serverUrl';
 import type { SessionRecord, SignedInRecord } from './sessionRecord';
 
@@ -16,32 +18,56 @@ export interface SignInRequest {
   serverUrl: string;
   email: string;
   password: string;
-  /** Null for an administrator's sign-in, and to sign in again on an enrolled tablet. */
+  /** An administrator needs none. It is not used when the tablet is already enrolled to this member. */
   code: string | null;
 }
 
+interface IssuedTokens {
+  tokens: SessionTokens;
+  isBoundToEnrollment: boolean;
+}
+
+/** Resumes `enrollmentId` when it is this member's, because enrolling again would erase their inbox and installs. */
 async function requestTokens(
   client: ApiClient,
-  request: LoginRequest,
-): Promise<TokenPair> {
+  { email, password, code }: SignInRequest,
+  enrollmentId: string | null,
+): Promise<IssuedTokens> {
   try {
-    return await logIn(client, request);
+    const request = { email, password, enrollment_id: enrollmentId };
+    const tokens = await logIn(client, request);
+    return { tokens, isBoundToEnrollment: enrollmentId !== null };
   } catch (error) {
-    if (request.enrollment_id && hasErrorCode(error, 'not_found')) {
-      throw createCodeError(
-        'This tablet is enrolled to someone else. Enter an enrollment code to take it over.',
-      );
+    const isAnotherMember =
+      enrollmentId !== null && hasErrorCode(error, 'not_found');
+    if (code && (isAnotherMember || hasErrorCode(error, 'enrollment_closed'))) {
+      const tokens = await logIn(client, { email, password });
+      return { tokens, isBoundToEnrollment: false };
     }
-    throw error;
+    throw isAnotherMember
+      ? createCodeError(
+          'This tablet is enrolled to someone else. Enter an enrollment code to take it over.',
+        )
+      : error;
   }
 }
 
-/** Stores nothing. Rejects with `ApiError`. */
+function assertConsoleAccess(account: Account): void {
+  if (account.role !== 'admin') {
+    throw createCodeError(
+      'Enter the enrollment code from your IT administrator.',
+    );
+  }
+}
+
+/** Stores nothing. Rejects with `ApiError`, whose code is `cancelled` when `isCancelled` returns true at the end. */
 export async function authenticateMember(
-  { serverUrl, email, password, code }: SignInRequest,
+  request: SignInRequest,
   currentRecord: SessionRecord | null,
-  timeoutMs: number,
+  { buildConfig, inventoryCollector }: Services,
+  isCancelled: () => boolean,
 ): Promise<SignedInRecord> {
+  const { serverUrl, code } = request;
   if (currentRecord?.enrollmentId && currentRecord.serverUrl !== serverUrl) {
     throw new ApiError(
       'conflict',
@@ -49,30 +75,33 @@ export async function authenticateMember(
     );
   }
   const enrollmentId = currentRecord?.enrollmentId ?? null;
-  const tokens = await requestTokens(
-    createAnonymousClient({ serverUrl, timeoutMs }),
-    {
-      email,
-      password,
-      enrollment_id: code ? null : enrollmentId,
-    },
+  const clientOptions = { serverUrl, timeoutMs: buildConfig.requestTimeoutMs };
+  const { tokens, isBoundToEnrollment } = await requestTokens(
+    createAnonymousClient(clientOptions),
+    request,
+    enrollmentId,
   );
+  const api = createApiClient({ ...clientOptions, tokens });
   try {
-    const api = createApiClient({ serverUrl, timeoutMs, tokens });
     const account = await getAccount(api);
-    if (!code && enrollmentId === null && account.role !== 'admin') {
-      throw createCodeError(
-        'Enter the enrollment code from your IT administrator.',
-      );
+    if (!isBoundToEnrollment && !code) {
+      assertConsoleAccess(account);
     }
-    const pendingEnrollment = code ? await prepareEnrollment(api, code) : null;
+    const pendingEnrollment =
+      !isBoundToEnrollment && code
+        ? await prepareEnrollment(api, inventoryCollector, code)
+        : null;
+    if (isCancelled()) {
+      throw new ApiError('cancelled', 'The sign-in was cancelled.');
+    }
     return {
       serverUrl,
       enrollmentId,
       login: { tokens, account, pendingEnrollment },
     };
   } catch (error) {
-    revokeTokens(serverUrl, tokens, timeoutMs);
+    // One attempt is enough, because `tokens` were never stored.
+    logOut(api).catch(logError);
     throw error;
   }
 }

@@ -4,20 +4,33 @@ import { CACHE_KEYS, ENROLLMENT_KEYS } from '../storage/storageKeys';
 import { logError } from '../utils/logError';
 import type { SessionRecord } from './sessionRecord';
 
-/** Removes what a signed-out `record` no longer owns. A step that fails does not stop the others. */
-export async function clearLocalData(
-  { locationTracker, notifier, fileDownloader }: Services,
+/** A step that fails does not stop the others. */
+async function runSteps(steps: Promise<void>[]): Promise<void> {
+  await Promise.all(steps.map(step => step.catch(logError)));
+}
+
+/** Includes Android's VPN, which holds the enrolled member's password. */
+export function clearEnrollmentData(
+  { payloadInstaller }: Services,
+  storage: AppStorage,
+): Promise<void> {
+  return runSteps([
+    payloadInstaller.deleteVpn(),
+    ...ENROLLMENT_KEYS.map(storage.deleteRecord),
+  ]);
+}
+
+/** Removes what a signed-out `record` no longer owns. */
+export function clearLocalData(
+  services: Services,
   storage: AppStorage,
   record: SessionRecord | null,
 ): Promise<void> {
-  const keys = record?.enrollmentId
-    ? CACHE_KEYS
-    : [...CACHE_KEYS, ...ENROLLMENT_KEYS];
-  const steps = [
-    locationTracker.stopTracking(),
-    notifier.cancelAllNotifications(),
-    fileDownloader.deleteAllFiles(),
-    ...keys.map(storage.deleteRecord),
-  ];
-  await Promise.all(steps.map(step => step.catch(logError)));
+  return runSteps([
+    services.locationTracker.stopTracking(),
+    services.notifier.cancelAllNotifications(),
+    services.fileDownloader.deleteAllFiles(),
+    ...CACHE_KEYS.map(storage.deleteRecord),
+    ...(record?.enrollmentId ? [] : [clearEnrollmentData(services, storage)]),
+  ]);
 }

@@ -1,12 +1,11 @@
-import type { TokenPair } from '@tabard/contract';
-import { createApiClient } from '../api/client';
+import { createApiClient, type SessionTokens } from '../api/client';
 import { loadAlertNotifier } from '../notifications/alertNotifier';
 import type { Services } from '../services/Services';
 import type { AppStorage } from '../storage/createStorage';
 import { loadAgent } from '../sync/agent';
 import { logError } from '../utils/logError';
-import type { SignedInRecord } from './sessionRecord';
-import type { Connection, SessionEndReason } from './SessionState';
+import type { SessionEndReason, SignedInRecord } from './sessionRecord';
+import type { Connection } from './SessionState';
 
 interface ConnectionOptions {
   services: Services;
@@ -14,8 +13,7 @@ interface ConnectionOptions {
   /** Aborting it closes the connection. */
   signal: AbortSignal;
   showError(error: unknown, onRetry?: () => void): void;
-  onTokensRefreshed(tokens: TokenPair): void;
-  /** A 403 means that the member's role has changed. */
+  onTokensRefreshed(tokens: SessionTokens): void;
   onForbidden(): void;
   endSession(reason: SessionEndReason): Promise<void>;
 }
@@ -54,20 +52,18 @@ export async function openConnection(
   // While consent is pending, `enrollmentId` can still be the previous member's.
   const agent =
     enrollmentId !== null && login.pendingEnrollment === null
-      ? await loadAgent({
+      ? await loadAgent(storage.openScope(enrollmentId, signal), {
           api,
           services,
           signal,
           showError,
-          storage: storage.openScope(enrollmentId, signal),
           onRetired: () => endSession('enrollment_closed'),
         })
       : null;
-  const accountStorage = storage.openScope(login.account.user_id, signal);
-  const notifyAlerts = await loadAlertNotifier(
-    services.notifier,
-    accountStorage,
+  const notifyAlerts = await loadAlertNotifier({
+    notifier: services.notifier,
+    storage: storage.openScope(login.account.user_id, signal),
     signal,
-  );
+  });
   return { api, agent, notifyAlerts };
 }

@@ -1,10 +1,24 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { hasErrorCode } from '../api/ApiError';
-import { getAccount } from '../api/auth';
-import { createAnonymousClient } from '../api/client';
+import { hasErrorCode, isSessionError } from '../api/ApiError';
+import { getAccount, logOut } from '../api/auth';
+import { createAnonymousClient, createApiClient } from '../api/client';
 import { assertEnrollmentOpen } from '../api/enrollment';
 import type { SignedInState } from './SessionState';
 import type { SessionStore } from './sessionStore';
+
+/** A sign-out stays pending until its server revokes the tokens or refuses them as already invalid. */
+async function sendPendingSignOuts(
+  store: SessionStore,
+  timeoutMs: number,
+): Promise<void> {
+  for (const signOut of store.getRecord()?.pendingSignOuts ?? []) {
+    const api = createApiClient({ ...signOut, timeoutMs });
+    const isRevoked = await logOut(api).then(() => true, isSessionError);
+    if (isRevoked) {
+      await store.removePendingSignOut(signOut);
+    }
+  }
+}
 
 async function refreshAccount(
   store: SessionStore,
@@ -45,6 +59,7 @@ export async function refreshSession(
   store: SessionStore,
   timeoutMs: number,
 ): Promise<void> {
+  await sendPendingSignOuts(store, timeoutMs);
   const session = store.getState();
   if (session.status === 'signed_in') {
     await refreshAccount(store, session);

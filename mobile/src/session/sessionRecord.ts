@@ -1,10 +1,10 @@
-import { accountSchema, idSchema, tokenPairSchema } from '@tabard/contract';
+import { accountSchema, idSchema } from '@tabard/contract';
 import * as z from 'zod';
+import { sessionTokensSchema } from '../api/client';
 import type { Services } from '../services/Services';
 import { parseRecord, serializeRecord } from '../storage/recordFormat';
 import { StorageError } from '../storage/StorageError';
 import { logError } from '../utils/logError';
-import type { SessionEndReason } from './SessionState';
 
 /** An uninstall deletes this key but, on iPadOS, not the keystore. */
 const INSTALLATION_KEY = 'installation';
@@ -13,24 +13,46 @@ const pendingEnrollmentSchema = z.object({
   code: z.string(),
   requestId: z.string(),
   isLocationEnabled: z.boolean(),
+  /** An Accept was sent, so the server may have enrolled the tablet. */
+  isSubmitted: z.boolean().default(false),
 });
 export type PendingEnrollment = z.infer<typeof pendingEnrollmentSchema>;
 
 const loginSchema = z.object({
-  tokens: tokenPairSchema,
+  tokens: sessionTokensSchema,
   account: accountSchema,
   pendingEnrollment: pendingEnrollmentSchema.nullable(),
 });
 export type Login = z.infer<typeof loginSchema>;
+
+/** Tokens that are kept only to revoke them. */
+const pendingSignOutSchema = z.object({
+  serverUrl: z.string(),
+  tokens: sessionTokensSchema,
+});
+export type PendingSignOut = z.infer<typeof pendingSignOutSchema>;
 
 /** One keystore entry holds all of it, so that termination cannot leave half of a transition. */
 const sessionRecordSchema = z.object({
   serverUrl: z.string(),
   enrollmentId: idSchema.nullable(),
   login: loginSchema.nullable(),
+  /** For the next sign-in, when the server ended the session at Consent. */
+  enrollmentCode: z.string().optional(),
+  pendingSignOuts: z.array(pendingSignOutSchema).default([]),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
-export type SignedInRecord = SessionRecord & { login: Login };
+
+export interface SignedInRecord extends Pick<
+  SessionRecord,
+  'serverUrl' | 'enrollmentId'
+> {
+  login: Login;
+}
+
+/** `enrollment_closed` and `reset` clear everything. The others keep the server address, enrollment and outbox. */
+export type SessionEndReason =
+  'signed_out' | 'unauthorized' | 'demoted' | 'enrollment_closed' | 'reset';
 
 /** Returns null when `reason` clears everything. */
 export function buildSignedOutRecord(
@@ -40,7 +62,25 @@ export function buildSignedOutRecord(
   if (!record || reason === 'enrollment_closed' || reason === 'reset') {
     return null;
   }
-  return { ...record, login: null };
+  const { serverUrl, enrollmentId, login, pendingSignOuts } = record;
+  const signedOutRecord = {
+    serverUrl,
+    enrollmentId,
+    login: null,
+    pendingSignOuts,
+  };
+  if (login === null) {
+    return signedOutRecord;
+  }
+  return reason === 'unauthorized'
+    ? { ...signedOutRecord, enrollmentCode: login.pendingEnrollment?.code }
+    : {
+        ...signedOutRecord,
+        pendingSignOuts: [
+          ...pendingSignOuts,
+          { serverUrl, tokens: login.tokens },
+        ],
+      };
 }
 
 async function hasInstallationKey({
@@ -79,7 +119,7 @@ export async function saveSessionRecord(
   }
 }
 
-/** Null deletes the record. So does a failed save, because the tokens must not outlast sign-out. */
+/** Null deletes the record. So does a failed save, because the login must not outlast sign-out. */
 export async function saveSignedOutRecord(
   services: Services,
   record: SessionRecord | null,

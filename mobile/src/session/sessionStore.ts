@@ -1,13 +1,10 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { SESSION_QUERY_KEY } from '../queries/polling';
+import pLimit from 'p-limit';
+import { createStore } from 'zustand';
 import type { Services } from '../services/Services';
 import { createStorage } from '../storage/createStorage';
-import { ENROLLMENT_KEYS } from '../storage/storageKeys';
-import { createSerialQueue } from '../utils/createSerialQueue';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
 import { logError } from '../utils/logError';
-import { buildSignedInState, buildSignedOutState } from './buildSessionState';
-import { clearLocalData } from './clearLocalData';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
+import { clearEnrollmentData, clearLocalData } from './clearLocalData';
 import { openConnection } from './openConnection';
 import {
   buildSignedOutRecord,
@@ -15,19 +12,23 @@ import {
   saveSessionRecord,
   saveSignedOutRecord,
   type Login,
+  type PendingSignOut,
+  type SessionEndReason,
   type SessionRecord,
   type SignedInRecord,
 } from './sessionRecord';
 import {
+  buildSignedInState,
+  buildSignedOutState,
   getConnection,
-  type SessionEndReason,
   type SessionState,
 } from './SessionState';
 
 interface SessionStoreOptions {
   services: Services;
-  queryClient: QueryClient;
   showError(error: unknown, onRetry?: () => void): void;
+  /** A 403 means that the member's role has changed. */
+  onForbidden(): void;
   onSessionEnded(reason: SessionEndReason): void;
 }
 
@@ -40,29 +41,34 @@ export interface SessionStore extends ReadonlyStore<SessionState> {
   startSession(record: SignedInRecord): Promise<void>;
   updateLogin(changes: Partial<Login>): Promise<void>;
   endSession(reason: SessionEndReason): Promise<void>;
+  removePendingSignOut(signOut: PendingSignOut): Promise<void>;
   /** Stops all work and leaves what is stored. */
   closeConnection(): void;
 }
 
 export function createSessionStore({
   services,
-  queryClient,
   showError,
+  onForbidden,
   onSessionEnded,
 }: SessionStoreOptions): SessionStore {
-  const { getState, setState, subscribe } = createStore<SessionState>({
-    status: 'loading',
-  });
+  const stateStore = createStore<SessionState>(() => ({ status: 'loading' }));
   const storage = createStorage(services.keyValueStore, showError);
-  const enqueueTransition = createSerialQueue();
+  const enqueueTransition = pLimit(1);
   let record: SessionRecord | null = null;
   let connectionController = new AbortController();
+
+  function replaceState(state: SessionState): void {
+    stateStore.setState(state, true);
+  }
 
   function closeConnection(): void {
     connectionController.abort();
   }
 
-  async function enterSignedInState(nextRecord: SignedInRecord): Promise<void> {
+  async function enterSignedInState(
+    nextRecord: SessionRecord & SignedInRecord,
+  ): Promise<void> {
     closeConnection();
     connectionController = new AbortController();
     record = nextRecord;
@@ -73,13 +79,9 @@ export function createSessionStore({
       showError,
       endSession,
       onTokensRefreshed: tokens => void updateLogin({ tokens }),
-      onForbidden: () =>
-        void queryClient.invalidateQueries(
-          { queryKey: SESSION_QUERY_KEY },
-          { cancelRefetch: false },
-        ),
+      onForbidden,
     });
-    setState(buildSignedInState(nextRecord, connection));
+    replaceState(buildSignedInState(nextRecord, connection));
   }
 
   async function enterSignedOutState(
@@ -88,8 +90,7 @@ export function createSessionStore({
   ): Promise<void> {
     closeConnection();
     record = nextRecord;
-    queryClient.clear();
-    setState(buildSignedOutState(record, reason, services.buildConfig));
+    replaceState(buildSignedOutState(record, reason, services.buildConfig));
     await clearLocalData(services, storage, record);
   }
 
@@ -97,24 +98,32 @@ export function createSessionStore({
     return enqueueTransition(async () => {
       try {
         const stored = await loadSessionRecord(services);
+        if (stored?.enrollmentId) {
+          await services.inventoryCollector
+            .storeEnrolledPlatformId()
+            .catch(logError);
+        }
         await (stored?.login
           ? enterSignedInState({ ...stored, login: stored.login })
           : enterSignedOutState(stored, 'signed_out'));
       } catch (error) {
         // The keystore is locked until the first unlock. A sign-in would overwrite its record.
         logError(error);
-        setState({ status: 'unreadable' });
+        replaceState({ status: 'unreadable' });
       }
     });
   }
 
-  function startSession(nextRecord: SignedInRecord): Promise<void> {
+  function startSession(signedInRecord: SignedInRecord): Promise<void> {
     return enqueueTransition(async () => {
+      const nextRecord = {
+        ...signedInRecord,
+        enrollmentCode: undefined,
+        pendingSignOuts: record?.pendingSignOuts ?? [],
+      };
       await saveSessionRecord(services, nextRecord);
       if (nextRecord.enrollmentId !== record?.enrollmentId) {
-        await Promise.all(ENROLLMENT_KEYS.map(storage.deleteRecord)).catch(
-          logError,
-        );
+        await clearEnrollmentData(services, storage);
       }
       await enterSignedInState(nextRecord);
     });
@@ -130,13 +139,14 @@ export function createSessionStore({
       await saveSessionRecord(services, nextRecord).catch(showError);
       record = nextRecord;
       if (changes.account) {
-        setState(buildSignedInState(nextRecord, getConnection(getState())));
+        const connection = getConnection(stateStore.getState());
+        replaceState(buildSignedInState(nextRecord, connection));
       }
     });
   }
 
   function endSession(reason: SessionEndReason): Promise<void> {
-    // Closed before the transition's turn, so that no response is handled in between.
+    // Closed before the transition starts, so that no response is handled in between.
     closeConnection();
     return enqueueTransition(async () => {
       const nextRecord = buildSignedOutRecord(record, reason);
@@ -146,14 +156,26 @@ export function createSessionStore({
     });
   }
 
+  function removePendingSignOut(signOut: PendingSignOut): Promise<void> {
+    return enqueueTransition(async () => {
+      if (record) {
+        const pendingSignOuts = record.pendingSignOuts.filter(
+          otherSignOut => otherSignOut !== signOut,
+        );
+        record = { ...record, pendingSignOuts };
+        await saveSessionRecord(services, record).catch(showError);
+      }
+    });
+  }
+
   return {
-    getState,
-    subscribe,
+    ...stateStore,
     getRecord: () => record,
     restoreSession,
     startSession,
     updateLogin,
     endSession,
+    removePendingSignOut,
     closeConnection,
   };
 }

@@ -1,6 +1,6 @@
+import pLimit from 'p-limit';
 import * as z from 'zod';
 import type { KeyValueStore } from '../services/KeyValueStore';
-import { createSerialQueue } from '../utils/createSerialQueue';
 import { logError } from '../utils/logError';
 import { parseRecord, serializeRecord } from './recordFormat';
 import { StorageError } from './StorageError';
@@ -28,7 +28,7 @@ export function createStorage(
   onWriteFailed: (error: StorageError) => void,
 ): AppStorage {
   // Without the queue, a slow write could complete after the deletion at sign-out.
-  const enqueueTask = createSerialQueue();
+  const enqueueTask = pLimit(1);
   const failedKeys = new Set<StorageKey>();
 
   async function readText(key: StorageKey): Promise<string | null> {

@@ -10,6 +10,7 @@ export const ENROLLMENT_KEYS = [
   'outbox',
   'locationPermission',
   'notifiedUpdates',
+  'provisionedVpn',
 ] as const;
 
 export type StorageKey = (typeof CACHE_KEYS | typeof ENROLLMENT_KEYS)[number];

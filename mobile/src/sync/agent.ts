@@ -1,8 +1,4 @@
-import type {
-  ActionStateUpdate,
-  DeviceView,
-  Inventory,
-} from '@tabard/contract';
+import type { ActionStateUpdate, Inventory } from '@tabard/contract';
 import {
   loadLocationReporter,
   type LocationStatus,
@@ -10,15 +6,15 @@ import {
 import { loadAgentNotifier } from '../notifications/agentNotifier';
 import type { Unsubscribe } from '../services/Unsubscribe';
 import type { UsageAccess } from '../services/UsageCounter';
-import type { ReadonlyStore } from '../utils/createStore';
-import { logError } from '../utils/logError';
+import type { ScopedStorage } from '../storage/createStorage';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
+import { createAgentView, type AgentView } from './agentView';
 import { loadDeviceCache } from './deviceCache';
 import { createDeviceReadings } from './deviceReadings';
-import { createOptimisticView } from './optimisticView';
 import { loadOutbox, type StandaloneEntry } from './outbox';
+import { loadProvisionedVpn, type ProvisionedVpn } from './provisionedVpn';
 import { createScheduler, type SchedulerStatus } from './scheduler';
-import type { AgentOptions } from './SyncContext';
-import { synchronizeDevice } from './synchronizeDevice';
+import { synchronizeDevice, type SyncOptions } from './synchronizeDevice';
 
 /** None of these rejects. */
 export interface AgentActions {
@@ -33,36 +29,47 @@ export interface AgentActions {
 
 /** The managed-device side of the app. It exists while an enrolled member is signed in. */
 export interface Agent {
-  view: ReadonlyStore<DeviceView | null>;
+  view: ReadonlyStore<AgentView | null>;
   lastSyncedAt: ReadonlyStore<string | null>;
   schedulerStatus: ReadonlyStore<SchedulerStatus>;
   inventory: ReadonlyStore<Inventory | null>;
-  usageAccess: ReadonlyStore<UsageAccess>;
+  usageAccess: ReadonlyStore<UsageAccess | null>;
   locationStatus: ReadonlyStore<LocationStatus>;
+  provisionedVpn: ReadonlyStore<ProvisionedVpn | null>;
   actions: AgentActions;
   getServerTimeMs(): number;
   startSchedule(): Unsubscribe;
 }
 
 /** Reads the cache and the outbox. It sends nothing until `startSchedule` or an action is called. */
-export async function loadAgent(options: AgentOptions): Promise<Agent> {
-  const { services, storage, signal, showError } = options;
-  const cache = await loadDeviceCache(storage);
+export async function loadAgent(
+  storage: ScopedStorage,
+  options: SyncOptions,
+): Promise<Agent> {
+  const { services, signal, showError } = options;
+  const cache = await loadDeviceCache(storage, services.buildConfig.appVersion);
   const outbox = await loadOutbox(storage);
-  const view = createOptimisticView(cache.view, outbox);
   const readings = createDeviceReadings(services, cache);
   const locationReporter = await loadLocationReporter({
     tracker: services.locationTracker,
     storage,
-    cache,
-    outbox,
     signal,
+    view: cache.view,
+    getClockOffsetMs: cache.getClockOffsetMs,
+    onSample: sample => void outbox.addEntry({ type: 'location', sample }),
   });
-  const notifyCheckin = await loadAgentNotifier(
-    services.notifier,
+  const sources = { cache, outbox, readings, locationReporter };
+  const view = createAgentView(sources);
+  const provisionedVpn = await loadProvisionedVpn({
+    installer: services.payloadInstaller,
+    storage,
+    view,
+  });
+  const notifier = await loadAgentNotifier({
+    notifier: services.notifier,
     storage,
     signal,
-  );
+  });
   const scheduler = createScheduler({
     signal,
     showError,
@@ -70,25 +77,22 @@ export async function loadAgent(options: AgentOptions): Promise<Agent> {
     runSync,
   });
 
-  async function refreshLocationPermission(): Promise<void> {
-    const previousPermission = locationReporter.getPermission();
-    await locationReporter.refreshPermission();
-    if (locationReporter.getPermission() !== previousPermission) {
-      void scheduler.requestSync();
+  async function runSync(): Promise<void> {
+    // Before any request, so that the screens are current while the server is unreachable.
+    await Promise.all([
+      readings.readInventory(),
+      readings.readUsage(),
+      locationReporter.refreshPermission(),
+    ]);
+    try {
+      await synchronizeDevice({
+        ...options,
+        ...sources,
+        onCheckedIn: notifier.scheduleReminder,
+      });
+    } finally {
+      await notifier.updateNotifications(view.getState());
     }
-  }
-
-  function runSync(): Promise<void> {
-    // Not awaited: on iPadOS, reading an expired "Allow Once" grant blocks on a new prompt.
-    void refreshLocationPermission();
-    return synchronizeDevice({
-      ...options,
-      cache,
-      outbox,
-      readings,
-      locationReporter,
-      onCheckedIn: () => notifyCheckin(view.getState()).catch(logError),
-    });
   }
 
   function getServerTimeMs(): number {
@@ -107,6 +111,7 @@ export async function loadAgent(options: AgentOptions): Promise<Agent> {
     if (message?.read_at === null) {
       const readAt = new Date(getServerTimeMs()).toISOString();
       await queueEntry({ type: 'read_receipt', messageId, readAt });
+      await notifier.updateNotifications(view.getState());
     }
   }
 
@@ -122,6 +127,7 @@ export async function loadAgent(options: AgentOptions): Promise<Agent> {
     inventory: readings.inventory,
     usageAccess: readings.usageAccess,
     locationStatus: locationReporter.status,
+    provisionedVpn,
     getServerTimeMs,
     startSchedule: scheduler.startSchedule,
     actions: {

@@ -1,24 +1,37 @@
 import {
   deviceViewSchema,
   timestampSchema,
-  type CheckinResponse,
   type DeviceView,
+  type InboxMessage,
 } from '@tabard/contract';
 import * as z from 'zod';
+import { createStore } from 'zustand';
+import type { CheckinResult } from '../api/checkin';
+import { parseServerData } from '../api/parseServerData';
 import type { ScopedStorage } from '../storage/createStorage';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
-import { applyEntry } from './optimisticView';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
+import { applyEntry } from './localChanges';
 import type { StandaloneEntry } from './outbox';
 
+const MAX_INBOX_SIZE = 1000;
 // Android cannot read back a stored value over 2 MB, and a character takes up to 3 bytes.
 const MAX_RECORD_LENGTH = 600_000;
 const TRUNCATED_MESSAGE_COUNT = 200;
 
+/** What the tablet already has. Null asks the server for everything. */
+interface Revision {
+  syncVersion: number | null;
+  inboxCursor: string | null;
+}
+
+const NO_REVISION: Revision = { syncVersion: null, inboxCursor: null };
+
 const viewRecordSchema = z.object({
-  view: deviceViewSchema,
+  view: z.unknown(),
   syncVersion: z.int().nullable(),
+  inboxCursor: z.string().nullable().default(null),
+  appVersion: z.string().nullable().default(null),
 });
-type ViewRecord = z.infer<typeof viewRecordSchema>;
 
 // A record of its own, so that an unchanged check-in does not rewrite the view.
 const lastCheckinSchema = z.object({
@@ -30,45 +43,69 @@ const lastCheckinSchema = z.object({
 export interface DeviceCache {
   view: ReadonlyStore<DeviceView | null>;
   lastSyncedAt: ReadonlyStore<string | null>;
-  getSyncVersion(): number | null;
+  getRevision(): Revision;
   /** The server's clock minus the tablet's. */
   getClockOffsetMs(): number;
-  saveResponse(response: CheckinResponse): Promise<void>;
-  saveAcceptedEntry(entry: StandaloneEntry): Promise<void>;
+  saveResponse(response: CheckinResult): Promise<void>;
+  saveSentEntry(entry: StandaloneEntry): Promise<void>;
+}
+
+/** Both lists and the result are newest first. A known message keeps its read mark. */
+function mergeInbox(
+  knownMessages: InboxMessage[],
+  receivedMessages: InboxMessage[],
+): InboxMessage[] {
+  const knownIds = new Set(knownMessages.map(({ id }) => id));
+  return receivedMessages
+    .filter(({ id }) => !knownIds.has(id))
+    .concat(knownMessages)
+    .slice(0, MAX_INBOX_SIZE);
 }
 
 /** An oversized view is stored with its newest messages only, and fetched whole at the next launch. */
-function limitRecordSize(record: ViewRecord): ViewRecord {
-  if (JSON.stringify(record).length <= MAX_RECORD_LENGTH) {
-    return record;
+function limitRecordSize(
+  view: DeviceView,
+  revision: Revision,
+): Revision & { view: DeviceView } {
+  if (JSON.stringify(view).length <= MAX_RECORD_LENGTH) {
+    return { ...revision, view };
   }
-  const messages = record.view.messages.slice(0, TRUNCATED_MESSAGE_COUNT);
-  return { view: { ...record.view, messages }, syncVersion: null };
+  const messages = view.messages.slice(0, TRUNCATED_MESSAGE_COUNT);
+  return { ...NO_REVISION, view: { ...view, messages } };
 }
 
 export async function loadDeviceCache(
   storage: ScopedStorage,
+  appVersion: string,
 ): Promise<DeviceCache> {
-  const viewRecord = await storage.readRecord('deviceView', viewRecordSchema);
+  const record = await storage.readRecord('deviceView', viewRecordSchema);
   const lastCheckin = await storage.readRecord(
     'lastCheckin',
     lastCheckinSchema,
   );
-  const view = createStore(viewRecord?.view ?? null);
-  const lastSyncedAt = createStore(lastCheckin?.serverTime ?? null);
-  let syncVersion = viewRecord?.syncVersion ?? null;
+  const storedView = parseServerData(deviceViewSchema, record?.view).data;
+  const view = createStore(() => storedView ?? null);
+  const lastSyncedAt = createStore(() => lastCheckin?.serverTime ?? null);
   let clockOffsetMs = lastCheckin?.clockOffsetMs ?? 0;
+  // An earlier app version dropped the fields that it did not know, so its view is shown but fetched again.
+  let revision =
+    storedView && record?.appVersion === appVersion
+      ? { syncVersion: record.syncVersion, inboxCursor: record.inboxCursor }
+      : NO_REVISION;
 
-  function saveView(record: ViewRecord): Promise<void> {
-    syncVersion = record.syncVersion;
-    view.setState(record.view);
-    return storage.writeRecord('deviceView', limitRecordSize(record));
+  function saveView(newView: DeviceView, newRevision: Revision): Promise<void> {
+    revision = newRevision;
+    view.setState(newView);
+    return storage.writeRecord('deviceView', {
+      ...limitRecordSize(newView, newRevision),
+      appVersion,
+    });
   }
 
   return {
     view,
     lastSyncedAt,
-    getSyncVersion: () => syncVersion,
+    getRevision: () => revision,
     getClockOffsetMs: () => clockOffsetMs,
 
     async saveResponse(response) {
@@ -76,21 +113,28 @@ export async function loadDeviceCache(
       clockOffsetMs = Date.parse(serverTime) - Date.now();
       lastSyncedAt.setState(serverTime);
       if (!response.is_unchanged) {
-        const { device, messages, action_items, policies, usage } = response;
-        await saveView({
-          view: { device, messages, action_items, policies, usage },
-          syncVersion: response.sync_version,
-        });
+        const { device, action_items, policies, usage } = response;
+        const messages =
+          revision.inboxCursor === null
+            ? response.messages
+            : mergeInbox(view.getState()?.messages ?? [], response.messages);
+        await saveView(
+          { device, messages, action_items, policies, usage },
+          {
+            syncVersion: response.sync_version,
+            inboxCursor: response.inbox_cursor ?? null,
+          },
+        );
       }
       await storage.writeRecord('lastCheckin', { serverTime, clockOffsetMs });
     },
 
-    async saveAcceptedEntry(entry) {
+    async saveSentEntry(entry) {
       const currentView = view.getState();
       if (currentView) {
-        // The edited view matches no revision, so the next check-in must return a whole one.
-        await saveView({
-          view: applyEntry(currentView, entry),
+        // The edited view matches no `syncVersion`, so the next check-in must return a view.
+        await saveView(applyEntry(currentView, entry), {
+          ...revision,
           syncVersion: null,
         });
       }

@@ -2,13 +2,16 @@ import {
   actionStateUpdateSchema,
   locationSampleSchema,
   timestampSchema,
+  type CheckinRequest,
 } from '@tabard/contract';
 import * as z from 'zod';
+import { createStore } from 'zustand';
 import type { ScopedStorage } from '../storage/createStorage';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
 
 // A week at the shortest interval, about 300 KB. Android cannot read back a stored value over 2 MB.
 const MAX_LOCATION_ENTRIES = 2000;
+const MAX_BATCH_SIZE = 200;
 
 const outboxEntrySchema = z.discriminatedUnion('type', [
   z.object({
@@ -47,8 +50,43 @@ export function isStandaloneEntry(
   return entry.type === 'action_state' || entry.type === 'read_receipt';
 }
 
+type BatchFields = Pick<
+  CheckinRequest,
+  'acked_command_ids' | 'failed_commands' | 'locations'
+>;
+
+/** The entries for one check-in: those before the first standalone entry, which preserves order. */
+export function selectBatch(entries: OutboxEntry[]): OutboxEntry[] {
+  const candidates = entries.slice(0, MAX_BATCH_SIZE);
+  const standaloneIndex = candidates.findIndex(isStandaloneEntry);
+  return standaloneIndex === -1
+    ? candidates
+    : candidates.slice(0, standaloneIndex);
+}
+
+export function buildBatchFields(batch: OutboxEntry[]): BatchFields {
+  const fields: BatchFields = {
+    acked_command_ids: [],
+    failed_commands: [],
+    locations: [],
+  };
+  for (const entry of batch) {
+    if (entry.type === 'location') {
+      fields.locations.push(entry.sample);
+    } else if (entry.type === 'command_result') {
+      const { commandId, failureReason } = entry;
+      if (failureReason === null) {
+        fields.acked_command_ids.push(commandId);
+      } else {
+        fields.failed_commands.push({ id: commandId, reason: failureReason });
+      }
+    }
+  }
+  return fields;
+}
+
 /** Oldest first. Each change is visible at once and resolves when it is persisted. */
-export interface Outbox extends ReadonlyStore<OutboxEntry[]> {
+export interface Outbox extends ReadonlyStore<{ entries: OutboxEntry[] }> {
   addEntry(entry: OutboxEntry): Promise<void>;
   removeEntries(entries: OutboxEntry[]): Promise<void>;
 }
@@ -62,19 +100,20 @@ function evictOldestLocations(entries: OutboxEntry[]): OutboxEntry[] {
 
 export async function loadOutbox(storage: ScopedStorage): Promise<Outbox> {
   const storedEntries = await storage.readRecord('outbox', storedEntriesSchema);
-  const { getState, setState, subscribe } = createStore(storedEntries ?? []);
+  const store = createStore(() => ({ entries: storedEntries ?? [] }));
 
   function saveEntries(entries: OutboxEntry[]): Promise<void> {
-    setState(entries);
+    store.setState({ entries });
     return storage.writeRecord('outbox', entries);
   }
 
   return {
-    getState,
-    subscribe,
+    ...store,
     addEntry: entry =>
-      saveEntries(evictOldestLocations([...getState(), entry])),
+      saveEntries(evictOldestLocations([...store.getState().entries, entry])),
     removeEntries: entries =>
-      saveEntries(getState().filter(entry => !entries.includes(entry))),
+      saveEntries(
+        store.getState().entries.filter(entry => !entries.includes(entry)),
+      ),
   };
 }

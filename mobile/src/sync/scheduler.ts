@@ -1,7 +1,8 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { createStore } from 'zustand';
 import type { Unsubscribe } from '../services/Unsubscribe';
-import { createStore, type ReadonlyStore } from '../utils/createStore';
 import { getErrorMessage } from '../utils/getErrorMessage';
+import type { ReadonlyStore } from '../utils/ReadonlyStore';
 
 export const CHECKIN_INTERVAL_MS = 15 * 60_000;
 const INITIAL_RETRY_DELAY_MS = 30_000;
@@ -50,9 +51,10 @@ export function createScheduler({
   getServerTimeMs,
   showError,
 }: SchedulerOptions): Scheduler {
-  const status = createStore(IDLE_STATUS);
+  const status = createStore(() => IDLE_STATUS);
   let timer: ReturnType<typeof setTimeout> | undefined;
   let currentRun: Promise<void> | null = null;
+  let isScheduleActive = false;
   let isRunRequested = false;
   let failureCount = 0;
   let hasShownFailure = false;
@@ -62,7 +64,7 @@ export function createScheduler({
   }
 
   function scheduleRun(delayMs: number): void {
-    if (canRun()) {
+    if (isScheduleActive && canRun()) {
       timer = setTimeout(requestSync, delayMs);
     }
   }
@@ -95,7 +97,7 @@ export function createScheduler({
     do {
       isRunRequested = false;
       clearTimeout(timer);
-      status.setState({ ...status.getState(), isSyncing: true });
+      status.setState({ isSyncing: true });
       await runSync().then(handleSuccess, handleFailure);
     } while (isRunRequested && canRun());
     currentRun = null;
@@ -121,8 +123,10 @@ export function createScheduler({
     const unsubscribeFromNetwork = onlineManager.subscribe(
       isOnline => isOnline && requestSync(),
     );
+    isScheduleActive = true;
     void requestSync();
     return () => {
+      isScheduleActive = false;
       unsubscribeFromFocus();
       unsubscribeFromNetwork();
       clearTimeout(timer);

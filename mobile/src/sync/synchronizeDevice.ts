@@ -1,28 +1,76 @@
 import type { AgentCommand } from '@tabard/contract';
 import { focusManager } from '@tanstack/react-query';
+import { updateActionState } from '../api/actions';
 import { isPermanentFailure } from '../api/ApiError';
 import { sendCheckin } from '../api/checkin';
-import { buildBatchFields, selectBatch } from './checkinBatch';
-import { executeCommand } from './executeCommand';
-import { isStandaloneEntry, type OutboxEntry } from './outbox';
-import { sendStandaloneEntry } from './sendStandaloneEntry';
-import type { SyncContext } from './SyncContext';
+import type { ApiClient } from '../api/client';
+import { sendReadReceipt } from '../api/messages';
+import type { Services } from '../services/Services';
+import type { ViewSources } from './agentView';
+import {
+  buildBatchFields,
+  isStandaloneEntry,
+  selectBatch,
+  type OutboxEntry,
+  type StandaloneEntry,
+} from './outbox';
 
-const MAX_BATCH_SIZE = 200;
+export interface SyncOptions {
+  api: ApiClient;
+  services: Services;
+  /** Aborted when the session ends. */
+  signal: AbortSignal;
+  showError(error: unknown, onRetry?: () => void): void;
+  onRetired(): Promise<void>;
+}
+
+interface SyncContext extends SyncOptions, ViewSources {
+  onCheckedIn(): Promise<void>;
+}
+
+/** Rejects, leaving `entry` in the outbox, unless the server accepts it or refuses it permanently. */
+async function sendStandaloneEntry(
+  { api, cache, outbox, showError }: SyncContext,
+  entry: StandaloneEntry,
+): Promise<void> {
+  try {
+    if (entry.type === 'action_state') {
+      await updateActionState(api, entry.itemId, entry.update);
+    } else {
+      await sendReadReceipt(api, entry.messageId);
+    }
+    // The cache is updated before `entry` is removed, or the view would briefly revert.
+    await cache.saveSentEntry(entry);
+  } catch (error) {
+    if (!isPermanentFailure(error)) {
+      throw error;
+    }
+    if (entry.type === 'action_state') {
+      showError(error);
+    } else {
+      // A message that the server has lost stays in the inbox, and was read all the same.
+      await cache.saveSentEntry(entry);
+    }
+  }
+  await outbox.removeEntries([entry]);
+}
 
 async function runCheckin(
   context: SyncContext,
   batch: OutboxEntry[],
 ): Promise<AgentCommand[]> {
   const { api, cache, outbox, readings, locationReporter } = context;
+  const { syncVersion, inboxCursor } = cache.getRevision();
+  const request = {
+    inventory: await readings.readInventory(),
+    usage: await readings.readUsage(),
+    location_permission: locationReporter.getPermission(),
+    sync_version: syncVersion,
+    inbox_cursor: inboxCursor,
+    ...buildBatchFields(batch),
+  };
   try {
-    const response = await sendCheckin(api, {
-      inventory: await readings.readInventory(),
-      usage: await readings.readUsage(),
-      location_permission: locationReporter.getPermission(),
-      sync_version: cache.getSyncVersion(),
-      ...buildBatchFields(batch),
-    });
+    const response = await sendCheckin(api, request);
     await cache.saveResponse(response);
     await outbox.removeEntries(batch);
     return response.is_unchanged ? [] : response.commands;
@@ -40,23 +88,66 @@ async function runCheckin(
   }
 }
 
+/**
+ * A command's work is done by check-ins: a message arrives with its command, and the
+ * check-in that carries the result uploads a fresh inventory.
+ */
+async function findFailureReason(
+  { inventoryCollector, buildConfig }: Services,
+  { type }: AgentCommand,
+): Promise<string | null> {
+  switch (type) {
+    case 'checkin':
+    case 'message':
+      return null;
+    case 'inventory':
+      return inventoryCollector.collectInventory().then(
+        () => null,
+        () => 'The tablet could not read its inventory',
+      );
+    default:
+      return `Tabard ${buildConfig.appVersion} does not know this command. Update Tabard on the tablet`;
+  }
+}
+
+async function executeCommand(
+  { services, outbox, onRetired }: SyncContext,
+  command: AgentCommand,
+): Promise<void> {
+  if (command.type === 'retire') {
+    await onRetired();
+    return;
+  }
+  const hasQueuedResult = outbox
+    .getState()
+    .entries.some(
+      entry =>
+        entry.type === 'command_result' && entry.commandId === command.id,
+    );
+  if (!hasQueuedResult) {
+    await outbox.addEntry({
+      type: 'command_result',
+      commandId: command.id,
+      failureReason: await findFailureReason(services, command),
+    });
+  }
+}
+
 /** Sends the outbox in order and ends with a check-in. It stops early in the background. */
 export async function synchronizeDevice(context: SyncContext): Promise<void> {
-  const { cache, outbox, readings, signal } = context;
+  const { cache, outbox, readings, locationReporter, signal } = context;
   const executedCommandIds = new Set<string>();
   let isSynchronized = false;
 
   while (!isSynchronized && !signal.aborted && focusManager.isFocused()) {
-    const entries = outbox.getState();
+    const { entries } = outbox.getState();
     if (entries[0] && isStandaloneEntry(entries[0])) {
       await sendStandaloneEntry(context, entries[0]);
       continue;
     }
     const reportedPeriod = cache.view.getState()?.usage.period_start;
-    const commands = await runCheckin(
-      context,
-      selectBatch(entries, MAX_BATCH_SIZE),
-    );
+    const reportedPermission = locationReporter.getPermission();
+    const commands = await runCheckin(context, selectBatch(entries));
     for (const command of commands) {
       if (!executedCommandIds.has(command.id)) {
         executedCommandIds.add(command.id);
@@ -64,10 +155,13 @@ export async function synchronizeDevice(context: SyncContext): Promise<void> {
       }
     }
     await context.onCheckedIn();
-    // Usage can be measured only for a period that the server has already issued.
+    // The response can start another usage period, or end location reporting.
     const hasUnreportedUsage =
       readings.usageAccess.getState() === 'granted' &&
       cache.view.getState()?.usage.period_start !== reportedPeriod;
-    isSynchronized = outbox.getState().length === 0 && !hasUnreportedUsage;
+    isSynchronized =
+      outbox.getState().entries.length === 0 &&
+      !hasUnreportedUsage &&
+      locationReporter.getPermission() === reportedPermission;
   }
 }

@@ -4,6 +4,7 @@ import { getAccount } from '../../src/api/auth';
 import { createCommands } from '../../src/api/commands';
 import { listPolicies } from '../../src/api/policies';
 import { buildErrorResponse, buildHtmlResponse } from '../fakes/standIn/http';
+import { MINUTE_MS } from '../support/durations';
 import { flushPromises } from '../support/flushPromises';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 
@@ -106,7 +107,45 @@ describe('errors', () => {
   );
 });
 
-describe('token refresh', () => {
+describe('an access token whose lifetime has passed', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function launchAnHourLater() {
+    const firstRun = await launchHeadlessApp();
+    firstRun.server.state.expireAccessTokens();
+    firstRun.server.clearRequests();
+    jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
+    return launchHeadlessApp(firstRun);
+  }
+
+  it('is refreshed before the check-in is sent', async () => {
+    const { server } = await launchAnHourLater();
+
+    expect(server.getRequests().map(({ path }) => path)).toEqual([
+      '/auth/refresh',
+      '/checkin',
+    ]);
+  });
+
+  it('is not refreshed again at the next launch', async () => {
+    const { server } = await launchHeadlessApp(await launchAnHourLater());
+
+    expect(server.getRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
+  it('requires sign-in when its refresh is refused', async () => {
+    const app = await launchHeadlessApp();
+    app.server.state.revokeSessions();
+    jest.setSystemTime(Date.now() + 60 * MINUTE_MS);
+
+    await app.checkIn();
+
+    expect(app.getSession().status).toBe('sign_in_required');
+  });
+});
+
+describe('token refresh after a 401', () => {
   it('shares one refresh between concurrent requests', async () => {
     const { server, getApi } = await launchConsole();
     server.state.expireAccessTokens();

@@ -41,6 +41,44 @@ describe('messages', () => {
     expect(app.services.notifier.shownNotifications).toEqual([]);
   });
 
+  it('removes the notification of a message that is read offline', async () => {
+    const message = buildInboxMessage();
+    const app = await launchHeadlessApp({ view: { messages: [message] } });
+    app.services.networkMonitor.setOnline(false);
+
+    await app.getAgent().actions.markMessageRead(message.id);
+
+    expect(app.services.notifier.shownNotifications).toEqual([]);
+  });
+
+  describe('60 at once', () => {
+    const messages = Array.from({ length: 60 }, () => buildInboxMessage());
+
+    it('become one notification that opens the inbox', async () => {
+      const { services } = await launchHeadlessApp({ view: { messages } });
+
+      expect(services.notifier.shownNotifications).toMatchObject([
+        { title: '60 unread messages', target: { screen: 'messages' } },
+      ]);
+    });
+
+    it('leave an urgent message its own notification', async () => {
+      const urgentMessage = buildInboxMessage({
+        title: 'Gate closed',
+        priority: 'urgent',
+      });
+
+      const { services } = await launchHeadlessApp({
+        view: { messages: [...messages, urgentMessage] },
+      });
+
+      expect(services.notifier.shownNotifications).toMatchObject([
+        { title: '60 unread messages' },
+        { title: 'Gate closed' },
+      ]);
+    });
+  });
+
   it('does not notify for a message that has been read', async () => {
     const { services } = await launchHeadlessApp({
       view: { messages: [buildInboxMessage({ read_at: TIMESTAMP })] },
@@ -55,18 +93,27 @@ describe('data limits', () => {
     ['use below the limit', 0, [{ home_mb: 999 }]],
     ['growing use above the limit', 1, [{ home_mb: 1000 }, { home_mb: 1200 }]],
     [
-      'a limit reached twice in one period',
+      'a limit that was raised',
+      0,
+      [{ home_mb: 1000 }, { home_mb: 1000, home_limit_mb: 2000 }],
+    ],
+    [
+      'a raised limit that is reached again',
       1,
-      [{ home_mb: 1000 }, { home_mb: 10 }, { home_mb: 1000 }],
+      [
+        { home_mb: 1000 },
+        { home_mb: 1000, home_limit_mb: 2000 },
+        { home_mb: 2000, home_limit_mb: 2000 },
+      ],
     ],
     ['both limits', 2, [{ home_mb: 1000, roaming_mb: 100 }]],
     [
-      'two periods',
-      2,
-      [{ home_mb: 1000 }, { home_mb: 1000, period_start: '2026-04-01' }],
+      'a new period',
+      0,
+      [{ home_mb: 1000 }, { home_mb: 0, period_start: '2026-04-01' }],
     ],
   ])(
-    'for %s, shows %i notifications',
+    'for %s, leaves %i notifications',
     async (_description, expectedCount, usageSequence) => {
       const app = await launchHeadlessApp();
 

@@ -104,6 +104,38 @@ describe('on an enrolled tablet', () => {
     });
   });
 
+  it('resumes the enrollment when its member signs in with a code', async () => {
+    const app = await launchAndSignOut();
+
+    await app.signIn(app.server.state.addCode().code);
+
+    expect(app.getSession()).toMatchObject({
+      status: 'signed_in',
+      isEnrolled: true,
+    });
+  });
+
+  it('leads to consent when the tablet was retired and its member has a code', async () => {
+    const app = await launchAndSignOut();
+    app.server.state.closeEnrollments();
+
+    await app.signIn(app.server.state.addCode().code);
+
+    expect(app.getSession().status).toBe('awaiting_consent');
+  });
+
+  it("validates another member's code with the serial, for the policies that the tablet keeps", async () => {
+    const app = await launchAndSignOut();
+    const { code } = app.server.state.addCode();
+
+    await app.signIn(code, app.server.state.addMember());
+
+    expect(app.server.getLastBody('POST /enrollment-codes/validate')).toEqual({
+      code,
+      serial: app.services.inventoryCollector.identifiers.platformId,
+    });
+  });
+
   it('asks another member for a code', async () => {
     const app = await launchAndSignOut();
 

@@ -37,6 +37,7 @@ export const buildAccount = defineBuilder<Account>(() => ({
   email: `member${idCount}@example.com`,
   display_name: 'Dana Okafor',
   role: 'employee',
+  enrollment_id: null,
   organisation: { id: ORG_ID, name: 'Example Logistics', time_zone: 'UTC' },
 }));
 
@@ -77,6 +78,8 @@ export const buildPayload = defineBuilder<Payload>(() => ({
   file_name: 'wifi.mobileconfig',
   sha256: '0'.repeat(64),
   expires_at: null,
+  is_intermediate_ca: false,
+  prompts: [],
 }));
 
 export const buildActionItem = defineBuilder<ActionItem>(() => ({

@@ -32,10 +32,14 @@ export async function createTablet({
       serverUrl: server.url,
       enrollmentId: enrollment?.id ?? null,
       login: {
-        tokens,
+        tokens: {
+          ...tokens,
+          expiresAtMs: Date.now() + tokens.expires_in * 1000,
+        },
         account: accountSchema.parse(member),
         pendingEnrollment: null,
       },
+      pendingSignOuts: [],
     });
   }
   return { server, services, member };

@@ -1,9 +1,6 @@
+import { createSessionRuntime } from '../../src/app/sessionRuntime';
 import { connectQueryManagers } from '../../src/queries/connectQueryManagers';
-import { createQueryClient } from '../../src/queries/createQueryClient';
-import { createSessionActions } from '../../src/session/sessionActions';
 import { getConnection } from '../../src/session/SessionState';
-import { createSessionStore } from '../../src/session/sessionStore';
-import { getErrorMessage } from '../../src/utils/getErrorMessage';
 import {
   getOrCreateTablet,
   type Tablet,
@@ -24,16 +21,13 @@ export async function launchHeadlessApp(source: Tablet | TabletOptions = {}) {
   terminateApp();
   const { server, services, member } = await getOrCreateTablet(source);
   const toasts: { message: string; onRetry?: () => void }[] = [];
-  const showError = (error: unknown, onRetry?: () => void) =>
-    toasts.push({ message: getErrorMessage(error), onRetry });
-  const queryClient = createQueryClient(showError);
-  const store = createSessionStore({
-    services,
-    queryClient,
-    showError,
-    onSessionEnded: jest.fn(),
+  const { store, actions, queryClient, lastToast } =
+    createSessionRuntime(services);
+  lastToast.subscribe(({ message, tone, onRetry }) => {
+    if (tone === 'error') {
+      toasts.push({ message, onRetry });
+    }
   });
-  const actions = createSessionActions(store, services);
 
   function getAgent() {
     const { agent } = getConnection(store.getState());

@@ -3,11 +3,11 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { ToastHost } from '../../src/components/overlays/ToastHost';
-import { renderWithErrorBoundary } from '../../src/components/screen/ScreenErrorBoundary';
+import { renderScreenLayout } from '../../src/components/screen/screenLayout';
 import { AppearanceProvider } from '../../src/context/AppearanceContext';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { useSession } from '../../src/context/SessionContext';
-import { SessionProvider } from '../../src/context/SessionProvider';
+import { SessionProvider } from '../../src/app/SessionProvider';
 import { ToastProvider } from '../../src/context/ToastContext';
 import type { Tablet, TabletOptions } from './createTablet';
 import { renderOnTablet } from './renderOnTablet';
@@ -24,16 +24,16 @@ export function renderComponent(
   element: ReactNode,
   source: Tablet | TabletOptions = { session: 'signed_out' },
 ) {
-  return renderOnTablet(source, services => (
+  return renderOnTablet(source, (services, runtime) => (
     <ServicesContext value={services}>
       <AppearanceProvider>
         <ToastProvider>
-          <SessionProvider>
+          <SessionProvider runtime={runtime}>
             <LoadedSession>
               <NavigationContainer initialState={INITIAL_STATE}>
                 <Stack.Navigator
                   screenOptions={{ headerShown: false }}
-                  screenLayout={renderWithErrorBoundary}
+                  screenLayout={renderScreenLayout}
                 >
                   <Stack.Screen name="Previous">
                     {() => <Text>Previous screen</Text>}

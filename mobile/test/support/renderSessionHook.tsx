@@ -1,6 +1,6 @@
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { useSession } from '../../src/context/SessionContext';
-import { SessionProvider } from '../../src/context/SessionProvider';
+import { SessionProvider } from '../../src/app/SessionProvider';
 import {
   ToastProvider,
   useHostedToast,
@@ -31,10 +31,10 @@ export async function renderSessionHook<Result>(
     return null;
   }
 
-  const app = await renderOnTablet(source, services => (
+  const app = await renderOnTablet(source, (services, runtime) => (
     <ServicesContext value={services}>
       <ToastProvider>
-        <SessionProvider>
+        <SessionProvider runtime={runtime}>
           <LoadedHookProbe />
         </SessionProvider>
         <ToastProbe />

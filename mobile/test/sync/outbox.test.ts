@@ -201,5 +201,8 @@ it('evicts only the oldest location sample beyond 2,000', async () => {
 
   await outbox.addEntry(locations[2000]);
 
-  expect(outbox.getState()).toEqual([confirmation, ...locations.slice(1)]);
+  expect(outbox.getState().entries).toEqual([
+    confirmation,
+    ...locations.slice(1),
+  ]);
 });

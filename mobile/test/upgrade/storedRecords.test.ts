@@ -76,6 +76,12 @@ describe('an enrolled tablet, offline after the update', () => {
     );
   });
 
+  it('keeps the identifier that it enrolled with', async () => {
+    const { services } = await launchOffline();
+
+    expect(services.inventoryCollector.isPlatformIdStored).toBe(true);
+  });
+
   it('keeps reporting location', async () => {
     const app = await launchOffline();
 
@@ -93,6 +99,12 @@ describe('an enrolled tablet, online after the update', () => {
       acked_command_ids: [commandEntry.commandId],
       locations: [locationEntry.sample],
     });
+  });
+
+  it('fetches the whole view, for the fields that 1.0.0 dropped', async () => {
+    const { server } = await launchOnline();
+
+    expect(server.getRequests('POST /checkin')[0].body.sync_version).toBeNull();
   });
 
   it('sends its queued confirmation', async () => {
@@ -115,6 +127,15 @@ describe('an enrolled tablet, online after the update', () => {
 
   it('checks in with a 1.0.0 server', async () => {
     const app = await launchOnline();
+    app.server.setResponse('POST /checkin', {
+      ...view,
+      server_time: app.server.state.getTimestamp(),
+      sync_version: 7,
+      is_unchanged: false,
+      commands: [],
+    });
+
+    await app.checkIn();
 
     expect(app.getAgent().schedulerStatus.getState().errorMessage).toBeNull();
   });

@@ -4,9 +4,10 @@ import {
   isTransitionAllowed,
   PENDING_ACTION_STATES,
   type ActionItem,
-  type CheckinResponse,
   type Compliance,
+  type InboxMessage,
 } from '@tabard/contract';
+import type { CheckinResult } from '../../../src/api/checkin';
 import {
   buildErrorResponse,
   NOT_FOUND,
@@ -25,11 +26,20 @@ function computeCompliance(items: ActionItem[]): Compliance {
     : 'compliant';
 }
 
+/** The cursor is the id of the newest message that the tablet has. */
+function listNewerMessages(
+  messages: InboxMessage[],
+  cursor: string | null | undefined,
+): InboxMessage[] {
+  const cursorIndex = messages.findIndex(({ id }) => id === cursor);
+  return cursorIndex === -1 ? messages : messages.slice(0, cursorIndex);
+}
+
 export function createAgentRoutes(state: StandInState): Routes {
   let syncVersion = 0;
   let versionedViewJson = '';
 
-  function checkIn({ body }: StandInRequest): CheckinResponse {
+  function checkIn({ body }: StandInRequest): CheckinResult {
     const request = checkinRequestSchema.parse(body);
     const finishedIds = [
       ...request.acked_command_ids,
@@ -48,6 +58,7 @@ export function createAgentRoutes(state: StandInState): Routes {
     const receipt = {
       server_time: state.getTimestamp(),
       sync_version: syncVersion,
+      inbox_cursor: state.view.messages[0]?.id ?? 'empty',
     };
     return request.sync_version === syncVersion && state.commands.length === 0
       ? { ...receipt, is_unchanged: true }
@@ -56,6 +67,10 @@ export function createAgentRoutes(state: StandInState): Routes {
           is_unchanged: false,
           commands: state.commands,
           ...state.view,
+          messages: listNewerMessages(
+            state.view.messages,
+            (body as { inbox_cursor?: string }).inbox_cursor,
+          ),
         };
   }
 
@@ -81,7 +96,11 @@ export function createAgentRoutes(state: StandInState): Routes {
     item.state = update.state;
     item.failure_reason = update.failure_reason ?? null;
     item.confirmed_by = update.confirmed_by ?? null;
-    state.view.device.compliance = computeCompliance(state.view.action_items);
+    const { device, action_items: items } = state.view;
+    device.compliance = computeCompliance(items);
+    device.compliance_details = device.compliance_details.filter(
+      reason => reason.action_item_id !== itemId || item.state !== 'installed',
+    );
     return item;
   }
 

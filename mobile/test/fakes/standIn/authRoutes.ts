@@ -67,7 +67,13 @@ export function createAuthRoutes(state: StandInState): Routes {
     'POST /auth/logout': request => {
       getSession(request).isRevoked = true;
     },
-    'GET /me': request => accountSchema.parse(getSession(request).member),
+    'GET /me': request => {
+      const { member, enrollment } = getSession(request);
+      return accountSchema.parse({
+        ...member,
+        enrollment_id: enrollment?.id ?? null,
+      });
+    },
     'PUT /me/password': () => undefined,
     'POST /enrollment-codes/validate': request => ({
       organisation_name: getSession(request).member.organisation.name,

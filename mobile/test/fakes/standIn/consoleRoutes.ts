@@ -12,7 +12,11 @@ const LIST_PATHS = [
   '/certificates',
   '/enrollment-codes',
   '/messages',
+  '/messages/:id/recipients',
   '/members',
+  '/groups',
+  '/assets',
+  '/audit-events',
 ];
 
 /** An empty organisation. A test sets the routes that it needs. */

@@ -1,5 +1,8 @@
 import { listPolicies } from '../../src/api/policies';
-import { useSession } from '../../src/context/SessionContext';
+import {
+  useSession,
+  useSessionActions,
+} from '../../src/context/SessionContext';
 import { buildErrorResponse, NOT_FOUND } from '../fakes/standIn/http';
 import { actAndFlush } from '../support/actAndFlush';
 import { renderSessionHook } from '../support/renderSessionHook';
@@ -51,6 +54,72 @@ describe('while signed in', () => {
     );
 
     expect(app.getResult().isAdmin).toBe(false);
+  });
+});
+
+describe('after a sign-out', () => {
+  async function signOut({ isOnline = true, fault } = {}) {
+    const app = await renderSessionHook(useSessionActions);
+    await actAndFlush(() => app.services.networkMonitor.setOnline(isOnline));
+    if (fault) {
+      app.server.setFault('POST /auth/logout', fault, 1);
+    }
+    await actAndFlush(app.getResult().signOut);
+    await actAndFlush();
+    return { ...app, serverSession: app.server.state.sessions[0] };
+  }
+
+  it('revokes the tokens', async () => {
+    const { serverSession } = await signOut();
+
+    expect(serverSession.isRevoked).toBe(true);
+  });
+
+  it('revokes the tokens on reconnect', async () => {
+    const { services, serverSession } = await signOut({ isOnline: false });
+
+    await actAndFlush(() => services.networkMonitor.setOnline(true));
+
+    expect(serverSession.isRevoked).toBe(true);
+  });
+
+  it('revokes tokens that expired meanwhile at the next launch', async () => {
+    const app = await signOut({ fault: 500 });
+    app.server.state.expireAccessTokens();
+
+    await app.restartApp();
+
+    expect(app.serverSession.isRevoked).toBe(true);
+  });
+
+  it('revokes the tokens after another sign-in', async () => {
+    const { server, member, getResult, serverSession } = await signOut({
+      fault: 500,
+    });
+
+    await actAndFlush(() =>
+      getResult().signIn({ ...member, serverUrl: server.url, code: null }),
+    );
+    await actAndFlush();
+
+    expect(serverSession.isRevoked).toBe(true);
+  });
+
+  it('deletes the tokens once the server has refused them', async () => {
+    const { services } = await signOut({ fault: 'lost_response' });
+
+    await returnToApp();
+
+    expect(services.secureStore.secret).not.toMatch(/access-|refresh-/);
+  });
+
+  it('clears a tablet that is retired while Sign-in stays open', async () => {
+    const { server, services } = await signOut();
+    server.state.closeEnrollments();
+
+    await actAndFlush(() => jest.advanceTimersByTimeAsync(15 * 60_000));
+
+    expect(services.secureStore.secret).toBeNull();
   });
 });
 

@@ -43,6 +43,17 @@ it.each(['admin', 'enrolled_admin'])(
   },
 );
 
+it('removes the notification of an alert that has been read', async () => {
+  const { server, services } = await renderWithAlerts([]);
+  server.state.alerts = [buildAlert()];
+  await advanceToNextPoll();
+  server.state.alerts[0].read_at = server.state.getTimestamp();
+
+  await advanceToNextPoll();
+
+  expect(services.notifier.shownNotifications).toEqual([]);
+});
+
 it('shows one notification for six new alerts', async () => {
   const { server, services } = await renderWithAlerts([]);
   server.state.alerts = Array.from({ length: 6 }, () => buildAlert());

@@ -1,0 +1,165 @@
+import {
+  FAILURE_REASON_LABELS,
+  getEffectiveSettings,
+  isTransitionAllowed,
+  LOCATION_DENIED_LABEL,
+  type ActionItem,
+  type ActionStateUpdate,
+  type Compliance,
+  type ComplianceReason,
+  type Device,
+  type DeviceView,
+  type LocationPermission,
+} from '@tabard/contract';
+import type { StandaloneEntry } from './outbox';
+
+// These predict the view that the server returns once it has a change. The next check-in replaces the prediction.
+
+type PredictedReason = Omit<ComplianceReason, 'started_at'>;
+
+const LOCATION_REASONS: Record<LocationPermission, PredictedReason | null> = {
+  granted: null,
+  undetermined: {
+    code: 'action_pending',
+    message: 'Location is not turned on yet',
+    remediation: 'Turn it on from Home.',
+    action_item_id: null,
+  },
+  denied: {
+    code: 'location_permission_denied',
+    message: LOCATION_DENIED_LABEL,
+    remediation: "Allow location access for Tabard in the tablet's settings.",
+    action_item_id: null,
+  },
+};
+
+/** A denied or an unanswered location request. */
+export function isLocationReason(reason: ComplianceReason): boolean {
+  return (
+    reason.code === 'location_permission_denied' ||
+    (reason.code === 'action_pending' && reason.action_item_id === null)
+  );
+}
+
+function predictItemReason(item: ActionItem): PredictedReason | null {
+  const { id, state, payload, failure_reason } = item;
+  if (state === 'installed') {
+    return null;
+  }
+  return state === 'failed'
+    ? {
+        code: 'payload_failed',
+        message: `${payload.name} failed: ${FAILURE_REASON_LABELS[failure_reason ?? 'install_failed']}`,
+        remediation: 'Install it again from Actions.',
+        action_item_id: id,
+      }
+    : {
+        code: 'action_pending',
+        message: `${payload.name} is not installed yet`,
+        remediation: 'Install it from Actions.',
+        action_item_id: id,
+      };
+}
+
+function predictCompliance(reasons: ComplianceReason[]): Compliance {
+  if (reasons.some(({ code }) => code !== 'action_pending')) {
+    return 'noncompliant';
+  }
+  return reasons.length > 0 ? 'pending' : 'compliant';
+}
+
+function replaceReason(
+  device: Device,
+  isOutdated: (reason: ComplianceReason) => boolean,
+  newReason: PredictedReason | null,
+): Device {
+  const reasons = device.compliance_details.filter(
+    reason => !isOutdated(reason),
+  );
+  if (newReason) {
+    reasons.push({ ...newReason, started_at: device.last_checkin });
+  }
+  return {
+    ...device,
+    compliance: predictCompliance(reasons),
+    compliance_reasons: reasons.map(({ message }) => message),
+    compliance_details: reasons,
+  };
+}
+
+/** "No passcode is set" lasts until the tablet reports a passcode, whatever happens to its item. */
+function hasMissingPasscodeReason(device: Device, item: ActionItem): boolean {
+  return (
+    item.payload.type === 'passcode' &&
+    device.is_passcode_set === false &&
+    device.compliance_details.some(
+      reason =>
+        reason.code === 'payload_failed' && reason.action_item_id === item.id,
+    )
+  );
+}
+
+function applyStateUpdate(
+  view: DeviceView,
+  itemId: string,
+  update: ActionStateUpdate,
+): DeviceView {
+  const oldItem = view.action_items.find(({ id }) => id === itemId);
+  if (!oldItem || !isTransitionAllowed(oldItem.state, update.state)) {
+    return view;
+  }
+  const newItem: ActionItem = {
+    ...oldItem,
+    state: update.state,
+    failure_reason: update.failure_reason ?? null,
+    confirmed_by: update.confirmed_by ?? null,
+  };
+  return {
+    ...view,
+    action_items: view.action_items.map(item =>
+      item === oldItem ? newItem : item,
+    ),
+    device: hasMissingPasscodeReason(view.device, oldItem)
+      ? view.device
+      : replaceReason(
+          view.device,
+          reason => reason.action_item_id === itemId,
+          predictItemReason(newItem),
+        ),
+  };
+}
+
+export function applyEntry(
+  view: DeviceView,
+  entry: StandaloneEntry,
+): DeviceView {
+  if (entry.type === 'action_state') {
+    return applyStateUpdate(view, entry.itemId, entry.update);
+  }
+  return {
+    ...view,
+    messages: view.messages.map(message =>
+      message.id === entry.messageId && message.read_at === null
+        ? { ...message, read_at: entry.readAt }
+        : message,
+    ),
+  };
+}
+
+export function applyLocationPermission(
+  view: DeviceView,
+  permission: LocationPermission,
+): DeviceView {
+  const { locationIntervalMin } = getEffectiveSettings(view.policies);
+  if (!locationIntervalMin || permission === view.device.location_permission) {
+    return view;
+  }
+  return {
+    ...view,
+    device: replaceReason(
+      { ...view.device, location_permission: permission },
+      isLocationReason,
+      LOCATION_REASONS[permission],
+    ),
+  };
+}
