@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { MemberCard } from '../../components/cards/MemberCard';
+import { MemberCard } from '../../components/rows/MemberCard';
 import { Section } from '../../components/cards/Section';
 import { ListRow } from '../../components/rows/ListRow';
 import { RowGroup } from '../../components/rows/RowGroup';
@@ -9,7 +9,7 @@ import { ScrollContent } from '../../components/screen/ScrollContent';
 import { AppText } from '../../components/text/AppText';
 import { useServices } from '../../context/ServicesContext';
 import { useSignedInSession } from '../../context/SessionContext';
-import type { ScreenProps } from '../../navigation/routes';
+import type { ScreenProps } from '../../routing/routes';
 import { getServerHost } from '../../session/serverUrl';
 import { AppearancePicker } from './AppearancePicker';
 import { ChangePasswordSheet } from './ChangePasswordSheet';

@@ -20,11 +20,14 @@ export function ChangePasswordSheet({
     current_password: '',
     new_password: '',
   });
-  const submitForm = useFormSubmit(form, async change => {
-    await changePassword(api, change);
-    showToast({ message: 'Password changed', tone: 'success' });
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    form,
+    async change => {
+      await changePassword(api, change);
+      showToast({ message: 'Password changed', tone: 'success' });
+    },
+    onClose,
+  );
   return (
     <FormSheet
       form={form}

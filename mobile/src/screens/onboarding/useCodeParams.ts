@@ -5,14 +5,16 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import type { Form } from '../../forms/useSchemaForm';
-import type { CodeParams } from '../../navigation/routes';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import type { CodeParams } from '../../routing/routes';
+import { useAppNavigation } from '../../routing/useAppNavigation';
 import type { ScannerFailure } from '../../services/CodeScanner';
 
-const FAILURE_MESSAGES: Record<ScannerFailure, string> = {
+export const SCANNER_FAILURE_MESSAGES: Record<ScannerFailure, string> = {
   permission_denied:
     'Camera access is off. Type the code, or allow the camera in system settings.',
   no_camera: 'No camera is available. Type the code instead.',
+  not_full_screen:
+    'The camera works only when Tabard fills the screen. Leave Split View, or type the code.',
 };
 
 /** Fills the field `name` with a scanned code, or focuses it and says why the camera failed. */
@@ -28,7 +30,7 @@ export function useCodeParams<Values extends FieldValues, Output>(
 
   useEffect(() => {
     if (params?.scannerFailure) {
-      const message = FAILURE_MESSAGES[params.scannerFailure];
+      const message = SCANNER_FAILURE_MESSAGES[params.scannerFailure];
       setError(name, { message }, { shouldFocus: true });
       // A native input can refuse focus while the scanner still covers it.
       const unsubscribe = navigation.addListener('transitionEnd', () => {

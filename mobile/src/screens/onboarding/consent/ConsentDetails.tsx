@@ -4,14 +4,21 @@ import { Icon } from '../../../components/icons/Icon';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Banner } from '../../../components/status/Banner';
-import { BATTERY_WARNING } from '../../../location/batteryWarning';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { BATTERY_WARNING } from '../../../location/locationReporter';
 import { listCollectedCategories, NEVER_COLLECTED } from './dataCategories';
 
+interface ConsentDetailsProps {
+  isLocationEnabled: boolean;
+  assetTagField: ReactNode;
+}
+
+/** `assetTagField` is placed where it shows without scrolling. */
 export function ConsentDetails({
   isLocationEnabled,
-}: {
-  isLocationEnabled: boolean;
-}): ReactNode {
+  assetTagField,
+}: ConsentDetailsProps): ReactNode {
+  const { isWide } = useWindowLayout();
   return (
     <>
       {/* First on the screen, because Accept leads straight to the permission request. */}
@@ -23,6 +30,7 @@ export function ConsentDetails({
           message={`${BATTERY_WARNING} After you accept, the tablet asks you to allow location.`}
         />
       )}
+      {!isWide && assetTagField}
       <CardColumns
         left={
           <RowGroup title="What is collected">
@@ -50,6 +58,7 @@ export function ConsentDetails({
                 message={`It is off for now, and Tabard asks you first. ${BATTERY_WARNING}`}
               />
             )}
+            {isWide && assetTagField}
           </>
         }
       />

@@ -15,10 +15,11 @@ export function ReplaceCodeSheet({
 }): ReactNode {
   const { startEnrollment } = useSessionActions();
   const form = useSchemaForm(codeFormSchema, { code: '' });
-  const submitForm = useFormSubmit(form, async ({ code }) => {
-    await startEnrollment(code);
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    form,
+    ({ code }) => startEnrollment(code),
+    onClose,
+  );
   return (
     <FormSheet
       form={form}

@@ -17,7 +17,8 @@ const ALWAYS_COLLECTED: DataCategory[] = [
   {
     icon: 'layers-outline',
     title: 'Software',
-    subtitle: 'System and Tabard versions, and whether a passcode is set',
+    subtitle:
+      'System and Tabard versions, security patch date, and whether a passcode is set',
   },
   {
     icon: 'wifi-outline',

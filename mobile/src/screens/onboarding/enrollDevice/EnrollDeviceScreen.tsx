@@ -5,7 +5,7 @@ import { useSessionActions } from '../../../context/SessionContext';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import type { OnboardingScreenProps } from '../../../navigation/routes';
+import type { OnboardingScreenProps } from '../../../routing/routes';
 import { BrandedLayout } from '../BrandedLayout';
 import { codeFormSchema } from '../codeFormSchema';
 import { EnrollmentCodeField } from '../EnrollmentCodeField';

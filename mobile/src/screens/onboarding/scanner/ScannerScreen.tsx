@@ -1,18 +1,16 @@
 import { useState, type ReactNode } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
 import { useServices } from '../../../context/ServicesContext';
 import { useSession } from '../../../context/SessionContext';
-import type { OnboardingScreenProps } from '../../../navigation/routes';
+import type { OnboardingScreenProps } from '../../../routing/routes';
 import type { ScannerFailure } from '../../../services/CodeScanner';
 import { resolveEnrollmentLink } from '../../../session/resolveEnrollmentLink';
-import { darkPalette } from '../../../theme';
-import { ScannerOverlay } from './ScannerOverlay';
+import { ScannerView } from './ScannerView';
 
 export function ScannerScreen({
   navigation,
   route,
 }: OnboardingScreenProps<'Scanner'>): ReactNode {
-  const { CodeScanner, buildConfig, haptics } = useServices();
+  const { buildConfig, haptics } = useServices();
   const session = useSession();
   const [refusal, setRefusal] = useState<string | null>(null);
 
@@ -49,17 +47,13 @@ export function ScannerScreen({
   }
 
   return (
-    <View style={styles.screen}>
-      <StatusBar barStyle="light-content" />
-      <CodeScanner
-        onCodeScanned={handleScannedText}
-        onUnavailable={openManualEntry}
-      />
-      <ScannerOverlay refusal={refusal} onClose={navigation.goBack} />
-    </View>
+    <ScannerView
+      title="Point the camera at the QR code"
+      hint="Your IT administrator has it."
+      refusal={refusal}
+      onCodeScanned={handleScannedText}
+      onUnavailable={openManualEntry}
+      onClose={navigation.goBack}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: darkPalette.canvas },
-});

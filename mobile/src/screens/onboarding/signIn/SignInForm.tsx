@@ -8,7 +8,7 @@ import { SubmitButton } from '../../../forms/SubmitButton';
 import { TextField } from '../../../forms/TextField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import type { CodeParams } from '../../../navigation/routes';
+import type { CodeParams } from '../../../routing/routes';
 import { codeFormSchema } from '../codeFormSchema';
 import { EnrollmentCodeField } from '../EnrollmentCodeField';
 import { useCodeParams } from '../useCodeParams';
@@ -25,12 +25,14 @@ const signInFormSchema = loginRequestSchema
 
 interface SignInFormProps {
   serverUrl: string;
+  initialCode?: string;
   codeParams: CodeParams | undefined;
   onScan: () => void;
 }
 
 export function SignInForm({
   serverUrl,
+  initialCode = '',
   codeParams,
   onScan,
 }: SignInFormProps): ReactNode {
@@ -38,7 +40,7 @@ export function SignInForm({
   const form = useSchemaForm(signInFormSchema, {
     email: '',
     password: '',
-    code: '',
+    code: initialCode,
   });
   useCodeParams(form, 'code', codeParams);
   const submitForm = useFormSubmit(form, values =>

@@ -5,7 +5,7 @@ import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { AppText } from '../../../components/text/AppText';
 import { useSession, useSessionActions } from '../../../context/SessionContext';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import type { OnboardingScreenProps } from '../../../navigation/routes';
+import type { OnboardingScreenProps } from '../../../routing/routes';
 import { BrandedLayout } from '../BrandedLayout';
 import { Introduction } from '../Introduction';
 import { ResetAppButton } from '../ResetAppButton';
@@ -30,9 +30,10 @@ export function SignInScreen({
   }
   const isEnrolled = isReturning && session.isEnrolled;
   const openWelcome = isReturning ? signOut : navigation.goBack;
+  const keptCode = isReturning ? session.enrollmentCode : undefined;
   const { recoveryHint, ...introduction } = describeSignIn(
     session,
-    route.params?.code,
+    route.params?.code ?? keptCode,
   );
 
   return (
@@ -49,6 +50,7 @@ export function SignInScreen({
           <SignInForm
             key={serverUrl}
             serverUrl={serverUrl}
+            initialCode={keptCode}
             codeParams={route.params}
             onScan={() =>
               navigation.navigate('Scanner', { fallbackScreen: route.name })

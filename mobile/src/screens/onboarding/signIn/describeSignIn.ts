@@ -17,10 +17,14 @@ export function describeSignIn(
   session: SessionState,
   code: string | undefined,
 ): SignInDescription {
+  const isEnrolled =
+    session.status === 'sign_in_required' && session.isEnrolled;
   if (code !== undefined) {
     return {
       title: 'Use your work account',
-      description: 'Next you review what is collected.',
+      description: isEnrolled
+        ? 'If this tablet is already yours, it carries on where it left off.'
+        : 'Next you review what is collected.',
       recoveryHint: EMPLOYEE_RECOVERY_HINT,
     };
   }
@@ -31,7 +35,7 @@ export function describeSignIn(
       recoveryHint: ADMIN_RECOVERY_HINT,
     };
   }
-  if (session.isEnrolled) {
+  if (isEnrolled) {
     return {
       title: 'Welcome back',
       description:

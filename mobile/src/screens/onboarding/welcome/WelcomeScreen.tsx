@@ -7,7 +7,7 @@ import { useSession } from '../../../context/SessionContext';
 import { TextField } from '../../../forms/TextField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import type { OnboardingScreenProps } from '../../../navigation/routes';
+import type { OnboardingScreenProps } from '../../../routing/routes';
 import { buildServerUrlSchema } from '../../../session/serverUrl';
 import { BrandedLayout } from '../BrandedLayout';
 import { codeFormSchema } from '../codeFormSchema';

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { IconButtonGroup } from '../../../components/buttons/IconButtonGroup';
 import { Banner } from '../../../components/status/Banner';
+import { useServices } from '../../../context/ServicesContext';
+import type { CodeScannerProps } from '../../../services/CodeScanner';
 import { darkPalette, maxWidths, spacing } from '../../../theme';
 
 const MAX_FRAME_SIZE = 380;
@@ -11,23 +13,32 @@ const FRAME_WINDOW_RATIO = 0.8;
 const FRAME_CORNERS_PATH =
   'M2 20V10a8 8 0 0 1 8-8h10M80 2h10a8 8 0 0 1 8 8v10M98 80v10a8 8 0 0 1-8 8H80M20 98H10a8 8 0 0 1-8-8V80';
 
-interface ScannerOverlayProps {
+interface ScannerViewProps extends CodeScannerProps {
+  title: string;
+  hint: string;
   /** Why the last code was not accepted. */
   refusal: string | null;
   onClose: () => void;
 }
 
-export function ScannerOverlay({
+/** The camera, with a frame and instructions over it. It fills its parent. */
+export function ScannerView({
+  title,
+  hint,
   refusal,
   onClose,
-}: ScannerOverlayProps): ReactNode {
+  ...scannerProps
+}: ScannerViewProps): ReactNode {
+  const { CodeScanner } = useServices();
   const { width, height } = useWindowDimensions();
   const frameSize = Math.min(
     MAX_FRAME_SIZE,
     Math.min(width, height) * FRAME_WINDOW_RATIO,
   );
   return (
-    <>
+    <View style={styles.screen}>
+      <StatusBar barStyle="light-content" />
+      <CodeScanner {...scannerProps} />
       <View style={[StyleSheet.absoluteFill, styles.frame]}>
         <Svg width={frameSize} height={frameSize} viewBox="0 0 100 100">
           <Path
@@ -49,18 +60,19 @@ export function ScannerOverlay({
           <Banner
             tone="neutral"
             icon="qr-code-outline"
-            title="Point the camera at the QR code"
-            message="Your IT administrator has it."
+            title={title}
+            message={hint}
           />
         ) : (
           <Banner tone="danger" title="Try another code" message={refusal} />
         )}
       </SafeAreaView>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: darkPalette.canvas },
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
