@@ -6,6 +6,7 @@ import {
 } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
+import { formatCode } from '../../utils/formatCode';
 import { ListRow } from '../rows/ListRow';
 import { RowMetadata } from '../rows/RowMetadata';
 import { StatusBadge, type StatusBadgeProps } from '../status/StatusBadge';
@@ -37,6 +38,7 @@ interface ActionItemRowProps {
   /** Says who confirmed the installation, in words that address an admin. */
   hasConfirmationSource?: boolean;
   isDisabled?: boolean;
+  isSelected?: boolean;
   onPress?: () => void;
 }
 
@@ -48,9 +50,14 @@ export function ActionItemRow({
 }: ActionItemRowProps): ReactNode {
   const { isWide } = useWindowLayout();
   const isStateTrailing = isWide && !isHalfWidth;
-  const badge = STATE_BADGES[item.state];
+  const badge = STATE_BADGES[item.state] ?? {
+    label: formatCode(item.state),
+    tone: 'neutral',
+  };
   const failureLabel =
-    item.failure_reason && FAILURE_REASON_LABELS[item.failure_reason];
+    item.failure_reason &&
+    (FAILURE_REASON_LABELS[item.failure_reason] ??
+      formatCode(item.failure_reason));
   const state = (
     <RowMetadata>
       <StatusBadge {...badge} />

@@ -11,13 +11,26 @@ import {
   listRequirements,
 } from './policyRequirements';
 
+const SOURCE_LABELS: Record<AssignedPolicy['source'], string> = {
+  device: 'Assigned to this tablet',
+  group: "For this tablet's group",
+  all_devices: 'For all company tablets',
+};
+
+function describeSource({ source, assigned_at }: AssignedPolicy): string {
+  return `${SOURCE_LABELS[source] ?? 'Assigned'} since ${formatDate(assigned_at)}`;
+}
+
 interface AssignedPoliciesProps {
   policies: AssignedPolicy[];
+  /** Says why the device has `policy`. */
+  getSubtitle?: (policy: AssignedPolicy) => string;
   onPolicyPress?: (policyId: string) => void;
 }
 
 export function AssignedPolicies({
   policies,
+  getSubtitle = describeSource,
   onPolicyPress,
 }: AssignedPoliciesProps): ReactNode {
   const effectiveRequirements = listEffectiveRequirements(policies);
@@ -38,7 +51,7 @@ export function AssignedPolicies({
             <ListRow
               icon="shield-checkmark-outline"
               title={policy.name}
-              subtitle={`Assigned ${formatDate(policy.assigned_at)}`}
+              subtitle={getSubtitle(policy)}
               isEmphasized
               onPress={onPolicyPress && (() => onPolicyPress(policy.id))}
             />

@@ -3,17 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { Card } from '../cards/Card';
-import type { IconName } from '../icons/Icon';
 import { ProgressBar } from '../status/ProgressBar';
 import { StatusBadge } from '../status/StatusBadge';
 import { AppText } from '../text/AppText';
-import { formatLimit, summarizeUsage } from './summarizeUsage';
+import { formatLimit, type NetworkUsage } from './summarizeUsage';
 
-interface UsageCardProps {
-  title: string;
-  icon: IconName;
-  usedMb: number | null;
-  limitMb: number | null;
+interface UsageCardProps extends NetworkUsage {
   /** The policy that sets `limitMb`. */
   policyName: string | undefined;
 }
@@ -21,14 +16,14 @@ interface UsageCardProps {
 export function UsageCard({
   title,
   icon,
-  usedMb,
   limitMb,
+  summary,
   policyName,
 }: UsageCardProps): ReactNode {
   const subtitle = [formatLimit(limitMb), policyName]
     .filter(Boolean)
     .join(' · ');
-  if (usedMb === null) {
+  if (summary === null) {
     return (
       <Card title={title} icon={icon} subtitle={subtitle} isStretched>
         <AppText color="muted">No usage data yet</AppText>
@@ -36,10 +31,7 @@ export function UsageCard({
     );
   }
 
-  const { percent, headline, description, badge } = summarizeUsage(
-    usedMb,
-    limitMb,
-  );
+  const { percent, headline, description, badge } = summary;
   const hasWarningMark = limitMb !== 0;
   return (
     <Card title={title} icon={icon} subtitle={subtitle} isStretched>

@@ -1,14 +1,14 @@
-import type { DeviceView } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Screen } from '../../components/screen/Screen';
 import { ScrollContent } from '../../components/screen/ScrollContent';
-import { AgentOfflineNotice } from '../../components/states/AgentOfflineNotice';
 import { FirstCheckinState } from '../../components/states/FirstCheckinState';
 import { useAgentActions, useDeviceView } from '../../hooks/agentHooks';
+import type { AgentView } from '../../sync/agentView';
+import { SyncNotice } from './SyncNotice';
 
 interface AgentScreenProps {
   title: string;
-  children: (view: DeviceView) => ReactNode;
+  children: (view: AgentView) => ReactNode;
 }
 
 /** A scrolling screen of the device's view. Pulling it down checks in. */
@@ -18,7 +18,7 @@ export function AgentScreen({ title, children }: AgentScreenProps): ReactNode {
   return (
     <Screen title={title}>
       <ScrollContent onRefresh={checkIn}>
-        {view && <AgentOfflineNotice />}
+        {view && <SyncNotice />}
         {view ? children(view) : <FirstCheckinState />}
       </ScrollContent>
     </Screen>

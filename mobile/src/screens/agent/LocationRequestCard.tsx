@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/buttons/Button';
 import { Banner } from '../../components/status/Banner';
 import { useAgentActions, useLocationStatus } from '../../hooks/agentHooks';
-import { BATTERY_WARNING } from '../../location/batteryWarning';
+import { BATTERY_WARNING } from '../../location/locationReporter';
 import { ButtonCard } from './ButtonCard';
 
 /** Shown when a policy asks for location after enrollment: the battery warning precedes the system prompt. */

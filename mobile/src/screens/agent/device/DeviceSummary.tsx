@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { useSignedInSession } from '../../../context/SessionContext';
-import { LocationRow } from './LocationRow';
+import { useLocationStatus } from '../../../hooks/agentHooks';
+import { LocationRow } from '../LocationRow';
 
 export function DeviceSummary({ name }: { name: string }): ReactNode {
   const { account } = useSignedInSession();
+  const locationStatus = useLocationStatus();
   return (
     <RowGroup>
       <ListRow
@@ -14,7 +16,7 @@ export function DeviceSummary({ name }: { name: string }): ReactNode {
         subtitle={`Managed by ${account.organisation.name}`}
         isEmphasized
       />
-      <LocationRow />
+      <LocationRow status={locationStatus} />
     </RowGroup>
   );
 }

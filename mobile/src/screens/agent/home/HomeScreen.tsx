@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { CardColumns } from '../../../components/cards/CardColumns';
 import { AgentScreen } from '../AgentScreen';
 import { LocationRequestCard } from '../LocationRequestCard';
-import { CheckinCard } from './CheckinCard';
-import { HomeTiles } from './HomeTiles';
+import { LimitBanners, UrgentBanners } from './AttentionBanners';
+import { DataUseCard } from './DataUseCard';
+import { LatestMessagesCard } from './LatestMessagesCard';
 import { StatusCard } from './StatusCard';
-import { UrgentBanners } from './UrgentBanners';
-import { WorkSetupGroup } from './WorkSetupGroup';
+import { WorkSetupSection } from './WorkSetupSection';
 
 export function HomeScreen(): ReactNode {
   return (
@@ -14,17 +14,14 @@ export function HomeScreen(): ReactNode {
       {view => (
         <>
           <UrgentBanners messages={view.messages} />
+          <LimitBanners usage={view.usage} />
           <LocationRequestCard />
+          <StatusCard view={view} />
           <CardColumns
-            left={<StatusCard device={view.device} items={view.action_items} />}
-            right={
-              <>
-                <CheckinCard />
-                <HomeTiles usage={view.usage} />
-              </>
-            }
+            left={<LatestMessagesCard messages={view.messages} />}
+            right={<DataUseCard usage={view.usage} />}
           />
-          <WorkSetupGroup items={view.action_items} />
+          <WorkSetupSection view={view} />
         </>
       )}
     </AgentScreen>

@@ -1,52 +1,67 @@
-import type { ActionItem, ComplianceReason } from '@tabard/contract';
+import type { ComplianceReason, DevicePlatform } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import {
-  REASON_ICONS,
-  REASON_TONES,
-} from '../../../components/compliance/reasonCodes';
-import { ActionItemRow } from '../../../components/device/ActionItemRow';
+import { describeReasonCode } from '../../../components/compliance/reasonCodes';
 import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
 import { ListRow } from '../../../components/rows/ListRow';
-import { useServices } from '../../../context/ServicesContext';
-import { useAgentActions } from '../../../hooks/agentHooks';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useSettingsLauncher } from '../useSettingsLauncher';
+import { useAgentActions, useLocationStatus } from '../../../hooks/agentHooks';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import type { AgentView } from '../../../sync/agentView';
+import { LocationRow } from '../LocationRow';
+
+const OS_UPDATE_STEPS: Record<DevicePlatform, string> = {
+  ios: 'Open Settings > General > Software Update and install the update. Then open Tabard again.',
+  android:
+    'Open Settings, search for "update" and install the system update. Then open Tabard again.',
+};
 
 interface ReasonRowProps {
   reason: ComplianceReason;
-  /** The item that the reason is about, if any. */
-  item: ActionItem | undefined;
+  view: AgentView;
 }
 
-export function ReasonRow({ reason, item }: ReasonRowProps): ReactNode {
+/** Opens the reason's fix where the app has one. Any other reason is shown in the server's words. */
+export function ReasonRow({ reason, view }: ReasonRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { locationTracker } = useServices();
   const { checkIn } = useAgentActions();
-  const launchSettings = useSettingsLauncher();
+  const locationStatus = useLocationStatus();
+  const { platform } = view.device;
+  const item = view.action_items.find(({ id }) => id === reason.action_item_id);
+  const content = {
+    icon: describeReasonCode(reason.code).icon,
+    iconTone: 'danger',
+    title: reason.message,
+    subtitle: reason.remediation,
+  } as const;
 
-  function startRemediation(): void {
-    if (reason.action_item_id !== null) {
-      navigation.navigate('InstallSteps', {
-        actionItemId: reason.action_item_id,
-      });
-    } else if (reason.code === 'location_permission_denied') {
-      launchSettings(() => locationTracker.openPermissionSettings());
-    } else {
-      void checkIn();
-    }
+  if (item) {
+    return (
+      <ListRow
+        {...content}
+        icon={PAYLOAD_ICONS[item.payload.type]}
+        onPress={() =>
+          navigation.navigate('InstallSteps', { actionItemId: item.id })
+        }
+      />
+    );
   }
+  switch (reason.code) {
+    case 'location_permission_denied':
+      return (
+        <LocationRow
+          status={locationStatus === 'disabled' ? 'disabled' : 'denied'}
+        />
+      );
+    case 'checkin_overdue':
+      return <ListRow {...content} onPress={checkIn} />;
+    case 'os_outdated':
+      return (
+        <ListRow
+          {...content}
 
-  // The item's state includes changes that are still in the outbox, unlike the reason's message.
-  if (item && reason.code === 'action_pending') {
-    return <ActionItemRow item={item} isHalfWidth onPress={startRemediation} />;
+          subtitle={platform ? OS_UPDATE_STEPS[platform] : reason.remediation}
+        />
+      );
+    default:
+      return <ListRow {...content} />;
   }
-  return (
-    <ListRow
-      icon={item ? PAYLOAD_ICONS[item.payload.type] : REASON_ICONS[reason.code]}
-      iconTone={REASON_TONES[reason.code]}
-      title={reason.message}
-      subtitle={reason.remediation}
-      onPress={startRemediation}
-    />
-  );
 }

@@ -1,53 +1,83 @@
-import type { ActionItem, ComplianceReason, Device } from '@tabard/contract';
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../components/rows/Divider';
+import {
+  COMPLIANCE_TONES,
+  ComplianceBadge,
+} from '../../../components/status/ComplianceBadge';
+import { AppText } from '../../../components/text/AppText';
+import { useSignedInSession } from '../../../context/SessionContext';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { getCardStyle, useStyles, type Palette } from '../../../theme';
+import type { AgentView } from '../../../sync/agentView';
+import { getCardStyle, spacing, useStyles, type Palette } from '../../../theme';
+import { describeStatus } from './describeStatus';
 import { ReasonRow } from './ReasonRow';
-import { StatusSummary } from './StatusSummary';
+import { StatusActions } from './StatusActions';
+import { StatusRing } from './StatusRing';
 
-// With more rows, the large summary would make the card taller than the column beside it.
-const MAX_ROWS_BELOW_LARGE_SUMMARY = 2;
-
-interface StatusCardProps {
-  device: Device;
-  items: ActionItem[];
+function getProgress({ device, action_items: items }: AgentView): number {
+  const reasonCount = device.compliance_details.length;
+  const installedCount = items.filter(
+    item => item.state === 'installed',
+  ).length;
+  return reasonCount > 0 ? installedCount / (installedCount + reasonCount) : 1;
 }
 
-/** Keeps the check-in on a phone's first screen. Actions lists the omitted items. */
-function omitLaterPendingReasons(
-  reasons: ComplianceReason[],
-): ComplianceReason[] {
-  const firstPending = reasons.find(({ code }) => code === 'action_pending');
-  return reasons.filter(
-    reason => reason.code !== 'action_pending' || reason === firstPending,
+function StatusSummary({ view }: { view: AgentView }): ReactNode {
+  const styles = useStyles(createStyles);
+  const { account } = useSignedInSession();
+  const { isWide, hasSidebar } = useWindowLayout();
+  const { icon, headline, description } = describeStatus(
+    view,
+    account.organisation.name,
+  );
+  const { compliance } = view.device;
+  const isStacked = isWide && !hasSidebar;
+  const align = isStacked ? 'center' : undefined;
+  return (
+    <View
+      style={[
+        styles.summary,
+        isWide && styles.wideSummary,
+        isStacked && styles.stackedSummary,
+      ]}
+    >
+      <StatusRing
+        icon={icon}
+        tone={COMPLIANCE_TONES[compliance] ?? 'neutral'}
+        size={isWide ? 120 : 76}
+        progress={getProgress(view)}
+      />
+      <View style={isStacked ? styles.stackedTexts : styles.texts}>
+        <ComplianceBadge compliance={compliance} isLarge />
+        <AppText variant={isWide ? 'display' : 'title'} align={align}>
+          {headline}
+        </AppText>
+        <AppText color="muted" align={align}>
+          {description}
+        </AppText>
+      </View>
+    </View>
   );
 }
 
-export function StatusCard({ device, items }: StatusCardProps): ReactNode {
+/** The status, its problems and the next step. It takes the height that the other cards leave. */
+export function StatusCard({ view }: { view: AgentView }): ReactNode {
   const styles = useStyles(createStyles);
-  const { isNarrow, isWide } = useWindowLayout();
-  const reasons = isWide
-    ? device.compliance_details
-    : omitLaterPendingReasons(device.compliance_details);
-  const maxRowCount = isWide ? MAX_ROWS_BELOW_LARGE_SUMMARY : 0;
+  const problems = view.device.compliance_details.filter(
+    ({ code }) => code !== 'action_pending',
+  );
   return (
     <View style={styles.card}>
-      <StatusSummary
-        device={device}
-        installedCount={items.filter(item => item.state === 'installed').length}
-        isCompact={isNarrow || reasons.length > maxRowCount}
-      />
-      {reasons.map(reason => (
-        <Fragment key={reason.action_item_id ?? reason.code}>
+      <StatusSummary view={view} />
+      {problems.map(reason => (
+        <Fragment key={reason.action_item_id ?? reason.message}>
           <Divider />
-          <ReasonRow
-            reason={reason}
-            item={items.find(({ id }) => id === reason.action_item_id)}
-          />
+          <ReasonRow reason={reason} view={view} />
         </Fragment>
       ))}
+      <Divider />
+      <StatusActions items={view.action_items} />
     </View>
   );
 }
@@ -55,5 +85,16 @@ export function StatusCard({ device, items }: StatusCardProps): ReactNode {
 function createStyles(palette: Palette) {
   return StyleSheet.create({
     card: { ...getCardStyle(palette), flexGrow: 1, overflow: 'hidden' },
+    summary: {
+      flexGrow: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.lg,
+      padding: spacing.lg,
+    },
+    wideSummary: { gap: spacing.xl, padding: spacing.xl },
+    stackedSummary: { flexDirection: 'column', justifyContent: 'center' },
+    texts: { flex: 1, gap: spacing.xs },
+    stackedTexts: { alignItems: 'center', gap: spacing.sm },
   });
 }

@@ -4,7 +4,7 @@ import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
 import { useDeviceView } from '../../../hooks/agentHooks';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routing/routes';
 import { MessageReader } from './MessageReader';
 
 export function MessageDetailScreen({

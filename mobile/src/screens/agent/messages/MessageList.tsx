@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { ItemList } from '../../../components/screen/ItemList';
-import { AgentOfflineNotice } from '../../../components/states/AgentOfflineNotice';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
 import { useAgentActions, useDeviceView } from '../../../hooks/agentHooks';
+import { SyncNotice } from '../SyncNotice';
 import { MessageRow } from './MessageRow';
 
 interface MessageListProps {
@@ -30,7 +30,7 @@ export function MessageList({
         />
       )}
       onRefresh={checkIn}
-      header={view && <AgentOfflineNotice />}
+      header={view && <SyncNotice />}
       emptyState={
         view ? (
           <EmptyState

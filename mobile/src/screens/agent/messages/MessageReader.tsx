@@ -7,6 +7,7 @@ import { AppText } from '../../../components/text/AppText';
 import { useSignedInSession } from '../../../context/SessionContext';
 import { useAgentActions } from '../../../hooks/agentHooks';
 import { formatDateTime } from '../../../utils/formatTime';
+import { MessageBody } from './MessageBody';
 
 /** Showing `message` marks it as read. */
 export function MessageReader({
@@ -33,9 +34,7 @@ export function MessageReader({
       <AppText role="heading" variant="title" selectable>
         {message.title}
       </AppText>
-      <AppText variant="row" color="secondary" selectable>
-        {message.body}
-      </AppText>
+      <MessageBody text={message.body} />
     </Card>
   );
 }

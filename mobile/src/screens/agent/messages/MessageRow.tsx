@@ -5,10 +5,17 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { Dot } from '../../../components/status/Dot';
 import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatNumber';
+
+export function formatUnreadCount(unreadCount: number): string {
+  return unreadCount > 0
+    ? formatCount(unreadCount, 'unread message')
+    : 'No unread messages';
+}
 
 interface MessageRowProps {
   message: InboxMessage;
-  isSelected: boolean;
+  isSelected?: boolean;
   onOpen: (messageId: string) => void;
 }
 

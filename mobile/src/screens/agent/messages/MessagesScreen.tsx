@@ -3,7 +3,7 @@ import { Screen } from '../../../components/screen/Screen';
 import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { useDeviceView } from '../../../hooks/agentHooks';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routing/routes';
 import { MessageList } from './MessageList';
 import { ReadingPane } from './ReadingPane';
 

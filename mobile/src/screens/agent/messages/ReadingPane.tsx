@@ -4,8 +4,8 @@ import { Card } from '../../../components/cards/Card';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useAgentCounts } from '../../../hooks/useAgentCounts';
-import { formatCount } from '../../../utils/formatNumber';
 import { MessageReader } from './MessageReader';
+import { formatUnreadCount } from './MessageRow';
 
 export function ReadingPane({
   message,
@@ -22,11 +22,7 @@ export function ReadingPane({
         <Card isStretched>
           <EmptyState
             icon="mail-outline"
-            title={
-              unreadMessageCount > 0
-                ? formatCount(unreadMessageCount, 'unread message')
-                : 'No unread messages'
-            }
+            title={formatUnreadCount(unreadMessageCount)}
             description="Tap a message to read it here."
           />
         </Card>

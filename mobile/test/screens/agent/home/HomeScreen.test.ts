@@ -7,16 +7,19 @@ import {
   buildComplianceReason,
   buildDevice,
   buildInboxMessage,
+  buildPayload,
   buildUsage,
 } from '../../../support/builders';
+import { createTablet } from '../../../support/createTablet';
 import { MINUTE_MS } from '../../../support/durations';
 import { createTabletWithItem, ITEM_NAME } from '../../../support/installSteps';
 import {
-  LANDSCAPE_TABLET_WINDOW,
   PHONE_WINDOW,
   pressButton,
   resizeWindow,
 } from '../../../support/interactions';
+import { launchHeadlessApp } from '../../../support/launchHeadlessApp';
+import { offerPayload } from '../../../support/payloads';
 import { renderApp } from '../../../support/renderApp';
 
 jest.useFakeTimers();
@@ -51,7 +54,7 @@ it('shows the time since the last check-in', async () => {
 
   await actAndFlush(() => jest.advanceTimersByTime(12 * MINUTE_MS));
 
-  expect(screen.getByText('12 min ago')).toBeOnTheScreen();
+  expect(screen.getByText('Last check-in 12 min ago')).toBeOnTheScreen();
 });
 
 it('counts the items that are not installed', async () => {
@@ -61,43 +64,110 @@ it('counts the items that are not installed', async () => {
 
   await renderApp({ view: { action_items: items } });
 
-  expect(screen.getByLabelText('Pending actions: 2')).toBeOnTheScreen();
+  expect(screen.getByText('2 pending actions')).toBeOnTheScreen();
 });
 
-it.each([
-  { name: 'phone', windowSize: PHONE_WINDOW, expectedRowCount: 1 },
-  { name: 'tablet', windowSize: LANDSCAPE_TABLET_WINDOW, expectedRowCount: 3 },
-])(
-  'lists $expectedRowCount of 3 pending items on a $name',
-  async ({ windowSize, expectedRowCount }) => {
-    const items = Array.from({ length: 3 }, () => buildActionItem());
-    const device = buildDevice({
-      compliance: 'pending',
-      compliance_details: items.map(({ id }) =>
-        buildComplianceReason({ code: 'action_pending', action_item_id: id }),
-      ),
+it('asks for an update for a payload of an unknown type', async () => {
+  const item = buildActionItem({ payload: buildPayload({ type: 'web_clip' }) });
+
+  await renderApp({ view: { action_items: [item] } });
+
+  expect(screen.getByText('Update Tabard to install this')).toBeOnTheScreen();
+});
+
+it('lists the three latest messages', async () => {
+  const messages = ['Note 4', 'Note 3', 'Note 2', 'Note 1'].map(title =>
+    buildInboxMessage({ title }),
+  );
+
+  await renderApp({ view: { messages } });
+
+  const titles = screen.getAllByText(/^Note/).map(text => text.props.children);
+  expect(titles).toEqual(['Note 4', 'Note 3', 'Note 2']);
+});
+
+describe('"Start setup"', () => {
+  it('opens the first item in setup order', async () => {
+    const tablet = await createTablet();
+    offerPayload(tablet.server, 'mail', { type: 'mail' });
+    const { payload } = offerPayload(tablet.server, 'passcode', {
+      type: 'passcode',
     });
-    await resizeWindow(windowSize);
+    await renderApp(tablet);
 
-    await renderApp({ view: { device, action_items: items } });
+    await pressButton('Start setup');
 
-    expect(screen.getAllByText('Not installed')).toHaveLength(expectedRowCount);
-  },
-);
-
-it('shows the data use that is nearer to its limit', async () => {
-  const usage = buildUsage({
-    home_mb: 500,
-    home_limit_mb: 1000,
-    roaming_mb: 90,
-    roaming_limit_mb: 100,
+    expect(tablet.server.getRequests('GET /payloads/:id/file')).toMatchObject([
+      { path: `/payloads/${payload.id}/file` },
+    ]);
   });
 
-  await renderApp({ view: { usage } });
+  it('is absent when everything is installed', async () => {
+    await renderApp({
+      view: { action_items: [buildActionItem({ state: 'installed' })] },
+    });
 
-  expect(
-    screen.getByLabelText('Roaming data · Near limit: 90%'),
-  ).toBeOnTheScreen();
+    expect(screen.queryByText('Start setup')).not.toBeOnTheScreen();
+  });
+});
+
+describe('data use', () => {
+  const renderWithRoamingUse = (usedMb: number) =>
+    renderApp({
+      view: {
+        usage: buildUsage({
+          home_mb: 0,
+          roaming_mb: usedMb,
+          roaming_limit_mb: 100,
+        }),
+      },
+    });
+
+  it.each([
+    [90, 'Roaming data · Near limit'],
+    [100, 'Roaming data · Limit reached'],
+  ])('of %i%% has the banner "%s"', async (usedMb, expectedTitle) => {
+    await renderWithRoamingUse(usedMb);
+
+    expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
+  });
+
+  it('at its limit is not called "all set"', async () => {
+    await renderWithRoamingUse(100);
+
+    expect(screen.queryByText('You are all set')).not.toBeOnTheScreen();
+  });
+});
+
+describe('after the last item is confirmed offline', () => {
+  async function confirmItemOffline() {
+    const item = buildActionItem({ state: 'awaiting_confirmation' });
+    const device = buildDevice({
+      compliance: 'pending',
+      compliance_details: [buildComplianceReason({ action_item_id: item.id })],
+    });
+    const firstRun = await launchHeadlessApp({
+      view: { device, action_items: [item] },
+    });
+    firstRun.services.networkMonitor.setOnline(false);
+    await firstRun
+      .getAgent()
+      .actions.setActionState(item.id, { state: 'installed' });
+    await renderApp(firstRun);
+  }
+
+  it('shows a status that agrees with the count', async () => {
+    await confirmItemOffline();
+
+    expect(screen.getByText('Compliant')).toBeOnTheScreen();
+    expect(screen.getByText('No pending actions')).toBeOnTheScreen();
+  });
+
+  it('marks the change as waiting to send', async () => {
+    await confirmItemOffline();
+
+    expect(screen.getByText(/waiting to send/)).toBeOnTheScreen();
+  });
 });
 
 describe('a reason', () => {
@@ -125,7 +195,9 @@ describe('a reason', () => {
 
       await pressButton(rowName);
 
-      expect(item.state).toBe('awaiting_confirmation');
+      expect(tablet.server.getRequests('GET /payloads/:id/file')).toHaveLength(
+        1,
+      );
     },
   );
 
@@ -135,9 +207,38 @@ describe('a reason', () => {
     });
     const { services } = await renderApp({ view: { device } });
 
-    await pressButton(/Open reason/);
+    await pressButton(/permission denied/);
 
     expect(services.locationTracker.settingsOpenCount).toBe(1);
+  });
+
+  it.each([
+    ['ios', /General > Software Update/],
+    ['android', /install the system update/],
+  ] as const)(
+    'about an outdated OS says how to update on %s',
+    async (platform, expectedText) => {
+      const device = {
+        ...buildDeviceWithReason({ code: 'os_outdated' }),
+        platform,
+      };
+
+      await renderApp({ view: { device } });
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  it("with an unknown code is shown in the server's words", async () => {
+    const device = buildDeviceWithReason({
+      code: 'storage_unencrypted',
+      remediation: 'Encrypt the tablet.',
+    });
+
+    await renderApp({ view: { device } });
+
+    expect(screen.getByText('Open reason')).toBeOnTheScreen();
+    expect(screen.getByText('Encrypt the tablet.')).toBeOnTheScreen();
   });
 
   it('about an overdue check-in checks in', async () => {
@@ -154,6 +255,10 @@ describe('a reason', () => {
 describe('a policy that turns on location after enrollment', () => {
   async function assignLocationPolicy() {
     const { server, services } = await renderApp();
+    server.state.view.device = buildDevice({
+      compliance: 'pending',
+      compliance_details: [buildComplianceReason({ code: 'action_pending' })],
+    });
     server.state.view.policies = [
       buildAssignedPolicy({ location_interval_min: 15 }),
     ];
@@ -166,6 +271,12 @@ describe('a policy that turns on location after enrollment', () => {
 
     expect(screen.getByText(/drain the battery/)).toBeOnTheScreen();
     expect(locationTracker.permissionRequestCount).toBe(0);
+  });
+
+  it('names location as the next step', async () => {
+    await assignLocationPolicy();
+
+    expect(screen.getByText('Next: turn on location')).toBeOnTheScreen();
   });
 
   it('requests permission when the user continues', async () => {
@@ -186,8 +297,20 @@ describe('the urgent banner', () => {
 
     await renderApp({ view: { messages } });
 
-    expect(screen.getByText('Gate closed')).toBeOnTheScreen();
-    expect(screen.queryByText('Stocktake')).not.toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: /Urgent message/ }),
+    ).toHaveTextContent(/Gate closed/);
+  });
+
+  it('counts the urgent messages that do not fit', async () => {
+    const messages = Array.from({ length: 4 }, () =>
+      buildInboxMessage({ priority: 'urgent' }),
+    );
+
+    await renderApp({ view: { messages } });
+
+    expect(screen.getAllByText(/^Urgent message/)).toHaveLength(2);
+    expect(screen.getByText('2 more urgent messages')).toBeOnTheScreen();
   });
 
   it('is removed once its message is opened', async () => {
@@ -224,6 +347,15 @@ describe('a failed check-in', () => {
     await pressButton('Check in now');
 
     expect(screen.getByText('Check-in queued')).toBeOnTheScreen();
+    expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
+  });
+
+  it('shows when the data was last synced while the server is down', async () => {
+    const { server, restartApp } = await renderApp();
+    server.setFault('*', 'timeout');
+
+    await restartApp();
+
     expect(screen.getByText(/^Last synced/)).toBeOnTheScreen();
   });
 

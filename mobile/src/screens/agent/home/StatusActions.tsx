@@ -1,0 +1,86 @@
+import type { ActionItem } from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { Banner } from '../../../components/status/Banner';
+import { AppText } from '../../../components/text/AppText';
+import { useAgentActions, useSyncStatus } from '../../../hooks/agentHooks';
+import { useAgentCounts } from '../../../hooks/useAgentCounts';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useNow } from '../../../hooks/useNow';
+import { listOpenItems } from '../../../payloads/setupOrder';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/formatNumber';
+import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
+
+/** The count of pending actions and the last check-in, with the button for each. */
+export function StatusActions({ items }: { items: ActionItem[] }): ReactNode {
+  const navigation = useAppNavigation();
+  const { isSyncing, lastSyncedAt, nextRetryAt } = useSyncStatus();
+  const { checkIn } = useAgentActions();
+  const { openActionCount } = useAgentCounts();
+  const isOnline = useIsOnline();
+  const nowMs = useNow();
+  const [nextItem] = listOpenItems(items);
+  const reconnectHint = isOnline ? '' : ', or as soon as you reconnect';
+  return (
+    <View style={styles.footer}>
+      <View style={styles.line}>
+        <View style={styles.cell}>
+          <AppText variant="button">
+            {openActionCount > 0
+              ? formatCount(openActionCount, 'pending action')
+              : 'No pending actions'}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {lastSyncedAt === null
+              ? 'No check-in yet'
+              : `Last check-in ${formatRelativeTime(lastSyncedAt, nowMs)}`}
+          </AppText>
+        </View>
+        <View style={styles.cell}>
+          <ButtonRow>
+            {nextItem && (
+              <Button
+                label="Start setup"
+                onPress={() =>
+                  navigation.navigate('InstallSteps', {
+                    actionItemId: nextItem.id,
+                  })
+                }
+              />
+            )}
+            <Button
+              label="Check in now"
+              variant={nextItem ? 'secondary' : 'primary'}
+              isLoading={isSyncing}
+              onPress={checkIn}
+            />
+          </ButtonRow>
+        </View>
+      </View>
+      {nextRetryAt !== null && (
+        <Banner
+          tone="warning"
+          icon="time"
+          title="Check-in queued"
+          message={`Next retry in ${formatDuration(nowMs, nextRetryAt)}${reconnectHint}.`}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { gap: spacing.md, padding: spacing.lg },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  // Two cells fit across a tablet, and one across a phone.
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});
