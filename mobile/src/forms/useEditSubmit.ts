@@ -1,3 +1,4 @@
+import type { ExpectedValues } from '@tabard/contract';
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { ApiError } from '../api/ApiError';
@@ -5,14 +6,25 @@ import { useFormSubmit } from './useFormSubmit';
 import type { Form } from './useSchemaForm';
 
 /** The changed fields of a record, and the values that the admin saw in them. */
-export type RecordEdit<Output> = Partial<Output> & {
-  expected_values: Record<string, unknown>;
-};
+type RecordEdit<Output> = Partial<Output> & { expected_values: ExpectedValues };
 
-function pickFields(values: object, fields: string[]): Record<string, unknown> {
+function filterFields(
+  values: object,
+  isKept: (field: string) => boolean,
+): FieldValues {
   return Object.fromEntries(
-    Object.entries(values).filter(([field]) => fields.includes(field)),
+    Object.entries(values).filter(([field]) => isKept(field)),
   );
+}
+
+function explainConflict({ code, message, fieldErrors }: ApiError): ApiError {
+  const entries = Object.entries(fieldErrors).map(([field, text]) => [
+    field,
+    `${text} Save again to replace it.`,
+  ]);
+  return new ApiError(code, message, {
+    fieldErrors: Object.fromEntries(entries),
+  });
 }
 
 /**
@@ -29,37 +41,34 @@ export function useEditSubmit<
   onSaved: () => void,
 ): () => Promise<void> {
   // A refetched `record` holds values that the form never showed.
-  const seenValuesRef = useRef<Record<string, unknown>>({ ...record });
-  const changedFields = Object.keys(form.formState.dirtyFields);
+  const seenValuesRef = useRef(record);
+  const { dirtyFields } = form.formState;
 
-  function acknowledgeConflict({
-    code,
-    message,
-    fieldErrors,
-  }: ApiError): ApiError {
-    const explainedErrors: Record<string, string> = {};
-    for (const [field, fieldError] of Object.entries(fieldErrors)) {
-      seenValuesRef.current[field] = undefined;
-      explainedErrors[field] = `${fieldError} Save again to replace it.`;
-    }
-    return new ApiError(code, message, { fieldErrors: explainedErrors });
+  function isChanged(field: string): boolean {
+    return field in dirtyFields;
   }
 
   async function saveChangedFields(output: Output): Promise<void> {
-    if (changedFields.length === 0) {
+    const changes = filterFields(output, isChanged) as Partial<Output>;
+    if (Object.keys(changes).length === 0) {
       return;
     }
     try {
       await saveEdit({
-        ...(pickFields(output, changedFields) as Partial<Output>),
-        expected_values: pickFields(seenValuesRef.current, changedFields),
+        ...changes,
+        expected_values: filterFields(seenValuesRef.current, isChanged),
       });
     } catch (error) {
-      const isConflict =
-        error instanceof ApiError && error.code === 'version_conflict';
-      throw isConflict ? acknowledgeConflict(error) : error;
+      if (error instanceof ApiError && error.code === 'version_conflict') {
+        seenValuesRef.current = filterFields(
+          seenValuesRef.current,
+          field => !(field in error.fieldErrors),
+        );
+        throw explainConflict(error);
+      }
+      throw error;
     }
   }
 
-  return useFormSubmit(form, saveChangedFields, onSaved);
+  return useFormSubmit(form, saveChangedFields, () => onSaved());
 }

@@ -11,6 +11,7 @@ import { DeviceScreen } from '../screens/agent/device/DeviceScreen';
 import { HomeScreen } from '../screens/agent/home/HomeScreen';
 import { MessageDetailScreen } from '../screens/agent/messages/MessageDetailScreen';
 import { MessagesScreen } from '../screens/agent/messages/MessagesScreen';
+import { ActivityScreen } from '../screens/console/activity/ActivityScreen';
 import { AlertsScreen } from '../screens/console/alerts/AlertsScreen';
 import { ComposeScreen } from '../screens/console/compose/ComposeScreen';
 import { DeviceDetailScreen } from '../screens/console/deviceDetail/DeviceDetailScreen';
@@ -48,6 +49,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
         <Stack.Screen name="Compose" component={ComposeScreen} />
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
+        <Stack.Screen name="Activity" component={ActivityScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
     </TabSectionContext>

@@ -1,5 +1,7 @@
 import type { AdminAlert } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { LIVE_INTERVAL_MS } from '../../../../src/queries/useLiveQuery';
+import { actAndFlush } from '../../../support/actAndFlush';
 import { buildAlert, generateId } from '../../../support/builders';
 import { buildCertificate, buildPage } from '../../../support/consoleBuilders';
 import { pressButton } from '../../../support/interactions';
@@ -37,8 +39,14 @@ it('marks and counts only the unread alerts', async () => {
   expect(screen.getByText('1 unread')).toBeOnTheScreen();
 });
 
-it('opens the device of an alert', async () => {
-  const alert = buildAlert({ device_id: generateId() });
+it.each([
+  'limit_reached',
+  'retirement_cancelled',
+  'asset_tag_unlinked',
+  'lost_device_enrollment',
+  'type_of_a_newer_server',
+])('opens the device of a %s alert', async type => {
+  const alert = buildAlert({ type, device_id: generateId() });
   const server = await openAlerts([alert]);
 
   await pressButton(new RegExp(alert.title));
@@ -91,4 +99,15 @@ it('offers a retry when "Mark all read" gets a 500', async () => {
   await pressButton('Retry');
 
   expect(screen.queryByLabelText('Unread')).not.toBeOnTheScreen();
+});
+
+it('lists and counts an alert that arrives while it is open', async () => {
+  const alert = buildAlert();
+  const server = await openAlerts([]);
+  server.state.alerts = [alert];
+
+  await actAndFlush(() => jest.advanceTimersByTime(LIVE_INTERVAL_MS));
+
+  expect(screen.getByText(alert.title)).toBeOnTheScreen();
+  expect(screen.getByText('1 unread')).toBeOnTheScreen();
 });

@@ -1,0 +1,95 @@
+import {
+  AUDIT_ACTION_LABELS,
+  type AuditEvent,
+  type CommandCounts,
+} from '@tabard/contract';
+import { memo, useState, type ReactNode } from 'react';
+import { Chip } from '../../../components/inputs/Chip';
+import { RowMetadata } from '../../../components/rows/RowMetadata';
+import { StatusBadge } from '../../../components/status/StatusBadge';
+import { formatEntryTime } from '../../../components/timeline/formatTimelineTime';
+import { TimelineEntry } from '../../../components/timeline/TimelineEntry';
+import { ValueChange } from '../../../components/timeline/ValueChange';
+import type { Tone } from '../../../theme';
+import { formatCode } from '../../../utils/formatCode';
+import { formatNumber } from '../../../utils/formatNumber';
+import { AUDIT_KINDS } from './auditKinds';
+import { describeChange } from './describeChange';
+
+const COLLAPSED_CHANGE_COUNT = 3;
+
+const COMMAND_STATE_TONES: [keyof CommandCounts, Tone][] = [
+  ['done', 'success'],
+  ['delivered', 'info'],
+  ['queued', 'neutral'],
+  ['failed', 'danger'],
+  ['cancelled', 'warning'],
+];
+
+function CommandCountBadges({ counts }: { counts: CommandCounts }): ReactNode {
+  return (
+    <RowMetadata>
+      {COMMAND_STATE_TONES.filter(([state]) => counts[state] > 0).map(
+        ([state, tone]) => (
+          <StatusBadge
+            key={state}
+            tone={tone}
+            label={`${formatNumber(counts[state])} ${state}`}
+          />
+        ),
+      )}
+    </RowMetadata>
+  );
+}
+
+function EventDetails({
+  event: { changes, command_counts },
+}: {
+  event: AuditEvent;
+}): ReactNode {
+  // A chip that hid one change would take as much room as the change.
+  const [isExpanded, setIsExpanded] = useState(
+    changes.length <= COLLAPSED_CHANGE_COUNT + 1,
+  );
+  const shownChanges = isExpanded
+    ? changes
+    : changes.slice(0, COLLAPSED_CHANGE_COUNT);
+  return (
+    <>
+      {command_counts && <CommandCountBadges counts={command_counts} />}
+      {shownChanges.map((change, index) => (
+        <ValueChange key={index} {...describeChange(change)} hasLabel />
+      ))}
+      {!isExpanded && (
+        <RowMetadata>
+          <Chip
+            label={`Show ${changes.length - shownChanges.length} more`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsExpanded(true)}
+          />
+        </RowMetadata>
+      )}
+    </>
+  );
+}
+
+export const AuditEntry = memo(function AuditEntryView({
+  event,
+}: {
+  event: AuditEvent;
+}): ReactNode {
+  // A newer server can have further kinds and actions.
+  const icon = AUDIT_KINDS[event.kind]?.icon ?? 'create-outline';
+  const actionLabel =
+    AUDIT_ACTION_LABELS[event.action] ?? formatCode(event.action);
+  const hasDetails = event.changes.length > 0 || event.command_counts !== null;
+  return (
+    <TimelineEntry
+      icon={icon}
+      title={`${actionLabel}: ${event.subject.name}`}
+      caption={`${formatEntryTime(event.created_at)} · ${event.actor?.display_name ?? 'Command line'}`}
+    >
+      {hasDetails && <EventDetails event={event} />}
+    </TimelineEntry>
+  );
+});
