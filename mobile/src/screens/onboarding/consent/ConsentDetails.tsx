@@ -4,7 +4,6 @@ import { Icon } from '../../../components/icons/Icon';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Banner } from '../../../components/status/Banner';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { BATTERY_WARNING } from '../../../location/locationReporter';
 import { listCollectedCategories, NEVER_COLLECTED } from './dataCategories';
 
@@ -13,12 +12,10 @@ interface ConsentDetailsProps {
   assetTagField: ReactNode;
 }
 
-/** `assetTagField` is placed where it shows without scrolling. */
 export function ConsentDetails({
   isLocationEnabled,
   assetTagField,
 }: ConsentDetailsProps): ReactNode {
-  const { isWide } = useWindowLayout();
   return (
     <>
       {/* First on the screen, because Accept leads straight to the permission request. */}
@@ -30,7 +27,7 @@ export function ConsentDetails({
           message={`${BATTERY_WARNING} After you accept, the tablet asks you to allow location.`}
         />
       )}
-      {!isWide && assetTagField}
+      {assetTagField}
       <CardColumns
         left={
           <RowGroup title="What is collected">
@@ -58,7 +55,6 @@ export function ConsentDetails({
                 message={`It is off for now, and Tabard asks you first. ${BATTERY_WARNING}`}
               />
             )}
-            {isWide && assetTagField}
           </>
         }
       />

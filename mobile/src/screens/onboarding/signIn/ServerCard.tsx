@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getServerHost } from '../../../session/serverUrl';
+
+const MAX_FONT_SCALE_WITH_ICON = 1.2;
 
 interface ServerCardProps {
   serverUrl: string;
@@ -16,10 +19,12 @@ export function ServerCard({
   onChange,
 }: ServerCardProps): ReactNode {
   const { isNarrow } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
+  const hasIcon = !isNarrow && fontScale <= MAX_FONT_SCALE_WITH_ICON;
   return (
     <RowGroup>
       <ListRow
-        icon={isNarrow ? undefined : 'server-outline'}
+        icon={hasIcon ? 'server-outline' : undefined}
         title={getServerHost(serverUrl)}
         subtitle="Company server"
         trailing={
