@@ -28,7 +28,6 @@ export const sizes = {
 };
 
 export const maxWidths = {
-  dialog: 360,
   form: 420,
   sheet: 560,
   text: 720,

@@ -10,6 +10,7 @@ import {
 } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '../../context/useRequiredContext';
+import { spacing } from '../../theme';
 import { ToastHost } from './ToastHost';
 
 export interface ModalLayerProps {
@@ -56,7 +57,8 @@ export function ModalHost({ children }: PropsWithChildren): ReactNode {
               {layer.children}
             </View>
           ))}
-          <ToastHost />
+          {/* Above a full-height sheet's Close button. */}
+          <ToastHost topOffset={spacing.sm} />
         </Modal>
       )}
     </SetLayersContext>

@@ -23,14 +23,21 @@ import { Icon } from '../icons/Icon';
 import { TONE_ICONS } from '../status/toneIcons';
 import { AppText } from '../text/AppText';
 
-/** Draws the toast below the header, clear of the keyboard. Without a retry it lets touches through. */
-export function ToastHost(): ReactNode {
+interface ToastHostProps {
+  /** From the safe area's top edge. The default clears a screen's header. */
+  topOffset?: number;
+}
+
+/** Draws the toast clear of the keyboard. Without a retry it lets touches through. */
+export function ToastHost({
+  topOffset = sizes.header,
+}: ToastHostProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const toast = useHostedToast();
   return (
     toast && (
-      <View style={[styles.host, { top: insets.top + sizes.header }]}>
+      <View style={[styles.host, { top: insets.top + topOffset }]}>
         <ToastCard key={toast.message} {...toast} />
       </View>
     )
@@ -64,6 +71,7 @@ function ToastCard({ message, tone, onRetry }: Toast): ReactNode {
         role="alert"
         variant="section"
         color="inverse"
+        maxFontSizeMultiplier={1.3}
         style={styles.message}
       >
         {message}

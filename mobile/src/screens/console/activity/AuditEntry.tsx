@@ -4,13 +4,13 @@ import {
   type CommandCounts,
 } from '@tabard/contract';
 import { memo, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../../components/inputs/Chip';
-import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { formatEntryTime } from '../../../components/timeline/formatTimelineTime';
 import { TimelineEntry } from '../../../components/timeline/TimelineEntry';
 import { ValueChange } from '../../../components/timeline/ValueChange';
-import type { Tone } from '../../../theme';
+import { spacing, type Tone } from '../../../theme';
 import { formatCode } from '../../../utils/formatCode';
 import { formatNumber } from '../../../utils/formatNumber';
 import { AUDIT_KINDS } from './auditKinds';
@@ -27,18 +27,14 @@ const COMMAND_STATE_TONES: [keyof CommandCounts, Tone][] = [
 ];
 
 function CommandCountBadges({ counts }: { counts: CommandCounts }): ReactNode {
-  return (
-    <RowMetadata>
-      {COMMAND_STATE_TONES.filter(([state]) => counts[state] > 0).map(
-        ([state, tone]) => (
-          <StatusBadge
-            key={state}
-            tone={tone}
-            label={`${formatNumber(counts[state])} ${state}`}
-          />
-        ),
-      )}
-    </RowMetadata>
+  return COMMAND_STATE_TONES.filter(([state]) => counts[state] > 0).map(
+    ([state, tone]) => (
+      <StatusBadge
+        key={state}
+        tone={tone}
+        label={`${formatNumber(counts[state])} ${state}`}
+      />
+    ),
   );
 }
 
@@ -55,21 +51,19 @@ function EventDetails({
     ? changes
     : changes.slice(0, COLLAPSED_CHANGE_COUNT);
   return (
-    <>
+    <View style={styles.details}>
       {command_counts && <CommandCountBadges counts={command_counts} />}
       {shownChanges.map((change, index) => (
         <ValueChange key={index} {...describeChange(change)} hasLabel />
       ))}
       {!isExpanded && (
-        <RowMetadata>
-          <Chip
-            label={`Show ${changes.length - shownChanges.length} more`}
-            trailingIcon="chevron-down"
-            onPress={() => setIsExpanded(true)}
-          />
-        </RowMetadata>
+        <Chip
+          label={`Show ${changes.length - shownChanges.length} more`}
+          trailingIcon="chevron-down"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
-    </>
+    </View>
   );
 }
 
@@ -92,4 +86,8 @@ export const AuditEntry = memo(function AuditEntryView({
       {hasDetails && <EventDetails event={event} />}
     </TimelineEntry>
   );
+});
+
+const styles = StyleSheet.create({
+  details: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

@@ -51,7 +51,6 @@ export const MemberRow = memo(function MemberRowView({
         isCurrentUser ? `${member.display_name} (you)` : member.display_name
       }
       subtitle={member.email}
-      numberOfLines={1}
       isEmphasized
       columns={isWide ? [accessLabel, deviceCount] : undefined}
       onPress={() => onPress(member)}

@@ -1,1 +1,0 @@
-export { renderScreenLayout as renderWithErrorBoundary } from './screenLayout';
