@@ -28,6 +28,7 @@ export const sizes = {
 };
 
 export const maxWidths = {
+  dialog: 400,
   form: 420,
   sheet: 560,
   text: 720,

@@ -106,7 +106,7 @@ function createStyles(palette: Palette) {
       ...getCardStyle(palette),
       flexShrink: 1,
       width: '100%',
-      maxWidth: maxWidths.form,
+      maxWidth: maxWidths.dialog,
       borderRadius: radii.dialog,
       boxShadow: shadows.overlay,
     },
