@@ -24,7 +24,7 @@ const AGENT_TRANSITIONS: Record<ActionState, readonly ActionState[]> = {
   downloaded: ['pending', 'awaiting_confirmation', 'failed'],
   awaiting_confirmation: ['pending', 'downloaded', 'installed', 'failed'],
   failed: ['pending', 'downloaded', 'awaiting_confirmation'],
-  installed: [],
+  installed: ['pending', 'downloaded', 'awaiting_confirmation'],
   cancelled: [],
 };
 

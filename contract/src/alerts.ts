@@ -10,6 +10,7 @@ export const alertSchema = z.object({
     'unenroll_requested',
     'assigned_user_changed',
     'certificate_expiring',
+    'retirement_cancelled',
   ]),
   title: z.string(),
   body: z.string(),

@@ -37,6 +37,9 @@ export type FailedCommand = z.infer<typeof failedCommandSchema>;
 export const checkinRequestSchema = z.object({
   inventory: inventorySchema,
   sync_version: z.int().nullish(),
+  inbox_cursor: buildLenientSchema(idSchema).describe(
+    'From the previous response. With it, `messages` holds only what the tablet lacks',
+  ),
   acked_command_ids: buildBatchSchema(idSchema),
   failed_commands: buildBatchSchema(failedCommandSchema),
   usage: buildLenientSchema(usageReportSchema),
@@ -63,9 +66,16 @@ const checkinReceiptSchema = z.object({
 });
 
 export const checkinResponseSchema = z.discriminatedUnion('is_unchanged', [
-  checkinReceiptSchema.extend({ is_unchanged: z.literal(true) }),
+  checkinReceiptSchema.extend({
+    is_unchanged: z.literal(true),
+    inbox_cursor: z
+      .string()
+      .optional()
+      .describe("The request's, if it had one"),
+  }),
   checkinReceiptSchema.extend({
     is_unchanged: z.literal(false),
+    inbox_cursor: z.string(),
     commands: z.array(agentCommandSchema),
     ...deviceViewSchema.shape,
   }),

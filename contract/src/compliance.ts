@@ -17,6 +17,7 @@ export const COMPLIANCE_LABELS: Record<Compliance, string> = {
 /** Most severe first. */
 export const reasonCodeSchema = z.enum([
   'payload_failed',
+  'os_outdated',
   'checkin_overdue',
   'location_permission_denied',
   'action_pending',
@@ -32,9 +33,23 @@ export const complianceReasonSchema = z.object({
 });
 export type ComplianceReason = z.infer<typeof complianceReasonSchema>;
 
+/** `superseded`: another reason about the same subject took over, as when a pending item fails. */
+const resolutionSchema = z.enum([
+  'fixed',
+  'not_required',
+  'retired',
+  'superseded',
+]);
+export type ReasonResolution = z.infer<typeof resolutionSchema>;
+
 export const complianceHistoryEntrySchema = complianceReasonSchema.extend({
   id: z.int(),
   resolved_at: timestampSchema.nullable(),
+  resolution: resolutionSchema
+    .nullable()
+    .describe(
+      'How the reason ended. Null while it is open, or where that was not recorded',
+    ),
 });
 export type ComplianceHistoryEntry = z.infer<
   typeof complianceHistoryEntrySchema
@@ -45,6 +60,9 @@ export const warningCodeSchema = z.enum([
   'certificate_expired',
   'storage_low',
   'no_policy_assigned',
+  'limit_reached',
+  'policy_conflict',
+  'payload_unsupported',
 ]);
 export type WarningCode = z.infer<typeof warningCodeSchema>;
 

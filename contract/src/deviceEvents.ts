@@ -8,6 +8,7 @@ export const TRACKED_INVENTORY_FIELDS = [
   'manufacturer',
   'model',
   'os_version',
+  'security_patch_date',
   'app_version',
   'storage_total_mb',
   'memory_total_mb',

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { buildTextSchema, dateSchema, idSchema } from './common';
+import { buildTextSchema, countSchema, dateSchema, idSchema } from './common';
 import {
   complianceSchema,
   reasonCodeSchema,
@@ -58,6 +58,9 @@ export const deviceTargetSchema = z
       )
       .optional(),
     filter: deviceFilterSchema.optional(),
+    expected_device_count: countSchema
+      .optional()
+      .describe('Another number of devices is 409 target_changed'),
     excluded_device_ids: z
       .array(idSchema)
       .max(MAX_TARGET_DEVICE_IDS)

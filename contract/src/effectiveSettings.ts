@@ -1,4 +1,15 @@
-import type { AssignedPolicy } from './policies';
+import type { PolicySettings } from './policies';
+
+type PolicyLimits = Pick<
+  PolicySettings,
+  | 'name'
+  | 'passcode_required'
+  | 'min_passcode_len'
+  | 'home_limit_mb'
+  | 'roaming_limit_mb'
+  | 'period_start_day'
+  | 'location_interval_min'
+>;
 
 interface EffectiveSetting {
   value: number;
@@ -15,8 +26,8 @@ export interface EffectiveSettings {
 }
 
 function listSettingsAscending(
-  policies: readonly AssignedPolicy[],
-  getValue: (policy: AssignedPolicy) => number | null,
+  policies: readonly PolicyLimits[],
+  getValue: (policy: PolicyLimits) => number | null,
 ): EffectiveSetting[] {
   return policies
     .flatMap(policy => {
@@ -28,7 +39,7 @@ function listSettingsAscending(
 
 /** The strictest number wins. `policies` must be in assignment order, oldest first. */
 export function getEffectiveSettings(
-  policies: readonly AssignedPolicy[],
+  policies: readonly PolicyLimits[],
 ): EffectiveSettings {
   const passcodeLengths = listSettingsAscending(policies, policy =>
     policy.passcode_required ? policy.min_passcode_len : null,

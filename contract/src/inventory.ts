@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { buildLenientSchema, buildTextSchema, rawTextSchema } from './common';
+import {
+  buildLenientSchema,
+  buildTextSchema,
+  dateSchema,
+  rawTextSchema,
+} from './common';
 
 export const platformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof platformSchema>;
@@ -19,6 +24,7 @@ export const inventorySchema = z.object({
   manufacturer: textFieldSchema,
   model: textFieldSchema,
   os_version: textFieldSchema,
+  security_patch_date: buildLenientSchema(dateSchema),
   app_version: textFieldSchema,
   storage_total_mb: megabytesFieldSchema,
   storage_free_mb: megabytesFieldSchema,

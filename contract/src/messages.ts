@@ -7,7 +7,9 @@ import {
   timestampSchema,
 } from './common';
 import { deviceTargetSchema } from './deviceFilter';
+import { deviceStatusSchema } from './devices';
 import { memberReferenceSchema } from './members';
+import { pageQuerySchema } from './pagination';
 
 export const MAX_MESSAGE_TITLE_LENGTH = 80;
 export const MAX_MESSAGE_BODY_LENGTH = 2000;
@@ -43,3 +45,20 @@ export const sentMessageSchema = messageSchema.extend({
   read_count: countSchema,
 });
 export type SentMessage = z.infer<typeof sentMessageSchema>;
+
+export const messageRecipientSchema = z.object({
+  device_id: idSchema,
+  name: z.string(),
+  status: deviceStatusSchema,
+  member: memberReferenceSchema.describe(
+    'Who had the device when the message was sent',
+  ),
+  delivered_at: timestampSchema.nullable(),
+  read_at: timestampSchema.nullable(),
+});
+export type MessageRecipient = z.infer<typeof messageRecipientSchema>;
+
+export const recipientListQuerySchema = pageQuerySchema.extend({
+  is_read: z.stringbool('Use true or false').optional(),
+});
+export type RecipientListQuery = z.infer<typeof recipientListQuerySchema>;

@@ -7,7 +7,7 @@ import {
 } from './policyInput';
 
 /** A stored policy. Its secrets are write-only, so only their presence is returned. */
-const policySettingsSchema = policyFieldsSchema.extend({
+export const policySettingsSchema = policyFieldsSchema.extend({
   id: idSchema,
   org_id: idSchema,
   version: z.int(),
@@ -32,12 +32,19 @@ export type PolicySettings = z.infer<typeof policySettingsSchema>;
 
 export const assignedPolicySchema = policySettingsSchema.extend({
   assigned_at: timestampSchema,
+  source: z
+    .enum(['device', 'group', 'all_devices'])
+    .default('device')
+    .describe('Why the device has the policy. The first that applies'),
 });
 export type AssignedPolicy = z.infer<typeof assignedPolicySchema>;
 
 export const policySchema = policySettingsSchema.extend({
   updated_at: timestampSchema,
   device_count: countSchema,
+  queued_device_count: countSchema.describe(
+    'Devices that the latest change has not reached yet',
+  ),
   rollout: z
     .object({
       installed: countSchema,

@@ -1,5 +1,10 @@
 import * as z from 'zod';
-import { buildIntegerSchema, dateSchema, timestampSchema } from './common';
+import {
+  buildIntegerSchema,
+  dateSchema,
+  requestIdSchema,
+  timestampSchema,
+} from './common';
 
 export const BYTES_PER_MEGABYTE = 1_000_000;
 export const USAGE_WARNING_PERCENT = 80;
@@ -11,6 +16,11 @@ export const usageTotalsSchema = z.object({
   roaming_mb: usedMegabytesSchema,
 });
 export type UsageTotals = z.infer<typeof usageTotalsSchema>;
+
+export const usageEntrySchema = usageTotalsSchema.extend({
+  request_id: requestIdSchema,
+});
+export type UsageEntry = z.infer<typeof usageEntrySchema>;
 
 export const usageReportSchema = usageTotalsSchema.extend({
   period_start: dateSchema,

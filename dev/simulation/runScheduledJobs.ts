@@ -1,5 +1,5 @@
 import type { ServerContext } from '@tabard/server/src/context';
-import { SCHEDULED_JOBS } from '@tabard/server/src/jobs/scheduledJobs';
+import { SCHEDULED_JOBS } from '@tabard/server/src/jobList';
 
 export async function runScheduledJobs(context: ServerContext): Promise<void> {
   for (const job of SCHEDULED_JOBS) {

@@ -1,6 +1,7 @@
 import compress from '@fastify/compress';
 import Fastify, { type FastifyBaseLogger } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
+import { registerDownloadRoutes } from './actions/downloadRoutes';
 import { registerActionRoutes } from './actions/routes';
 import { registerAlertRoutes } from './alerts/routes';
 import { registerAuditRoutes } from './audit/routes';
@@ -9,10 +10,10 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerCertificateRoutes } from './certificates/routes';
 import { registerCheckinRoutes } from './checkin/routes';
 import { registerCommandRoutes } from './commands/routes';
-import { registerComplianceRoutes } from './compliance/routes';
 import type { ServerContext } from './context';
-import { registerDeviceRoutes } from './devices/routes';
 import { registerEnrollmentRoutes } from './enrollment/routes';
+import { registerHistoryRoutes } from './fleet/historyRoutes';
+import { registerDeviceRoutes } from './fleet/routes';
 import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
@@ -24,7 +25,6 @@ import { sendError } from './http/sendError';
 import { refuseUnknownKeys } from './http/unknownKeys';
 import { registerMemberRoutes } from './members/routes';
 import { registerMessageRoutes } from './messages/routes';
-import { registerPayloadRoutes } from './payloads/routes';
 import { registerPolicyRoutes } from './policies/routes';
 import { MINUTE_MS } from './time';
 import { registerUsageRoutes } from './usage/routes';
@@ -44,10 +44,10 @@ const ROUTE_MODULES = [
   registerCheckinRoutes,
   registerPolicyRoutes,
   registerCertificateRoutes,
-  registerPayloadRoutes,
+  registerDownloadRoutes,
   registerActionRoutes,
   registerDeviceRoutes,
-  registerComplianceRoutes,
+  registerHistoryRoutes,
   registerCommandRoutes,
   registerMessageRoutes,
   registerUsageRoutes,

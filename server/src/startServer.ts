@@ -1,6 +1,6 @@
 import { createApp, type PluginRegistrar } from './app';
 import type { ServerContext } from './context';
-import { SCHEDULED_JOBS } from './jobs/scheduledJobs';
+import { SCHEDULED_JOBS } from './jobList';
 import { startJobs } from './jobs/startJobs';
 import { OperatorError } from './OperatorError';
 

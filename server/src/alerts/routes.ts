@@ -6,8 +6,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { listAlerts } from './listAlerts';
-import { markAlertRead, markAllAlertsRead } from './markAlertsRead';
+import { listAlerts, markAlertRead, markAllAlertsRead } from './alerts';
 
 export function registerAlertRoutes(
   app: ApiServer,
@@ -37,7 +36,7 @@ export function registerAlertRoutes(
       },
     },
     async (request, reply) => {
-      await markAlertRead(context, request.session.orgId, request.params.id);
+      await markAlertRead(context, request.session, request.params.id);
       reply.status(204);
     },
   );
@@ -52,7 +51,7 @@ export function registerAlertRoutes(
       },
     },
     async (request, reply) => {
-      await markAllAlertsRead(context, request.session.orgId);
+      await markAllAlertsRead(context, request.session);
       reply.status(204);
     },
   );

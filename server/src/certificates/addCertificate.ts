@@ -1,9 +1,9 @@
 import type { Certificate, NewCertificate } from '@tabard/contract';
 import type { ServerContext } from '../context';
+import { getValidity } from '../deviceState/certificateExpiry';
 import { storePayload } from '../payloads/payloadStorage';
 import { renderCertificate } from '../payloads/renderPayloads';
 import { parseCertificate } from './parseCertificate';
-import { getValidity } from './validity';
 
 /** `input.password` only opens a PKCS#12 file to read its certificate. It is not stored. */
 export async function addCertificate(

@@ -2,7 +2,7 @@ import type { Certificate, Page, PageQuery } from '@tabard/contract';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { listPageByName } from '../db/listPage';
-import { getValidity } from './validity';
+import { getValidity } from '../deviceState/certificateExpiry';
 
 export async function listCertificates(
   { db, clock }: ServerContext,

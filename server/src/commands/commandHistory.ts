@@ -6,10 +6,10 @@ import type {
 } from '@tabard/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../db/database';
+import { selectMemberReference } from '../db/expressions';
 import { listPageNewestFirst } from '../db/listPage';
-import { assertDevicesExist } from '../devices/assertDevicesExist';
+import { assertDevicesExist } from '../deviceFilter/deviceTarget';
 import { createNotFoundError } from '../http/ApiError';
-import { selectMemberReference } from '../members/selectMemberReference';
 
 type CommandRow = Command & { sequence_number: number };
 
@@ -30,6 +30,7 @@ function selectCommands(
       'commands.delivered_at',
       'commands.done_at',
       'commands.failure_reason',
+      'commands.cancellation_reason',
       // The stored result of an inventory request is incomplete until the command is done.
       sql<CommandResult | null>`CASE WHEN commands.state = 'done' THEN commands.result END`.as(
         'result',

@@ -6,15 +6,14 @@ import {
   deviceTargetSchema,
   idParamsSchema,
   newCommandSchema,
+  repeatableRequestSchema,
   retirementPreviewSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { cancelCommand } from './cancelCommand';
 import { listCommands } from './commandHistory';
-import { issueCommands } from './issueCommands';
-import { previewRetirement } from './previewRetirement';
-import { resendCommand } from './resendCommand';
+import { cancelCommand, issueCommands, resendCommand } from './issueCommands';
+import { previewRetirement } from './retirement';
 
 export function registerCommandRoutes(
   app: ApiServer,
@@ -43,7 +42,7 @@ export function registerCommandRoutes(
         response: { 200: commandSchema },
       },
     },
-    request => cancelCommand(context, request.session.orgId, request.params.id),
+    request => cancelCommand(context, request.session, request.params.id),
   );
 
   app.post(
@@ -53,10 +52,17 @@ export function registerCommandRoutes(
       schema: {
         summary: 'Send a failed command again, as a new command',
         params: idParamsSchema,
+        body: repeatableRequestSchema,
         response: { 200: commandSchema },
       },
     },
-    request => resendCommand(context, request.session, request.params.id),
+    request =>
+      resendCommand(
+        context,
+        request.session,
+        request.params.id,
+        request.body?.request_id,
+      ),
   );
 
   app.get(

@@ -8,8 +8,9 @@ import type { Insertable } from 'kysely';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction, Tables } from '../db/database';
+import { lockAssignments } from '../deviceState/locks';
 import { createInvalidInputError } from '../http/ApiError';
-import { lockPolicies } from '../policies/assignPolicies';
+import { listPolicyNames } from '../policies/assignments';
 import { getCode } from './listCodes';
 
 /** Omits 0, O, 1, I and L, which are misread as each other. */
@@ -49,7 +50,8 @@ export async function createCode(
   }
   const policyIds = [...new Set(input.policy_ids)];
   const newCode = await context.db.transaction().execute(async transaction => {
-    await lockPolicies(transaction, session.orgId, policyIds);
+    await lockAssignments(transaction, session.orgId, 'shared');
+    await listPolicyNames(transaction, session.orgId, policyIds);
     const code = await insertCode(transaction, {
       org_id: session.orgId,
       expires_at: expiresAt,

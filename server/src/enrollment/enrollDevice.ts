@@ -4,7 +4,7 @@ import { createEnrollmentClosedError } from '../auth/authenticateToken';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
-import { getDevice } from '../devices/getDevice';
+import { getDeviceView } from '../deviceState/deviceView';
 import { openEnrollment, type Enrollment } from './openEnrollment';
 import { assertCodeActive, consumeCode, getEnteredCode } from './redeemCode';
 
@@ -40,10 +40,8 @@ async function bindSession(
     .set({ enrollment_id: enrollment.id })
     .where('id', '=', session.id)
     .execute();
-  return {
-    enrollment_id: enrollment.id,
-    device: await getDevice(transaction, enrollment.device_id),
-  };
+  const { device } = await getDeviceView(transaction, enrollment.device_id);
+  return { enrollment_id: enrollment.id, device };
 }
 
 export async function enrollDevice(
@@ -52,7 +50,7 @@ export async function enrollDevice(
   request: EnrollRequest,
 ): Promise<EnrollResponse> {
   const enteredCode = await getEnteredCode(context, session, request.code);
-  return context.runAgentTransaction(async transaction => {
+  return context.db.transaction().execute(async transaction => {
     const earlierEnrollment =
       request.request_id &&
       (await findEnrollmentByRequestId(

@@ -1,10 +1,10 @@
 import type { EnrollRequest } from '@tabard/contract';
-import { reconcileActionItems } from '../actions/reconcileActionItems';
+import { sql } from 'kysely';
 import type { Session } from '../auth/Session';
-import { recomputeCompliance } from '../compliance/recomputeCompliance';
 import type { DatabaseTransaction } from '../db/database';
-import { recordDeviceEvent } from '../devices/recordDeviceEvents';
-import { assignPolicies } from '../policies/assignPolicies';
+import { recordDeviceEvents } from '../deviceState/deviceEvents';
+import { lockAssignments } from '../deviceState/locks';
+import { reconcileDevices } from '../deviceState/reconcileDevices';
 import { saveEnrolledDevice, type EnrollingMember } from './saveEnrolledDevice';
 
 export interface Enrollment {
@@ -28,32 +28,31 @@ function lockMember(
     .executeTakeFirstOrThrow();
 }
 
-/** Returns the policy ids in the order that the admin chose, without any that was deleted meanwhile. */
-async function lockCodePolicies(
+/** The admin who created `code` counts as having assigned its policies. */
+async function assignCodePolicies(
   transaction: DatabaseTransaction,
+  deviceId: string,
   code: string,
-): Promise<string[]> {
-  const policies = await transaction
-    .selectFrom('enrollment_code_policies')
-    .innerJoin('policies', 'policies.id', 'enrollment_code_policies.policy_id')
-    .select(['id', 'policy_index'])
-    .where('code', '=', code)
-    .orderBy('id')
-    .forShare('policies')
-    .execute();
-  return policies
-    .sort((first, second) => first.policy_index - second.policy_index)
-    .map(policy => policy.id);
+  now: Date,
+): Promise<void> {
+  await sql`
+    INSERT INTO policy_assignments (device_id, policy_id, assigned_at, assigned_by)
+    SELECT ${deviceId}, policy_id, ${now}, created_by
+    FROM enrollment_code_policies JOIN enrollment_codes USING (code)
+    WHERE code = ${code}
+    ORDER BY policy_index
+    ON CONFLICT DO NOTHING
+  `.execute(transaction);
 }
 
 export async function openEnrollment(
   transaction: DatabaseTransaction,
-  { userId }: Session,
+  { orgId, userId }: Session,
   request: EnrollRequest,
   now: Date,
 ): Promise<Enrollment> {
+  await lockAssignments(transaction, orgId, 'shared');
   const member = await lockMember(transaction, userId);
-  const policyIds = await lockCodePolicies(transaction, request.code);
   const deviceId = await saveEnrolledDevice(transaction, member, request, now);
   const enrollment = await transaction
     .insertInto('enrollments')
@@ -66,15 +65,24 @@ export async function openEnrollment(
     })
     .returning(['id', 'device_id'])
     .executeTakeFirstOrThrow();
-  await recordDeviceEvent(
+  await transaction
+    .updateTable('devices')
+    .set({ enrollment_id: enrollment.id })
+    .where('id', '=', deviceId)
+    .execute();
+  await recordDeviceEvents(
     transaction,
-    [deviceId],
-    { type: 'enrolled', subject: member.displayName },
-    userId,
+    [
+      {
+        device_id: deviceId,
+        type: 'enrolled',
+        subject: member.displayName,
+        actor_user_id: userId,
+      },
+    ],
     now,
   );
-  await assignPolicies(transaction, [deviceId], policyIds, userId, now);
-  await reconcileActionItems(transaction, [deviceId], now);
-  await recomputeCompliance(transaction, [deviceId], now);
+  await assignCodePolicies(transaction, deviceId, request.code, now);
+  await reconcileDevices(transaction, [deviceId], now);
   return enrollment;
 }

@@ -1,10 +1,8 @@
 import {
-  buildPageSchema,
-  deviceEnrollmentSchema,
   enrollRequestSchema,
   enrollResponseSchema,
   idParamsSchema,
-  pageQuerySchema,
+  repeatableRequestSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
@@ -12,7 +10,6 @@ import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { assertEnrollmentOpen } from './assertEnrollmentOpen';
 import { registerCodeRoutes } from './codeRoutes';
 import { enrollDevice } from './enrollDevice';
-import { listEnrollments } from './listEnrollments';
 import { declineUnenroll, requestUnenroll } from './unenrollRequests';
 
 export function registerEnrollmentRoutes(
@@ -51,21 +48,6 @@ export function registerEnrollmentRoutes(
     },
   );
 
-  app.get(
-    '/devices/:id/enrollments',
-    {
-      config: { access: 'admin' },
-      schema: {
-        summary: "List a device's enrollments, newest first",
-        params: idParamsSchema,
-        querystring: pageQuerySchema,
-        response: { 200: buildPageSchema(deviceEnrollmentSchema) },
-      },
-    },
-    ({ session, params, query }) =>
-      listEnrollments(context.db, session.orgId, params.id, query),
-  );
-
   app.post(
     '/unenroll-request',
     {
@@ -88,11 +70,17 @@ export function registerEnrollmentRoutes(
       schema: {
         summary: 'Decline an unenroll request and tell the employee',
         params: idParamsSchema,
+        body: repeatableRequestSchema,
         response: NO_CONTENT_RESPONSE,
       },
     },
     async (request, reply) => {
-      await declineUnenroll(context, request.session, request.params.id);
+      await declineUnenroll(
+        context,
+        request.session,
+        request.params.id,
+        request.body?.request_id,
+      );
       reply.status(204);
     },
   );

@@ -1,15 +1,17 @@
 import type { EnrollRequest } from '@tabard/contract';
-import { sql, type Selectable } from 'kysely';
-import { createAlerts } from '../alerts/createAlerts';
+import { sql } from 'kysely';
+import { createAlerts } from '../alerts/alerts';
 import type { Session } from '../auth/Session';
-import { getInventoryColumns } from '../checkin/inventoryColumns';
-import { saveInventory } from '../checkin/saveInventory';
-import type { DatabaseTransaction, Tables } from '../db/database';
-import { recordDeviceEvent } from '../devices/recordDeviceEvents';
-import { closeEnrollments } from './closeEnrollments';
-import { setDeviceStatus } from './setDeviceStatus';
-
-type DeviceRow = Selectable<Tables['devices']>;
+import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
+import type { DatabaseTransaction } from '../db/database';
+import { recordDeviceEvents } from '../deviceState/deviceEvents';
+import type { DeviceRow } from '../deviceState/facts';
+import {
+  getVolatileColumns,
+  saveTrackedInventory,
+} from '../deviceState/inventory';
+import { closeEnrollments, setDeviceStatus } from '../deviceState/lifecycle';
+import { lockDevice } from '../deviceState/locks';
 
 export interface EnrollingMember extends Pick<Session, 'userId' | 'orgId'> {
   displayName: string;
@@ -26,31 +28,39 @@ async function recordAssignedUserChange(
     .select('display_name')
     .where('user_id', '=', device.user_id)
     .executeTakeFirstOrThrow();
-  await recordDeviceEvent(
-    transaction,
-    [device.id],
-    {
-      type: 'field_changed',
-      field: 'assigned_user',
-      old_value: previousName,
-      new_value: member.displayName,
-    },
-    member.userId,
-    now,
-  );
-  await createAlerts(
-    transaction,
-    [
-      {
-        org_id: device.org_id,
-        device_id: device.id,
-        type: 'assigned_user_changed',
-        title: 'Assigned user changed',
-        body: `${member.displayName} enrolled ${device.name}, which was assigned to ${previousName}.`,
-      },
-    ],
-    now,
-  );
+  const event = {
+    device_id: device.id,
+    type: 'field_changed',
+    field: 'assigned_user',
+    old_value: previousName,
+    new_value: member.displayName,
+    actor_user_id: member.userId,
+  } as const;
+  await recordDeviceEvents(transaction, [event], now);
+  const alert = {
+    org_id: device.org_id,
+    device_id: device.id,
+    type: 'assigned_user_changed',
+    title: 'Assigned user changed',
+    body: `${member.displayName} enrolled ${device.name}, which was assigned to ${previousName}.`,
+  } as const;
+  await createAlerts(transaction, [alert], now);
+}
+
+function alertCancelledRetirement(
+  transaction: DatabaseTransaction,
+  device: DeviceRow,
+  member: EnrollingMember,
+  now: Date,
+): Promise<void> {
+  const alert = {
+    org_id: device.org_id,
+    device_id: device.id,
+    type: 'retirement_cancelled',
+    title: 'Retirement cancelled',
+    body: `${member.displayName} enrolled ${device.name} again before it was retired. It is still in use.`,
+  } as const;
+  return createAlerts(transaction, [alert], now);
 }
 
 async function resetDevice(
@@ -59,19 +69,23 @@ async function resetDevice(
   { serial, serial_source, inventory }: EnrollRequest,
   now: Date,
 ): Promise<string> {
-  const device = await transaction
+  const { id, commandTypes } = await transaction
     .selectFrom('devices')
-    .selectAll()
+    .select(['id', OPEN_COMMAND_TYPES.as('commandTypes')])
     .where('org_id', '=', member.orgId)
     .where(sql<boolean>`upper(serial) = upper(${serial})`)
-    .forNoKeyUpdate()
     .executeTakeFirstOrThrow();
-  await closeEnrollments(transaction, [device.id], now);
+  const device = await lockDevice(transaction, member.orgId, id);
+  await closeEnrollments(
+    transaction,
+    [id],
+    'The tablet was enrolled again',
+    now,
+  );
   await setDeviceStatus(
     transaction,
-    [device.id],
+    [{ ...device, actorUserId: member.userId }],
     'enrolled',
-    member.userId,
     now,
   );
   await transaction
@@ -81,16 +95,20 @@ async function resetDevice(
       serial_source,
       location_permission: 'undetermined',
       last_checkin: now,
+      ...(inventory && getVolatileColumns(inventory)),
     })
-    .where('id', '=', device.id)
+    .where('id', '=', id)
     .execute();
   if (inventory) {
-    await saveInventory(transaction, device, inventory, now);
+    await saveTrackedInventory(transaction, [{ device, inventory }], now);
   }
   if (device.user_id !== member.userId) {
     await recordAssignedUserChange(transaction, device, member, now);
   }
-  return device.id;
+  if (commandTypes.includes('retire')) {
+    await alertCancelledRetirement(transaction, device, member, now);
+  }
+  return id;
 }
 
 /** Creates the device, or resets the one that has `request.serial`. Returns its id, with its row locked. */
@@ -100,11 +118,13 @@ export async function saveEnrolledDevice(
   request: EnrollRequest,
   now: Date,
 ): Promise<string> {
+  const { name, ...inventoryColumns } = request.inventory ?? {};
   // ON CONFLICT waits for a concurrent insert of the same serial, so resetDevice then finds that row.
   const newDevice = await transaction
     .insertInto('devices')
     .values({
-      ...(request.inventory && getInventoryColumns(request.inventory)),
+      ...inventoryColumns,
+      reported_name: name,
       org_id: member.orgId,
       user_id: member.userId,
       serial: request.serial,

@@ -1,13 +1,16 @@
-import { createAlerts } from '../alerts/createAlerts';
+import { closeAlerts, createAlerts } from '../alerts/alerts';
+import { runAdminWrite } from '../audit/adminWrite';
 import { getAccount } from '../auth/getAccount';
 import type { AgentSession, Session } from '../auth/Session';
-import { listOpenCommands } from '../commands/deliverCommands';
+import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
 import type { ServerContext } from '../context';
-import { getDevice } from '../devices/getDevice';
-import { lockAgentDevice, lockTargetDevices } from '../devices/lockDevices';
+import { runAgentWrite } from '../deviceState/agentWrite';
+import { setDeviceStatus } from '../deviceState/lifecycle';
+import { lockDevice } from '../deviceState/locks';
+import { reconcileDevices } from '../deviceState/reconcileDevices';
+import { queueReconciliation } from '../deviceState/reconciliationQueue';
 import { ApiError } from '../http/ApiError';
-import { queueMessage } from '../messages/queueMessage';
-import { setDeviceStatus } from './setDeviceStatus';
+import { queueMessage } from '../messages/sendMessage';
 
 const DECLINE_MESSAGE = {
   title: 'Unenroll request declined',
@@ -21,66 +24,72 @@ export async function requestUnenroll(
   session: AgentSession,
 ): Promise<void> {
   const account = await getAccount(context, session);
-  await context.runAgentTransaction(async transaction => {
-    const device = await lockAgentDevice(transaction, session);
-    if (device.status === 'retire_requested') {
-      return;
-    }
-    const now = context.clock.now();
-    await setDeviceStatus(
-      transaction,
-      [device.id],
-      'retire_requested',
-      session.userId,
-      now,
-    );
-    await createAlerts(
-      transaction,
-      [
-        {
-          org_id: session.orgId,
-          device_id: device.id,
-          type: 'unenroll_requested',
-          title: 'Unenroll requested',
-          body: `${account.display_name} asked to unenroll ${device.name}.`,
-        },
-      ],
-      now,
-    );
-  });
+  await runAgentWrite(
+    context,
+    session,
+    async ({ transaction, device, now }) => {
+      if (device.status === 'retire_requested') {
+        return;
+      }
+      await setDeviceStatus(
+        transaction,
+        [{ ...device, actorUserId: session.userId }],
+        'retire_requested',
+        now,
+      );
+      await reconcileDevices(transaction, [device.id], now);
+      const alert = {
+        org_id: session.orgId,
+        device_id: device.id,
+        type: 'unenroll_requested',
+        title: 'Unenroll requested',
+        body: `${account.display_name} asked to unenroll ${device.name}.`,
+      } as const;
+      await createAlerts(transaction, [alert], now);
+    },
+  );
 }
 
 export async function declineUnenroll(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   session: Session,
   deviceId: string,
+  requestId: string | undefined,
 ): Promise<void> {
-  await db.transaction().execute(async transaction => {
-    const now = clock.now();
-    await lockTargetDevices(
-      transaction,
-      session.orgId,
-      { device_ids: [deviceId] },
-      now,
-    );
-    const { status } = await getDevice(transaction, deviceId);
-    if (status !== 'retire_requested') {
-      throw new ApiError('conflict', 'This device has no unenroll request');
-    }
-    const openCommands = await listOpenCommands(transaction, deviceId);
-    if (openCommands.some(command => command.type === 'retire')) {
-      throw new ApiError(
-        'conflict',
-        'This device is being retired. Cancel its retire command first.',
+  await runAdminWrite(
+    context,
+    session,
+    { action: 'device.decline_unenroll', requestId },
+    async write => {
+      const { transaction, now } = write;
+      const device = await lockDevice(transaction, session.orgId, deviceId);
+      if (device.status !== 'retire_requested') {
+        throw new ApiError('conflict', 'This device has no unenroll request');
+      }
+      const { commandTypes } = await transaction
+        .selectFrom('devices')
+        .select(OPEN_COMMAND_TYPES.as('commandTypes'))
+        .where('id', '=', deviceId)
+        .executeTakeFirstOrThrow();
+      if (commandTypes.includes('retire')) {
+        throw new ApiError(
+          'conflict',
+          'This device is being retired. Cancel its retire command first.',
+        );
+      }
+      await setDeviceStatus(
+        transaction,
+        [{ ...device, actorUserId: session.userId }],
+        'enrolled',
+        now,
       );
-    }
-    await setDeviceStatus(
-      transaction,
-      [deviceId],
-      'enrolled',
-      session.userId,
-      now,
-    );
-    await queueMessage(transaction, session, [deviceId], DECLINE_MESSAGE, now);
-  });
+      await queueReconciliation(write, [deviceId]);
+      await queueMessage(write, session.userId, [deviceId], DECLINE_MESSAGE);
+      await closeAlerts(transaction, 'unenroll_requested', [deviceId], now);
+      return {
+        result: null,
+        subject: { type: 'device', id: deviceId, name: device.name },
+      };
+    },
+  );
 }

@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { isConstraintViolation } from '../db/isConstraintViolation';
-import { lockDevices } from '../devices/lockDevices';
+import { lockDevices } from '../deviceState/locks';
 import { assertActiveAdminExists, lockMembership } from '../members/lastAdmin';
 import { OperatorError } from '../OperatorError';
 import {

@@ -1,7 +1,7 @@
+import { runAdminWrite } from '../audit/adminWrite';
+import { getDevicesSubject } from '../audit/describeWrite';
 import type { ServerContext } from '../context';
-import { lockDevices } from '../devices/lockDevices';
-import { listUsagePeriods } from '../usage/listUsagePeriods';
-import { saveUsageSamples } from '../usage/saveUsageSamples';
+import { supplyUsage } from '../usage/supplyUsage';
 import type { ImportRequest } from './ImportRequest';
 import { readUsageRows, type UsageRow } from './readUsageRows';
 
@@ -13,32 +13,32 @@ interface UsageImportResult {
 
 /** Replaces each listed device's totals for its current period, for all rows or none. */
 export async function importUsage(
-  { db, clock }: ServerContext,
+  context: ServerContext,
   { organisation, csvBytes, isDryRun, reportProgress }: ImportRequest,
 ): Promise<UsageImportResult> {
   reportProgress('Checking rows');
-  const rowsByDeviceId = await readUsageRows(db, organisation.id, csvBytes);
+  const rowsByDeviceId = await readUsageRows(
+    context.db,
+    organisation.id,
+    csvBytes,
+  );
   const rows = [...rowsByDeviceId.values()];
   if (isDryRun) {
     return { rows, changedCount: 0 };
   }
 
   reportProgress(`Saving rows: ${rows.length}`);
-  const changedDeviceIds = await db.transaction().execute(async transaction => {
-    const deviceIds = [...rowsByDeviceId.keys()];
-    await lockDevices(transaction, deviceIds);
-    const now = clock.now();
-    const periods = await listUsagePeriods(
-      transaction,
-      deviceIds,
-      organisation.time_zone,
-      now,
-    );
-    const samples = periods.flatMap(period => {
-      const row = rowsByDeviceId.get(period.device_id);
-      return row ? { ...period, ...row } : [];
-    });
-    return saveUsageSamples(transaction, samples, 'import', now);
-  });
-  return { rows, changedCount: changedDeviceIds.length };
+  const actor = { orgId: organisation.id, userId: null };
+  const changedCount = await runAdminWrite(
+    context,
+    actor,
+    { action: 'usage.import' },
+    async write => ({
+      result: await supplyUsage(write, rowsByDeviceId, 'import'),
+      subject: await getDevicesSubject(write.transaction, [
+        ...rowsByDeviceId.keys(),
+      ]),
+    }),
+  );
+  return { rows, changedCount };
 }

@@ -1,16 +1,18 @@
 import {
   buildPageSchema,
   idParamsSchema,
+  messageRecipientSchema,
   newMessageSchema,
   pageQuerySchema,
+  recipientListQuerySchema,
   sentMessageSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { markMessageRead } from './markMessageRead';
+import { markMessageRead } from './inbox';
 import { sendMessage } from './sendMessage';
-import { listSentMessages } from './sentMessages';
+import { listRecipients, listSentMessages } from './sentMessages';
 
 export function registerMessageRoutes(
   app: ApiServer,
@@ -43,6 +45,22 @@ export function registerMessageRoutes(
       reply.status(201);
       return sendMessage(context, request.session, request.body);
     },
+  );
+
+  app.get(
+    '/messages/:id/recipients',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          "List a message's devices by name, with their delivery and read times",
+        params: idParamsSchema,
+        querystring: recipientListQuerySchema,
+        response: { 200: buildPageSchema(messageRecipientSchema) },
+      },
+    },
+    ({ session, params, query }) =>
+      listRecipients(context, session.orgId, params.id, query),
   );
 
   app.post(

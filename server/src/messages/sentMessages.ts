@@ -1,10 +1,17 @@
-import type { Page, PageQuery, SentMessage } from '@tabard/contract';
+import type {
+  MessageRecipient,
+  Page,
+  PageQuery,
+  RecipientListQuery,
+  SentMessage,
+} from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { selectMemberReference } from '../db/expressions';
+import { listPageByName } from '../db/listPage';
 import { createNotFoundError } from '../http/ApiError';
 import { createPage, matchOlderRows } from '../http/pagination';
-import { selectMemberReference } from '../members/selectMemberReference';
 
 type SentMessageRow = SentMessage & { sequence_number: number };
 
@@ -52,4 +59,45 @@ export async function listSentMessages(
     limit + 1,
   );
   return createPage(rows, limit, row => row.sequence_number);
+}
+
+/** By device name. */
+export async function listRecipients(
+  { db }: ServerContext,
+  orgId: string,
+  messageId: string,
+  { is_read: isRead, ...pageQuery }: RecipientListQuery,
+): Promise<Page<MessageRecipient>> {
+  await db
+    .selectFrom('messages')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where('id', '=', messageId)
+    .executeTakeFirstOrThrow(() => createNotFoundError('Message'));
+  let query = db
+    .selectFrom('message_recipients')
+    .innerJoin(
+      db
+        .selectFrom('enrollments')
+        .select(['id as recipient_id', 'device_id', 'user_id'])
+        .as('enrollments'),
+      'recipient_id',
+      'message_recipients.enrollment_id',
+    )
+    .innerJoin('devices', 'devices.id', 'device_id')
+    .select([
+      'id',
+      'device_id',
+      'name',
+      'status',
+      'delivered_at',
+      'read_at',
+      selectMemberReference('enrollments.user_id').as('member'),
+    ])
+    .where('org_id', '=', orgId)
+    .where('message_id', '=', messageId);
+  if (isRead !== undefined) {
+    query = query.where('read_at', isRead ? 'is not' : 'is', null);
+  }
+  return listPageByName(query, pageQuery);
 }

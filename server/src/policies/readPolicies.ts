@@ -2,8 +2,8 @@ import type { Page, PageQuery, Policy } from '@tabard/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Database, Tables } from '../db/database';
 import { listPageByName } from '../db/listPage';
+import { selectPolicySettings } from '../deviceState/deviceView';
 import { createNotFoundError } from '../http/ApiError';
-import { selectPolicySettings } from './policySettings';
 
 type PolicyRow = Omit<Policy, 'device_count'>;
 
@@ -17,11 +17,22 @@ function selectPolicies(
       'pending', count(*) FILTER (WHERE rollout_state = 'pending'),
       'failed', count(*) FILTER (WHERE rollout_state = 'failed')
     )
-    FROM policy_assignments
+    FROM device_policies
     WHERE policy_id = policies.id
   )`;
+  // The queue has no index on policy_id, so one scan counts it for all policies.
+  const queuedDeviceCount = sql<number>`coalesce((
+    SELECT jsonb_object_agg(policy_id, device_count) FROM (
+      SELECT policy_id, count(DISTINCT device_id) AS device_count
+      FROM reconciliation_queue WHERE policy_id IS NOT NULL GROUP BY policy_id
+    ) AS counts
+  ) -> policies.id::text, '0')`;
   return selectPolicySettings(db)
-    .select(['updated_at', rollout.as('rollout')])
+    .select([
+      'updated_at',
+      rollout.as('rollout'),
+      queuedDeviceCount.as('queued_device_count'),
+    ])
     .where('org_id', '=', orgId);
 }
 

@@ -11,7 +11,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { changeAssignments } from './changeAssignments';
+import { changeAssignments } from './assignments';
 import { createPolicy } from './createPolicy';
 import { deletePolicy } from './deletePolicy';
 import { getPolicy, listPolicies } from './readPolicies';
@@ -75,7 +75,7 @@ export function registerPolicyRoutes(
       },
     },
     ({ session, params, body }) =>
-      updatePolicy(context, session.orgId, params.id, body),
+      updatePolicy(context, session, params.id, body),
   );
 
   app.delete(
@@ -89,7 +89,7 @@ export function registerPolicyRoutes(
       },
     },
     async ({ session, params }, reply) => {
-      await deletePolicy(context.db, session.orgId, params.id);
+      await deletePolicy(context, session, params.id);
       reply.status(204);
     },
   );

@@ -1,11 +1,11 @@
 import {
   idParamsSchema,
   usageSchema,
-  usageTotalsSchema,
+  usageEntrySchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { setDeviceUsage } from './setDeviceUsage';
+import { enterUsage } from './supplyUsage';
 
 export function registerUsageRoutes(
   app: ApiServer,
@@ -18,11 +18,11 @@ export function registerUsageRoutes(
       schema: {
         summary: "Enter a device's data use for the current period",
         params: idParamsSchema,
-        body: usageTotalsSchema,
+        body: usageEntrySchema,
         response: { 200: usageSchema },
       },
     },
     request =>
-      setDeviceUsage(context, request.session, request.params.id, request.body),
+      enterUsage(context, request.session, request.params.id, request.body),
   );
 }

@@ -1,8 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import {
-  alertExpiringCertificates,
-  cancelExpiredItems,
-} from '../../src/certificates/jobs';
+import { alertExpiringCertificates } from '../../src/certificates/jobs';
+import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQueue';
 import { addMilliseconds, DAY_MS } from '../../src/time';
 import { createCertificate } from '../support/certificates';
 import { getDeviceDetail, listAlerts } from '../support/consoleQueries';
@@ -57,7 +55,7 @@ it('offers a 90-day certificate to a tablet whose clock is 400 days ahead', asyn
   });
 });
 
-describe('cancelExpiredItems', () => {
+describe('drainReconciliationQueue', () => {
   it.each(['pending', 'failed'])(
     'resolves the reason of a %s item without a check-in',
     async state => {
@@ -66,7 +64,7 @@ describe('cancelExpiredItems', () => {
       await setActionState(device, item.id, state);
       clock.advanceTime(DAY_MS);
 
-      await cancelExpiredItems(context);
+      await drainReconciliationQueue(context);
 
       expect((await getDeviceDetail(adminClient, device.id)).compliance).toBe(
         'compliant',
@@ -91,7 +89,7 @@ describe('cancelExpiredItems', () => {
     for (let day = 1; day <= 3; day++) {
       const { sync_version } = await device.checkIn();
       clock.advanceTime(DAY_MS);
-      await cancelExpiredItems(context);
+      await drainReconciliationQueue(context);
       dailyResponses.push(await device.checkIn({ sync_version }));
     }
 

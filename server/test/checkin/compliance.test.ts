@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { markOverdueDevices } from '../../src/compliance/jobs';
+import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQueue';
 import { DAY_MS } from '../../src/time';
 import { createServerWithDevice } from '../support/devices';
 import {
@@ -56,7 +56,7 @@ it('makes an overdue device compliant again', async () => {
   const { adminClient, device, syncVersion, context, clock } =
     await createServerWithDevice();
   clock.advanceTime(8 * DAY_MS);
-  await markOverdueDevices(context);
+  await drainReconciliationQueue(context);
   await adminClient.refreshTokens();
   const overdueDevice = await adminClient.get(`/devices/${device.id}`);
 

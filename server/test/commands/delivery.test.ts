@@ -53,7 +53,6 @@ describe('sending', () => {
   });
 });
 
-// A current version lets the batched statement handle the check-in; any other runs the transaction.
 describe.each([
   ['the current', 0],
   ['an old', -1],

@@ -214,6 +214,8 @@ describe('the retirement preview', () => {
 
     expect(preview).toEqual({
       device_count: 2,
+      device_names: ['Test tablet', 'Test tablet'],
+      signed_out_count: 0,
       includes_own_device: false,
       downloaded_credentials: [],
     });

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { createApp } from '../../src/app';
 import { openContext } from '../../src/context';
-import { SCHEDULED_JOBS } from '../../src/jobs/scheduledJobs';
+import { SCHEDULED_JOBS } from '../../src/jobList';
 import { startJobs } from '../../src/jobs/startJobs';
 import { sendCommand } from '../support/commands';
 import { dumpDatabase } from '../support/dumpDatabase';

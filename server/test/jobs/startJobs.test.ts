@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { SCHEDULED_JOBS } from '../../src/jobs/scheduledJobs';
+import { SCHEDULED_JOBS } from '../../src/jobList';
 import { startJobs } from '../../src/jobs/startJobs';
 import { createTestServer } from '../support/createTestServer';
 

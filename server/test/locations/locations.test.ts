@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { deleteExpiredLocations } from '../../src/locations/retention';
+import { deleteExpiredLocations } from '../../src/locations/locations';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/time';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
@@ -113,11 +113,11 @@ it("hides the previous enrollment's location after re-enrollment", async () => {
 it('deletes the samples that are more than 30 days old', async () => {
   const server = await createServerWithLocation();
   await server.device.checkIn({
-    locations: [createSample(0), createSample(1)],
+    locations: [createSample(0), createSample(MINUTE_MS)],
   });
-  server.clock.advanceTime(30 * DAY_MS + 1);
+  server.clock.advanceTime(30 * DAY_MS + MINUTE_MS);
 
   await deleteExpiredLocations(server.context);
 
-  expect(await listStoredSamples(server)).toEqual([createSample(1)]);
+  expect(await listStoredSamples(server)).toEqual([createSample(MINUTE_MS)]);
 });

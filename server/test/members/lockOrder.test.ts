@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { lockDevices } from '../../src/devices/lockDevices';
-import { recordDeviceEvent } from '../../src/devices/recordDeviceEvents';
+import { recordDeviceEvents } from '../../src/deviceState/deviceEvents';
+import { lockDevices } from '../../src/deviceState/locks';
 import { importMembers } from '../../src/imports/importMembers';
 import { createImportRequest } from '../imports/createImportRequest';
 import { generateCredentials } from '../support/accounts';
@@ -22,11 +22,15 @@ it("changes an e-mail address while the member's tablet records an event", async
       email: generateCredentials().email,
     });
     await waitForBlockedQueries(context, 1);
-    await recordDeviceEvent(
+    await recordDeviceEvents(
       transaction,
-      [device.id],
-      { type: 'payload_installed' },
-      userId,
+      [
+        {
+          device_id: device.id,
+          type: 'payload_installed',
+          actor_user_id: userId,
+        },
+      ],
       clock.now(),
     );
   });

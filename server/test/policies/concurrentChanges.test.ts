@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQueue';
 import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
@@ -11,11 +12,13 @@ import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 
 const NEW_WIFI = { ...WIFI, ssid: 'New network' };
 
-/** Runs `firstRequest` until it writes action items, holds it there, and then starts `secondRequest`. */
+/** Runs `firstRequest` until it writes to the queue, holds it there, and then starts `secondRequest`. */
 async function interleaveRequests(context, firstRequest, secondRequest) {
   const pendingResponses = [];
   await context.db.transaction().execute(async transaction => {
-    await sql`LOCK TABLE action_items IN SHARE MODE`.execute(transaction);
+    await sql`LOCK TABLE reconciliation_queue IN SHARE MODE`.execute(
+      transaction,
+    );
     for (const sendRequest of [firstRequest, secondRequest]) {
       pendingResponses.push(sendRequest());
       await waitForBlockedQueries(context, pendingResponses.length);
@@ -110,6 +113,8 @@ it(
       editPolicy(adminClient, policy, { wifi: NEW_WIFI }),
       ...devices.map(device => device.checkIn()),
     ]);
+
+    await drainReconciliationQueue(context);
 
     const { rows } = await sql`
     SELECT type, policy_version, count(*) AS item_count, count(DISTINCT device_id) AS device_count

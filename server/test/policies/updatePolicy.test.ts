@@ -51,7 +51,9 @@ it.each([
 it("keeps the installed item of a device's other policy", async () => {
   const { adminClient, device, item } = await createPolicyScenario();
   const installedItem = await installActionItem(device, item.id);
-  const otherPolicy = await createPolicy(adminClient);
+  const otherPolicy = await createPolicy(adminClient, {
+    wifi: { ...WIFI, ssid: 'Office' },
+  });
   await assignPolicy(adminClient, otherPolicy.id, device.id);
 
   await editPolicy(adminClient, otherPolicy, { name: 'Renamed' });

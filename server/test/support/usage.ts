@@ -18,7 +18,7 @@ export async function createServerWithDataLimit({
   const device = await createEnrolledDevice(server.adminClient, {
     policyIds: [policy.id],
   });
-  return { ...server, device };
+  return { ...server, policy, device };
 }
 
 /** A total that `totals` omits is 0. */

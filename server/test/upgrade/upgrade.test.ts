@@ -20,6 +20,13 @@ const ACTIVE_TABLETS = [
   tablets.overdue,
 ];
 
+// This tablet gains a reason, for a location request that it has not answered.
+const UNANSWERED_PATH = `/devices/${tablets.handed_over.device_id}`;
+const UNCHANGED_RESPONSES = [...RELEASED_RESPONSES].filter(
+  ([path]) =>
+    ![UNANSWERED_PATH, `${UNANSWERED_PATH}/compliance-history`].includes(path),
+);
+
 function getReleasedDevice(tablet) {
   return RELEASED_RESPONSES.get(`/devices/${tablet.device_id}`);
 }
@@ -43,11 +50,22 @@ describe('stored records', () => {
   it('returns every record as release 1.0 returned it', async () => {
     const { adminClient } = await createUpgradedServer();
 
-    for (const [path, releasedBody] of RELEASED_RESPONSES) {
+    for (const [path, releasedBody] of UNCHANGED_RESPONSES) {
       const body = await getData(adminClient.get(path));
 
       expect.soft(body, path).toMatchObject(releasedBody);
     }
+  });
+
+  it('changes only the compliance of a tablet that has not answered its location request', async () => {
+    const { adminClient } = await createUpgradedServer();
+
+    expect(await getData(adminClient.get(UNANSWERED_PATH))).toMatchObject({
+      ...getReleasedDevice(tablets.handed_over),
+      compliance: 'pending',
+      compliance_details: [{ code: 'action_pending' }],
+      compliance_reasons: ['Location is not turned on yet'],
+    });
   });
 
   it('finds a retired device by its asset tag', async () => {

@@ -4,7 +4,7 @@ import { onTestFinished } from 'vitest';
 import { createApp } from '../../src/app';
 import { loadConfig } from '../../src/config';
 import { openContext } from '../../src/context';
-import { SCHEDULED_JOBS } from '../../src/jobs/scheduledJobs';
+import { SCHEDULED_JOBS } from '../../src/jobList';
 import { createLogger } from '../../src/logger';
 import { MINUTE_MS } from '../../src/time';
 import { FakeClock } from '../support/FakeClock';

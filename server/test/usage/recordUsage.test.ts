@@ -27,16 +27,18 @@ describe('a report at check-in', () => {
 
   it.each([
     [850, false],
-    [851, true],
+    [999, false],
+    [1000, true],
+    [799, true],
   ])(
-    'of %i MB after 850 MB increments sync_version: %s',
-    async (home_mb, isIncrementExpected) => {
+    'of %i MB after 850 MB changes the view: %s',
+    async (home_mb, isChangeExpected) => {
       const { device } = await createServerWithDataLimit();
       const { sync_version } = await device.checkIn({ usage: REPORT });
 
       const view = await device.checkIn({ usage: { ...REPORT, home_mb } });
 
-      expect(view.sync_version > sync_version).toBe(isIncrementExpected);
+      expect(view.sync_version > sync_version).toBe(isChangeExpected);
     },
   );
 });

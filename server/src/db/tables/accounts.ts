@@ -8,7 +8,7 @@ export interface AccountTables {
     id: Generated<string>;
     name: string;
     time_zone: string;
-    usage_periods_checked_at: Timestamp | null;
+
     created_at: Timestamp;
   };
   members: {

@@ -20,5 +20,8 @@ export interface CommandTables {
     done_at: Timestamp | null;
     result: CommandResult | null;
     failure_reason: string | null;
+    cancellation_reason: string | null;
+    enrollment_id: string | null;
+    audit_event_id: number | null;
   };
 }

@@ -4,8 +4,12 @@ import type {
   DeviceStatus,
   Inventory,
   LocationPermission,
+  ReasonCode,
   SerialSource,
   TrackedField,
+  UsageSource,
+  UsageTotals,
+  WarningCode,
 } from '@tabard/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from './columns';
@@ -28,6 +32,30 @@ export interface DeviceTables {
     sync_version: Generated<number>;
     enrolled_at: Timestamp;
     last_checkin: Timestamp;
+    enrollment_id: string | null;
+    last_readable_inventory: Record<string, unknown> | null;
+    passcode_confirmation: 'before_checkin' | 'after_checkin' | null;
+    home_mb: number | null;
+    roaming_mb: number | null;
+    usage_source: UsageSource | null;
+    usage_recorded_at: Timestamp | null;
+    reason_codes: Generated<ReasonCode[]>;
+    warning_codes: Generated<WarningCode[]>;
+    location_enabled: Generated<boolean>;
+    usage_period_start: string | null;
+    home_limit_mb: number | null;
+    roaming_limit_mb: number | null;
+    reached_limits: Generated<string[]>;
+    reconcile_at: Timestamp | null;
+  };
+  reconciliation_queue: {
+    sequence_number: GeneratedAlways<number>;
+    device_id: string;
+    policy_id: string | null;
+    actor_user_id: string | null;
+    supplied_usage:
+      | (UsageTotals & { usage_source: UsageSource; usage_recorded_at: string })
+      | null;
   };
   device_events: {
     id: GeneratedAlways<number>;

@@ -13,12 +13,12 @@ export interface MessageTables {
     recipient_count: number;
     sent_by: string;
     sent_at: Timestamp;
-    request_id: string | null;
   };
   message_recipients: {
     enrollment_id: string;
     message_id: string;
     delivered_at: Timestamp | null;
     read_at: Timestamp | null;
+    delivery_number: number | null;
   };
 }

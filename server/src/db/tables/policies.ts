@@ -1,5 +1,6 @@
 import type {
   ActionState,
+  AssignedPolicy,
   Certificate,
   ConfirmationSource,
   FailureReason,
@@ -7,6 +8,7 @@ import type {
   Policy,
   PolicySettings,
   ReasonCode,
+  ReasonResolution,
 } from '@tabard/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from './columns';
@@ -15,6 +17,9 @@ export interface PolicyTables {
   policies: Omit<PolicySettings, 'id' | 'version' | 'cert_ids'> & {
     id: Generated<string>;
     version: Generated<number>;
+    requeued_version: Generated<number>;
+    min_ios_version: string | null;
+    min_android_version: string | null;
     encrypted_wifi_password: Buffer | null;
     encrypted_vpn_shared_secret: Buffer | null;
     updated_at: Timestamp;
@@ -30,17 +35,36 @@ export interface PolicyTables {
     expires_at: Timestamp;
     created_at: Timestamp;
   };
-  policy_certificates: { policy_id: string; certificate_id: string };
+  policy_certificates: {
+    policy_id: string;
+    certificate_id: string;
+    is_standalone: Generated<boolean>;
+  };
   policy_assignments: {
     device_id: string;
     policy_id: string;
     sequence_number: GeneratedAlways<number>;
     assigned_at: Timestamp;
-    rollout_state: Generated<keyof Policy['rollout'] | null>;
+    assigned_by: string | null;
+  };
+  device_policies: {
+    device_id: string;
+    policy_id: string;
+    sequence_number: GeneratedAlways<number>;
+    policy_version: number;
+    source: AssignedPolicy['source'];
+    assigned_at: Timestamp;
+    rollout_state: keyof Policy['rollout'] | null;
   };
   payload_files: { file_path: string; encrypted_content: Buffer };
-  payloads: Omit<Payload, 'id' | 'expires_at'> & {
+  payloads: Omit<
+    Payload,
+    'id' | 'expires_at' | 'is_intermediate_ca' | 'prompts'
+  > & {
     id: Generated<string>;
+    is_supported: Generated<boolean>;
+    is_intermediate_ca: Generated<boolean>;
+    prompts: Generated<Payload['prompts']>;
     org_id: string;
     policy_id: string | null;
     policy_version: number | null;
@@ -56,7 +80,7 @@ export interface PolicyTables {
     failure_reason: FailureReason | null;
     confirmed_by: ConfirmationSource | null;
     downloaded_at: Timestamp | null;
-    payload_expires_at: Timestamp | null;
+
     updated_at: Timestamp;
   };
   compliance_reasons: {
@@ -68,5 +92,7 @@ export interface PolicyTables {
     remediation: string;
     started_at: Timestamp;
     resolved_at: Timestamp | null;
+    subject: string;
+    resolution: ReasonResolution | null;
   };
 }

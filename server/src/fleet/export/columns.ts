@@ -1,0 +1,70 @@
+import {
+  COMPLIANCE_LABELS,
+  DEVICE_STATUS_LABELS,
+  PLATFORM_LABELS,
+} from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
+
+/** Maps each header to an expression on `devices` and on `members`, the assigned user. */
+export type ExportColumns = Record<string, RawBuilder<unknown>>;
+
+const BOOLEAN_LABELS = { true: 'Yes', false: 'No' };
+
+function selectLabel(
+  column: string,
+  labels: Record<string, string>,
+): RawBuilder<string | null> {
+  return sql`${JSON.stringify(labels)}::jsonb ->> ${sql.ref(column)}::text`;
+}
+
+function selectLocalTime(column: string, timeZone: string): RawBuilder<string> {
+  return sql`to_char(${sql.ref(column)} AT TIME ZONE ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
+}
+
+/** The columns whose past values are known. */
+function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
+  return {
+    Serial: sql`serial`,
+    'Asset tag': sql`asset_tag`,
+    'Assigned user': sql`display_name`,
+    'E-mail': sql`email`,
+    Status: selectLabel('status', DEVICE_STATUS_LABELS),
+    Compliance: selectLabel('compliance', COMPLIANCE_LABELS),
+    'Compliance reasons': reasonMessages,
+    Platform: selectLabel('platform', PLATFORM_LABELS),
+    'OS version': sql`os_version`,
+    Model: sql`model`,
+  };
+}
+
+export const HISTORICAL_COLUMNS: ExportColumns = {
+  'Current name': sql`name`,
+  ...getTrackedColumns(sql`reason_messages`),
+};
+
+export function getCurrentColumns(timeZone: string): ExportColumns {
+  return {
+    Name: sql`name`,
+    ...getTrackedColumns(sql`(
+      SELECT string_agg(message, '; ' ORDER BY id) FROM compliance_reasons
+      WHERE device_id = devices.id AND resolved_at IS NULL
+    )`),
+    Manufacturer: sql`manufacturer`,
+    'App version': sql`app_version`,
+    'Storage (MB)': sql`storage_total_mb`,
+    'Free storage (MB)': sql`storage_free_mb`,
+    'Memory (MB)': sql`memory_total_mb`,
+    'Battery (%)': sql`battery_pct`,
+    'Passcode set': selectLabel('is_passcode_set', BOOLEAN_LABELS),
+    'Wi-Fi network': sql`wifi_ssid`,
+    'IP address': sql`ip`,
+    Carrier: sql`carrier`,
+    Policies: sql`(
+      SELECT string_agg((SELECT name FROM policies WHERE id = policy_id), '; ' ORDER BY sequence_number)
+      FROM device_policies WHERE device_id = devices.id
+    )`,
+    [`Last check-in (${timeZone})`]: selectLocalTime('last_checkin', timeZone),
+    [`Enrolled (${timeZone})`]: selectLocalTime('enrolled_at', timeZone),
+    Notes: sql`notes`,
+  };
+}

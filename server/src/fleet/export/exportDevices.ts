@@ -1,0 +1,90 @@
+import type { Readable } from 'node:stream';
+import type { DeviceExportQuery, DeviceFilter } from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
+import type { Session } from '../../auth/Session';
+import type { ServerContext } from '../../context';
+import { matchDeviceFilter } from '../../deviceFilter/matchDeviceFilter';
+import { createInvalidInputError } from '../../http/ApiError';
+import { SORT_ORDERS } from '../sortOrders';
+import {
+  getCurrentColumns,
+  HISTORICAL_COLUMNS,
+  type ExportColumns,
+} from './columns';
+import { selectDevicesBefore } from './historicalDevices';
+import { streamCsv, type CsvRow } from './streamCsv';
+
+interface ExportSource {
+  columns: ExportColumns;
+  devices: RawBuilder<unknown>;
+  condition: RawBuilder<boolean>;
+}
+
+export interface ExportFile {
+  fileName: string;
+  content: Readable;
+}
+
+function getCurrentSource(
+  { orgId, timeZone }: Session,
+  filter: DeviceFilter,
+  now: Date,
+): ExportSource {
+  return {
+    columns: getCurrentColumns(timeZone),
+    devices: sql`devices`,
+    condition: matchDeviceFilter(orgId, filter, now),
+  };
+}
+
+/** `search`, `policy_id`, `warning_code` and `last_seen` have no history and select by current values. */
+function getHistoricalSource(
+  { orgId }: Session,
+  filter: DeviceFilter,
+  cutoff: string,
+  now: Date,
+): ExportSource {
+  return {
+    columns: HISTORICAL_COLUMNS,
+    devices: selectDevicesBefore(orgId, cutoff),
+    condition: matchDeviceFilter(orgId, filter, now),
+  };
+}
+
+export async function exportDevices(
+  { db, clock }: ServerContext,
+  session: Session,
+  { as_of: asOfDate, sort, ...filter }: DeviceExportQuery,
+): Promise<ExportFile> {
+  const now = clock.now();
+  const localDate = sql<string>`date(${now}::timestamptz AT TIME ZONE ${session.timeZone})`;
+  const nextMidnight = sql<
+    string | null
+  >`(${asOfDate ?? null}::date + 1)::timestamp AT TIME ZONE ${session.timeZone}`;
+  const { today, cutoff } = await db
+    .selectNoFrom([localDate.as('today'), nextMidnight.as('cutoff')])
+    .executeTakeFirstOrThrow();
+  if (asOfDate && asOfDate > today) {
+    throw createInvalidInputError({ as_of: 'Choose today or an earlier date' });
+  }
+
+  const { columns, devices, condition } = cutoff
+    ? getHistoricalSource(session, filter, cutoff, now)
+    : getCurrentSource(session, filter, now);
+  const selections = Object.entries(columns).map(([header, value]) =>
+    value.as(header),
+  );
+  const query = sql<CsvRow>`
+    SELECT ${sql.join(selections)}
+    FROM ${devices} AS devices
+    JOIN members ON members.user_id = devices.user_id
+    WHERE ${condition}
+    ORDER BY ${SORT_ORDERS[sort].orderBy}
+  `;
+  return {
+    fileName: asOfDate
+      ? `devices-as-of-${asOfDate}.csv`
+      : `devices-${today}.csv`,
+    content: streamCsv(db, Object.keys(columns), query),
+  };
+}

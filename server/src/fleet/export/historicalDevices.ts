@@ -1,0 +1,59 @@
+import type { TrackedField } from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
+
+const REPLAYED_FIELDS: readonly TrackedField[] = [
+  'asset_tag',
+  'status',
+  'platform',
+  'os_version',
+  'model',
+];
+
+/** The value that the first later change replaced, or the current value when nothing has changed since. */
+function selectPastValue(field: TrackedField): RawBuilder<unknown> {
+  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${sql.ref(field)} END AS ${sql.id(field)}`;
+}
+
+/**
+ * A subquery with the column names of `devices` and the values just before `cutoff`, so that the
+ * list's filters and sort orders apply to it. The name, storage and last check-in are current values.
+ */
+export function selectDevicesBefore(
+  orgId: string,
+  cutoff: string,
+): RawBuilder<unknown> {
+  const isInOrganisation = sql`device_id IN (SELECT id FROM devices WHERE org_id = ${orgId})`;
+  return sql`(
+    WITH past_enrollments AS (
+      SELECT DISTINCT ON (device_id) device_id, user_id
+      FROM enrollments
+      WHERE ${isInOrganisation} AND started_at < ${cutoff}
+      ORDER BY device_id, sequence_number DESC
+    ), later_changes AS (
+      -- jsonb keeps the last value of a repeated key, which in this order is the earliest change's.
+      SELECT device_id, jsonb_object_agg(field, old_value ORDER BY id DESC) AS old_values
+      FROM device_events
+      WHERE ${isInOrganisation} AND field = ANY(${REPLAYED_FIELDS}) AND created_at >= ${cutoff}
+      GROUP BY device_id
+    ), past_reasons AS (
+      SELECT
+        device_id,
+        CASE WHEN bool_and(code = 'action_pending') THEN 'pending' ELSE 'noncompliant' END AS compliance,
+        array_agg(code) AS reason_codes,
+        string_agg(message, '; ' ORDER BY id) AS reason_messages
+      FROM compliance_reasons
+      WHERE ${isInOrganisation} AND started_at < ${cutoff} AND (resolved_at IS NULL OR resolved_at >= ${cutoff})
+      GROUP BY device_id
+    )
+    SELECT
+      id, org_id, serial, name, storage_total_mb, storage_free_mb, last_checkin, warning_codes,
+      past_enrollments.user_id,
+      ${sql.join(REPLAYED_FIELDS.map(selectPastValue))},
+      coalesce(past_reasons.compliance, 'compliant') AS compliance,
+      past_reasons.reason_codes, reason_messages
+    FROM past_enrollments
+    JOIN devices ON id = device_id
+    LEFT JOIN later_changes USING (device_id)
+    LEFT JOIN past_reasons USING (device_id)
+  )`;
+}

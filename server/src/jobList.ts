@@ -1,0 +1,16 @@
+import { AUTH_JOBS } from './auth/jobs';
+import { CERTIFICATE_ALERT_JOB } from './certificates/jobs';
+import { COMMAND_CLEANUP_JOB } from './commands/undeliverableCommands';
+import { RECONCILIATION_JOB } from './deviceState/reconciliationQueue';
+import { COMPLIANCE_SNAPSHOT_JOB } from './fleet/complianceTrend';
+import type { ScheduledJob } from './jobs/startJobs';
+import { LOCATION_RETENTION_JOB } from './locations/locations';
+
+export const SCHEDULED_JOBS: readonly ScheduledJob[] = [
+  ...AUTH_JOBS,
+  COMMAND_CLEANUP_JOB,
+  RECONCILIATION_JOB,
+  CERTIFICATE_ALERT_JOB,
+  COMPLIANCE_SNAPSHOT_JOB,
+  LOCATION_RETENTION_JOB,
+];
