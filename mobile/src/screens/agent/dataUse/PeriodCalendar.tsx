@@ -11,14 +11,16 @@ import {
 } from '../../../theme';
 import { listPeriodWeeks, WEEKDAY_LABELS } from './listPeriodWeeks';
 
-const DAY_SIZE = 38;
+interface PeriodCalendarProps {
+  periodStart: string;
+  daySize: number;
+}
 
 /** Fills the elapsed days. It is hidden from screen readers, which get the same facts from the rows below. */
 export function PeriodCalendar({
   periodStart,
-}: {
-  periodStart: string;
-}): ReactNode {
+  daySize,
+}: PeriodCalendarProps): ReactNode {
   const styles = useStyles(createStyles);
   const nowMs = useNow();
   return (
@@ -31,7 +33,7 @@ export function PeriodCalendar({
             variant="badge"
             color="muted"
             align="center"
-            style={styles.weekday}
+            style={{ width: daySize }}
           >
             {label}
           </AppText>
@@ -46,6 +48,7 @@ export function PeriodCalendar({
                 key={dayIndex}
                 style={[
                   styles.day,
+                  { width: daySize, height: daySize },
                   day?.isBefore(nowMs) && styles.elapsedDay,
                   isToday && styles.today,
                 ]}
@@ -70,10 +73,7 @@ function createStyles(palette: Palette) {
   return StyleSheet.create({
     calendar: { gap: spacing.sm, padding: spacing.lg },
     week: { flexDirection: 'row', justifyContent: 'space-between' },
-    weekday: { width: DAY_SIZE },
     day: {
-      width: DAY_SIZE,
-      height: DAY_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       borderRadius: radii.pill,

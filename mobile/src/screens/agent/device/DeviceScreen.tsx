@@ -3,6 +3,7 @@ import { CardColumns } from '../../../components/cards/CardColumns';
 import { AssignedPolicies } from '../../../components/device/AssignedPolicies';
 import { InventoryGroups } from '../../../components/device/InventoryGroups';
 import { useInventory } from '../../../hooks/agentHooks';
+import { IsInPaneContext } from '../../../hooks/useWindowLayout';
 import { AgentScreen } from '../AgentScreen';
 import { LocationRequestCard } from '../LocationRequestCard';
 import { DeviceSummary } from './DeviceSummary';
@@ -18,12 +19,20 @@ export function DeviceScreen(): ReactNode {
           <DeviceSummary name={device.name} />
           <LocationRequestCard />
           <VpnCard items={items} />
-          <InventoryGroups
-            device={{ ...device, ...inventory, name: device.name }}
-          />
           <CardColumns
-            left={<AssignedPolicies policies={policies} />}
-            right={<EnrollmentGroup device={device} />}
+            left={
+              <IsInPaneContext value>
+                <InventoryGroups
+                  device={{ ...device, ...inventory, name: device.name }}
+                />
+              </IsInPaneContext>
+            }
+            right={
+              <>
+                <AssignedPolicies policies={policies} />
+                <EnrollmentGroup device={device} />
+              </>
+            }
           />
         </>
       )}

@@ -1,4 +1,4 @@
-import type { ActionItem } from '@tabard/contract';
+import type { DeviceView } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
@@ -16,14 +16,19 @@ import { formatCount } from '../../../utils/formatNumber';
 import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
 
 /** The count of pending actions and the last check-in, with the button for each. */
-export function StatusActions({ items }: { items: ActionItem[] }): ReactNode {
+export function StatusActions({ view }: { view: DeviceView }): ReactNode {
   const navigation = useAppNavigation();
   const { isSyncing, lastSyncedAt, nextRetryAt } = useSyncStatus();
   const { checkIn } = useAgentActions();
   const { openActionCount } = useAgentCounts();
   const isOnline = useIsOnline();
   const nowMs = useNow();
-  const [nextItem] = listOpenItems(items);
+  const [nextItem] = listOpenItems(view.action_items);
+  // A tablet without open items is still Pending while it waits for location.
+  const noActionsLabel =
+    view.device.compliance === 'pending'
+      ? 'Nothing left to install'
+      : 'No pending actions';
   const reconnectHint = isOnline ? '' : ', or as soon as you reconnect';
   return (
     <View style={styles.footer}>
@@ -32,7 +37,7 @@ export function StatusActions({ items }: { items: ActionItem[] }): ReactNode {
           <AppText variant="button">
             {openActionCount > 0
               ? formatCount(openActionCount, 'pending action')
-              : 'No pending actions'}
+              : noActionsLabel}
           </AppText>
           <AppText variant="caption" color="muted">
             {lastSyncedAt === null

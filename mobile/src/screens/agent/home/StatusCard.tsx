@@ -77,7 +77,7 @@ export function StatusCard({ view }: { view: AgentView }): ReactNode {
         </Fragment>
       ))}
       <Divider />
-      <StatusActions items={view.action_items} />
+      <StatusActions view={view} />
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../../../components/icons/Icon';
 import { Divider } from '../../../components/rows/Divider';
 import { ListRow } from '../../../components/rows/ListRow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getCardStyle, useStyles, type Palette } from '../../../theme';
 
 interface TabCardProps {
@@ -16,11 +17,14 @@ interface TabCardProps {
 /** A summary of another tab, below a row that opens it. It fills the height of its column. */
 export function TabCard({ children, ...headerProps }: TabCardProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { isWide } = useWindowLayout();
   return (
     <View style={styles.card}>
       <ListRow {...headerProps} isEmphasized />
       <Divider />
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, isWide && styles.wideContent]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -29,5 +33,6 @@ function createStyles(palette: Palette) {
   return StyleSheet.create({
     card: { ...getCardStyle(palette), flexGrow: 1, overflow: 'hidden' },
     content: { flexGrow: 1 },
+    wideContent: { minHeight: 240 },
   });
 }

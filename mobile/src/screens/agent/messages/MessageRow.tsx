@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ListRow } from '../../../components/rows/ListRow';
 import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { Dot } from '../../../components/status/Dot';
+import { AppText } from '../../../components/text/AppText';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 
@@ -30,12 +31,14 @@ export const MessageRow = memo(
           </View>
         }
         title={message.title}
-        subtitle={message.body.split('\n', 1)[0]}
-        numberOfLines={1}
+        numberOfLines={2}
         isEmphasized={isUnread}
         isSelected={isSelected}
         onPress={() => onOpen(message.id)}
       >
+        <AppText variant="caption" color="muted" numberOfLines={1}>
+          {message.body.split('\n', 1)[0]}
+        </AppText>
         <MessageMetadata message={message} />
       </ListRow>
     );

@@ -7,6 +7,8 @@ import type { ScreenProps } from '../../../routing/routes';
 import { MessageList } from './MessageList';
 import { ReadingPane } from './ReadingPane';
 
+const LIST_PANE_WIDTH = 330;
+
 export function MessagesScreen({
   navigation,
 }: ScreenProps<'Messages'>): ReactNode {
@@ -22,6 +24,7 @@ export function MessagesScreen({
     <Screen title="Messages">
       {isWide && messages.length > 0 ? (
         <SplitPanes
+          leftWidth={LIST_PANE_WIDTH}
           left={<MessageList selectedId={selectedId} onOpen={setSelectedId} />}
           right={
             <ReadingPane
