@@ -108,6 +108,7 @@ export const buildAssignedPolicy = defineBuilder<AssignedPolicy>(() => ({
   wifi: null,
   vpn: null,
   assigned_at: TIMESTAMP,
+  source: 'device',
 }));
 
 export const buildUsage = defineBuilder<Usage>(() => ({

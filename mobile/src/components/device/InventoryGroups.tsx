@@ -41,6 +41,9 @@ export function InventoryGroups({ device }: DeviceProps): ReactNode {
           <RowGroup title="Software">
             <FieldRow device={device} field="platform" />
             <FieldRow device={device} field="os_version" />
+            {device.platform === 'android' && (
+              <FieldRow device={device} field="security_patch_date" />
+            )}
             <FieldRow device={device} field="app_version" />
             <FieldRow device={device} field="is_passcode_set" />
           </RowGroup>

@@ -13,6 +13,16 @@ const SOURCE_LABELS: Record<UsageSource, string> = {
   import: "Imported from the carrier's report",
 };
 
+/** Figures are kept when a policy moves the start of the period past them. */
+function describeKeptFigures({
+  recorded_at,
+  period_starts_at,
+}: Usage): string | undefined {
+  return recorded_at !== null && recorded_at < period_starts_at
+    ? `These figures are from ${formatDate(recorded_at)}, before this period started.`
+    : undefined;
+}
+
 interface UsagePeriodGroupProps {
   usage: Usage;
   /** Above the rows, in the same card. */
@@ -28,7 +38,7 @@ export function UsagePeriodGroup({
     dayjs(usage.period_ends_at).diff(nowMs, 'day', true),
   );
   return (
-    <RowGroup>
+    <RowGroup footnote={describeKeptFigures(usage)}>
       {header}
       <ValueRow label="Period start" value={formatDate(usage.period_start)} />
       <ValueRow

@@ -1,5 +1,6 @@
 import { PLATFORM_LABELS, type Inventory } from '@tabard/contract';
 import { formatMegabytes } from '../../utils/formatNumber';
+import { formatDate } from '../../utils/formatTime';
 
 export type InventoryField = keyof Inventory;
 
@@ -9,6 +10,7 @@ export const INVENTORY_FIELD_LABELS: Record<InventoryField, string> = {
   manufacturer: 'Manufacturer',
   model: 'Model',
   os_version: 'OS version',
+  security_patch_date: 'Security patch',
   app_version: 'App version',
   storage_total_mb: 'Storage',
   storage_free_mb: 'Free storage',
@@ -59,6 +61,8 @@ export function formatInventoryValue(
       return formatMegabytes(Number(value));
     case 'battery_pct':
       return `${value}%`;
+    case 'security_patch_date':
+      return formatDate(String(value));
     default:
       return VALUE_LABELS[field]?.get(String(value)) ?? String(value);
   }

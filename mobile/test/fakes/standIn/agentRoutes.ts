@@ -69,7 +69,7 @@ export function createAgentRoutes(state: StandInState): Routes {
           ...state.view,
           messages: listNewerMessages(
             state.view.messages,
-            (body as { inbox_cursor?: string }).inbox_cursor,
+            request.inbox_cursor,
           ),
         };
   }

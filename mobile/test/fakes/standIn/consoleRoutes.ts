@@ -1,4 +1,8 @@
-import { buildFleetSummary, buildPage } from '../../support/consoleBuilders';
+import {
+  buildAssetSummary,
+  buildFleetSummary,
+  buildPage,
+} from '../../support/consoleBuilders';
 import type { Routes } from './http';
 import type { StandInState } from './StandInState';
 
@@ -27,6 +31,7 @@ export function createConsoleRoutes(state: StandInState): Routes {
     ),
     'GET /devices/count': () => ({ device_count: 0 }),
     'GET /devices/summary': () => buildFleetSummary(),
+    'GET /assets/summary': () => buildAssetSummary(),
     'GET /alerts': () => ({
       ...buildPage(state.alerts),
       unread_count: state.alerts.filter(alert => alert.read_at === null).length,
