@@ -1,4 +1,6 @@
 import type { DeviceDetail } from '@tabard/contract';
+import { addCertificate } from '../seed/addCertificate';
+import { completeSetup } from './support/completeSetup';
 import { enrollWithPolicy } from './support/enrollWithPolicy';
 import { expect, test } from './support/fixtures';
 import { enrollTablet, openTab, signInAsAdmin } from './support/flows';
@@ -57,6 +59,7 @@ test('Confirm an installed profile', async ({ page, tablet, organisation }) => {
   await enrollWithPolicy(tablet, organisation);
   await openTab(tablet, 'Actions');
   await page.getByRole('button', { name: PROFILE_NAME }).click();
+  await page.getByRole('button', { name: 'Open in browser' }).click();
 
   await page.getByRole('button', { name: 'I installed it' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
@@ -75,14 +78,42 @@ test('an iPad opens a URL that serves the profile without a token', async ({
   organisation,
 }) => {
   await enrollWithPolicy(tablet, organisation);
+  await page.getByRole('button', { name: 'Start setup' }).click();
 
-  await page.getByRole('button', { name: PROFILE_NAME }).click();
+  await page.getByRole('button', { name: 'Open in browser' }).click();
   await page.getByRole('button', { name: 'I installed it' }).waitFor();
 
   const [handOff] = await tablet.listHandOffs();
   const response = await request.get(String(handOff?.detail));
   expect(await response.text()).toContain('com.apple.wifi.managed');
 });
+
+for (const platform of ['ios', 'android'] as const) {
+  test(`the guided setup makes a tablet compliant on ${platform}`, async ({
+    tablet,
+    organisation,
+    adminClient,
+  }) => {
+    const ca = await addCertificate(adminClient, {
+      name: 'Company CA',
+      expiresAt: new Date('2049-01-01'),
+      isCa: true,
+    });
+    await tablet.updateSettings({ platform });
+    const deviceId = await enrollWithPolicy(tablet, organisation, {
+      passcode_required: true,
+      cert_ids: [ca.id],
+      vpn: { server: 'vpn.example.com', type: 'IKEv2' },
+      mail: { server: 'imap.example.com', port: 993 },
+    });
+
+    await completeSetup(tablet);
+
+    await expect
+      .poll(() => adminClient.get<DeviceDetail>(`/devices/${deviceId}`))
+      .toMatchObject({ compliance: 'compliant' });
+  });
+}
 
 test.describe('on Android', () => {
   test.use({ tabletSettings: { platform: 'android' } });
@@ -106,5 +137,28 @@ test.describe('on Android', () => {
     expect(device.action_items).toMatchObject([
       { state: 'installed', confirmed_by: 'system' },
     ]);
+  });
+
+  test('retirement deletes the VPN', async ({
+    page,
+    tablet,
+    organisation,
+    adminClient,
+  }) => {
+    const deviceId = await enrollWithPolicy(tablet, organisation, {
+      wifi: null,
+      vpn: { server: 'vpn.example.com', type: 'IKEv2' },
+    });
+    await completeSetup(tablet);
+    await adminClient.post('/commands', {
+      type: 'retire',
+      device_ids: [deviceId],
+    });
+
+    await page.reload();
+
+    await expect
+      .poll(() => tablet.listHandOffs())
+      .toEqual([{ title: 'Delete VPN', detail: 'vpn.example.com' }]);
   });
 });

@@ -1,53 +1,25 @@
-import type { ActionItem, Payload } from '@tabard/contract';
-import { getPasscodeComplexity } from './getPasscodeComplexity';
-import { CONFIRMATION_STEP, type InstallGuide } from './InstallGuide';
-import { hasManualSettings } from './manualSettings';
-
-const WIFI_GUIDE: InstallGuide = {
-  steps: [
-    { text: 'Android asks whether to save the network.' },
-    { text: 'Tap Save. The tablet joins the network whenever it is in range.' },
-  ],
-};
-
-const MAIL_GUIDE: InstallGuide = {
-  steps: [
-    { text: 'Open your mail app and add an account. Choose Other or IMAP.' },
-    { text: 'Enter your work e-mail address and its password.' },
-    { text: 'Enter the settings below.' },
-    CONFIRMATION_STEP,
-  ],
-};
-
-const IKEV2_GUIDE: InstallGuide = {
-  steps: [
-    { text: 'If asked, enter your VPN user name and password.' },
-    { text: 'When Android shows a connection request, tap OK.' },
-    { text: 'Connect and disconnect from the Device tab.' },
-  ],
-  note: 'This replaces any VPN that Tabard set up before.',
-};
-
-const IPSEC_GUIDE: InstallGuide = {
-  steps: [
-    {
-      text: "Add a VPN in Android's settings.",
-      link: {
-        label: 'Open VPN settings',
-        openSettings: installer => installer.openVpnSettings(),
-      },
-    },
-    { text: 'Enter the settings below, and your VPN user name and password.' },
-    CONFIRMATION_STEP,
-  ],
-  note: 'If this tablet does not offer that VPN type, tell your IT administrator.',
-};
+import type { Payload } from '@tabard/contract';
+import {
+  CERTIFICATE_PASSWORD_STEP,
+  CONFIRMATION_STEP,
+  listCredentialSteps,
+  type InstallGuide,
+} from './InstallGuide';
+import { getPasscodeComplexity } from './verification';
 
 const IDENTITY_GUIDE: InstallGuide = {
   steps: [
-    { text: 'If Android asks for an app, choose Certificate Installer.' },
-    { text: 'Enter the certificate password from your IT administrator.' },
-    { text: 'Choose what the certificate is for, then tap OK.' },
+    {
+      text: 'If Android asks for an app, choose Certificate Installer.',
+      scene: 'list',
+      target: 'Certificate Installer',
+    },
+    CERTIFICATE_PASSWORD_STEP,
+    {
+      text: 'Choose what the certificate is for, then tap OK.',
+      scene: 'dialog',
+      target: 'OK',
+    },
     CONFIRMATION_STEP,
   ],
 };
@@ -56,12 +28,19 @@ function buildPasscodeGuide(minLength: number): InstallGuide {
   return {
     steps: [
       {
-        text: `Set a PIN or password of at least ${minLength} characters, unless you already have one.`,
+        text: 'Choose PIN or Password as the screen lock. A pattern is not enough.',
+        scene: 'list',
+        target: 'PIN',
         link: {
           label: 'Set screen lock',
           openSettings: installer =>
             installer.openPasscodeSettings(getPasscodeComplexity(minLength)),
         },
+      },
+      {
+        text: `Use at least ${minLength} characters.`,
+        scene: 'keypad',
+        target: 'New PIN',
       },
       CONFIRMATION_STEP,
     ],
@@ -69,47 +48,111 @@ function buildPasscodeGuide(minLength: number): InstallGuide {
   };
 }
 
-function buildCertificateGuide(payload: Payload): InstallGuide {
+function buildCaGuide(payload: Payload): InstallGuide {
   return {
     steps: [
       {
-        text: "The certificate is saved in Downloads. Go to Android's security settings.",
+        text: 'In Android’s security settings, find Encryption & credentials › Install a certificate.',
+        scene: 'list',
+        target: 'Install a certificate',
         link: {
-          label: 'Open security settings',
+          label: 'Open settings',
           openSettings: installer => installer.openSecuritySettings(),
         },
       },
-      { text: 'Find Encryption & credentials › Install a certificate.' },
       {
-        text:
-          payload.type === 'ca_certificate'
-            ? 'Tap CA certificate, then Install anyway.'
-            : 'Choose the certificate type that your IT administrator named.',
+        text: 'Tap CA certificate, then Install anyway.',
+        scene: 'list',
+        target: 'CA certificate',
       },
-      { text: `Pick ${payload.file_name} from Downloads.` },
+      {
+        text: `Pick ${payload.file_name} from Downloads.`,
+        scene: 'sidebar',
+        target: 'Downloads',
+      },
       CONFIRMATION_STEP,
     ],
     note: 'Menus differ between tablets. If you get lost, search Settings for "certificate".',
   };
 }
 
+function buildWifiGuide(payload: Payload): InstallGuide {
+  return {
+    steps: [
+      ...listCredentialSteps(payload),
+      {
+        text: 'When Android asks about the network, tap Save or Allow.',
+        scene: 'dialog',
+        target: 'Save',
+      },
+      {
+        text: 'Keep Wi-Fi on. The tablet joins the network whenever it is in range.',
+        scene: 'switch',
+        target: 'Wi-Fi',
+      },
+    ],
+  };
+}
+
+function buildVpnGuide(payload: Payload): InstallGuide {
+  return {
+    steps: [
+      ...listCredentialSteps(payload),
+      {
+        text: 'If Android shows a connection request, tap OK.',
+        scene: 'dialog',
+        target: 'OK',
+      },
+      {
+        text: 'Connect and disconnect from the Device tab.',
+        scene: 'app',
+        target: 'Connect',
+      },
+    ],
+    note: 'This replaces any VPN that Tabard set up before.',
+  };
+}
+
+function buildMailGuide(payload: Payload): InstallGuide {
+  const accountType = payload.prompts.includes('oauth')
+    ? 'Exchange'
+    : 'Other or IMAP';
+  return {
+    steps: [
+      {
+        text: `Open your mail app and add an account. Choose ${accountType}.`,
+        scene: 'list',
+        target: accountType,
+      },
+      ...listCredentialSteps(payload),
+      {
+        text: 'If the app asks for a server, enter the settings below.',
+        scene: 'form',
+        target: 'Server',
+      },
+      CONFIRMATION_STEP,
+    ],
+  };
+}
+
 export function buildAndroidGuide(
-  item: ActionItem,
+  payload: Payload,
   minPasscodeLength: number,
 ): InstallGuide {
-  switch (item.payload.type) {
+  switch (payload.type) {
     case 'passcode':
       return buildPasscodeGuide(minPasscodeLength);
-    case 'wifi':
-      return WIFI_GUIDE;
-    case 'mail':
-      return MAIL_GUIDE;
-    case 'vpn':
-      return hasManualSettings(item) ? IPSEC_GUIDE : IKEV2_GUIDE;
     case 'ca_certificate':
+      return buildCaGuide(payload);
     case 'leaf_certificate':
-      return buildCertificateGuide(item.payload);
+      return { steps: [] };
     case 'pkcs12':
       return IDENTITY_GUIDE;
+    case 'wifi':
+      return buildWifiGuide(payload);
+    case 'vpn':
+      return buildVpnGuide(payload);
+    case 'mail':
+      return buildMailGuide(payload);
   }
 }

@@ -11,9 +11,11 @@ import type { FileDownloader } from '../services/FileDownloader';
 export type PayloadContent =
   | { type: 'apple_profile'; url: string }
   | { type: 'certificate_file'; path: string }
-  | AndroidProfile;
+  | AndroidProfile
+  // Android settings that only a newer app understands.
+  | { type: 'unknown' };
 
-export interface DownloadContext {
+interface DownloadContext {
   api: ApiClient;
   fileDownloader: FileDownloader;
 }
@@ -54,7 +56,6 @@ async function readContent(
   if (payload.kind === 'certificate') {
     return { type: 'certificate_file', path };
   }
-  return androidProfileSchema.parse(
-    JSON.parse(await fileDownloader.readTextFile(path)),
-  );
+  const settings = JSON.parse(await fileDownloader.readTextFile(path));
+  return androidProfileSchema.safeParse(settings).data ?? { type: 'unknown' };
 }

@@ -1,54 +1,50 @@
-import type { AndroidProfile, Payload } from '@tabard/contract';
-import type { FileDownloader } from '../services/FileDownloader';
-import type {
-  DialogResult,
-  PayloadInstaller,
-} from '../services/PayloadInstaller';
+import type { Payload } from '@tabard/contract';
 import { logError } from '../utils/logError';
+import {
+  installVpn,
+  installWifi,
+  type NetworkContext,
+  type NetworkResult,
+} from './androidNetworks';
 import type { PayloadContent } from './downloadPayload';
-import type { VpnLogin } from './vpnLogin';
 
-/** `unconfirmed`: the system reports no result, so the user finishes the steps and confirms. */
-export type HandOffResult = DialogResult | 'unconfirmed' | 'needs_vpn_login';
+export type HandOffResult = NetworkResult | 'needs_update';
 
-export interface HandOffContext {
-  fileDownloader: FileDownloader;
-  payloadInstaller: PayloadInstaller;
+export interface HandOffContext extends NetworkContext {
   /** Aborted when the item is confirmed or cancelled, or its steps are closed. */
   signal: AbortSignal;
-  vpnLogin: VpnLogin | null;
 }
 
+/** Rejects when the system refuses the payload. */
 export async function handOffPayload(
   context: HandOffContext,
   payload: Payload,
   content: PayloadContent,
 ): Promise<HandOffResult> {
-  const { payloadInstaller } = context;
   switch (content.type) {
     case 'apple_profile':
-      await payloadInstaller.openProfileUrl(content.url);
+      await context.services.payloadInstaller.openProfileUrl(content.url);
       return 'unconfirmed';
     case 'certificate_file':
       await (payload.type === 'pkcs12'
         ? openIdentityFile(context, content.path)
-        : saveCertificateFile(context, content.path, payload.file_name));
+        : saveCaFile(context, content.path, payload));
       return 'unconfirmed';
-    case 'wifi': {
-      const { ssid, security, password } = content;
-      return payloadInstaller.addWifiNetwork({ ssid, security, password });
-    }
+    case 'wifi':
+      return installWifi(context, content);
     case 'vpn':
-      return handOffVpn(context, content);
+      return installVpn(context, content);
     // The user needs the values first, so the steps show them and link to Settings.
     case 'passcode':
     case 'mail':
       return 'unconfirmed';
+    case 'unknown':
+      return 'needs_update';
   }
 }
 
 async function openIdentityFile(
-  { fileDownloader, signal }: HandOffContext,
+  { services: { fileDownloader }, signal }: HandOffContext,
   path: string,
 ): Promise<void> {
   // openFile resolves before the installer has read the file.
@@ -58,36 +54,17 @@ async function openIdentityFile(
   await fileDownloader.openFile(path);
 }
 
-async function saveCertificateFile(
-  { fileDownloader, payloadInstaller }: HandOffContext,
+async function saveCaFile(
+  { services: { fileDownloader, payloadInstaller } }: HandOffContext,
   path: string,
-  fileName: string,
+  { type, file_name: fileName }: Payload,
 ): Promise<void> {
   try {
+    if (type !== 'ca_certificate') {
+      throw new Error(`Android cannot install a ${type} without its key`);
+    }
     await payloadInstaller.saveCertificateToDownloads(path, fileName);
   } finally {
     await fileDownloader.deleteFile(path);
   }
-}
-
-async function handOffVpn(
-  { payloadInstaller, vpnLogin }: HandOffContext,
-  profile: Extract<AndroidProfile, { type: 'vpn' }>,
-): Promise<HandOffResult> {
-  // Android has no API for IPSec with IKEv1, so the steps show its settings.
-  if (profile.vpn_type === 'IPSec') {
-    return 'unconfirmed';
-  }
-  const credentials =
-    profile.shared_secret === null
-      ? vpnLogin
-      : { sharedSecret: profile.shared_secret };
-  if (credentials === null) {
-    return 'needs_vpn_login';
-  }
-  return payloadInstaller.provisionVpn({
-    server: profile.server,
-    localIdentifier: profile.local_identifier,
-    credentials,
-  });
 }

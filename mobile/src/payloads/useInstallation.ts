@@ -1,19 +1,34 @@
-import type { ActionItem } from '@tabard/contract';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import type { ActionItem, DeviceView } from '@tabard/contract';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { hasErrorCode } from '../api/ApiError';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
+import { useToast } from '../context/ToastContext';
 import { useAgentActions } from '../hooks/agentHooks';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { installItem, type InstallResult } from './installItem';
-import type { VpnLogin } from './vpnLogin';
+import type { CredentialRequest, Credentials } from './androidNetworks';
+import {
+  installItem,
+  type InstallContext,
+  type InstallResult,
+} from './installItem';
 
-export type Installation = UseMutationResult<
-  InstallResult,
-  Error,
-  VpnLogin | null
+type Attempt = Pick<
+  InstallContext,
+  'credentials' | 'isHandOffDeferred' | 'signal'
 >;
+
+export interface Installation {
+  isPending: boolean;
+  /** Of the last attempt, as is `error`. */
+  result: InstallResult | undefined;
+  error: Error | null;
+  /** It outlasts a cancelled or failed attempt, so that the form keeps its input. */
+  credentialRequest: CredentialRequest | null;
+  /** Resolves to null when the download fails. */
+  startAttempt(options?: Partial<Attempt>): Promise<InstallResult | null>;
+}
 
 /** An item that awaits confirmation was handed off before, possibly before a restart. */
 export function needsDownload({ state }: ActionItem): boolean {
@@ -21,29 +36,38 @@ export function needsDownload({ state }: ActionItem): boolean {
 }
 
 /** Starts installing `item` on mount, if it needs a download and the tablet is online. */
-export function useInstallation(item: ActionItem): Installation {
+export function useInstallation(
+  item: ActionItem,
+  view: DeviceView,
+): Installation {
   const api = useApi();
-  const { fileDownloader, payloadInstaller } = useServices();
+  const services = useServices();
+  const { showToast } = useToast();
   const { checkIn, setActionState } = useAgentActions();
   const isOnline = useIsOnline();
   const isInstalled = item.state === 'installed';
   const controllerRef = useRef(new AbortController());
+  const [credentialRequest, setCredentialRequest] =
+    useState<CredentialRequest | null>(null);
 
-  const installation = useMutation({
+  async function runAttempt(attempt: Attempt): Promise<InstallResult> {
+    const context = { api, services, setActionState, policies: view.policies };
+    const result = await installItem({ ...context, ...attempt }, item);
+    if (result === 'needs_login' || result === 'needs_certificate_password') {
+      setCredentialRequest(result);
+    } else if (result === 'installed' || result === 'unconfirmed') {
+      setCredentialRequest(null);
+    }
+    if (result === 'installed' && isInstalled) {
+      showToast({ message: 'Installed again', tone: 'success' });
+    }
+    return result;
+  }
+
+  const mutation = useMutation({
     // A download outlives its screen, so attempts that write the same file run in turn.
     scope: { id: item.payload.file_name },
-    mutationFn: (vpnLogin: VpnLogin | null) =>
-      installItem(
-        {
-          api,
-          fileDownloader,
-          payloadInstaller,
-          setActionState,
-          vpnLogin,
-          signal: controllerRef.current.signal,
-        },
-        item,
-      ),
+    mutationFn: runAttempt,
     onError(error) {
       // The item was cancelled after the last check-in.
       if (hasErrorCode(error, 'not_found')) {
@@ -52,20 +76,42 @@ export function useInstallation(item: ActionItem): Installation {
     },
   });
 
-  const startInstallation = useEffectEvent(() => {
+  function startAttempt(
+    options?: Partial<Attempt>,
+  ): Promise<InstallResult | null> {
+    controllerRef.current = new AbortController();
+    const { signal } = controllerRef.current;
+    return mutation
+      .mutateAsync({
+        credentials: null,
+        isHandOffDeferred: false,
+        signal,
+        ...options,
+      })
+      .catch(() => null);
+  }
+
+  const startFirstAttempt = useEffectEvent(() => {
     if (isOnline && needsDownload(item)) {
-      installation.mutate(null);
+      // The browser covers the steps, so the user reads them before an iPad's first hand-off.
+      const isHandOffDeferred =
+        item.payload.platform === 'ios' &&
+        view.action_items.every(needsDownload);
+      void startAttempt({ isHandOffDeferred });
     }
   });
 
-  // Aborts on confirmation and on unmount. A confirmed passcode item can still fail, and needs a new signal.
   useEffect(() => {
-    const controller = new AbortController();
-    controllerRef.current = controller;
-    return () => controller.abort();
+    startFirstAttempt();
+    return () => controllerRef.current.abort();
+  }, []);
+
+  useEffect(() => {
+    if (isInstalled) {
+      controllerRef.current.abort();
+    }
   }, [isInstalled]);
 
-  useEffect(() => startInstallation(), []);
-
-  return installation;
+  const { isPending, data: result, error } = mutation;
+  return { isPending, result, error, credentialRequest, startAttempt };
 }

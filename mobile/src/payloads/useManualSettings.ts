@@ -4,11 +4,9 @@ import { ApiError } from '../api/ApiError';
 import { useServices } from '../context/ServicesContext';
 import { useApi } from '../context/SessionContext';
 import { useIsOnline } from '../hooks/useIsOnline';
-import { queryKeys } from '../queries/queryKeys';
 import { downloadPayload } from './downloadPayload';
 import { listManualSettings, type ManualSetting } from './manualSettings';
 
-/** The settings can hold a secret, so each viewing downloads them and nothing stores them. */
 export function useManualSettings(
   payload: Payload,
 ): UseQueryResult<ManualSetting[]> {
@@ -16,16 +14,16 @@ export function useManualSettings(
   const { fileDownloader } = useServices();
   const isOnline = useIsOnline();
   return useQuery({
-    queryKey: queryKeys.manualSettings(payload.id),
+    queryKey: ['manualSettings', payload.id],
     async queryFn() {
       const content = await downloadPayload({ api, fileDownloader }, payload);
-      if (content === null) {
+      if (content?.type !== 'mail') {
         throw new ApiError('unavailable', FAILURE_REASON_LABELS.hash_mismatch);
       }
       return listManualSettings(content);
     },
     enabled: isOnline,
+    // A payload file never changes.
     staleTime: 'static',
-    gcTime: 0,
   });
 }

@@ -26,7 +26,10 @@ export function isProvisionedVpn(item: ActionItem): boolean {
   return item.payload.type === 'vpn' && item.confirmed_by === 'system';
 }
 
-/** An edit replaces the item and not the profile on the tablet, so `currentVpn` lasts as long as its policy. */
+/**
+ * An edit replaces the item and not the profile on the tablet, so `currentVpn` lasts while its
+ * policy is assigned or an open item has its server.
+ */
 function resolveVpn(
   { action_items: items, policies }: AgentView,
   currentVpn: ProvisionedVpn | null,
@@ -37,7 +40,11 @@ function resolveVpn(
     const isAssigned = vpnPolicies.some(({ id }) =>
       currentVpn?.policyIds.includes(id),
     );
-    return isAssigned ? currentVpn : null;
+    const isOffered = items.some(
+      ({ payload }) =>
+        payload.type === 'vpn' && payload.subject === currentVpn?.server,
+    );
+    return isAssigned || isOffered ? currentVpn : null;
   }
   const policyIds = vpnPolicies
     .filter(({ vpn }) => vpn?.server === server)

@@ -5,18 +5,13 @@ import {
   type Payload,
 } from '@tabard/contract';
 import { buildInstallGuide } from '../../src/payloads/buildInstallGuide';
-import {
-  buildActionItem,
-  buildAssignedPolicy,
-  buildPayload,
-} from '../support/builders';
+import { buildAssignedPolicy, buildPayload } from '../support/builders';
 
 function getGuideText(
   overrides: Partial<Payload>,
   policies: AssignedPolicy[] = [],
 ) {
-  const item = buildActionItem({ payload: buildPayload(overrides) });
-  const { steps, note } = buildInstallGuide(item, policies);
+  const { steps, note } = buildInstallGuide(buildPayload(overrides), policies);
   return [...steps.map(step => step.text), note].join('\n');
 }
 
@@ -35,6 +30,29 @@ it('has the full-trust step only for a CA certificate on iPadOS', () => {
   );
 
   expect(typesWithStep).toEqual(['ca_certificate']);
+});
+
+it('has no full-trust step for an intermediate CA', () => {
+  const text = getGuideText({
+    platform: 'ios',
+    type: 'ca_certificate',
+    is_intermediate_ca: true,
+  });
+
+  expect(text).not.toContain('full trust');
+});
+
+describe.each(platformSchema.options)('on %s', platform => {
+  it.each([
+    ['wifi', 'login', 'your own user name'],
+    ['vpn', 'certificate_password', 'certificate password'],
+    ['mail', 'login', 'e-mail address and its password'],
+    ['mail', 'oauth', 'sign in on your company’s page'],
+  ])('announces that %s asks for %s', (type, prompt, expectedText) => {
+    expect(getGuideText({ platform, type, prompts: [prompt] })).toContain(
+      expectedText,
+    );
+  });
 });
 
 it.each(platformSchema.options)(

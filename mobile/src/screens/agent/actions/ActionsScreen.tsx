@@ -1,74 +1,138 @@
+import { PAYLOAD_TYPE_LABELS } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/cards/Card';
+import { UnsupportedItemRow } from '../../../components/device/UnsupportedItemRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
-import { ItemList } from '../../../components/screen/ItemList';
 import { Screen } from '../../../components/screen/Screen';
-import { AgentOfflineNotice } from '../../../components/states/AgentOfflineNotice';
-import { EmptyState } from '../../../components/states/EmptyState';
+import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
 import { ProgressBar } from '../../../components/status/ProgressBar';
 import { useAgentActions, useDeviceView } from '../../../hooks/agentHooks';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { ActionRow } from './ActionRow';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { buildInstallGuide } from '../../../payloads/buildInstallGuide';
+import { listOpenItems, sortInSetupOrder } from '../../../payloads/setupOrder';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import type { AgentView } from '../../../sync/agentView';
+import { SyncNotice } from '../SyncNotice';
+import { ActionGroup, LIST_PANE_WIDTH } from './ActionGroup';
+import { CompletionCard } from './CompletionCard';
+import { StepList } from './StepList';
 
 export function ActionsScreen(): ReactNode {
   const view = useDeviceView();
-  const isOnline = useIsOnline();
   const { checkIn } = useAgentActions();
-  const items = view?.action_items ?? [];
-  const openItems = items.filter(item => item.state !== 'installed');
-  const installedItems = items.filter(item => item.state === 'installed');
-
   return (
     <Screen title="Actions">
-      <ItemList
-        items={openItems}
-        getKey={item => item.id}
-        renderItem={item => <ActionRow item={item} />}
-        onRefresh={checkIn}
-        header={
-          <>
-            {view && <AgentOfflineNotice />}
-            {openItems.length > 0 && (
-              <Card
-                title={`${installedItems.length} of ${items.length} installed`}
-                subtitle={
-                  isOnline
-                    ? 'Tap an item to install it.'
-                    : 'Downloads are off until you are back online.'
-                }
-              >
-                <ProgressBar
-                  label="Setup progress"
-                  tone="success"
-                  percent={(installedItems.length / items.length) * 100}
-                />
-              </Card>
-            )}
-          </>
-        }
-        emptyState={
-          view ? (
-            <EmptyState
-              icon="checkmark-done-outline"
-              tone="success"
-              title="Nothing to install."
-              description="New profiles and certificates from your company appear here."
-            />
-          ) : (
-            <FirstCheckinState />
-          )
-        }
-        footer={
-          installedItems.length > 0 && (
-            <RowGroup title="On this tablet">
-              {installedItems.map(item => (
-                <ActionRow key={item.id} item={item} />
-              ))}
-            </RowGroup>
-          )
-        }
-      />
+      {view ? (
+        <ActionsContent view={view} />
+      ) : (
+        <ScrollContent onRefresh={checkIn}>
+          <FirstCheckinState />
+        </ScrollContent>
+      )}
     </Screen>
+  );
+}
+
+function ActionsContent({ view }: { view: AgentView }): ReactNode {
+  const { checkIn } = useAgentActions();
+  const { isWide, hasSidebar } = useWindowLayout();
+  const [nextItem] = listOpenItems(view.action_items);
+  const emptyState = !nextItem && view.unsupportedItems.length === 0 && (
+    <CompletionCard
+      title="Nothing to install."
+      description="New profiles and certificates from your company appear here."
+    />
+  );
+  const nextSteps = nextItem && isWide && (
+    <StepList
+      title={`Up next: ${PAYLOAD_TYPE_LABELS[nextItem.payload.type]}`}
+      guide={buildInstallGuide(nextItem.payload, view.policies)}
+    />
+  );
+  const detail = nextSteps || emptyState;
+
+  if (hasSidebar && detail && view.action_items.length > 0) {
+    return (
+      <SplitPanes
+        leftWidth={LIST_PANE_WIDTH}
+        left={
+          <ScrollContent onRefresh={checkIn}>
+            <SyncNotice />
+            <ActionLists view={view} />
+          </ScrollContent>
+        }
+        right={<ScrollContent>{detail}</ScrollContent>}
+      />
+    );
+  }
+  return (
+    <ScrollContent onRefresh={checkIn}>
+      <SyncNotice />
+      {emptyState}
+      <ActionLists view={view}>{nextSteps}</ActionLists>
+    </ScrollContent>
+  );
+}
+
+interface ActionListsProps {
+  view: AgentView;
+  /** Between the open and the installed items. */
+  children?: ReactNode;
+}
+
+function ActionLists({ view, children }: ActionListsProps): ReactNode {
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const items = sortInSetupOrder(view.action_items);
+  const installedItems = items.filter(item => item.state === 'installed');
+  const openItems = listOpenItems(items);
+  const [nextItem] = openItems;
+
+  function openSteps(actionItemId: string): void {
+    navigation.navigate('InstallSteps', { actionItemId });
+  }
+
+  return (
+    <>
+      {nextItem && (
+        <Card
+          title={`${installedItems.length} of ${items.length} installed`}
+          subtitle={
+            isOnline
+              ? 'Setup takes you through the rest, in order.'
+              : 'Downloads are off until you are back online.'
+          }
+        >
+          <ProgressBar
+            label="Setup progress"
+            tone="success"
+            percent={(installedItems.length / items.length) * 100}
+          />
+          <Button
+            label="Start setup"
+            isDisabled={!isOnline}
+            onPress={() => openSteps(nextItem.id)}
+          />
+        </Card>
+      )}
+      <ActionGroup items={openItems} onOpen={openSteps} />
+      {view.unsupportedItems.length > 0 && (
+        <RowGroup>
+          {view.unsupportedItems.map(item => (
+            <UnsupportedItemRow key={item.id} item={item} />
+          ))}
+        </RowGroup>
+      )}
+      {children}
+      <ActionGroup
+        title="On this tablet"
+        items={installedItems}
+        onOpen={openSteps}
+      />
+    </>
   );
 }

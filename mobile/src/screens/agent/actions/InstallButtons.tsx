@@ -1,55 +1,74 @@
-import type { ActionItem } from '@tabard/contract';
-import type { ReactNode } from 'react';
+import type { ActionItem, AssignedPolicy } from '@tabard/contract';
+import { useState, type ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
-import { useServices } from '../../../context/ServicesContext';
-import { useAgentActions } from '../../../hooks/agentHooks';
+import { Banner } from '../../../components/status/Banner';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { hasManualSettings } from '../../../payloads/manualSettings';
 import type { Installation } from '../../../payloads/useInstallation';
+import { useInstallConfirmation } from '../../../payloads/useInstallConfirmation';
+import { describeRefusedConfirmation } from './describeInstallStatus';
 
 interface InstallButtonsProps {
   item: ActionItem;
+  policies: AssignedPolicy[];
   installation: Installation;
+}
+
+function getAttemptLabel(
+  { state, payload }: ActionItem,
+  { error, result }: Installation,
+): string {
+  if (
+    state === 'awaiting_confirmation' ||
+    state === 'failed' ||
+    result === 'cancelled' ||
+    error
+  ) {
+    return 'Try again';
+  }
+  return payload.platform === 'ios' ? 'Open in browser' : 'Install';
 }
 
 export function InstallButtons({
   item,
+  policies,
   installation,
 }: InstallButtonsProps): ReactNode {
-  const { haptics } = useServices();
-  const { setActionState } = useAgentActions();
   const isOnline = useIsOnline();
+  const confirmInstallation = useInstallConfirmation(item, policies);
+  const [isConfirmationRefused, setIsConfirmationRefused] = useState(false);
+  const { payload } = item;
   const canConfirm = item.state === 'awaiting_confirmation';
-  const isFirstAttempt = item.state === 'pending' && !installation.isError;
   // These have no installer that another attempt could open.
   const isSetUpManually =
-    hasManualSettings(item) ||
-    (item.payload.platform === 'android' && item.payload.type === 'passcode');
-
-  async function confirmInstallation(): Promise<void> {
-    await setActionState(item.id, { state: 'installed', confirmed_by: 'user' });
-    haptics.triggerFeedback('success');
-  }
+    payload.platform === 'android' &&
+    (payload.type === 'passcode' || payload.type === 'mail');
 
   return (
-    <ButtonRow>
-      {!(canConfirm && isSetUpManually) && (
-        <Button
-          label={isFirstAttempt ? 'Install' : 'Try again'}
-          variant={canConfirm ? 'secondary' : 'primary'}
-          isLoading={installation.isPending}
-          isDisabled={!isOnline}
-          onPress={() => installation.mutate(null)}
-        />
+    <>
+      {canConfirm && isConfirmationRefused && (
+        <Banner tone="danger" message={describeRefusedConfirmation(payload)} />
       )}
-      {canConfirm && (
-        <Button
-          label="I installed it"
-          isDisabled={installation.isPending}
-          onPress={confirmInstallation}
-        />
-      )}
-    </ButtonRow>
+      <ButtonRow>
+        {!(canConfirm && isSetUpManually) && (
+          <Button
+            label={getAttemptLabel(item, installation)}
+            variant={canConfirm ? 'secondary' : 'primary'}
+            isLoading={installation.isPending}
+            isDisabled={!isOnline}
+            onPress={() => installation.startAttempt()}
+          />
+        )}
+        {canConfirm && (
+          <Button
+            label="I installed it"
+            isDisabled={installation.isPending}
+            onPress={async () =>
+              setIsConfirmationRefused(!(await confirmInstallation()))
+            }
+          />
+        )}
+      </ButtonRow>
+    </>
   );
 }

@@ -3,23 +3,27 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useDeviceView } from '../../../hooks/agentHooks';
-import type { ScreenProps } from '../../../navigation/routes';
+import type { ScreenProps } from '../../../routing/routes';
 import { ItemInstallation } from './ItemInstallation';
+import { useSetup } from './useSetup';
 
 export function InstallStepsScreen({
   route,
   navigation,
 }: ScreenProps<'InstallSteps'>): ReactNode {
   const view = useDeviceView();
-  const item = view?.action_items.find(
-    ({ id }) => id === route.params.actionItemId,
-  );
+  const items = view?.action_items ?? [];
+  const { actionItemId } = route.params;
+  const setup = useSetup(items, actionItemId);
+  const item = items.find(({ id }) => id === actionItemId);
   if (view && item) {
-    return <ItemInstallation key={item.id} item={item} view={view} />;
+    return (
+      <ItemInstallation key={item.id} item={item} view={view} setup={setup} />
+    );
   }
   // The view omits cancelled and expired items.
   return (
-    <Screen title="Install" width="text">
+    <Screen title="Setup" width="text">
       <ScrollContent>
         <EmptyState
           icon="close-circle-outline"

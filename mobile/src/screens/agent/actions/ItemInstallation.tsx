@@ -1,73 +1,83 @@
-import type { ActionItem, DeviceView } from '@tabard/contract';
+import type { ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { ActionItemRow } from '../../../components/device/ActionItemRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
-import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { Banner } from '../../../components/status/Banner';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { buildInstallGuide } from '../../../payloads/buildInstallGuide';
 import { hasManualSettings } from '../../../payloads/manualSettings';
 import { useInstallation } from '../../../payloads/useInstallation';
+import type { AgentView } from '../../../sync/agentView';
+import { CredentialsForm } from './CredentialsForm';
+import { describeInstallStatus } from './describeInstallStatus';
 import { InstallButtons } from './InstallButtons';
-import { InstallStatus } from './InstallStatus';
+import { InstallOutcome, NextItemButtons } from './InstallOutcome';
 import { ManualSettingsGroup } from './ManualSettingsGroup';
-import { NextItemButtons } from './NextItemButtons';
+import { SetupLayout } from './SetupLayout';
 import { StepList } from './StepList';
-import { VpnLoginForm } from './VpnLoginForm';
+import type { Setup } from './useSetup';
 
 interface ItemInstallationProps {
   item: ActionItem;
-  view: DeviceView;
+  view: AgentView;
+  setup: Setup;
 }
 
 export function ItemInstallation({
   item,
   view,
+  setup,
 }: ItemInstallationProps): ReactNode {
-  const installation = useInstallation(item);
-  const hasSteps =
-    item.state === 'downloaded' || item.state === 'awaiting_confirmation';
-  // The form stays after a submitted login, so that a cancelled dialog loses no input.
-  const hasVpnLoginForm =
-    item.state !== 'installed' &&
-    (installation.data === 'needs_vpn_login' ||
-      Boolean(installation.variables));
+  const { payload } = item;
+  const installation = useInstallation(item, view);
+  const status = describeInstallStatus(item, installation, useIsOnline());
+  const hasForm = installation.credentialRequest !== null;
+  const isFinished = item.state === 'installed' && !hasForm;
+  const isSetupComplete =
+    isFinished &&
+    setup.itemNumber > 0 &&
+    !setup.nextItem &&
+    view.unsupportedItems.length === 0;
 
   return (
-    <Screen
-      title="Install"
-      width="text"
-      footer={
-        item.state === 'installed' ? (
-          <NextItemButtons items={view.action_items} />
+    <SetupLayout
+      item={item}
+      allItems={view.action_items}
+      setup={setup}
+      buttons={
+        isFinished ? (
+          <NextItemButtons setup={setup} />
         ) : (
-          !hasVpnLoginForm && (
-            <InstallButtons item={item} installation={installation} />
+          !hasForm && (
+            <InstallButtons
+              item={item}
+              policies={view.policies}
+              installation={installation}
+            />
           )
         )
       }
     >
-      <ScrollContent>
-        <RowGroup>
-          <ActionItemRow item={item} />
-        </RowGroup>
-        <InstallStatus
+      {status && <Banner {...status} />}
+      {hasForm && (
+        <CredentialsForm
+          payloadType={payload.type}
+          installation={installation}
+        />
+      )}
+      {isFinished ? (
+        <InstallOutcome
           item={item}
           installation={installation}
-          isCompact={hasSteps || hasVpnLoginForm || hasManualSettings(item)}
+          isSetupComplete={isSetupComplete}
         />
-        {hasVpnLoginForm && (
-          <VpnLoginForm
-            isSubmitting={installation.isPending}
-            onSubmit={installation.mutate}
-          />
-        )}
-        {hasSteps && (
-          <StepList guide={buildInstallGuide(item, view.policies)} />
-        )}
-        {hasManualSettings(item) && !installation.isPending && (
-          <ManualSettingsGroup payload={item.payload} />
-        )}
-      </ScrollContent>
-    </Screen>
+      ) : (
+        <StepList
+          guide={buildInstallGuide(payload, view.policies)}
+          hasLinks={item.state === 'awaiting_confirmation'}
+        />
+      )}
+      {hasManualSettings(item) &&
+        !isSetupComplete &&
+        !installation.isPending && <ManualSettingsGroup payload={payload} />}
+    </SetupLayout>
   );
 }

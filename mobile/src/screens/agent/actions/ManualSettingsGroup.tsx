@@ -1,13 +1,11 @@
 import type { Payload } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
-import { Button } from '../../../components/buttons/Button';
+import type { ReactNode } from 'react';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { ValueRow } from '../../../components/rows/ValueRow';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { Skeleton } from '../../../components/states/Skeleton';
 import { Banner } from '../../../components/status/Banner';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import type { ManualSetting } from '../../../payloads/manualSettings';
 import { useManualSettings } from '../../../payloads/useManualSettings';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 
@@ -22,7 +20,7 @@ export function ManualSettingsGroup({
     return (
       <RowGroup title="Settings" footnote="Touch and hold a value to copy it.">
         {settings.map(setting => (
-          <SettingRow key={setting.label} {...setting} />
+          <ValueRow key={setting.label} {...setting} />
         ))}
       </RowGroup>
     );
@@ -36,25 +34,5 @@ export function ManualSettingsGroup({
     <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
   ) : (
     <Skeleton />
-  );
-}
-
-function SettingRow({ label, value, isSecret }: ManualSetting): ReactNode {
-  const [isMasked, setIsMasked] = useState(isSecret);
-  return (
-    <ValueRow
-      label={label}
-      value={isMasked ? null : value}
-      placeholder="Hidden"
-    >
-      {isSecret && (
-        <Button
-          label={isMasked ? 'Show key' : 'Hide key'}
-          variant="secondary"
-          isCompact
-          onPress={() => setIsMasked(!isMasked)}
-        />
-      )}
-    </ValueRow>
   );
 }

@@ -1,44 +1,67 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { AppText } from '../../../components/text/AppText';
 import { useServices } from '../../../context/ServicesContext';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { InstallGuide } from '../../../payloads/InstallGuide';
-import { radii, spacing, useStyles, type Palette } from '../../../theme';
+import { spacing } from '../../../theme';
 import { useSettingsLauncher } from '../useSettingsLauncher';
+import { StepDrawing } from './StepDrawing';
 
-const NUMBER_SIZE = 26;
+const DRAWING_WIDTHS = {
+  phone: 132,
+  landscapeTablet: 156,
+  portraitTablet: 210,
+};
+/** At the default text size. With less room, the text moves below its drawing. */
+const MIN_TEXT_WIDTH = 140;
 
-export function StepList({ guide }: { guide: InstallGuide }): ReactNode {
-  const styles = useStyles(createStyles);
+interface StepListProps {
+  title?: string;
+  guide: InstallGuide;
+  /** Shows the buttons that open the system's settings. */
+  hasLinks?: boolean;
+}
+
+function useDrawingWidth(): number {
+  const { isWide, hasSidebar } = useWindowLayout();
+  if (hasSidebar) {
+    return DRAWING_WIDTHS.landscapeTablet;
+  }
+  return isWide ? DRAWING_WIDTHS.portraitTablet : DRAWING_WIDTHS.phone;
+}
+
+export function StepList({ title, guide, hasLinks }: StepListProps): ReactNode {
   const { payloadInstaller } = useServices();
   const launchSettings = useSettingsLauncher();
+  const drawingWidth = useDrawingWidth();
+  const { fontScale } = useWindowDimensions();
   return (
-    <RowGroup title="Steps" footnote={guide.note}>
-      {guide.steps.map(({ text, link }, index) => (
+    <RowGroup title={title} footnote={guide.note}>
+      {guide.steps.map(({ text, scene, target, link }, index) => (
         <View key={text} style={styles.step}>
-          <View style={styles.number}>
-            <AppText
-              variant="label"
-              color="inverse"
-              maxFontSizeMultiplier={1.3}
-            >
-              {index + 1}
+          <StepDrawing scene={scene} target={target} width={drawingWidth} />
+          <View
+            style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          >
+            <AppText variant="label" color="muted">
+              Step {index + 1}
             </AppText>
-          </View>
-          <View style={styles.instruction}>
             <AppText variant="row">{text}</AppText>
-            {link && (
-              <Button
-                label={link.label}
-                icon="open-outline"
-                variant="secondary"
-                isCompact
-                onPress={() =>
-                  launchSettings(() => link.openSettings(payloadInstaller))
-                }
-              />
+            {link && hasLinks && (
+              <View style={styles.link}>
+                <Button
+                  label={link.label}
+                  icon="open-outline"
+                  variant="secondary"
+                  isCompact
+                  onPress={() =>
+                    launchSettings(() => link.openSettings(payloadInstaller))
+                  }
+                />
+              </View>
             )}
           </View>
         </View>
@@ -47,27 +70,15 @@ export function StepList({ guide }: { guide: InstallGuide }): ReactNode {
   );
 }
 
-function createStyles(palette: Palette) {
-  return StyleSheet.create({
-    step: {
-      flexDirection: 'row',
-      gap: spacing.md,
-      paddingHorizontal: spacing.lg,
-      paddingVertical: spacing.cardGap,
-    },
-    number: {
-      width: NUMBER_SIZE,
-      height: NUMBER_SIZE,
-      alignItems: 'center',
-      justifyContent: 'center',
-      borderRadius: radii.pill,
-      backgroundColor: palette.primary,
-    },
-    instruction: {
-      flex: 1,
-      alignItems: 'flex-start',
-      gap: spacing.md,
-      paddingTop: spacing.xxs,
-    },
-  });
-}
+const styles = StyleSheet.create({
+  step: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.lg,
+    rowGap: spacing.sm,
+    padding: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, gap: spacing.xxs },
+  link: { alignItems: 'flex-start', paddingTop: spacing.sm },
+});

@@ -1,21 +1,17 @@
-import type { ActionItem, FailureReason } from '@tabard/contract';
-import type { IconName } from '../../../components/icons/Icon';
-import { isProvisionedVpn } from '../../../payloads/provisionedVpn';
+import type { ActionItem, FailureReason, Payload } from '@tabard/contract';
+import type { ComponentProps } from 'react';
+import { UPDATE_REQUIRED_LABEL } from '../../../components/device/UnsupportedItemRow';
+import type { Banner } from '../../../components/status/Banner';
+import type { InstallResult } from '../../../payloads/installItem';
 import {
   needsDownload,
   type Installation,
 } from '../../../payloads/useInstallation';
-import type { Tone } from '../../../theme';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
 
-interface InstallStatusDescription {
-  tone: Tone;
-  icon: IconName;
-  title: string;
-  description: string;
-}
+type InstallStatus = ComponentProps<typeof Banner>;
 
-const FAILURE_DESCRIPTIONS: Record<FailureReason, string> = {
+const FAILURE_MESSAGES: Record<FailureReason, string> = {
   hash_mismatch:
     'The download does not match the file that your company sent, so it was deleted.',
   install_failed:
@@ -24,72 +20,64 @@ const FAILURE_DESCRIPTIONS: Record<FailureReason, string> = {
     'This tablet still has no passcode. Set one, then try again.',
 };
 
+const RESULT_STATUSES: Partial<Record<InstallResult, InstallStatus>> = {
+  deferred: {
+    tone: 'info',
+    title: 'Read the steps first',
+    message:
+      'The browser will cover them. Every profile installs in the same way.',
+  },
+  cancelled: {
+    tone: 'warning',
+    title: 'Nothing was installed',
+    message: "Android's dialog was closed. Try again when you are ready.",
+  },
+  needs_update: {
+    tone: 'warning',
+    title: UPDATE_REQUIRED_LABEL,
+    message: 'It has settings that this version of the app does not know.',
+  },
+};
+
 /** Null when the steps need no remark. */
 export function describeInstallStatus(
   item: ActionItem,
-  installation: Installation,
+  { isPending, error, result }: Installation,
   isOnline: boolean,
-): InstallStatusDescription | null {
-  if (item.state === 'installed') {
-    return {
-      tone: 'success',
-      icon: 'checkmark-circle',
-      title: 'Ready to use',
-      description: isProvisionedVpn(item)
-        ? 'Connect and disconnect from the Device tab.'
-        : 'This item is set up on your tablet.',
-    };
+): InstallStatus | null {
+  if (isPending) {
+    return null;
   }
-  if (installation.isPending) {
-    return item.state === 'downloaded'
-      ? null
-      : {
-          tone: 'neutral',
-          icon: 'cloud-download-outline',
-          title: 'Downloading',
-          description: 'The file is checked before anything is installed.',
-        };
-  }
-  if (!isOnline) {
+  if (!isOnline && item.state !== 'installed') {
     return {
       tone: 'neutral',
       icon: 'cloud-offline-outline',
       title: 'You are offline',
-      description: needsDownload(item)
+      message: needsDownload(item)
         ? 'Connect to a network to download this.'
         : 'You can still confirm. It is sent when you reconnect.',
     };
   }
-  return describeFailure(item, installation);
-}
-
-function describeFailure(
-  item: ActionItem,
-  installation: Installation,
-): InstallStatusDescription | null {
-  if (installation.isError) {
+  if (error) {
     return {
       tone: 'danger',
       icon: 'cloud-offline-outline',
       title: 'The download did not finish',
-      description: getErrorMessage(installation.error),
+      message: getErrorMessage(error),
     };
   }
   if (item.failure_reason) {
     return {
       tone: 'danger',
-      icon: 'alert-circle-outline',
       title: 'This did not work',
-      description: FAILURE_DESCRIPTIONS[item.failure_reason],
+      message: FAILURE_MESSAGES[item.failure_reason],
     };
   }
-  if (installation.data === 'cancelled') {
-    return {
-      tone: 'warning',
-      icon: 'warning-outline',
-      title: 'Nothing was installed',
-      description: "Android's dialog was closed. Try again when you are ready.",
-    };
-  }
-  return null;
+  return (result && RESULT_STATUSES[result]) ?? null;
+}
+
+export function describeRefusedConfirmation({ type }: Payload): string {
+  return type === 'passcode'
+    ? 'Android says that the screen lock is missing or too weak. Tap Set screen lock.'
+    : 'Android does not have this certificate yet. Go through the steps again.';
 }

@@ -1,20 +1,19 @@
-import type { ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { PAYLOAD_ICONS } from '../../../components/device/payloadIcons';
 import { useServices } from '../../../context/ServicesContext';
 import { useToast } from '../../../context/ToastContext';
-import { findProvisionedVpn } from '../../../payloads/provisionedVpn';
+import { useProvisionedVpn } from '../../../hooks/agentHooks';
 import { logError } from '../../../utils/logError';
 import { ButtonCard } from '../ButtonCard';
 
 /** `connectVpn` does not report whether the tunnel is up, so the card shows no connection state. */
-export function VpnCard({ items }: { items: ActionItem[] }): ReactNode {
+export function VpnCard(): ReactNode {
   const { payloadInstaller } = useServices();
   const { showToast } = useToast();
-  const vpnItem = findProvisionedVpn(items);
-  if (!vpnItem) {
+  const vpn = useProvisionedVpn();
+  if (!vpn) {
     return null;
   }
 
@@ -38,7 +37,7 @@ export function VpnCard({ items }: { items: ActionItem[] }): ReactNode {
     <ButtonCard
       icon={PAYLOAD_ICONS.vpn}
       title="Company VPN"
-      subtitle={vpnItem.payload.subject}
+      subtitle={vpn.server}
       buttons={
         <ButtonRow>
           <Button

@@ -1,7 +1,7 @@
 import type { ActionItem } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
 import { actAndFlush } from '../../../support/actAndFlush';
-import { buildActionItem } from '../../../support/builders';
+import { buildActionItem, buildPayload } from '../../../support/builders';
 import { pressControl } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';
 
@@ -17,6 +17,15 @@ it('says that there is nothing to install', async () => {
   await openActions([]);
 
   expect(screen.getByText('Nothing to install.')).toBeOnTheScreen();
+});
+
+it('asks for an update beside an item of an unknown type', async () => {
+  await openActions([
+    buildActionItem({ payload: buildPayload({ type: 'web_filter' }) }),
+  ]);
+
+  expect(screen.getByText('Update Tabard to install this')).toBeOnTheScreen();
+  expect(screen.queryByText('Nothing to install.')).not.toBeOnTheScreen();
 });
 
 it('lists installed items below the open ones', async () => {

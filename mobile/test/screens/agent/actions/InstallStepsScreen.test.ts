@@ -14,11 +14,15 @@ jest.useFakeTimers();
 
 const FILE_ROUTE = 'GET /payloads/:id/file';
 
+async function handOffProfile() {
+  const app = await openItem(await createTabletWithItem());
+  await pressButton('Open in browser');
+  return app;
+}
+
 describe('a verified iPadOS profile', () => {
   it('opens its short-lived URL and awaits confirmation', async () => {
-    const { item, ...tablet } = await createTabletWithItem();
-
-    const { server, services } = await openItem(tablet);
+    const { item, server, services } = await handOffProfile();
 
     expect(services.payloadInstaller.openedProfileUrls).toEqual([
       `${server.url}/downloads/${item.payload.id}`,
@@ -28,14 +32,13 @@ describe('a verified iPadOS profile', () => {
   });
 
   it('leaves no file on disk', async () => {
-    const { services } = await openItem(await createTabletWithItem());
+    const { services } = await handOffProfile();
 
     expect(services.fileDownloader.files.size).toBe(0);
   });
 
   it('is installed when the user confirms it', async () => {
-    const { item, ...tablet } = await createTabletWithItem();
-    await openItem(tablet);
+    const { item } = await handOffProfile();
 
     await pressButton('I installed it');
 
@@ -43,7 +46,7 @@ describe('a verified iPadOS profile', () => {
   });
 
   it('is handed off again on "Try again"', async () => {
-    const { services } = await openItem(await createTabletWithItem());
+    const { services } = await handOffProfile();
 
     await pressButton('Try again');
 
@@ -51,7 +54,8 @@ describe('a verified iPadOS profile', () => {
   });
 
   it('shows its steps after a restart without another download', async () => {
-    const { server, restartApp } = await openItem(await createTabletWithItem());
+    const { server, restartApp } = await handOffProfile();
+    server.clearRequests();
 
     await restartApp();
     await pressControl('tab', /^Actions/);
@@ -61,12 +65,11 @@ describe('a verified iPadOS profile', () => {
     expect(
       screen.getByRole('button', { name: 'I installed it' }),
     ).toBeEnabled();
-    expect(server.getRequests(FILE_ROUTE)).toHaveLength(1);
+    expect(server.getRequests(FILE_ROUTE)).toEqual([]);
   });
 
   it('sends an offline confirmation on reconnect', async () => {
-    const { item, ...tablet } = await createTabletWithItem();
-    const { services } = await openItem(tablet);
+    const { item, services } = await handOffProfile();
     await actAndFlush(() => services.networkMonitor.setOnline(false));
     await pressButton('I installed it');
 
@@ -75,15 +78,16 @@ describe('a verified iPadOS profile', () => {
     expect(item.state).toBe('installed');
   });
 
-  it('leads to the next open item', async () => {
-    const tablet = await createTabletWithItem();
-    const nextItem = offerPayload(tablet.server, 'next file');
-    await openItem(tablet);
+  it('can be installed again after a mistaken confirmation', async () => {
+    const { item, services } = await handOffProfile();
     await pressButton('I installed it');
+    await pressButton('Done');
+    await pressButton(ITEM_NAME);
 
-    await pressButton('Install next');
+    await pressButton('Install again');
 
-    expect(nextItem.state).toBe('awaiting_confirmation');
+    expect(services.payloadInstaller.openedProfileUrls).toHaveLength(2);
+    expect(item.state).toBe('awaiting_confirmation');
   });
 });
 
@@ -141,19 +145,21 @@ it.each([
 );
 
 it('skips the hand-off when the user leaves during the download', async () => {
-  const { item, ...tablet } = await createTabletWithItem();
-  const releaseResponses = tablet.server.holdResponses(FILE_ROUTE);
-  const { services } = await openItem(tablet);
+  const { item, server, services } = await openItem(
+    await createTabletWithItem(),
+  );
+  const releaseResponses = server.holdResponses(FILE_ROUTE);
+  await pressButton('Open in browser');
   await pressButton('Back');
 
   await actAndFlush(releaseResponses);
 
   expect(services.payloadInstaller.openedProfileUrls).toEqual([]);
-  expect(item.state).toBe('pending');
+  expect(item.state).toBe('downloaded');
 });
 
 it('reports an item that is cancelled while its steps are open', async () => {
-  const { server } = await openItem(await createTabletWithItem());
+  const { server } = await handOffProfile();
   server.state.view.action_items = [];
 
   await returnToApp();
@@ -163,7 +169,7 @@ it('reports an item that is cancelled while its steps are open', async () => {
 });
 
 it('reports an item that was cancelled after the last check-in', async () => {
-  const { server } = await openItem(await createTabletWithItem());
+  const { server } = await handOffProfile();
   server.state.view.action_items = [];
   server.state.payloadFiles.clear();
 
@@ -173,7 +179,7 @@ it('reports an item that was cancelled after the last check-in', async () => {
 });
 
 it('disables another download while offline', async () => {
-  const { services } = await openItem(await createTabletWithItem());
+  const { services } = await handOffProfile();
 
   await actAndFlush(() => services.networkMonitor.setOnline(false));
 
@@ -188,8 +194,9 @@ describe('an installer that rejects', () => {
     jest
       .spyOn(tablet.services.payloadInstaller, 'openProfileUrl')
       .mockRejectedValue(new Error('Unable to open URL'));
-
     await openItem(tablet);
+
+    await pressButton('Open in browser');
 
     expect(item).toMatchObject({
       state: 'failed',

@@ -1,0 +1,75 @@
+import type { ActionItem } from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { Button } from '../../../components/buttons/Button';
+import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { IconTile } from '../../../components/icons/IconTile';
+import { AppText } from '../../../components/text/AppText';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { Installation } from '../../../payloads/useInstallation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import { isProvisionedVpn } from '../../../sync/provisionedVpn';
+import { CompletionCard } from './CompletionCard';
+import type { Setup } from './useSetup';
+
+interface InstallOutcomeProps {
+  item: ActionItem;
+  installation: Installation;
+  isSetupComplete: boolean;
+}
+
+export function InstallOutcome({
+  item,
+  installation,
+  isSetupComplete,
+}: InstallOutcomeProps): ReactNode {
+  const isOnline = useIsOnline();
+  const vpnHint = isProvisionedVpn(item)
+    ? ' Connect and disconnect the VPN from the Device tab.'
+    : '';
+  const outcome = isSetupComplete
+    ? {
+        title: 'Setup complete',
+        description: `Everything that your company sent is installed.${vpnHint}`,
+      }
+    : {
+        title: 'Ready to use',
+        description: `This item is set up on your tablet.${vpnHint}`,
+        picture: <IconTile icon="checkmark-circle" tone="success" size={72} />,
+      };
+  return (
+    <CompletionCard {...outcome}>
+      <Button
+        label="Install again"
+        icon="refresh"
+        variant="secondary"
+        isCompact
+        isLoading={installation.isPending}
+        isDisabled={!isOnline}
+        onPress={() => installation.startAttempt()}
+      />
+    </CompletionCard>
+  );
+}
+
+export function NextItemButtons({ setup }: { setup: Setup }): ReactNode {
+  const navigation = useAppNavigation();
+  const { nextItem, openItem } = setup;
+  if (!nextItem) {
+    return <Button label="Done" onPress={navigation.goBack} />;
+  }
+  return (
+    <>
+      <AppText variant="caption" color="muted" align="center" numberOfLines={2}>
+        Next: {nextItem.payload.name}
+      </AppText>
+      <ButtonRow>
+        <Button
+          label="Finish later"
+          variant="secondary"
+          onPress={navigation.goBack}
+        />
+        <Button label="Install next" onPress={() => openItem(nextItem.id)} />
+      </ButtonRow>
+    </>
+  );
+}
