@@ -1,4 +1,5 @@
 import { App } from '@tabard/mobile/App';
+import { createSessionRuntime } from '@tabard/mobile/src/app/sessionRuntime';
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { ControlPanel } from './panel/ControlPanel';
@@ -17,7 +18,11 @@ restoreSettings();
 blockRequestsInAirplaneMode();
 window.tabletControls = { updateSettings, listHandOffs: handOffStore.getState };
 
-renderRoot('app', <App services={createPreviewServices()} />);
+const services = createPreviewServices();
+renderRoot(
+  'app',
+  <App services={services} sessionRuntime={createSessionRuntime(services)} />,
+);
 if (new URLSearchParams(window.location.search).get('panel') !== 'hidden') {
   renderRoot('panel', <ControlPanel />);
 }

@@ -12,7 +12,6 @@ let trackingTimer: number | undefined;
 
 export const locationTracker: LocationTracker = {
   requestPermission: async () => getSettings().isLocationAllowed,
-  hasPermission: async () => getSettings().isLocationAllowed,
   getPermission: async () =>
     getSettings().isLocationAllowed ? 'granted' : 'denied',
   isLocationEnabled: async () => getSettings().isSystemLocationOn,

@@ -17,7 +17,6 @@ export function createLocationTracker(): LocationTracker {
   return {
     requestPermission: requestLocationPermission,
     getPermission: getLocationPermission,
-    hasPermission: async () => (await getLocationPermission()) === 'granted',
     openPermissionSettings: () => Linking.openSettings(),
     isLocationEnabled: () => DeviceInfo.isLocationEnabled(),
     // iPadOS lets an app open only its own page in Settings.

@@ -63,6 +63,9 @@ export const inventoryCollector: InventoryCollector = {
       ),
       model: omitSentinel(DeviceInfo.getModel()),
       os_version: omitSentinel(DeviceInfo.getSystemVersion()),
+      security_patch_date: omitSentinel(
+        await readOrNull(DeviceInfo.getSecurityPatch()),
+      ),
       app_version: omitSentinel(DeviceInfo.getVersion()),
       storage_total_mb: convertToMegabytes(
         await readOrNull(DeviceInfo.getTotalDiskCapacity()),

@@ -16,7 +16,6 @@ export interface LocationTracker {
    * expired. Android cannot tell that from `denied`.
    */
   getPermission(): Promise<LocationPermission>;
-  hasPermission(): Promise<boolean>;
   openPermissionSettings(): Promise<void>;
   /** The system's switch for all apps. */
   isLocationEnabled(): Promise<boolean>;

@@ -10,6 +10,7 @@ export const IPAD_INVENTORY: Inventory = {
   manufacturer: 'Apple',
   model: 'iPad Air',
   os_version: '18.2',
+  security_patch_date: null,
   app_version: '1.0.0',
   storage_total_mb: 64_000,
   storage_free_mb: 41_200,

@@ -23,10 +23,6 @@ export class FakeLocationTracker implements LocationTracker {
     return this.isPermissionGranted;
   }
 
-  async hasPermission(): Promise<boolean> {
-    return this.isPermissionGranted;
-  }
-
   async getPermission(): Promise<LocationPermission> {
     if (this.isPermissionExpired) {
       return 'undetermined';

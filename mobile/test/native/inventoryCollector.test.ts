@@ -19,6 +19,7 @@ beforeEach(() => {
   DeviceInfo.getManufacturer.mockResolvedValue('samsung');
   DeviceInfo.getModel.mockReturnValue('SM-X306B');
   DeviceInfo.getSystemVersion.mockReturnValue('15');
+  DeviceInfo.getSecurityPatch.mockResolvedValue('2026-09-05');
   DeviceInfo.getVersion.mockReturnValue('1.0.0');
   DeviceInfo.getTotalDiskCapacity.mockResolvedValue(64_000_000_000);
   DeviceInfo.getFreeDiskStorage.mockResolvedValue(41_200_400_000);
@@ -44,6 +45,7 @@ it.each(['ios', 'android'])('collects every field on %s', async platform => {
     manufacturer: 'samsung',
     model: 'SM-X306B',
     os_version: '15',
+    security_patch_date: '2026-09-05',
     app_version: '1.0.0',
     storage_total_mb: 64_000,
     storage_free_mb: 41_200,
@@ -62,6 +64,8 @@ it.each([
   ['carrier', 'getCarrier', 'unknown'],
   ['carrier', 'getCarrier', '--'],
   ['carrier', 'getCarrier', ''],
+  ['security_patch_date', 'getSecurityPatch', 'unknown'],
+  ['security_patch_date', 'getSecurityPatch', ''],
   ['name', 'getDeviceName', 'unknown'],
   ['battery_pct', 'getBatteryLevel', -1],
   ['battery_pct', 'getBatteryLevel', 0],
