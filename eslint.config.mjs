@@ -46,6 +46,21 @@ function restrictImports(files, patterns) {
 
 const MOBILE_RESTRICTIONS = [forbidWorkspaces('server', 'dev'), WEB_LIBRARIES];
 
+const HERMES_MESSAGE = 'Hermes, which runs the app on a tablet, lacks this.';
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    { name: 'structuredClone', message: HERMES_MESSAGE },
+    { name: 'TextDecoder', message: HERMES_MESSAGE },
+  ],
+  'no-restricted-properties': [
+    'error',
+    { property: 'toSorted', message: HERMES_MESSAGE },
+    { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },
+    { object: 'Map', property: 'groupBy', message: HERMES_MESSAGE },
+  ],
+};
+
 export default defineConfig(
   globalIgnores([
     '**/build/',
@@ -98,6 +113,10 @@ export default defineConfig(
         { considerDefaultExhaustiveForUnions: true },
       ],
     },
+  },
+  {
+    files: ['{contract,mobile}/src/**/*.{ts,tsx}', 'mobile/{App.tsx,index.js}'],
+    rules: HERMES_RULES,
   },
   restrictImports(
     ['contract/**/*.ts'],

@@ -123,9 +123,12 @@ async function hasOwnSession(
 
 /** Throws an `OperatorError` unless `pool` connects and each connection keeps its settings and prepared statements. */
 export async function verifyConnection(pool: pg.Pool): Promise<void> {
-  const client = await pool.connect().catch((error: unknown) => {
+  let client: pg.PoolClient;
+  try {
+    client = await pool.connect();
+  } catch (error) {
     throw new OperatorError(describeConnectionError(error), { cause: error });
-  });
+  }
   try {
     if (!(await hasOwnSession(client, pool))) {
       throw new OperatorError(

@@ -30,6 +30,15 @@ it('pages through members by name, whatever the case', async () => {
   expect(lastPage.data.next_cursor).toBeNull();
 });
 
+it('filters by role', async () => {
+  const { adminClient } = await createTestServer();
+  await createMembers(adminClient, ['Ada']);
+
+  const response = await adminClient.get('/members', { role: 'admin' });
+
+  expect(getDisplayNames(response)).toEqual(['Test Admin']);
+});
+
 it("leaves out another organisation's members", async () => {
   const { adminClient } = await createTestServer();
   await createAdminClient(adminClient.server);

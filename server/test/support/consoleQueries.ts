@@ -22,3 +22,21 @@ export async function listEventsOfType(adminClient, deviceId, type) {
 export async function listAlerts(adminClient) {
   return (await getData(adminClient.get('/alerts'))).items;
 }
+
+/** Newest first. */
+export async function listAuditEvents(adminClient, query) {
+  return (await getData(adminClient.get('/audit-events', query))).items;
+}
+
+/** Follows `next_cursor` through pages of two items. */
+export async function listAllPages(adminClient, path, cursor) {
+  const page = await getData(
+    adminClient.get(path, { limit: 2, ...(cursor && { cursor }) }),
+  );
+  return page.next_cursor === null
+    ? page.items
+    : [
+        ...page.items,
+        ...(await listAllPages(adminClient, path, page.next_cursor)),
+      ];
+}

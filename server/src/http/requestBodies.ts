@@ -1,4 +1,4 @@
-import type { RouteOptions } from 'fastify';
+import type { onRequestHookHandler, RouteOptions } from 'fastify';
 import * as z from 'zod';
 import { createInvalidInputError } from './ApiError';
 import { MAX_FIELD_ERRORS } from './parseInput';
@@ -68,3 +68,16 @@ export function refuseUnknownKeys(route: RouteOptions): void {
     }
   };
 }
+
+/** Many HTTP clients send a content type without a body, which Fastify would refuse to parse. */
+export const ignoreEmptyBody: onRequestHookHandler = (
+  { raw: { headers } },
+  _reply,
+  done,
+) => {
+  const { 'content-length': contentLength = '0' } = headers;
+  if (contentLength === '0' && headers['transfer-encoding'] === undefined) {
+    delete headers['content-type'];
+  }
+  done();
+};
