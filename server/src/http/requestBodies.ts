@@ -3,6 +3,13 @@ import * as z from 'zod';
 import { createInvalidInputError } from './ApiError';
 import { MAX_FIELD_ERRORS } from './parseInput';
 
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** The record that the body describes, where the route's response is something else. */
+    recordSchema?: z.ZodType;
+  }
+}
+
 type JsonSchema = z.core.JSONSchema._JSONSchema;
 
 /** An object's keys, each with the keys of its value. An array has the keys of its elements. */
@@ -51,12 +58,13 @@ function listUnknownPaths(value: unknown, tree: KeyTree): string[] {
  * route's response are ignored, so that a client can read a record, modify it and write it back.
  */
 export function refuseUnknownKeys(route: RouteOptions): void {
-  const { access = 'admin' } = route.config ?? {};
+  const { access = 'admin', recordSchema } = route.config ?? {};
   if (access !== 'admin' || route.method === 'GET' || route.method === 'HEAD') {
     return;
   }
   const knownKeys = buildKeyTree([
     route.schema?.body,
+    recordSchema,
     ...Object.values(route.schema?.response ?? {}),
   ]);
   route.preValidation = async ({ body }) => {
