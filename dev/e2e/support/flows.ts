@@ -50,6 +50,16 @@ export async function signInAsAdmin(
   await getTab(tablet.page, 'Devices').waitFor();
 }
 
+/** From a tab's first screen to Sign-in or Welcome. */
+export async function signOut({ page }: Tablet): Promise<void> {
+  await page.getByRole('button', { name: 'Account' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page
+    .getByLabel('Sign out?')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+}
+
 /** Switches between "This device" and "Console" if needed. A phone shows tabs only on a tab's first screen. */
 export async function openTab({ page }: Tablet, label: string): Promise<void> {
   const isAgentTab = AGENT_TAB_LABELS.includes(label);

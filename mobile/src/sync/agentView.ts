@@ -47,10 +47,12 @@ function buildAgentView({
   if (serverView === null) {
     return null;
   }
-  const { action_items: items, usage } = serverView;
+  const { device, action_items: items, usage } = serverView;
+  const { is_passcode_set } = readings.inventory.getState() ?? device;
   const entries = outbox.getState().entries.filter(isStandaloneEntry);
   const view = entries.reduce(applyEntry, {
     ...serverView,
+    device: { ...device, is_passcode_set },
     action_items: items.filter(isSupportedItem),
     usage: { ...usage, ...readings.usage.getState() },
   });
@@ -75,6 +77,7 @@ export function createAgentView(
 
   sources.cache.view.subscribe(updateView);
   sources.outbox.subscribe(updateView);
+  sources.readings.inventory.subscribe(updateView);
   sources.readings.usage.subscribe(updateView);
   sources.locationReporter.status.subscribe(updateView);
   return store;

@@ -9,6 +9,7 @@ import {
   type ComplianceReason,
   type Device,
   type DeviceView,
+  type FailureReason,
   type LocationPermission,
 } from '@tabard/contract';
 import type { StandaloneEntry } from './outbox';
@@ -41,24 +42,48 @@ export function isLocationReason(reason: ComplianceReason): boolean {
   );
 }
 
-function predictItemReason(item: ActionItem): PredictedReason | null {
-  const { id, state, payload, failure_reason } = item;
-  if (state === 'installed') {
-    return null;
+function buildFailedReason(
+  item: ActionItem,
+  failureReason: FailureReason,
+): PredictedReason {
+  return {
+    code: 'payload_failed',
+    message: `${item.payload.name} failed: ${FAILURE_REASON_LABELS[failureReason]}`,
+    remediation: 'Install it again from Actions.',
+    action_item_id: item.id,
+  };
+}
+
+/** "No passcode is set" starts with the confirmation, and then lasts whatever happens to the item. */
+function predictPasscodeReason(
+  item: ActionItem,
+  device: Device,
+): PredictedReason | undefined {
+  if (item.payload.type !== 'passcode' || device.is_passcode_set !== false) {
+    return undefined;
   }
-  return state === 'failed'
-    ? {
-        code: 'payload_failed',
-        message: `${payload.name} failed: ${FAILURE_REASON_LABELS[failure_reason ?? 'install_failed']}`,
-        remediation: 'Install it again from Actions.',
-        action_item_id: id,
-      }
-    : {
+  return item.state === 'installed'
+    ? buildFailedReason(item, 'passcode_missing')
+    : device.compliance_details.find(
+        reason =>
+          reason.code === 'payload_failed' && reason.action_item_id === item.id,
+      );
+}
+
+function predictStateReason(item: ActionItem): PredictedReason | null {
+  switch (item.state) {
+    case 'installed':
+      return null;
+    case 'failed':
+      return buildFailedReason(item, item.failure_reason ?? 'install_failed');
+    default:
+      return {
         code: 'action_pending',
-        message: `${payload.name} is not installed yet`,
+        message: `${item.payload.name} is not installed yet`,
         remediation: 'Install it from Actions.',
-        action_item_id: id,
+        action_item_id: item.id,
       };
+  }
 }
 
 function predictCompliance(reasons: ComplianceReason[]): Compliance {
@@ -87,18 +112,6 @@ function replaceReason(
   };
 }
 
-/** "No passcode is set" lasts until the tablet reports a passcode, whatever happens to its item. */
-function hasMissingPasscodeReason(device: Device, item: ActionItem): boolean {
-  return (
-    item.payload.type === 'passcode' &&
-    device.is_passcode_set === false &&
-    device.compliance_details.some(
-      reason =>
-        reason.code === 'payload_failed' && reason.action_item_id === item.id,
-    )
-  );
-}
-
 function applyStateUpdate(
   view: DeviceView,
   itemId: string,
@@ -119,13 +132,12 @@ function applyStateUpdate(
     action_items: view.action_items.map(item =>
       item === oldItem ? newItem : item,
     ),
-    device: hasMissingPasscodeReason(view.device, oldItem)
-      ? view.device
-      : replaceReason(
-          view.device,
-          reason => reason.action_item_id === itemId,
-          predictItemReason(newItem),
-        ),
+    device: replaceReason(
+      view.device,
+      reason => reason.action_item_id === itemId,
+      predictPasscodeReason(newItem, view.device) ??
+        predictStateReason(newItem),
+    ),
   };
 }
 

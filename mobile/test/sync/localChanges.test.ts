@@ -54,20 +54,35 @@ describe("an item's unsent state", () => {
     expect(getStatus(app)).toEqual(['noncompliant', 'os_outdated']);
   });
 
-  it('leaves a tablet without a passcode non-compliant', async () => {
-    const item = buildActionItem({
-      state: 'failed',
-      failure_reason: 'passcode_missing',
-      payload: buildPayload({ type: 'passcode' }),
-    });
-    const app = await launchWithReason(item, 'payload_failed', {
-      is_passcode_set: false,
-    });
+  it.each([
+    ['failed', 'downloaded', false, ['noncompliant', 'payload_failed']],
+    ['failed', 'downloaded', true, ['pending', 'action_pending']],
+    [
+      'awaiting_confirmation',
+      'installed',
+      false,
+      ['noncompliant', 'payload_failed'],
+    ],
+    ['awaiting_confirmation', 'installed', true, ['compliant']],
+  ])(
+    'of a passcode, from %s to %s with is_passcode_set %s, gives %j',
+    async (oldState, newState, isPasscodeSet, expectedStatus) => {
+      const item = buildActionItem({
+        state: oldState,
+        payload: buildPayload({ type: 'passcode' }),
+      });
+      const app = await launchWithReason(
+        item,
+        oldState === 'failed' ? 'payload_failed' : 'action_pending',
+      );
+      app.services.inventoryCollector.inventory.is_passcode_set = isPasscodeSet;
+      await app.checkIn();
 
-    await app.setActionState(item.id, { state: 'downloaded' });
+      await app.setActionState(item.id, { state: newState });
 
-    expect(getStatus(app)).toEqual(['noncompliant', 'payload_failed']);
-  });
+      expect(getStatus(app)).toEqual(expectedStatus);
+    },
+  );
 });
 
 describe('a location request', () => {

@@ -9,6 +9,7 @@ it.each([
   ['is_passcode_set', 'true', 'Set'],
   ['connection_type', 'cellular', 'Mobile data'],
   ['wifi_ssid', 'wifi', 'wifi'],
+  ['security_patch_date', '2026-03-05', '5 Mar 2026'],
   ['carrier', null, null],
 ] as const)('formats %s %p as %p', (field, value, expectedText) => {
   expect(formatInventoryValue(field, value)).toBe(expectedText);

@@ -19,6 +19,12 @@ it.each([
   },
 );
 
-it('does not round the used amount to the limit', () => {
-  expect(summarizeUsage(4980, 5000).description).toBe('4,980 MB of 5 GB');
-});
+it.each([
+  [3950, 5000, '3,950 MB of 5 GB'],
+  [1000, 1049, '1 GB of 1,049 MB'],
+])(
+  'describes %i MB of %i MB without rounding',
+  (usedMb, limitMb, expectedText) => {
+    expect(summarizeUsage(usedMb, limitMb).description).toBe(expectedText);
+  },
+);

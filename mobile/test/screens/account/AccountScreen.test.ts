@@ -66,6 +66,16 @@ it('sends the current and the new password', async () => {
   expect(screen.getByText('Password changed')).toBeOnTheScreen();
 });
 
+it('reports a password change whose retry follows a lost response', async () => {
+  const { server, member } = await openAccount();
+  server.setFault('PUT /me/password', 'lost_response', 1);
+  await submitPasswordChange(member.password, generateId());
+
+  await pressButton('Retry');
+
+  expect(screen.getByText('Password changed')).toBeOnTheScreen();
+});
+
 it('keeps the new password when the current one is refused', async () => {
   const { server } = await openAccount();
   const message = 'This is not your current password';

@@ -35,6 +35,16 @@ it('shows "Limit reached" at 100%', async () => {
   expect(screen.getByText('Limit reached')).toBeOnTheScreen();
 });
 
+it('dates figures that were kept from before the period', async () => {
+  await openDataUse({
+    home_mb: 4500,
+    roaming_mb: 0,
+    recorded_at: '2026-02-20T12:00:00.000Z',
+  });
+
+  expect(screen.getByText(/figures are from 20 Feb 2026/)).toBeOnTheScreen();
+});
+
 it('measures the roaming bar against the roaming limit', async () => {
   await openDataUse({
     home_mb: 100,
