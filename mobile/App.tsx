@@ -1,14 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { SessionProvider } from './src/app/SessionProvider';
-import {
-  createSessionRuntime,
-  type SessionRuntime,
-} from './src/app/sessionRuntime';
+import type { SessionRuntime } from './src/app/sessionRuntime';
 import { ToastHost } from './src/components/overlays/ToastHost';
 import { AppearanceProvider } from './src/context/AppearanceContext';
 import { ServicesContext } from './src/context/ServicesContext';
@@ -18,20 +15,17 @@ import type { Services } from './src/services/Services';
 
 interface AppProps {
   services: Services;
-  sessionRuntime?: SessionRuntime;
+  sessionRuntime: SessionRuntime;
 }
 
 export function App({ services, sessionRuntime }: AppProps): ReactNode {
-  const [runtime] = useState(
-    () => sessionRuntime ?? createSessionRuntime(services),
-  );
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <AppearanceProvider>
             <ToastProvider>
-              <SessionProvider runtime={runtime}>
+              <SessionProvider runtime={sessionRuntime}>
                 <AppNavigator />
               </SessionProvider>
               <ToastHost />

@@ -23,7 +23,8 @@ async function createCodeForNewPolicy({ page }: Tablet): Promise<string> {
 }
 
 async function installWifiProfile({ page }: Tablet): Promise<void> {
-  await page.getByRole('button', { name: "Wi-Fi profile 'Warehouse'" }).click();
+  await page.getByRole('button', { name: 'Start setup' }).click();
+  await page.getByRole('button', { name: 'Open in browser' }).click();
   await page.getByRole('button', { name: 'I installed it' }).click();
   await page.getByRole('button', { name: 'Done' }).click();
 }

@@ -14,11 +14,11 @@ export function DeviceScreen(): ReactNode {
   const inventory = useInventory();
   return (
     <AgentScreen title="Device">
-      {({ device, policies, action_items: items }) => (
+      {({ device, policies }) => (
         <>
           <DeviceSummary name={device.name} />
           <LocationRequestCard />
-          <VpnCard items={items} />
+          <VpnCard />
           <CardColumns
             left={
               <IsInPaneContext value>
