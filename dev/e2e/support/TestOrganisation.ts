@@ -26,6 +26,7 @@ interface DeviceOptions {
   /** Default: an iPad. */
   inventory?: Partial<Inventory>;
   policyIds?: string[];
+  assetTag?: string;
 }
 
 function generateHexString(): string {
@@ -93,6 +94,7 @@ export class TestOrganisation {
     serial = generateHexString().toUpperCase(),
     inventory,
     policyIds,
+    assetTag,
   }: DeviceOptions = {}): Promise<ApiDevice> {
     const { code } = await this.createEnrollmentCode({ policy_ids: policyIds });
     const client = await ApiClient.logIn(
@@ -104,6 +106,7 @@ export class TestOrganisation {
       code,
       serial,
       serial_source: 'hardware',
+      asset_tag: assetTag,
       inventory: { ...createInventory(model), ...inventory },
     });
   }
