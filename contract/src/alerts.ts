@@ -11,6 +11,8 @@ export const alertSchema = z.object({
     'assigned_user_changed',
     'certificate_expiring',
     'retirement_cancelled',
+    'asset_tag_unlinked',
+    'lost_device_enrollment',
   ]),
   title: z.string(),
   body: z.string(),

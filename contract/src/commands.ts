@@ -68,11 +68,20 @@ export const commandListQuerySchema = pageQuerySchema.extend({
 });
 export type CommandListQuery = z.infer<typeof commandListQuerySchema>;
 
-export const newCommandSchema = deviceTargetSchema.safeExtend({
-  type: commandTypeSchema.exclude(['message']),
-  force: z.boolean().optional(),
-  request_id: requestIdSchema,
-});
+export const newCommandSchema = deviceTargetSchema
+  .safeExtend({
+    type: commandTypeSchema.exclude(['message']),
+    force: z.boolean().optional(),
+    is_lost: z
+      .boolean()
+      .optional()
+      .describe('With a forced retirement: marks the assets as lost'),
+    request_id: requestIdSchema,
+  })
+  .refine(
+    ({ type, force, is_lost }) => !is_lost || (type === 'retire' && force),
+    { path: ['is_lost'], error: 'Send it with type retire and force' },
+  );
 export type NewCommand = z.infer<typeof newCommandSchema>;
 
 export const commandCreationSchema = z.object({

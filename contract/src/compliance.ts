@@ -63,6 +63,8 @@ export const warningCodeSchema = z.enum([
   'limit_reached',
   'policy_conflict',
   'payload_unsupported',
+  'warranty_expiring',
+  'user_deactivated',
 ]);
 export type WarningCode = z.infer<typeof warningCodeSchema>;
 

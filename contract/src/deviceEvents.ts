@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assetFieldsSchema } from './assets';
 import { idSchema, timestampSchema } from './common';
 import { memberReferenceSchema } from './members';
 
@@ -19,7 +20,8 @@ export const TRACKED_INVENTORY_FIELDS = [
 const trackedFieldSchema = z.enum([
   ...TRACKED_INVENTORY_FIELDS,
   'name',
-  'asset_tag',
+  ...assetFieldsSchema.keyof().exclude(['model']).options,
+  'group',
   'notes',
   'assigned_user',
   'status',
@@ -38,6 +40,7 @@ export type FieldChange = z.infer<typeof fieldChangeSchema>;
  * | type                               | subject      | new_value            |
  * | ---------------------------------- | ------------ | -------------------- |
  * | enrolled                           | member name  |                      |
+ * | asset_linked                       | asset name   |                      |
  * | field_changed                      |              | the value of `field` |
  * | policy_assigned, policy_unassigned | policy name  |                      |
  * | payload_installed                  | payload name | ConfirmationSource   |
@@ -47,6 +50,7 @@ export const deviceEventSchema = fieldChangeSchema.extend({
   id: z.int(),
   type: z.enum([
     'enrolled',
+    'asset_linked',
     'field_changed',
     'policy_assigned',
     'policy_unassigned',

@@ -1,11 +1,12 @@
 import * as z from 'zod';
 import { buildTextSchema, countSchema, dateSchema, idSchema } from './common';
+import { assetStateSchema } from './assets';
 import {
   complianceSchema,
   reasonCodeSchema,
   warningCodeSchema,
 } from './compliance';
-import { deviceStatusSchema } from './devices';
+import { deviceStatusSchema } from './deviceStatus';
 import { platformSchema } from './inventory';
 import { pageQuerySchema } from './pagination';
 
@@ -29,18 +30,39 @@ export const deviceFilterSchema = z
     model: buildTextSchema(100),
     os_version: buildTextSchema(100),
     policy_id: idSchema,
+    rollout_state: z
+      .enum(['installed', 'pending', 'failed'])
+      .describe('Needs policy_id'),
+    os_version_below: buildTextSchema(100)
+      .regex(/^\d{1,9}(\.\d{1,9})*$/, 'Enter a version, such as 17.4')
+      .describe('Needs platform'),
     user_id: idSchema,
+    group_id: idSchema,
+    unread_message_id: idSchema.describe('Recipients who have not read it'),
+    asset_state: assetStateSchema,
+    is_retire_queued: z.union(
+      [z.boolean(), z.stringbool()],
+      'Use true or false',
+    ),
   })
-  .partial();
+  .partial()
+  .refine(filter => !filter.rollout_state || filter.policy_id, {
+    path: ['policy_id'],
+    error: 'Choose a policy for rollout_state',
+  })
+  .refine(filter => !filter.os_version_below || filter.platform, {
+    path: ['platform'],
+    error: 'Choose a platform for os_version_below',
+  });
 export type DeviceFilter = z.infer<typeof deviceFilterSchema>;
 
-export const deviceListQuerySchema = deviceFilterSchema.extend({
+export const deviceListQuerySchema = deviceFilterSchema.safeExtend({
   ...pageQuerySchema.shape,
   sort: z.enum(['name', 'last_checkin']).default('name'),
 });
 export type DeviceListQuery = z.infer<typeof deviceListQuerySchema>;
 
-export const deviceExportQuerySchema = deviceFilterSchema.extend({
+export const deviceExportQuerySchema = deviceFilterSchema.safeExtend({
   sort: deviceListQuerySchema.shape.sort,
   as_of: dateSchema.optional(),
 });

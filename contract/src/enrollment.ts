@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assetTagSchema } from './assets';
 import { idSchema, requestIdSchema } from './common';
 import { deviceSchema } from './devices';
 import { codeRequestSchema } from './enrollmentCodes';
@@ -8,6 +9,11 @@ import { serialSchema, serialSourceSchema } from './serial';
 export const enrollRequestSchema = codeRequestSchema.extend({
   serial: serialSchema,
   serial_source: serialSourceSchema.default('hardware'),
+  asset_tag: assetTagSchema
+    .nullish()
+    .describe(
+      'A tag that cannot be linked alerts the admins, and does not fail the enrollment',
+    ),
   request_id: requestIdSchema,
   inventory: inventorySchema.optional(),
 });

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { assetStateSchema } from './assets';
 import { countSchema, dateSchema } from './common';
 import {
   complianceSchema,
@@ -6,7 +7,7 @@ import {
   warningCodeSchema,
 } from './compliance';
 import { lastSeenSchema } from './deviceFilter';
-import { deviceStatusSchema } from './devices';
+import { deviceStatusSchema } from './deviceStatus';
 import { platformSchema } from './inventory';
 
 /** Each count equals the length of the device list with the matching filter. */
@@ -14,6 +15,8 @@ export const fleetSummarySchema = z.object({
   total: countSchema.describe('Devices that are not retired'),
   by_compliance: z.record(complianceSchema, countSchema),
   by_status: z.record(deviceStatusSchema, countSchema),
+  retire_queued_count: countSchema,
+  by_asset_state: z.record(assetStateSchema, countSchema),
   by_reason: z.record(reasonCodeSchema, countSchema),
   by_warning: z.record(warningCodeSchema, countSchema),
   by_last_seen: z.record(lastSeenSchema, countSchema),

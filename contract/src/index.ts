@@ -11,6 +11,7 @@ export * from './compliance';
 export * from './deviceEvents';
 export * from './deviceFilter';
 export * from './devices';
+export * from './deviceStatus';
 export * from './effectiveSettings';
 export * from './enrollment';
 export * from './enrollmentCodes';

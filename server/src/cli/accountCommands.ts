@@ -1,7 +1,7 @@
 import { displayNameSchema, emailSchema } from '@tabard/contract';
 import type { Command } from 'commander';
 import type { ServerContext } from '../context';
-import { updateMember } from '../members/updateMember';
+import { updateMember } from '../members/saveMember';
 import { OperatorError } from '../OperatorError';
 import { createOrganisation } from '../organisations/createOrganisation';
 import { resolveTimeZone } from '../organisations/resolveTimeZone';
@@ -45,7 +45,12 @@ async function runResetPassword(
       () => new OperatorError(`No member has the e-mail address ${email}`),
     );
   const password = await readNewPassword(email);
-  await updateMember(context, member.org_id, member.user_id, { password });
+  await updateMember(
+    context,
+    { orgId: member.org_id, userId: null },
+    member.user_id,
+    { password },
+  );
   console.log(`Reset the password of ${email} and ended their sessions.`);
   if (!member.is_active) {
     console.log(

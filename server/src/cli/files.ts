@@ -1,6 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
+import { BYTES_PER_MEGABYTE } from '@tabard/contract';
 import { OperatorError } from '../OperatorError';
+
+const MAX_FILE_MB = 100;
 
 /** npm runs a script in the repository root, and passes the user's own directory as INIT_CWD. */
 export function resolveUserPath(filePath: string): string {
@@ -8,13 +11,17 @@ export function resolveUserPath(filePath: string): string {
 }
 
 export async function readUserFile(filePath: string): Promise<Buffer> {
-  const bytes = await readFile(resolveUserPath(filePath)).catch(
-    (error: Error) => {
-      throw new OperatorError(`Cannot read ${filePath}: ${error.message}`, {
-        cause: error,
-      });
-    },
-  );
+  function throwReadError(error: Error): never {
+    throw new OperatorError(`Cannot read ${filePath}: ${error.message}`, {
+      cause: error,
+    });
+  }
+  const absolutePath = resolveUserPath(filePath);
+  const { size } = await stat(absolutePath).catch(throwReadError);
+  if (size > MAX_FILE_MB * BYTES_PER_MEGABYTE) {
+    throw new OperatorError(`${filePath} is larger than ${MAX_FILE_MB} MB`);
+  }
+  const bytes = await readFile(absolutePath).catch(throwReadError);
   if (bytes.length === 0) {
     throw new OperatorError(`${filePath} is empty`);
   }

@@ -1,37 +1,36 @@
+import { writeFile } from 'node:fs/promises';
 import { join, parse } from 'node:path';
-import type { Command } from 'commander';
+import {
+  dateOrderSchema,
+  decimalSeparatorSchema,
+  type DateOrder,
+  type DecimalSeparator,
+  type GeneratedPassword,
+  type ImportKind,
+} from '@tabard/contract';
+import { Option, type Command } from 'commander';
+import { stringify } from 'csv-stringify/sync';
 import type { ServerContext } from '../context';
-import { importMembers } from '../imports/importMembers';
-import type { ImportRequest } from '../imports/ImportRequest';
-import { importUsage } from '../imports/importUsage';
-import type { MemberFields } from '../imports/planMemberImport';
+import { RefusedRowsError } from '../imports/ImportReport';
+import { runImport } from '../imports/runImport';
+import { OperatorError } from '../OperatorError';
 import { getOrganisationByName } from '../organisations/getOrganisationByName';
 import { readUserFile, resolveUserPath } from './files';
+import {
+  createProgressPrinter,
+  describeRefusal,
+  printImport,
+} from './importOutput';
 import { createOrganisationOption } from './options';
 import { runWithContext } from './runWithContext';
-
-const DRY_RUN_NOTICE = 'Dry run: nothing was written.';
 
 interface ImportOptions {
   organisation: string;
   dryRun?: boolean;
-}
-
-interface MemberImportOptions extends ImportOptions {
+  skipRefused?: boolean;
+  dateOrder?: DateOrder;
+  decimalSeparator?: DecimalSeparator;
   passwordFile?: string;
-}
-
-async function createImportRequest(
-  { db }: ServerContext,
-  filePath: string,
-  options: ImportOptions,
-): Promise<ImportRequest> {
-  return {
-    organisation: await getOrganisationByName(db, options.organisation),
-    csvBytes: await readUserFile(filePath),
-    isDryRun: options.dryRun ?? false,
-    reportProgress: console.error,
-  };
 }
 
 function getDefaultPasswordFilePath(csvFilePath: string, now: Date): string {
@@ -40,80 +39,110 @@ function getDefaultPasswordFilePath(csvFilePath: string, now: Date): string {
   return join(dir, `${name}-passwords-${timestamp}.csv`);
 }
 
-function printMembers(action: string, members: readonly MemberFields[]): void {
-  for (const { email, display_name, role } of members) {
-    console.log(`${action} ${email}: ${display_name}, ${role}`);
-  }
+/** Creates a file that only its owner can read. Fails when `filePath` exists. */
+async function writePasswordFile(
+  filePath: string,
+  passwords: GeneratedPassword[],
+): Promise<void> {
+  const csvText = stringify(passwords, {
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    quoted: true,
+  });
+  await writeFile(filePath, csvText, {
+    flag: 'wx',
+    mode: 0o600,
+    flush: true,
+  }).catch((error: Error) => {
+    throw new OperatorError(
+      `Nothing was imported, because the password file cannot be created (${error.message}). Choose another path with --password-file`,
+      { cause: error },
+    );
+  });
 }
 
-async function runImportMembers(
+async function runImportCommand(
   context: ServerContext,
+  kind: ImportKind,
   filePath: string,
-  options: MemberImportOptions,
+  options: ImportOptions,
 ): Promise<void> {
-  const request = await createImportRequest(context, filePath, options);
+  const { dryRun: isDryRun = false, skipRefused } = options;
+  const organisation = await getOrganisationByName(
+    context.db,
+    options.organisation,
+  );
   const passwordFilePath = resolveUserPath(
     options.passwordFile ??
       getDefaultPasswordFilePath(filePath, context.clock.now()),
   );
-  const { additions, updates, unchangedCount } = await importMembers(
-    context,
-    request,
-    passwordFilePath,
-  );
-  const summary = `Members: ${additions.length} new, ${updates.length} changed, ${unchangedCount} unchanged.`;
-  if (request.isDryRun) {
-    printMembers('Add', additions);
-    printMembers('Change', updates);
-    console.log(`${summary} ${DRY_RUN_NOTICE}`);
-    return;
+  const preview = await runImport(context, {
+    kind,
+    isDryRun,
+    actor: { orgId: organisation.id, userId: null },
+    csvBytes: await readUserFile(filePath),
+    date_order: options.dateOrder,
+    decimal_separator: options.decimalSeparator,
+    skips_refused_rows: skipRefused,
+    maxListedRows: Infinity,
+    reportProgress: createProgressPrinter(),
+    savePasswords: passwords => writePasswordFile(passwordFilePath, passwords),
+  }).catch((error: unknown) => {
+    if (error instanceof RefusedRowsError) {
+      return error.preview;
+    }
+    throw error;
+  });
+  if (preview.counts.refused > 0 && !skipRefused) {
+    throw new OperatorError(describeRefusal(preview));
   }
-  console.log(summary);
-  if (additions.length > 0) {
+  printImport(kind, preview, isDryRun);
+  if (kind === 'members' && !isDryRun && preview.counts.added > 0) {
     console.log(
       `Hand out the new passwords, then delete their only copy: ${passwordFilePath}`,
     );
   }
 }
 
-async function runImportUsage(
-  context: ServerContext,
-  filePath: string,
-  options: ImportOptions,
-): Promise<void> {
-  const request = await createImportRequest(context, filePath, options);
-  const { rows, changedCount } = await importUsage(context, request);
-  if (request.isDryRun) {
-    for (const { serial, home_mb, roaming_mb } of rows) {
-      console.log(`${serial}: home ${home_mb} MB, roaming ${roaming_mb} MB`);
-    }
-    console.log(`Devices: ${rows.length} matched. ${DRY_RUN_NOTICE}`);
-    return;
-  }
-  console.log(
-    `Devices: ${changedCount} changed, ${rows.length - changedCount} unchanged.`,
-  );
-}
-
 function addImportCommand(
   program: Command,
-  name: string,
+  kind: ImportKind,
   columnsText: string,
 ): Command {
   return program
-    .command(name)
-    .argument('<file>', `UTF-8 CSV file with the columns ${columnsText}`)
+    .command(`import-${kind}`)
+    .argument('<file>', `CSV file with the columns ${columnsText}`)
     .addOption(createOrganisationOption())
     .option(
       '--dry-run',
       'check the file and print its effect, but write nothing',
+    )
+    .option('--skip-refused', 'import the other rows when some are refused')
+    .action((filePath: string, options: ImportOptions) =>
+      runWithContext(context =>
+        runImportCommand(context, kind, filePath, options),
+      ),
     );
 }
 
 export function registerImportCommands(program: Command): void {
   addImportCommand(
     program,
-    'import-members',
+    'assets',
+    'asset_tag or hardware_serial and, optionally, model, purchase_date, warranty_end_date, cost_centre, phone_number and asset_state',
+  )
+    .description('add assets to the register, and update existing ones')
+    .addOption(
+      new Option(
+        '--date-order <order>',
+        'how to read 01/02/2027 where the file does not settle it',
+      ).choices(dateOrderSchema.options),
+    );
+
+  addImportCommand(
+    program,
+    'members',
     'email, display_name and, optionally, role',
   )
     .description(
@@ -122,14 +151,18 @@ export function registerImportCommands(program: Command): void {
     .option(
       '--password-file <path>',
       'new file for the generated passwords (default: next to the CSV file)',
-    )
-    .action((filePath: string, options: MemberImportOptions) =>
-      runWithContext(context => runImportMembers(context, filePath, options)),
     );
 
-  addImportCommand(program, 'import-usage', 'serial, home_mb and roaming_mb')
+  addImportCommand(
+    program,
+    'usage',
+    'serial (or asset_tag or phone_number), home_mb and, optionally, roaming_mb',
+  )
     .description("set devices' data use totals for their current period")
-    .action((filePath: string, options: ImportOptions) =>
-      runWithContext(context => runImportUsage(context, filePath, options)),
+    .addOption(
+      new Option(
+        '--decimal-separator <separator>',
+        'how to read 1.234 where the file does not settle it',
+      ).choices(decimalSeparatorSchema.options),
     );
 }

@@ -1,5 +1,6 @@
 import type { Command, CommandCreation, NewCommand } from '@tabard/contract';
 import { sql } from 'kysely';
+import { setAssetStates } from '../assets/assetStates';
 import { runAdminWrite, type Actor } from '../audit/adminWrite';
 import { getDevicesSubject, listChanges } from '../audit/describeWrite';
 import type { ServerContext } from '../context';
@@ -14,7 +15,7 @@ import { issueRetirement } from './retirement';
 export function issueCommands(
   context: ServerContext,
   actor: Actor,
-  { type, force, request_id: requestId, ...target }: NewCommand,
+  { type, force, is_lost, request_id: requestId, ...target }: NewCommand,
 ): Promise<CommandCreation> {
   return runAdminWrite(
     context,
@@ -27,6 +28,9 @@ export function issueCommands(
         target,
         write.now,
       );
+      if (is_lost) {
+        await setAssetStates(write, deviceIds, 'lost');
+      }
       const result =
         type === 'retire'
           ? await issueRetirement(write, deviceIds, force ?? false)
@@ -34,7 +38,10 @@ export function issueCommands(
       return {
         result,
         subject: await getDevicesSubject(write.transaction, deviceIds),
-        changes: type === 'retire' && force ? listChanges(null, { force }) : [],
+        changes:
+          type === 'retire' && force
+            ? listChanges(null, { force, is_lost })
+            : [],
         commandCount: result.created_count,
       };
     },

@@ -1,5 +1,5 @@
 import type { DeviceTarget } from '@tabard/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { ApiError, createNotFoundError } from '../http/ApiError';
@@ -22,9 +22,28 @@ export async function assertDevicesExist(
   }
 }
 
+/** The condition on `devices` for a target, which has no retired devices. */
+export function matchDeviceTarget(
+  orgId: string,
+  target: DeviceTarget,
+  now: Date,
+): RawBuilder<boolean> {
+  const conditions = [
+    matchDeviceFilter(orgId, target.filter ?? {}, now),
+    sql`status <> 'retired'`,
+  ];
+  if (target.device_ids) {
+    conditions.push(matchAnyId('id', target.device_ids));
+  }
+  if (target.excluded_device_ids) {
+    conditions.push(sql`NOT (${matchAnyId('id', target.excluded_device_ids)})`);
+  }
+  return sql`${sql.join(conditions, sql` AND `)}`;
+}
+
 /**
- * Returns the sorted ids of the target's devices that are not retired. Throws 404 for an unknown or
- * foreign id in `device_ids`, and 409 when their number is not `expected_device_count`.
+ * Returns the sorted ids of the target's devices. Throws 404 for an unknown or foreign id in
+ * `device_ids`, and 409 when their number is not `expected_device_count`.
  */
 export async function listTargetDeviceIds(
   db: Database,
@@ -32,23 +51,14 @@ export async function listTargetDeviceIds(
   target: DeviceTarget,
   now: Date,
 ): Promise<string[]> {
-  let query = db
+  await assertDevicesExist(db, orgId, target.device_ids ?? []);
+  const { deviceIds } = await db
     .selectFrom('devices')
     .select(
       sql<string[]>`coalesce(json_agg(id ORDER BY id), '[]')`.as('deviceIds'),
     )
-    .where(matchDeviceFilter(orgId, target.filter ?? {}, now))
-    .where('status', '<>', 'retired');
-  if (target.device_ids) {
-    await assertDevicesExist(db, orgId, target.device_ids);
-    query = query.where(matchAnyId('id', target.device_ids));
-  }
-  if (target.excluded_device_ids) {
-    query = query.where(
-      sql<boolean>`NOT (${matchAnyId('id', target.excluded_device_ids)})`,
-    );
-  }
-  const { deviceIds } = await query.executeTakeFirstOrThrow();
+    .where(matchDeviceTarget(orgId, target, now))
+    .executeTakeFirstOrThrow();
 
   const expectedCount = target.expected_device_count ?? deviceIds.length;
   if (deviceIds.length !== expectedCount) {

@@ -1,7 +1,7 @@
-import type { DeviceFilter, LastSeen } from '@tabard/contract';
+import type { AssetState, DeviceFilter, LastSeen } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
-import { matchSearchWords } from '../db/expressions';
 import { addMilliseconds, DAY_MS } from '../time';
+import { matchDeviceSearch } from './search';
 import { matchWarning } from './warnings';
 
 const EQUALITY_COLUMNS = [
@@ -25,20 +25,48 @@ function matchLastSeen(lastSeen: LastSeen, now: Date): RawBuilder<boolean> {
   return sql`devices.last_checkin ${operator} ${addMilliseconds(now, -ageDays * DAY_MS)}`;
 }
 
-/**
- * Every word of `term` must occur in the name, serial, asset tag or assigned user. A term of
- * punctuation alone normalises to nothing and would match the whole fleet, so it must occur
- * literally in the name.
- */
-function matchDeviceSearch(term: string): RawBuilder<boolean> {
-  return sql`(
-    devices.id IN (SELECT device_id FROM device_search_texts WHERE ${matchSearchWords(term)})
-    AND (normalize_search_text(${term}) <> '' OR strpos(devices.name, ${term}) > 0)
+/** The collation compares the parts as numbers, and sorts a name such as `Baklava` after them. 17 is not below 17.0. */
+function matchOlderOsVersion(version: string): RawBuilder<boolean> {
+  return sql`devices.os_version COLLATE natural_order < ${version.replace(/(\.0+)+$/, '')}`;
+}
+
+function matchPolicy({
+  policy_id,
+  rollout_state,
+}: DeviceFilter): RawBuilder<boolean> {
+  const hasState = rollout_state
+    ? sql`rollout_state = ${rollout_state}`
+    : sql`true`;
+  return sql`devices.id IN (SELECT device_id FROM device_policies WHERE policy_id = ${policy_id} AND ${hasState})`;
+}
+
+function matchGroup(groupId: string): RawBuilder<boolean> {
+  return sql`devices.id IN (SELECT device_id FROM group_assignments WHERE group_id = ${groupId})`;
+}
+
+/** Nearly every asset is in use, so that state is found through the index of the others. */
+function matchAssetState(
+  orgId: string,
+  state: AssetState,
+): RawBuilder<boolean> {
+  const assetOutOfUse = sql`
+    SELECT FROM device_assets WHERE device_id = devices.id AND org_id = ${orgId} AND asset_state <> 'in_use'
+  `;
+  return state === 'in_use'
+    ? sql`NOT EXISTS (${assetOutOfUse})`
+    : sql`EXISTS (${assetOutOfUse} AND asset_state = ${state})`;
+}
+
+function matchUnreadMessage(messageId: string): RawBuilder<boolean> {
+  return sql`devices.enrollment_id IN (
+    SELECT enrollment_id FROM message_recipients WHERE message_id = ${messageId} AND read_at IS NULL
   )`;
 }
 
-function matchAssignedPolicy(policyId: string): RawBuilder<boolean> {
-  return sql`devices.id IN (SELECT device_id FROM device_policies WHERE policy_id = ${policyId})`;
+export function matchQueuedRetirement(isQueued = true): RawBuilder<boolean> {
+  return sql`${isQueued ? sql`EXISTS` : sql`NOT EXISTS`} (
+    SELECT FROM commands WHERE enrollment_id = devices.enrollment_id AND type = 'retire' AND done_at IS NULL
+  )`;
 }
 
 /** The condition on `devices` that the list, counts, summary, export and bulk actions share. */
@@ -47,29 +75,30 @@ export function matchDeviceFilter(
   filter: DeviceFilter,
   now: Date,
 ): RawBuilder<boolean> {
-  const conditions = [sql`devices.org_id = ${orgId}`];
-  for (const column of EQUALITY_COLUMNS) {
-    if (filter[column] !== undefined) {
-      conditions.push(sql`devices.${sql.ref(column)} = ${filter[column]}`);
-    }
-  }
-  if (!filter.status) {
-    conditions.push(sql`devices.status <> 'retired'`);
-  }
-  if (filter.last_seen) {
-    conditions.push(matchLastSeen(filter.last_seen, now));
-  }
-  if (filter.reason_code) {
-    conditions.push(sql`${filter.reason_code} = ANY(devices.reason_codes)`);
-  }
-  if (filter.warning_code) {
-    conditions.push(matchWarning(filter.warning_code));
-  }
-  if (filter.policy_id) {
-    conditions.push(matchAssignedPolicy(filter.policy_id));
-  }
-  if (filter.search) {
-    conditions.push(matchDeviceSearch(filter.search));
-  }
-  return sql`(${sql.join(conditions, sql` AND `)})`;
+  // A queued retirement has answered the unenroll request.
+  const isRetireQueued =
+    filter.is_retire_queued ??
+    (filter.status === 'retire_requested' ? false : undefined);
+  const conditions = [
+    sql`devices.org_id = ${orgId}`,
+    ...EQUALITY_COLUMNS.map(
+      column =>
+        filter[column] !== undefined &&
+        sql`devices.${sql.ref(column)} = ${filter[column]}`,
+    ),
+    // A retired device has no compliance.
+    (!filter.status || filter.compliance) && sql`devices.status <> 'retired'`,
+    filter.last_seen && matchLastSeen(filter.last_seen, now),
+    filter.os_version_below && matchOlderOsVersion(filter.os_version_below),
+    filter.reason_code &&
+      sql`${filter.reason_code} = ANY(devices.reason_codes)`,
+    filter.warning_code && matchWarning(orgId, filter.warning_code, now),
+    filter.policy_id && matchPolicy(filter),
+    filter.group_id && matchGroup(filter.group_id),
+    filter.asset_state && matchAssetState(orgId, filter.asset_state),
+    filter.unread_message_id && matchUnreadMessage(filter.unread_message_id),
+    isRetireQueued !== undefined && matchQueuedRetirement(isRetireQueued),
+    filter.search && matchDeviceSearch(filter.search),
+  ];
+  return sql`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
 }

@@ -177,6 +177,9 @@ function requireLocation(
 
 function requireCheckin(device: DeviceFacts, now: Date): Requirement | null {
   const subject = 'checkin';
+  if (device.asset_state === 'in_stock' || device.asset_state === 'in_repair') {
+    return null;
+  }
   const deadline = getCheckinDeadline(device);
   if (now <= deadline) {
     return { subject, violation: null };

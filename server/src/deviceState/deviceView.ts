@@ -24,6 +24,10 @@ const PAYLOAD_COLUMNS = payloadSchema.keyof().exclude(['expires_at']).options;
 
 // The subqueries here are correlated with `devices`.
 
+const ASSET_TAG = sql<
+  string | null
+>`(SELECT asset_tag FROM device_assets WHERE device_id = devices.id)`;
+
 const OPEN_REASONS = selectJsonArray<ComplianceReason>(sql`
   SELECT code, message, remediation, action_item_id, ${selectIsoTime('started_at')} AS started_at
   FROM compliance_reasons WHERE device_id = devices.id AND resolved_at IS NULL
@@ -86,7 +90,7 @@ export function selectDevices(
       'devices.user_id',
       'serial',
       'serial_source',
-      'asset_tag',
+      ASSET_TAG.as('asset_tag'),
       ...inventorySchema.keyof().options,
       'status',
       'compliance',

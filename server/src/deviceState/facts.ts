@@ -1,6 +1,7 @@
 import assert from 'node:assert';
 import type {
   ActionItem,
+  AssetState,
   AssignedPolicy,
   ComplianceReason,
   Payload,
@@ -94,6 +95,8 @@ export interface DeviceFacts extends Pick<
 > {
   /** The last version that was readable. */
   os_version: string | null;
+  /** Null for a retired device whose asset has a later one. */
+  asset_state: AssetState | null;
   usage: UsageColumns;
   /** Oldest first. */
   intendedPolicies: IntendedPolicy[];
@@ -120,6 +123,7 @@ export interface SharedFacts {
 const SELECT_DEVICE_FACTS = sql`
   SELECT ${sql.raw(DEVICE_COLUMNS.join(', '))},
     coalesce(os_version, last_readable_inventory ->> 'os_version') AS os_version,
+    (SELECT asset_state FROM assets WHERE device_id = devices.id) AS asset_state,
     json_build_object(
       'home_mb', home_mb, 'roaming_mb', roaming_mb, 'usage_source', usage_source, 'usage_recorded_at', usage_recorded_at
     ) AS usage,

@@ -1,10 +1,13 @@
 import type { EnrollRequest, EnrollResponse } from '@tabard/contract';
 import { sql } from 'kysely';
+import { createAlerts } from '../alerts/alerts';
 import { createEnrollmentClosedError } from '../auth/authenticateToken';
 import type { Session } from '../auth/Session';
+import { bindSession } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import { getDeviceView } from '../deviceState/deviceView';
+import { LostDeviceError } from './enrollAsset';
 import { openEnrollment, type Enrollment } from './openEnrollment';
 import { assertCodeActive, consumeCode, getEnteredCode } from './redeemCode';
 
@@ -30,16 +33,13 @@ async function findEnrollmentByRequestId(
   return enrollment;
 }
 
-async function bindSession(
+async function startSession(
   transaction: DatabaseTransaction,
   session: Session,
   enrollment: Enrollment,
+  now: Date,
 ): Promise<EnrollResponse> {
-  await transaction
-    .updateTable('sessions')
-    .set({ enrollment_id: enrollment.id })
-    .where('id', '=', session.id)
-    .execute();
+  await bindSession(transaction, session.id, enrollment.id, now);
   const { device } = await getDeviceView(transaction, enrollment.device_id);
   return { enrollment_id: enrollment.id, device };
 }
@@ -49,23 +49,45 @@ export async function enrollDevice(
   session: Session,
   request: EnrollRequest,
 ): Promise<EnrollResponse> {
+  const { db, clock } = context;
   const enteredCode = await getEnteredCode(context, session, request.code);
-  return context.db.transaction().execute(async transaction => {
-    const earlierEnrollment =
-      request.request_id &&
-      (await findEnrollmentByRequestId(
+  try {
+    return await db.transaction().execute(async transaction => {
+      const earlierEnrollment =
+        request.request_id &&
+        (await findEnrollmentByRequestId(
+          transaction,
+          session.userId,
+          request.request_id,
+        ));
+      const now = clock.now();
+      if (earlierEnrollment) {
+        return startSession(transaction, session, earlierEnrollment, now);
+      }
+      assertCodeActive(enteredCode);
+      const enrollment = await openEnrollment(
         transaction,
-        session.userId,
-        request.request_id,
-      ));
-    if (earlierEnrollment) {
-      return bindSession(transaction, session, earlierEnrollment);
+        session,
+        request,
+        now,
+      );
+      const response = await startSession(
+        transaction,
+        session,
+        enrollment,
+        now,
+      );
+      await consumeCode(transaction, request.code, now);
+      return response;
+    });
+  } catch (error) {
+    if (error instanceof LostDeviceError) {
+      await db
+        .transaction()
+        .execute(transaction =>
+          createAlerts(transaction, [error.alert], clock.now()),
+        );
     }
-    assertCodeActive(enteredCode);
-    const now = context.clock.now();
-    const enrollment = await openEnrollment(transaction, session, request, now);
-    const response = await bindSession(transaction, session, enrollment);
-    await consumeCode(transaction, request.code, now);
-    return response;
-  });
+    throw error;
+  }
 }

@@ -5,6 +5,7 @@ import type { DatabaseTransaction } from '../db/database';
 import { recordDeviceEvents } from '../deviceState/deviceEvents';
 import { lockAssignments } from '../deviceState/locks';
 import { reconcileDevices } from '../deviceState/reconcileDevices';
+import { enrollAsset } from './enrollAsset';
 import { saveEnrolledDevice, type EnrollingMember } from './saveEnrolledDevice';
 
 export interface Enrollment {
@@ -81,6 +82,11 @@ export async function openEnrollment(
       },
     ],
     now,
+  );
+  await enrollAsset(
+    { ...member, transaction, now },
+    deviceId,
+    request.asset_tag || null,
   );
   await assignCodePolicies(transaction, deviceId, request.code, now);
   await reconcileDevices(transaction, [deviceId], now);

@@ -4,10 +4,10 @@ import {
   idParamsSchema,
   repeatableRequestSchema,
 } from '@tabard/contract';
+import { assertEnrollmentOpen } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { assertEnrollmentOpen } from './assertEnrollmentOpen';
 import { registerCodeRoutes } from './codeRoutes';
 import { enrollDevice } from './enrollDevice';
 import { declineUnenroll, requestUnenroll } from './unenrollRequests';
@@ -43,7 +43,7 @@ export function registerEnrollmentRoutes(
       },
     },
     async ({ params }, reply) => {
-      await assertEnrollmentOpen(context.db, { id: params.id });
+      await assertEnrollmentOpen(context.agentDb, { id: params.id });
       reply.status(204);
     },
   );

@@ -1,43 +1,50 @@
+import assert from 'node:assert';
 import type { DeviceDetail } from '@tabard/contract';
-import type { Session } from '../auth/Session';
-import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
+import { listAssetDevices } from '../assets/listAssets';
+import { listDownloadedCredentials } from '../commands/retirement';
 import type { ServerContext } from '../context';
 import { assertDevicesExist } from '../deviceFilter/deviceTarget';
-import { listDeviceWarnings } from '../deviceFilter/warnings';
+import { listQueriedWarnings } from '../deviceFilter/warnings';
+import { listDerivedWarnings } from '../deviceState/deriveState';
 import { getDeviceView } from '../deviceState/deviceView';
 import { reconcileStaleDevices } from '../deviceState/reconciliationQueue';
 import { getLastLocation } from '../locations/locations';
-import { selectAssignedUser } from './listDevices';
+import { loadListItems } from './listDevices';
 
 export async function getDeviceDetail(
   context: ServerContext,
-  session: Session,
+  orgId: string,
   deviceId: string,
 ): Promise<DeviceDetail> {
   const { db, clock } = context;
-  await assertDevicesExist(db, session.orgId, [deviceId]);
+  await assertDevicesExist(db, orgId, [deviceId]);
   await reconcileStaleDevices(context, [deviceId]);
-  const { device, policies, action_items, usage } = await getDeviceView(
-    db,
-    deviceId,
-  );
-  const { open_command_types, ...adminFields } = await db
+  const now = clock.now();
+  const [device] = await loadListItems(db, orgId, [deviceId], now);
+  assert(device, `No device has deviceId ${deviceId}`);
+  const { policies, action_items, usage } = await getDeviceView(db, deviceId);
+  const adminFields = await db
     .selectFrom('devices')
-    .select([
-      'notes',
-      selectAssignedUser().as('assigned_user'),
-      OPEN_COMMAND_TYPES.as('open_command_types'),
-    ])
-    .where('id', '=', deviceId)
+    .leftJoin('assets', 'assets.device_id', 'devices.id')
+    .select(['notes', 'claimed_asset_tag'])
+    .where('devices.id', '=', deviceId)
     .executeTakeFirstOrThrow();
+  const assetDevices = await listAssetDevices(db, device.asset_id);
   return {
     ...device,
     ...adminFields,
     policies,
     action_items,
     usage,
-    is_retire_queued: open_command_types.includes('retire'),
-    warnings: await listDeviceWarnings(db, deviceId, clock.now()),
+    asset_devices: assetDevices.filter(({ id }) => id !== deviceId),
+    downloaded_credentials:
+      device.asset_state === 'lost'
+        ? await listDownloadedCredentials(db, [deviceId])
+        : [],
+    warnings: [
+      ...(await listDerivedWarnings(db, deviceId, now)),
+      ...listQueriedWarnings(device),
+    ],
     last_location: device.location_enabled
       ? await getLastLocation(db, deviceId)
       : null,

@@ -1,33 +1,41 @@
 import {
+  assetLinkSchema,
   buildPageSchema,
   deviceCountSchema,
   deviceDetailSchema,
   deviceExportQuerySchema,
   deviceFilterSchema,
+  deviceIdsSchema,
   deviceListItemSchema,
   deviceListQuerySchema,
+  deviceTargetSchema,
   deviceUpdateSchema,
   fleetSummarySchema,
   idParamsSchema,
+  targetPreviewSchema,
 } from '@tabard/contract';
+import { registerAssetRoutes } from '../assets/routes';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { countDevices } from './countDevices';
+import { sendCsvExport } from '../http/csvExport';
+import { registerImportRoutes } from '../imports/routes';
+import { linkAsset, updateDevice } from './editDevice';
 import { exportDevices } from './export/exportDevices';
-import {
-  createExportLimiter,
-  EXPORT_IDLE_TIMEOUT_MS,
-} from './export/exportLimits';
 import { getDeviceDetail } from './getDeviceDetail';
 import { getFleetSummary } from './getFleetSummary';
-import { listDevices } from './listDevices';
-import { updateDevice } from './updateDevice';
+import {
+  countDevices,
+  listDevices,
+  listSelectableIds,
+  previewTarget,
+} from './listDevices';
 
 export function registerDeviceRoutes(
   app: ApiServer,
   context: ServerContext,
 ): void {
-  const limitExport = createExportLimiter();
+  registerAssetRoutes(app, context);
+  registerImportRoutes(app, context);
 
   app.get(
     '/devices',
@@ -56,6 +64,32 @@ export function registerDeviceRoutes(
   );
 
   app.get(
+    '/devices/ids',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'List the ids of the active devices that match a filter',
+        querystring: deviceFilterSchema,
+        response: { 200: deviceIdsSchema },
+      },
+    },
+    ({ session, query }) => listSelectableIds(context, session.orgId, query),
+  );
+
+  app.post(
+    '/devices/target-preview',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Count and name the devices that a bulk action would reach',
+        body: deviceTargetSchema,
+        response: { 200: targetPreviewSchema },
+      },
+    },
+    ({ session, body }) => previewTarget(context, session.orgId, body),
+  );
+
+  app.get(
     '/devices/summary',
     {
       config: { access: 'admin' },
@@ -77,16 +111,8 @@ export function registerDeviceRoutes(
         querystring: deviceExportQuerySchema,
       },
     },
-    async ({ session, query }, reply) => {
-      const { fileName, content } = await limitExport(() =>
-        exportDevices(context, session, query),
-      );
-      reply.raw.setTimeout(EXPORT_IDLE_TIMEOUT_MS, () => reply.raw.destroy());
-      return reply
-        .type('text/csv; charset=utf-8')
-        .header('content-disposition', `attachment; filename="${fileName}"`)
-        .send(content);
-    },
+    ({ session, query }, reply) =>
+      sendCsvExport(reply, () => exportDevices(context, session, query)),
   );
 
   app.get(
@@ -99,7 +125,7 @@ export function registerDeviceRoutes(
         response: { 200: deviceDetailSchema },
       },
     },
-    ({ session, params }) => getDeviceDetail(context, session, params.id),
+    ({ session, params }) => getDeviceDetail(context, session.orgId, params.id),
   );
 
   app.patch(
@@ -107,7 +133,7 @@ export function registerDeviceRoutes(
     {
       config: { access: 'admin' },
       schema: {
-        summary: "Edit a device's name, asset tag or notes",
+        summary: "Edit a device's name, notes or asset fields",
         params: idParamsSchema,
         body: deviceUpdateSchema,
         response: { 200: deviceDetailSchema },
@@ -115,5 +141,19 @@ export function registerDeviceRoutes(
     },
     ({ session, params, body }) =>
       updateDevice(context, session, params.id, body),
+  );
+
+  app.post(
+    '/devices/:id/asset-link',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: "Link a device to an asset, and retire the asset's old device",
+        params: idParamsSchema,
+        body: assetLinkSchema,
+        response: { 200: deviceDetailSchema },
+      },
+    },
+    ({ session, params, body }) => linkAsset(context, session, params.id, body),
   );
 }

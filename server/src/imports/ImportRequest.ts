@@ -1,8 +1,20 @@
-import type { Organisation } from '../organisations/getOrganisationByName';
+import type {
+  GeneratedPassword,
+  ImportProgress,
+  NewImport,
+} from '@tabard/contract';
+import type { Actor, AdminWrite } from '../audit/adminWrite';
 
-export interface ImportRequest {
-  organisation: Organisation;
+export interface ImportRequest extends Omit<NewImport, 'content_base64'> {
+  actor: Actor;
   csvBytes: Uint8Array;
   isDryRun: boolean;
-  reportProgress: (message: string) => void;
+  /** The report lists this many rows of each outcome. */
+  maxListedRows: number;
+  reportProgress(progress: ImportProgress): void;
+  /** Runs before the commit, so that no member exists whose password is lost. */
+  savePasswords(
+    passwords: GeneratedPassword[],
+    write: AdminWrite,
+  ): Promise<void>;
 }

@@ -1,235 +1,263 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { readFile, rm, stat, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { parse } from 'csv-parse/sync';
-import { beforeEach, expect, it } from 'vitest';
-import { importMembers } from '../../src/imports/importMembers';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { listRefusals } from '../../src/imports/ImportReport';
 import { createAdminClient, createMemberClient } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
-import { createTemporaryDirectory } from '../support/temporaryDirectory';
-import { createImportRequest } from './createImportRequest';
+import { applyImport, previewImport } from './importRequests';
 
 const HEADER = 'email,display_name,role';
 
 let adminClient;
-let passwordFilePath;
 // E-mail addresses are unique across organisations, and the tests share a database.
 let domain;
+let email;
 
 beforeEach(async () => {
   ({ adminClient } = await createTestServer());
-  passwordFilePath = join(await createTemporaryDirectory(), 'passwords.csv');
   domain = `${randomUUID()}.example`;
+  email = `ines@${domain}`;
 });
 
-function runImport(lines, overrides) {
-  const request = createImportRequest(adminClient, lines, overrides);
-  return importMembers(adminClient.server.context, request, passwordFilePath);
+function importMembers(content) {
+  return applyImport(adminClient, 'members', content);
+}
+
+function previewMembers(content) {
+  return previewImport(adminClient, 'members', content);
 }
 
 async function listImportedMembers() {
   return (await adminClient.get('/members', { search: domain })).data.items;
 }
 
-async function readPasswordFile() {
-  return parse(await readFile(passwordFilePath), { bom: true, columns: true });
-}
+describe('new members', () => {
+  it('adds them as employees unless the role says otherwise', async () => {
+    await importMembers([
+      HEADER,
+      `Ada@${domain},Ada,Administrator`,
+      `bo@${domain},Bo,`,
+    ]);
 
-async function expectNothingWritten() {
-  expect(await listImportedMembers()).toEqual([]);
-  expect(existsSync(passwordFilePath)).toBe(false);
-}
-
-it('adds members, as employees unless the role says otherwise', async () => {
-  await runImport([
-    HEADER,
-    `Ada@${domain},Ada,Administrator`,
-    `bo@${domain},Bo,`,
-  ]);
-
-  expect(await listImportedMembers()).toMatchObject([
-    { email: `ada@${domain}`, display_name: 'Ada', role: 'admin' },
-    { email: `bo@${domain}`, display_name: 'Bo', role: 'employee' },
-  ]);
-});
-
-it('reads a spreadsheet export like the clean file', async () => {
-  const cleanPlan = await runImport([HEADER, `jo@${domain},Jörg,admin`], {
-    isDryRun: true,
+    expect(await listImportedMembers()).toMatchObject([
+      { email: `ada@${domain}`, display_name: 'Ada', role: 'admin' },
+      { email: `bo@${domain}`, display_name: 'Bo', role: 'employee' },
+    ]);
   });
 
-  const plan = await runImport([
-    '\uFEFFStaff list;;',
-    '',
-    'E-Mail;Display Name;Role',
-    ';;',
-    `jo@${domain};Jörg;Admin`,
-    '',
-  ]);
+  it('returns a password with which the member can sign in', async () => {
+    const { passwords } = await importMembers([HEADER, `${email},Inès,`]);
 
-  expect(plan.additions).toHaveLength(1);
-  expect(plan).toEqual(cleanPlan);
-});
+    const response = await adminClient.post('/auth/login', passwords[0]);
 
-it('refuses a Windows-1252 file', async () => {
-  const csvBytes = Buffer.from(`E-Mail;Name\r\njo@${domain};Jörg`, 'latin1');
+    expect(response.status).toBe(200);
+  });
 
-  await expect(runImport([], { csvBytes })).rejects.toThrow('Save it as UTF-8');
+  it.each([
+    [
+      'Google Workspace',
+      'First Name [Required],Last Name [Required],Email Address [Required],Org Unit Path [Required]',
+      'Inès,Weiß,EMAIL,/',
+    ],
+    [
+      'Microsoft 365',
+      'Block credential,Display name,First name,User principal name',
+      'False,Inès Weiß,Inès,EMAIL',
+    ],
+    [
+      'Entra ID, without a mailbox',
+      'mail,displayName,userPrincipalName',
+      ',Inès Weiß,EMAIL',
+    ],
+    [
+      'Active Directory, without a display name',
+      '#TYPE ADUser\r\n"DisplayName","Name","EmailAddress"',
+      '"","Inès Weiß","EMAIL"',
+    ],
+    [
+      'a German list, where Name is the surname',
+      'Name;Vorname;E-Mail',
+      'Weiß;Inès;EMAIL',
+    ],
+    [
+      'a list where Name is the first name',
+      'Name,Surname,Email',
+      'Inès,Weiß,EMAIL',
+    ],
+    [
+      'a list where Name is the whole name',
+      'Name,First name,Email',
+      'Inès Weiß,Inès,EMAIL',
+    ],
+  ])('reads the name and address from %s', async (_source, header, row) => {
+    await importMembers([header, row.replace('EMAIL', email)]);
 
-  await expectNothingWritten();
-});
+    expect(await listImportedMembers()).toMatchObject([
+      { email, display_name: 'Inès Weiß' },
+    ]);
+  });
 
-it('writes a password with which the new member can sign in', async () => {
-  await runImport([HEADER, `ada@${domain},Ada,`]);
-  const [credentials] = await readPasswordFile();
+  it.each([
+    ['accountEnabled', 'False'],
+    ['Enabled', 'FALSCH'],
+    ['Block credential', 'True'],
+    ['Status [READ ONLY]', 'Suspended'],
+  ])('adds no account whose %s is %s', async (heading, cell) => {
+    await importMembers([`mail,name,${heading}`, `${email},Inès,${cell}`]);
 
-  const response = await adminClient.post('/auth/login', credentials);
+    expect(await listImportedMembers()).toEqual([]);
+  });
 
-  expect(response.status).toBe(200);
-});
+  it('does not refuse a disabled account without an address', async () => {
+    const { counts } = await previewMembers([
+      'Name,EmailAddress,Enabled',
+      'Guest,,False',
+      'Service,,False',
+    ]);
 
-it('lets only its owner read the password file', async () => {
-  await runImport([HEADER, `ada@${domain},Ada,`]);
+    expect(counts).toMatchObject({ unchanged: 2, refused: 0 });
+  });
 
-  expect((await stat(passwordFilePath)).mode & 0o777).toBe(0o600);
-});
+  it('makes nobody an admin by their job title', async () => {
+    await importMembers([
+      'Email,Name,Role',
+      `a@${domain},A,Driver`,
+      `b@${domain},B,Packer`,
+      `c@${domain},C,Administrator`,
+    ]);
 
-it('writes no cell that a spreadsheet would evaluate', async () => {
-  await runImport([HEADER, `ada@${domain},=1+1,`]);
+    const members = await listImportedMembers();
+    expect(members.map(member => member.role)).toEqual([
+      'employee',
+      'employee',
+      'employee',
+    ]);
+  });
 
-  expect(await readPasswordFile()).toMatchObject([
-    {
-      display_name: "'=1+1",
-      password: expect.stringMatching(/^[a-z][a-z-]+$/),
-    },
-  ]);
-});
+  it('lists the columns that it used and ignored', async () => {
+    const preview = await previewMembers([
+      'Name,Depot,Email,Role',
+      `Inès,Leeds,${email},Driver`,
+    ]);
 
-it('never overwrites an existing password file', async () => {
-  await writeFile(passwordFilePath, 'earlier passwords');
-
-  await expect(runImport([HEADER, `ada@${domain},Ada,`])).rejects.toThrow(
-    'file already exists',
-  );
-
-  expect(await readFile(passwordFilePath, 'utf8')).toBe('earlier passwords');
-});
-
-it('adds no member when the password file cannot be written', async () => {
-  passwordFilePath = join(
-    passwordFilePath,
-    'missing-directory',
-    'passwords.csv',
-  );
-
-  await expect(runImport([HEADER, `ada@${domain},Ada,`])).rejects.toThrow(
-    'password file cannot be created',
-  );
-
-  await expectNothingWritten();
-});
-
-it('changes nothing when the same file is imported again', async () => {
-  const lines = [HEADER, `ada@${domain},Ada,admin`];
-  const membersQuery = adminClient.server.context.db
-    .selectFrom('members')
-    .selectAll()
-    .orderBy('user_id');
-  await runImport(lines);
-  await rm(passwordFilePath);
-  const expectedMembers = await membersQuery.execute();
-
-  const plan = await runImport(lines);
-
-  expect(plan).toEqual({ additions: [], updates: [], unchangedCount: 1 });
-  expect(await membersQuery.execute()).toEqual(expectedMembers);
-  expect(existsSync(passwordFilePath)).toBe(false);
-});
-
-it('updates the name and role of an existing member', async () => {
-  const memberClient = await createMemberClient(adminClient);
-
-  await runImport([HEADER, `${memberClient.account.email},Ada,admin`]);
-
-  expect((await memberClient.get('/me')).data).toMatchObject({
-    display_name: 'Ada',
-    role: 'admin',
+    expect(preview).toMatchObject({
+      used_columns: [
+        { heading: 'Name', label: 'Name' },
+        { heading: 'Email', label: 'E-mail' },
+      ],
+      ignored_columns: ['Depot', 'Role'],
+    });
   });
 });
 
-it.each([
-  ['column is absent', 'email,display_name'],
-  ['cell is empty', HEADER],
-])('demotes nobody when the role %s', async (_title, header) => {
-  const email = `ada@${domain}`;
-  await createMemberClient(adminClient, { email, role: 'admin' });
+describe('existing members', () => {
+  it('changes nothing when the same file is imported again', async () => {
+    const lines = [HEADER, `${email},Inès,admin`];
+    await importMembers(lines);
 
-  await runImport([header, `${email},Ada`]);
+    const result = await importMembers(lines);
 
-  expect(await listImportedMembers()).toMatchObject([
-    { display_name: 'Ada', role: 'admin' },
-  ]);
-});
-
-it('does not reactivate a member', async () => {
-  const { account } = await createMemberClient(adminClient, {
-    email: `ada@${domain}`,
+    expect(result).toEqual({
+      counts: { added: 0, changed: 0, unchanged: 1, refused: 0 },
+      passwords: [],
+    });
   });
-  await adminClient.patch(`/members/${account.user_id}`, { is_active: false });
 
-  await runImport([HEADER, `${account.email},Ada,`]);
+  it('updates the name and role', async () => {
+    await createMemberClient(adminClient, { email });
 
-  expect(await listImportedMembers()).toMatchObject([{ is_active: false }]);
+    await importMembers([HEADER, `${email},Inès,admin`]);
+
+    expect(await listImportedMembers()).toMatchObject([
+      { display_name: 'Inès', role: 'admin' },
+    ]);
+  });
+
+  it('does not replace a whole name with a surname', async () => {
+    await createMemberClient(adminClient, { email, display_name: 'Inès Weiß' });
+
+    await importMembers(['Vorname;Name;E-Mail', `;Weiß;${email}`]);
+
+    expect(await listImportedMembers()).toMatchObject([
+      { display_name: 'Inès Weiß' },
+    ]);
+  });
+
+  it.each([
+    ['column is absent', 'email,display_name'],
+    ['cell is empty', HEADER],
+  ])('demotes nobody when the role %s', async (_title, header) => {
+    await createMemberClient(adminClient, { email, role: 'admin' });
+
+    await importMembers([header, `${email},Inès`]);
+
+    expect(await listImportedMembers()).toMatchObject([
+      { display_name: 'Inès', role: 'admin' },
+    ]);
+  });
+
+  it('signs out a member whose account is disabled', async () => {
+    const memberClient = await createMemberClient(adminClient, { email });
+
+    await importMembers(['mail,name,accountEnabled', `${email},Inès,False`]);
+
+    expect(await listImportedMembers()).toMatchObject([{ is_active: false }]);
+    expect((await memberClient.get('/me')).status).toBe(401);
+  });
+
+  it('does not reactivate a member', async () => {
+    const { account } = await createMemberClient(adminClient, { email });
+    await adminClient.patch(`/members/${account.user_id}`, {
+      is_active: false,
+    });
+
+    await importMembers(['mail,name,accountEnabled', `${email},Inès,True`]);
+
+    expect(await listImportedMembers()).toMatchObject([{ is_active: false }]);
+  });
+
+  it.each([
+    ['role', 'employee'],
+    ['enabled', 'false'],
+  ])('refuses the %s %j for the last active admin', async (heading, cell) => {
+    const preview = await previewMembers([
+      `email,name,${heading}`,
+      `${adminClient.account.email},Ada,${cell}`,
+    ]);
+
+    expect(listRefusals(preview)).toEqual([
+      expect.stringContaining('would leave no active administrator'),
+    ]);
+  });
+
+  it('demotes the last admin when the file adds another', async () => {
+    await importMembers([
+      HEADER,
+      `${adminClient.account.email},Ada,employee`,
+      `${email},Inès,admin`,
+    ]);
+
+    expect((await adminClient.get('/me')).data.role).toBe('employee');
+  });
 });
 
-it('refuses to demote the last active admin', async () => {
-  const result = runImport([
-    HEADER,
-    `${adminClient.account.email},Ada,employee`,
-  ]);
-
-  await expect(result).rejects.toThrow(
-    'Line 2: role "employee" would leave no active administrator',
-  );
-});
-
-it('demotes the last admin when the file adds another', async () => {
-  await runImport([
-    HEADER,
-    `${adminClient.account.email},Ada,employee`,
-    `bo@${domain},Bo,admin`,
-  ]);
-
-  expect((await adminClient.get('/me')).data.role).toBe('employee');
-});
-
-it('reports every bad row and imports none of the good ones', async () => {
+it('gives the reason for each refused row', async () => {
   const { account: otherAccount } = await createAdminClient(adminClient.server);
 
-  const result = runImport([
+  const preview = await previewMembers([
     HEADER,
-    `ada@${domain},Ada,`,
+    `ada@${domain},Ada,employee`,
     `ADA@${domain},Ada,`,
     `${otherAccount.email},Bo,`,
     'cy,Cy,',
-    `di@${domain},,owner`,
+    `di@${domain},,`,
+    `ed@${domain},Ed,owner`,
   ]);
 
-  await expect(result).rejects.toThrow(
-    [
-      `Line 3: email "ada@${domain}" is already on line 2`,
-      `Line 4: email "${otherAccount.email}" belongs to another organisation`,
-      'Line 5: email "cy": Enter an e-mail address',
-      'Line 6: display_name "": Enter a name',
-      'Line 6: role "owner": Choose employee or admin',
-    ].join('\n'),
-  );
-  await expectNothingWritten();
-});
-
-it('writes nothing in a dry run', async () => {
-  await runImport([HEADER, `ada@${domain},Ada,`], { isDryRun: true });
-
-  await expectNothingWritten();
+  expect(listRefusals(preview)).toEqual([
+    `Line 3: email "ada@${domain}" is already on line 2`,
+    `Line 4: email "${otherAccount.email}" belongs to another organisation`,
+    'Line 5: email "cy": Enter an e-mail address',
+    'Line 6: display_name "": Enter a name',
+    expect.stringContaining('Line 7: role "owner": Choose employee or admin'),
+  ]);
 });

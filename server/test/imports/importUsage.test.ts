@@ -1,146 +1,247 @@
-import { expect, it } from 'vitest';
-import { importUsage } from '../../src/imports/importUsage';
+import { describe, expect, it } from 'vitest';
+import { listRefusals } from '../../src/imports/ImportReport';
 import { MINUTE_MS } from '../../src/time';
+import { editDevice } from '../assets/assetRequests';
 import { createAdminClient } from '../support/accounts';
 import { forceRetireDevice } from '../support/commands';
 import { listAlerts } from '../support/consoleQueries';
 import { createEnrolledDevice } from '../support/devices';
-import { createServerWithDataLimit } from '../support/usage';
-import { createImportRequest } from './createImportRequest';
+import { createServerWithDataLimit, enterUsage } from '../support/usage';
+import { applyImport, previewImport } from './importRequests';
 
 const HEADER = 'Serial Number,Home (MB),Roaming (MB)';
 
-function runImport(adminClient, lines, overrides) {
-  return importUsage(
-    adminClient.server.context,
-    createImportRequest(adminClient, lines, overrides),
-  );
+function importUsage(adminClient, lines, options) {
+  return applyImport(adminClient, 'usage', lines, options);
 }
 
-it("sets the totals of each device's own current period", async () => {
-  const { adminClient, device } = await createServerWithDataLimit({
-    period_start_day: 25,
-  });
-  const otherDevice = await createEnrolledDevice(adminClient, {
-    serial: 'TB7K2Q01',
-  });
+async function listUsageRefusals(adminClient, lines) {
+  return listRefusals(await previewImport(adminClient, 'usage', lines));
+}
 
-  await runImport(adminClient, [
-    HEADER,
-    `${device.serial},850,20`,
-    ' tb7k2q01 ,5,0',
-  ]);
+async function getUsage(device) {
+  return (await device.checkIn()).usage;
+}
 
-  expect((await device.checkIn()).usage).toMatchObject({
-    period_start: '2027-02-25',
-    home_mb: 850,
-    roaming_mb: 20,
-    source: 'import',
-  });
-  expect((await otherDevice.checkIn()).usage).toMatchObject({
-    period_start: '2027-03-01',
-    home_mb: 5,
-  });
-});
+describe('totals', () => {
+  it("sets those of each device's own current period", async () => {
+    const { adminClient, device } = await createServerWithDataLimit({
+      period_start_day: 25,
+    });
+    const otherDevice = await createEnrolledDevice(adminClient, {
+      serial: 'TB7K2Q01',
+    });
 
-it('alerts the admins when an imported total reaches a limit', async () => {
-  const { adminClient, device } = await createServerWithDataLimit();
-
-  await runImport(adminClient, [HEADER, `${device.serial},1000,0`]);
-
-  expect(await listAlerts(adminClient)).toMatchObject([
-    { type: 'limit_reached', device_id: device.id },
-  ]);
-});
-
-it('changes nothing when the same file is imported again', async () => {
-  const { adminClient, clock, device } = await createServerWithDataLimit();
-  const lines = [HEADER, `${device.serial},1200,0`];
-  await runImport(adminClient, lines);
-  const { sync_version, usage } = await device.checkIn();
-  clock.advanceTime(MINUTE_MS);
-
-  const { changedCount } = await runImport(adminClient, lines);
-
-  expect(changedCount).toBe(0);
-  expect(await device.checkIn()).toMatchObject({ sync_version, usage });
-});
-
-it('writes nothing in a dry run', async () => {
-  const { adminClient, device } = await createServerWithDataLimit();
-
-  await runImport(adminClient, [HEADER, `${device.serial},850,0`], {
-    isDryRun: true,
-  });
-
-  expect((await device.checkIn()).usage.home_mb).toBeNull();
-});
-
-it('reports every bad row and imports none of the good ones', async () => {
-  const { adminClient, device } = await createServerWithDataLimit();
-  const goodRow = `${device.serial},850,0`;
-
-  const error = await runImport(adminClient, [
-    HEADER,
-    goodRow,
-    'TB1,5,0',
-    'TB2,1.234,0',
-    goodRow,
-  ]).catch(reason => reason);
-
-  expect(error.message.split('\n')).toEqual([
-    'Nothing was imported. Correct these rows:',
-    'Line 3: serial "TB1" matches no device',
-    expect.stringContaining('Line 4: home_mb "1.234": Ambiguous number'),
-    `Line 5: serial "${device.serial}" is already on line 2`,
-  ]);
-  expect((await device.checkIn()).usage.home_mb).toBeNull();
-});
-
-it('matches no device to a serial that a spreadsheet rounded', async () => {
-  const { adminClient } = await createServerWithDataLimit();
-  await createEnrolledDevice(adminClient, { serial: '7700120000000000000' });
-
-  const result = runImport(adminClient, [HEADER, '7.70012E+18,850,0']);
-
-  await expect(result).rejects.toThrow(
-    'Line 2: serial "7.70012E+18" matches no device: a spreadsheet has rounded it',
-  );
-});
-
-it("does not match another organisation's device", async () => {
-  const { device } = await createServerWithDataLimit();
-  const otherAdminClient = await createAdminClient(device.client.server);
-
-  const result = runImport(otherAdminClient, [
-    HEADER,
-    `${device.serial},850,0`,
-  ]);
-
-  await expect(result).rejects.toThrow('matches no device');
-});
-
-it('reports a retired device', async () => {
-  const { adminClient, device } = await createServerWithDataLimit();
-  await forceRetireDevice(adminClient, device.id);
-
-  const result = runImport(adminClient, [HEADER, `${device.serial},850,0`]);
-
-  await expect(result).rejects.toThrow('belongs to a retired device');
-});
-
-it.each(['Home (GB)', 'home_kb', 'Home MiB', 'Home'])(
-  'refuses the column %j, whose unit is not MB',
-  async heading => {
-    const { adminClient, device } = await createServerWithDataLimit();
-
-    const result = runImport(adminClient, [
-      `serial,${heading},roaming_mb`,
-      `${device.serial},2,0`,
+    await importUsage(adminClient, [
+      HEADER,
+      `${device.serial},850,20`,
+      ' tb7k2q01 ,5,0',
     ]);
 
-    await expect(result).rejects.toThrow(
-      'no home_mb column. The unit must be MB',
+    expect(await getUsage(device)).toMatchObject({
+      period_start: '2027-02-25',
+      home_mb: 850,
+      roaming_mb: 20,
+      source: 'import',
+    });
+    expect(await getUsage(otherDevice)).toMatchObject({
+      period_start: '2027-03-01',
+      home_mb: 5,
+    });
+  });
+
+  it('alerts the admins when one reaches a limit', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+
+    await importUsage(adminClient, [HEADER, `${device.serial},1000,0`]);
+
+    expect(await listAlerts(adminClient)).toMatchObject([
+      { type: 'limit_reached', device_id: device.id },
+    ]);
+  });
+
+  it('changes nothing when the same file is imported again', async () => {
+    const { adminClient, clock, device } = await createServerWithDataLimit();
+    const lines = [HEADER, `${device.serial},1200,0`];
+    await importUsage(adminClient, lines);
+    const { sync_version, usage } = await device.checkIn();
+    clock.advanceTime(MINUTE_MS);
+
+    const { counts } = await importUsage(adminClient, lines);
+
+    expect(counts.changed).toBe(0);
+    expect(await device.checkIn()).toMatchObject({ sync_version, usage });
+  });
+
+  it('keeps the roaming total when the file has no such column', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    await enterUsage(adminClient, device, { roaming_mb: 40 });
+
+    await importUsage(adminClient, [
+      'serial,Data Usage (MB)',
+      `${device.serial},850`,
+    ]);
+
+    expect(await getUsage(device)).toMatchObject({
+      home_mb: 850,
+      roaming_mb: 40,
+    });
+  });
+});
+
+describe('amounts', () => {
+  it.each([
+    ['the other column', [HEADER, 'SERIAL,850.375,0.000']],
+    ['another row', [HEADER, 'SERIAL,"850,375",0', 'OTHER,"1850,5",0']],
+    [
+      "the carrier's heading",
+      ['Device ID,Cycle to Date Usage (MB)', 'SERIAL,850.375'],
+    ],
+    [
+      'an empty roaming cell and a total',
+      [HEADER, 'SERIAL,850.5,', 'Total,850.5,0'],
+    ],
+  ])('reads 850 MB with %s', async (_title, lines) => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    await createEnrolledDevice(adminClient, { serial: 'OTHER' });
+
+    await importUsage(
+      adminClient,
+      lines.map(line => line.replace('SERIAL', device.serial)),
     );
-  },
-);
+
+    expect(await getUsage(device)).toMatchObject({
+      home_mb: 850,
+      roaming_mb: 0,
+    });
+  });
+
+  it('asks for the separator when nothing settles it', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+
+    const preview = await previewImport(adminClient, 'usage', [
+      HEADER,
+      `${device.serial},1.234,0`,
+    ]);
+
+    expect(preview).toMatchObject({
+      counts: { refused: 1 },
+      missing_options: ['decimal_separator'],
+    });
+  });
+
+  it('uses the separator that the admin chose', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+
+    await importUsage(adminClient, [HEADER, `${device.serial},1.234,0`], {
+      decimal_separator: 'comma',
+    });
+
+    expect((await getUsage(device)).home_mb).toBe(1234);
+  });
+
+  it.each([
+    'Home (GB),roaming_mb',
+    'home_kb,roaming_mb',
+    'Home,roaming_mb',
+    'home_mb,Roaming (GB)',
+  ])('refuses the columns %j, whose unit is not MB', async headings => {
+    const { adminClient, device } = await createServerWithDataLimit();
+
+    const result = importUsage(adminClient, [
+      `serial,${headings}`,
+      `${device.serial},2,1`,
+    ]);
+
+    await expect(result).rejects.toThrow('The unit must be MB');
+  });
+});
+
+describe('finding the device', () => {
+  it.each([
+    ['Wireless Number', '312-555-0147', { phone_number: '+1 312 555 0147' }],
+    ['MSISDN', '13125550147', { phone_number: '(312) 555-0147' }],
+    ['Mobile number', '07700 900147', { phone_number: '+44 (0)7700 900147' }],
+    ['Asset tag', 'tab-7', { asset_tag: 'TAB-7' }],
+    ['Serial', 'DMPX7', { hardware_serial: 'DMPX7' }],
+  ])('uses the %s %j', async (heading, cell, assetFields) => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    await editDevice(adminClient, device, assetFields);
+
+    await importUsage(adminClient, [
+      `${heading}\tData Usage (MB)\tData Roaming (MB)`,
+      `${cell}\t850.75\t0`,
+    ]);
+
+    expect((await getUsage(device)).home_mb).toBe(850);
+  });
+
+  it('does not match a phone number that only ends alike', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    await editDevice(adminClient, device, { phone_number: '+1 312 555 0147' });
+
+    const refusals = await listUsageRefusals(adminClient, [
+      'MSISDN,home_mb',
+      '14155550147,850',
+    ]);
+
+    expect(refusals).toEqual([
+      'Line 2: phone_number "14155550147" matches no device',
+    ]);
+  });
+
+  it('refuses a phone number that two active devices have', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    const phone_number = '312 555 0147';
+    await editDevice(adminClient, device, { phone_number });
+    await editDevice(adminClient, await createEnrolledDevice(adminClient), {
+      phone_number,
+    });
+
+    const refusals = await listUsageRefusals(adminClient, [
+      'phone_number,home_mb',
+      `${phone_number},850`,
+    ]);
+
+    expect(refusals).toEqual([expect.stringContaining('matches both')]);
+  });
+
+  it('gives the reason for each refused row', async () => {
+    const { adminClient, device } = await createServerWithDataLimit();
+    const retiredDevice = await createEnrolledDevice(adminClient, {
+      serial: 'TB2',
+    });
+    await forceRetireDevice(adminClient, retiredDevice.id);
+    const validRow = `${device.serial},850,0`;
+
+    const refusals = await listUsageRefusals(adminClient, [
+      HEADER,
+      validRow,
+      'TB1,5,0',
+      'TB2,5,0',
+      '7.70012E+18,5,0',
+      validRow,
+    ]);
+
+    expect(refusals).toEqual([
+      'Line 3: serial "TB1" matches no device',
+      'Line 4: serial "TB2" belongs to a retired device',
+      expect.stringContaining(
+        'Line 5: Serial Number "7.70012E+18": A spreadsheet has rounded it',
+      ),
+      `Line 6: serial "${device.serial}" is already on line 2`,
+    ]);
+  });
+
+  it("does not match another organisation's device", async () => {
+    const { device } = await createServerWithDataLimit();
+    const otherAdminClient = await createAdminClient(device.client.server);
+
+    const refusals = await listUsageRefusals(otherAdminClient, [
+      HEADER,
+      `${device.serial},850,0`,
+    ]);
+
+    expect(refusals).toEqual([expect.stringContaining('matches no device')]);
+  });
+});

@@ -12,9 +12,10 @@ import type {
   WarningCode,
 } from '@tabard/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
+import type { AssetTables } from './assets';
 import type { Timestamp } from './columns';
 
-export interface DeviceTables {
+export interface DeviceTables extends AssetTables {
   devices: Omit<Inventory, 'name'> & {
     id: Generated<string>;
     org_id: string;
@@ -24,7 +25,6 @@ export interface DeviceTables {
     reported_name: string | null;
     custom_name: string | null;
     name: GeneratedAlways<string>;
-    asset_tag: string | null;
     notes: string | null;
     status: Generated<DeviceStatus>;
     compliance: Generated<Compliance>;
@@ -53,6 +53,7 @@ export interface DeviceTables {
     device_id: string;
     policy_id: string | null;
     actor_user_id: string | null;
+    is_asset_changed: Generated<boolean>;
     supplied_usage:
       | (UsageTotals & { usage_source: UsageSource; usage_recorded_at: string })
       | null;

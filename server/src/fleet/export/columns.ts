@@ -1,25 +1,31 @@
 import {
+  ASSET_FIELD_LABELS,
+  ASSET_STATE_LABELS,
   COMPLIANCE_LABELS,
   DEVICE_STATUS_LABELS,
   PLATFORM_LABELS,
 } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { selectLabel, selectLocalTime } from '../../db/expressions';
 
 /** Maps each header to an expression on `devices` and on `members`, the assigned user. */
 export type ExportColumns = Record<string, RawBuilder<unknown>>;
 
 const BOOLEAN_LABELS = { true: 'Yes', false: 'No' };
 
-function selectLabel(
-  column: string,
-  labels: Record<string, string>,
-): RawBuilder<string | null> {
-  return sql`${JSON.stringify(labels)}::jsonb ->> ${sql.ref(column)}::text`;
-}
-
-function selectLocalTime(column: string, timeZone: string): RawBuilder<string> {
-  return sql`to_char(${sql.ref(column)} AT TIME ZONE ${timeZone}, 'YYYY-MM-DD HH24:MI')`;
-}
+/** These end both exports, so that the other columns keep their positions for scripts. */
+const REGISTER_COLUMNS: ExportColumns = {
+  Group: sql`"group"`,
+  [ASSET_FIELD_LABELS.asset_state]: selectLabel(
+    'asset_state',
+    ASSET_STATE_LABELS,
+  ),
+  [ASSET_FIELD_LABELS.hardware_serial]: sql`hardware_serial`,
+  [ASSET_FIELD_LABELS.purchase_date]: sql`purchase_date`,
+  [ASSET_FIELD_LABELS.warranty_end_date]: sql`warranty_end_date`,
+  [ASSET_FIELD_LABELS.cost_centre]: sql`cost_centre`,
+  [ASSET_FIELD_LABELS.phone_number]: sql`phone_number`,
+};
 
 /** The columns whose past values are known. */
 function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
@@ -29,7 +35,7 @@ function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
     'Assigned user': sql`display_name`,
     'E-mail': sql`email`,
     Status: selectLabel('status', DEVICE_STATUS_LABELS),
-    Compliance: selectLabel('compliance', COMPLIANCE_LABELS),
+    Compliance: sql`CASE WHEN status <> 'retired' THEN ${selectLabel('compliance', COMPLIANCE_LABELS)} END`,
     'Compliance reasons': reasonMessages,
     Platform: selectLabel('platform', PLATFORM_LABELS),
     'OS version': sql`os_version`,
@@ -40,6 +46,7 @@ function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
 export const HISTORICAL_COLUMNS: ExportColumns = {
   'Current name': sql`name`,
   ...getTrackedColumns(sql`reason_messages`),
+  ...REGISTER_COLUMNS,
 };
 
 export function getCurrentColumns(timeZone: string): ExportColumns {
@@ -66,5 +73,7 @@ export function getCurrentColumns(timeZone: string): ExportColumns {
     [`Last check-in (${timeZone})`]: selectLocalTime('last_checkin', timeZone),
     [`Enrolled (${timeZone})`]: selectLocalTime('enrolled_at', timeZone),
     Notes: sql`notes`,
+    'Security patch': sql`security_patch_date`,
+    ...REGISTER_COLUMNS,
   };
 }

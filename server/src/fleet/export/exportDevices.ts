@@ -1,28 +1,23 @@
-import type { Readable } from 'node:stream';
 import type { DeviceExportQuery, DeviceFilter } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Session } from '../../auth/Session';
 import type { ServerContext } from '../../context';
+import { streamCsv, type CsvRow } from '../../db/streamCsv';
 import { matchDeviceFilter } from '../../deviceFilter/matchDeviceFilter';
 import { createInvalidInputError } from '../../http/ApiError';
+import type { ExportFile } from '../../http/csvExport';
 import { SORT_ORDERS } from '../sortOrders';
 import {
   getCurrentColumns,
   HISTORICAL_COLUMNS,
   type ExportColumns,
 } from './columns';
-import { selectDevicesBefore } from './historicalDevices';
-import { streamCsv, type CsvRow } from './streamCsv';
+import { CURRENT_DEVICES, selectDevicesBefore } from './historicalDevices';
 
 interface ExportSource {
   columns: ExportColumns;
   devices: RawBuilder<unknown>;
   condition: RawBuilder<boolean>;
-}
-
-export interface ExportFile {
-  fileName: string;
-  content: Readable;
 }
 
 function getCurrentSource(
@@ -32,22 +27,25 @@ function getCurrentSource(
 ): ExportSource {
   return {
     columns: getCurrentColumns(timeZone),
-    devices: sql`devices`,
+    devices: CURRENT_DEVICES,
     condition: matchDeviceFilter(orgId, filter, now),
   };
 }
 
-/** `search`, `policy_id`, `warning_code` and `last_seen` have no history and select by current values. */
+/** A filter that reads no replayed column, such as `search` or `group_id`, selects by current values. */
 function getHistoricalSource(
   { orgId }: Session,
-  filter: DeviceFilter,
+  { asset_state, ...filter }: DeviceFilter,
   cutoff: string,
   now: Date,
 ): ExportSource {
+  const condition = matchDeviceFilter(orgId, filter, now);
   return {
     columns: HISTORICAL_COLUMNS,
     devices: selectDevicesBefore(orgId, cutoff),
-    condition: matchDeviceFilter(orgId, filter, now),
+    condition: asset_state
+      ? sql`${condition} AND asset_state = ${asset_state}`
+      : condition,
   };
 }
 

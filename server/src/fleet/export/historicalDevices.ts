@@ -3,15 +3,32 @@ import { sql, type RawBuilder } from 'kysely';
 
 const REPLAYED_FIELDS: readonly TrackedField[] = [
   'asset_tag',
+  'hardware_serial',
+  'purchase_date',
+  'warranty_end_date',
+  'cost_centre',
+  'phone_number',
+  'asset_state',
+  'group',
   'status',
   'platform',
   'os_version',
   'model',
 ];
 
+/** `devices`, with the fields of each one's asset and the name of its group. */
+export const CURRENT_DEVICES = sql`(
+  SELECT devices.*, groups.name AS "group",
+    asset_tag, hardware_serial, purchase_date, warranty_end_date, cost_centre, phone_number, asset_state
+  FROM devices
+  JOIN device_assets ON device_assets.device_id = devices.id AND device_assets.org_id = devices.org_id
+  LEFT JOIN group_assignments ON group_assignments.device_id = devices.id
+  LEFT JOIN groups ON groups.id = group_id
+)`;
+
 /** The value that the first later change replaced, or the current value when nothing has changed since. */
 function selectPastValue(field: TrackedField): RawBuilder<unknown> {
-  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${sql.ref(field)} END AS ${sql.id(field)}`;
+  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${sql.ref(field)}::text END AS ${sql.id(field)}`;
 }
 
 /**
@@ -46,13 +63,13 @@ export function selectDevicesBefore(
       GROUP BY device_id
     )
     SELECT
-      id, org_id, serial, name, storage_total_mb, storage_free_mb, last_checkin, warning_codes,
+      id, org_id, serial, name, storage_total_mb, storage_free_mb, last_checkin, warning_codes, enrollment_id,
       past_enrollments.user_id,
       ${sql.join(REPLAYED_FIELDS.map(selectPastValue))},
       coalesce(past_reasons.compliance, 'compliant') AS compliance,
       past_reasons.reason_codes, reason_messages
     FROM past_enrollments
-    JOIN devices ON id = device_id
+    JOIN ${CURRENT_DEVICES} AS devices ON id = device_id
     LEFT JOIN later_changes USING (device_id)
     LEFT JOIN past_reasons USING (device_id)
   )`;

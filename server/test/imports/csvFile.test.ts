@@ -1,18 +1,26 @@
 import { expect, it } from 'vitest';
 import * as z from 'zod';
-import { readCsv } from '../../src/imports/readCsv';
+import { openCsvFile, readRows } from '../../src/imports/csv/csvFile';
 
-const COLUMNS = [
-  { name: 'email', aliases: [] },
-  { name: 'display_name', aliases: ['name'] },
-];
+const LAYOUT = {
+  columns: {
+    email: { label: 'E-mail', aliases: [] },
+    display_name: { label: 'Name', aliases: ['name'] },
+  },
+  requiredColumns: [{ names: ['email'] }, { names: ['display_name'] }],
+};
 const rowSchema = z.object({
   email: z.string().includes('@', 'Enter an e-mail address'),
   display_name: z.string(),
 });
 
-function readText(text, encoding = 'utf8') {
-  return readCsv(Buffer.from(text, encoding), COLUMNS, rowSchema);
+async function readContent(content) {
+  const file = await openCsvFile(Buffer.from(content), LAYOUT);
+  const rows = [];
+  for await (const row of readRows(file, rowSchema)) {
+    rows.push(row);
+  }
+  return rows;
 }
 
 it.each([
@@ -32,26 +40,33 @@ it.each([
   ['padded cells', 'email , display_name\n j@x , "Jörg\u00A0" '],
   ['trailing delimiters', 'email,display_name\nj@x,Jörg,'],
   ['a repeated header', 'email,name\nj@x,Jörg\nemail,name'],
-])('reads a file with %s', (_title, text) => {
-  expect(readText(text)).toMatchObject({
-    rows: [{ email: 'j@x', display_name: 'Jörg' }],
-    errors: [],
-  });
+  ['a total row', 'email,name\nj@x,Jörg\nTotal:,1'],
+  ['UTF-16', Buffer.from('\uFEFFemail\tname\r\nj@x\tJörg', 'utf16le')],
+  [
+    'big-endian UTF-16',
+    Buffer.from('\uFEFFemail,name\nj@x,Jörg', 'utf16le').swap16(),
+  ],
+])('reads a file with %s', async (_title, content) => {
+  expect(await readContent(content)).toMatchObject([
+    { fields: { email: 'j@x', display_name: 'Jörg' } },
+  ]);
 });
 
 it.each([
   ['"Okafor, Ada"', 'Okafor, Ada'],
   ['"Robert ""Bob"" Lee"', 'Robert "Bob" Lee'],
   ['Robert "Bob" Lee', 'Robert "Bob" Lee'],
-])('reads the cell %s', (cell, expectedName) => {
-  const { rows } = readText(`email,name\nj@x,${cell}`);
+  ["'=1+1", '=1+1'],
+  ["'t Hart", "'t Hart"],
+])('reads the cell %s', async (cell, expectedName) => {
+  const rows = await readContent(`email,name\nj@x,${cell}`);
 
-  expect(rows[0].display_name).toBe(expectedName);
+  expect(rows[0].fields.display_name).toBe(expectedName);
 });
 
 it.each(['\n', '\r\n'])(
   'reports the line on which each bad row starts, with %j line endings',
-  lineEnding => {
+  async lineEnding => {
     const lines = [
       'Staff',
       '',
@@ -63,11 +78,12 @@ it.each(['\n', '\r\n'])(
       'bo,Bo',
     ];
 
-    const { errors } = readText(lines.join(lineEnding));
+    const rows = await readContent(lines.join(lineEnding));
 
-    expect(errors).toEqual([
-      { lineNumber: 4, message: 'email "ada": Enter an e-mail address' },
-      { lineNumber: 8, message: 'email "bo": Enter an e-mail address' },
+    expect(rows).toMatchObject([
+      { lineNumber: 4, errors: ['email "ada": Enter an e-mail address'] },
+      { lineNumber: 7 },
+      { lineNumber: 8, errors: ['email "bo": Enter an e-mail address'] },
     ]);
   },
 );
@@ -75,30 +91,32 @@ it.each(['\n', '\r\n'])(
 it.each([
   'email,name\na@x,Okafor, Ada',
   'email,name,note\na@x,Okafor, Ada,\nb@x,Bo,',
-])('reports a value that an unquoted delimiter splits in %j', text => {
-  expect(readText(text).errors).toEqual([
-    {
-      lineNumber: 2,
-      message: expect.stringContaining('more cells than the header'),
-    },
+])('reports a value that an unquoted delimiter splits in %j', async text => {
+  const [row] = await readContent(text);
+
+  expect(row.errors).toEqual([
+    expect.stringContaining('more cells than the header'),
   ]);
 });
 
 it.each([
   ['email,name,note\na@x,Ada,"new\nb@x,Bo,"old"', 'Line 2: a quotation mark'],
   ['email,name\na@x,"Ada\nb@x,Bo', 'Line 2: a quotation mark'],
-  ['a@x,Ada', 'no header row. Expected: email,display_name'],
+  [
+    'a@x,Ada',
+    'no header row with a known column. Expected: email,display_name',
+  ],
   [
     'Staff\nemail,surname',
     'Line 2: the header ["email","surname"] has no display_name column',
   ],
   ['email,name,E-Mail', 'Line 1: the header has more than one email column'],
-])('refuses the file %j', (text, expectedMessage) => {
-  expect(() => readText(text)).toThrow(expectedMessage);
+])('refuses the file %j', async (text, expectedMessage) => {
+  await expect(readContent(text)).rejects.toThrow(expectedMessage);
 });
 
-it('refuses UTF-16', () => {
-  expect(() => readText('\uFEFFemail,name', 'utf16le')).toThrow(
-    'Save it as UTF-8',
-  );
+it('refuses Windows-1252', async () => {
+  const bytes = Buffer.from('email,name\nj@x,Jörg', 'latin1');
+
+  await expect(readContent(bytes)).rejects.toThrow('Save it as UTF-8');
 });

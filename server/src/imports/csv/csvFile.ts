@@ -1,0 +1,137 @@
+import type { ImportFormatOption } from '@tabard/contract';
+import type { ZodType } from 'zod';
+import { findHeader, type CsvHeader, type CsvLayout } from './header';
+import { decodeText, parseRecords, type CsvRecord } from './records';
+
+const TOTAL_LABEL_PATTERN =
+  /^((grand |sub-?)?totals?|sum|summe|gesamt|totaal|totale)\s*($|[:(])/i;
+const TOTAL_VALUE_PATTERN = /^\P{L}*(MB)?$/u;
+
+export interface CsvFile {
+  text: string;
+  header: CsvHeader;
+  rowCount: number;
+  maxCellCount: number;
+}
+
+interface RowLocation {
+  lineNumber: number;
+  /** The first filled cell, in the order of the layout's columns. */
+  name: string;
+}
+
+export interface ValidRow<Fields> extends RowLocation {
+  fields: Fields;
+}
+
+export interface InvalidRow extends RowLocation {
+  errors: string[];
+  /** The options that would settle its ambiguous cells. */
+  missingOptions: ImportFormatOption[];
+}
+
+function isTotalRow([label = '', ...values]: readonly string[]): boolean {
+  return (
+    TOTAL_LABEL_PATTERN.test(label) &&
+    values.every(value => TOTAL_VALUE_PATTERN.test(value))
+  );
+}
+
+/** Leaves out titles, the header and its repetitions, blank rows and totals. */
+async function* readDataRecords(
+  text: string,
+  header: CsvHeader,
+): AsyncGenerator<CsvRecord> {
+  let isBelowHeader = false;
+  for await (const record of parseRecords(text, {
+    delimiter: header.delimiter,
+  })) {
+    const filledCells = record.cells.filter(cell => cell !== '');
+    if (header.cells.every((cell, index) => cell === record.cells[index])) {
+      isBelowHeader = true;
+    } else if (
+      isBelowHeader &&
+      filledCells.length > 0 &&
+      !isTotalRow(filledCells)
+    ) {
+      yield record;
+    }
+  }
+}
+
+function countCellClasses(
+  { columns }: CsvHeader,
+  cells: readonly string[],
+): void {
+  for (const { cellIndex, classifyCell, classCounts } of columns.values()) {
+    const cell = cells[cellIndex];
+    const cellClass = cell && classifyCell?.(cell);
+    if (cellClass) {
+      classCounts.set(cellClass, (classCounts.get(cellClass) ?? 0) + 1);
+    }
+  }
+}
+
+/** Makes a first pass through the file, which keeps no rows, to learn how its columns are written. */
+export async function openCsvFile(
+  bytes: Uint8Array,
+  layout: CsvLayout,
+): Promise<CsvFile> {
+  const text = decodeText(bytes);
+  const header = await findHeader(text, layout);
+  const headingCount = header.cells.length;
+  let rowCount = 0;
+  // Some programs end every data row with a delimiter, which adds an empty cell.
+  let hasTrailingDelimiter = true;
+  for await (const { cells } of readDataRecords(text, header)) {
+    rowCount += 1;
+    hasTrailingDelimiter &&= cells[headingCount] === '';
+    countCellClasses(header, cells);
+  }
+  const maxCellCount = hasTrailingDelimiter ? headingCount + 1 : headingCount;
+  return { text, header, rowCount, maxCellCount };
+}
+
+function parseRow<Fields>(
+  { header, maxCellCount }: CsvFile,
+  { lineNumber, cells }: CsvRecord,
+  rowSchema: ZodType<Fields>,
+): ValidRow<Fields> | InvalidRow {
+  const values: Record<string, string> = {};
+  for (const [columnName, { cellIndex }] of header.columns) {
+    values[columnName] = cells[cellIndex] ?? '';
+  }
+  const name = Object.values(values).find(value => value !== '') ?? '';
+  if (cells.length > maxCellCount) {
+    const error = `the row has more cells than the header. Put quotation marks around a value that contains ${JSON.stringify(header.delimiter)}`;
+    return { lineNumber, name, errors: [error], missingOptions: [] };
+  }
+  const result = rowSchema.safeParse(values);
+  if (result.success) {
+    return { lineNumber, name, fields: result.data };
+  }
+  const { issues } = result.error;
+  return {
+    lineNumber,
+    name,
+    errors: issues.map(({ path, message }) => {
+      const column = header.columns.get(path.join());
+      return column
+        ? `${column.heading} ${JSON.stringify(values[path.join()])}: ${message}`
+        : message;
+    }),
+    missingOptions: issues.flatMap(
+      issue => (issue.code === 'custom' && issue.params?.missingOption) || [],
+    ),
+  };
+}
+
+/** The keys of `rowSchema` are the layout's column names. A column that the file lacks is undefined. */
+export async function* readRows<Fields>(
+  file: CsvFile,
+  rowSchema: ZodType<Fields>,
+): AsyncGenerator<ValidRow<Fields> | InvalidRow> {
+  for await (const record of readDataRecords(file.text, file.header)) {
+    yield parseRow(file, record, rowSchema);
+  }
+}

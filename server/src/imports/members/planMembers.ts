@@ -1,0 +1,159 @@
+import type { Member } from '@tabard/contract';
+import { sql } from 'kysely';
+import type { Database } from '../../db/database';
+import { hasRemainingAdmin } from '../../members/lastAdmin';
+import type { ValidRow } from '../csv/csvFile';
+import { describeChange, type ImportReport } from '../ImportReport';
+import { memberRowSchema, type MemberRowFields } from './memberRows';
+
+type MemberRow = ValidRow<MemberRowFields>;
+
+export type MemberAddition = Pick<Member, 'email' | 'display_name' | 'role'>;
+
+export const STORED_MEMBER_COLUMNS = [
+  'user_id',
+  'org_id',
+  'email',
+  'display_name',
+  'role',
+  'is_active',
+] as const;
+type StoredMember = Pick<Member, (typeof STORED_MEMBER_COLUMNS)[number]>;
+
+export interface MemberChange {
+  row: MemberRow;
+  oldMember: StoredMember;
+  newMember: StoredMember;
+}
+
+interface MemberPlan {
+  additions: MemberAddition[];
+  changes: MemberChange[];
+}
+
+/** Returns the members that `rows` name, in any organisation, by e-mail address. */
+async function findStoredMembers(
+  db: Database,
+  rows: readonly MemberRow[],
+): Promise<Map<string, StoredMember>> {
+  const emails = rows.map(row => row.fields.email);
+  const members = await db
+    .selectFrom('members')
+    .select(STORED_MEMBER_COLUMNS)
+    .where(sql<boolean>`email = ANY(${emails}::text[])`)
+    .execute();
+  return new Map(members.map(member => [member.email, member]));
+}
+
+/** Refuses each row that repeats an earlier row's address. */
+async function readDistinctRows(report: ImportReport): Promise<MemberRow[]> {
+  const rows: MemberRow[] = [];
+  const lineNumbersByEmail = new Map<string, number>();
+  for await (const batch of report.readBatches(memberRowSchema)) {
+    for (const row of batch) {
+      const { email } = row.fields;
+      const earlierLineNumber = email && lineNumbersByEmail.get(email);
+      if (earlierLineNumber) {
+        report.addRow(row, 'refused', [
+          `email "${email}" is already on line ${earlierLineNumber}`,
+        ]);
+      } else {
+        lineNumbersByEmail.set(email, row.lineNumber);
+        rows.push({ ...row, name: email || row.name });
+      }
+    }
+  }
+  return rows;
+}
+
+/** A file deactivates a member but reactivates none, and half a name does not replace a whole one. */
+function applyRow(member: StoredMember, fields: MemberRowFields): StoredMember {
+  if (fields.isDisabled) {
+    return { ...member, is_active: false };
+  }
+  return {
+    ...member,
+    display_name: fields.isNamePartial
+      ? member.display_name
+      : fields.display_name,
+    role: fields.role ?? member.role,
+  };
+}
+
+function describeChanges({ oldMember, newMember }: MemberChange): string[] {
+  const getState = (member: StoredMember): string =>
+    member.is_active ? 'active' : 'deactivated';
+  const comparisons = [
+    ['Name', oldMember.display_name, newMember.display_name],
+    ['Role', oldMember.role, newMember.role],
+    ['Account', getState(oldMember), getState(newMember)],
+  ] as const;
+  return comparisons
+    .filter(([, oldValue, newValue]) => oldValue !== newValue)
+    .map(([label, oldValue, newValue]) =>
+      describeChange(label, oldValue, newValue),
+    );
+}
+
+function isActiveAdmin(member: StoredMember): boolean {
+  return member.role === 'admin' && member.is_active;
+}
+
+/** Adds every row of the file to `report`, and returns what the accepted ones would write. */
+export async function planMembers(
+  db: Database,
+  orgId: string,
+  report: ImportReport,
+): Promise<MemberPlan> {
+  const rows = await readDistinctRows(report);
+  const members = await findStoredMembers(db, rows);
+  const additions: MemberAddition[] = [];
+  const changes: MemberChange[] = [];
+  for (const row of rows) {
+    const { fields } = row;
+    const oldMember = members.get(fields.email);
+    if (oldMember?.org_id === orgId) {
+      const newMember = applyRow(oldMember, fields);
+      changes.push({ row, oldMember, newMember });
+    } else if (fields.isDisabled) {
+      report.addRow(row, 'unchanged', [
+        'The account is disabled, so it is not added',
+      ]);
+    } else if (oldMember) {
+      report.addRow(row, 'refused', [
+        `email "${fields.email}" belongs to another organisation`,
+      ]);
+    } else {
+      const { email, display_name, role = 'employee' } = fields;
+      additions.push({ email, display_name, role });
+      report.addRow(row, 'added', [display_name, role]);
+    }
+  }
+
+  const keepsAdmin =
+    additions.some(member => member.role === 'admin') ||
+    changes.some(change => isActiveAdmin(change.newMember)) ||
+    (await hasRemainingAdmin(
+      db,
+      orgId,
+      changes.map(change => change.newMember.email),
+    ));
+  const acceptedChanges: MemberChange[] = [];
+  for (const change of changes) {
+    const details = describeChanges(change);
+    if (details.length === 0) {
+      report.addRow(change.row, 'unchanged');
+    } else if (!keepsAdmin && isActiveAdmin(change.oldMember)) {
+      const cause = change.newMember.is_active
+        ? 'role "employee"'
+        : 'the disabled account';
+      report.addRow(change.row, 'refused', [
+        `${cause} would leave no active administrator`,
+      ]);
+    } else {
+      acceptedChanges.push(change);
+      report.addRow(change.row, 'changed', details);
+    }
+  }
+  return { additions, changes: acceptedChanges };
+}
