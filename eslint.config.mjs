@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import reactNativeConfig from '@react-native/eslint-config/flat';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
@@ -45,6 +46,61 @@ function restrictImports(files, patterns) {
 }
 
 const MOBILE_RESTRICTIONS = [forbidWorkspaces('server', 'dev'), WEB_LIBRARIES];
+
+/** A module of server/src imports only the modules that follow it here, so no two import each other. */
+const SERVER_MODULES = [
+  // Wiring
+  ['main', 'cli', 'startServer', 'app', 'jobList'],
+  // Use cases
+  ['checkin', 'enrollment', 'fleet', 'imports', 'health'],
+  // Resources
+  [
+    'organisations',
+    'groups',
+    'policies',
+    'certificates',
+    'members',
+    'messages',
+    'commands',
+    'assets',
+    'actions',
+    'usage',
+    'locations',
+    'deviceFilter',
+  ],
+  ['deviceState'],
+  ['payloads', 'alerts', 'audit', 'auth'],
+  // Infrastructure
+  ['jobs', 'encryption', 'db', 'http', 'config'],
+  ['logger', 'OperatorError', 'groupBy', 'time'],
+].flat();
+
+/** Every module imports context.ts for its type, and context.ts itself imports from `auth` on. */
+function restrictServerImports(entry) {
+  const name = entry.name.replace(/\.ts$/, '');
+  const index = SERVER_MODULES.indexOf(name === 'context' ? 'auth' : name);
+  if (index === -1) {
+    throw new Error(`Add server/src/${name} to SERVER_MODULES`);
+  }
+  const [glob, rootPattern] = entry.isDirectory()
+    ? [`${name}/**/*.ts`, '(\\.\\./)+']
+    : [entry.name, '\\./'];
+  const higherModules = {
+    regex: `^${rootPattern}(${SERVER_MODULES.slice(0, index).join('|')})(/|$)`,
+    message: `${name} imports only the modules after it in SERVER_MODULES.`,
+  };
+  return restrictImports(
+    [`server/src/${glob}`],
+    [forbidWorkspaces('mobile', 'dev'), TEST_CODE, higherModules],
+  );
+}
+
+const SERVER_RESTRICTIONS = readdirSync(
+  new URL('server/src', import.meta.url),
+  { withFileTypes: true },
+)
+  .filter(entry => !entry.name.startsWith('.'))
+  .map(restrictServerImports);
 
 const HERMES_MESSAGE = 'Hermes, which runs the app on a tablet, lacks this.';
 const HERMES_RULES = {
@@ -123,10 +179,7 @@ export default defineConfig(
     [forbidWorkspaces('server', 'mobile', 'dev')],
   ),
   restrictImports(['server/**/*.ts'], [forbidWorkspaces('mobile', 'dev')]),
-  restrictImports(
-    ['server/src/**/*.ts'],
-    [forbidWorkspaces('mobile', 'dev'), TEST_CODE],
-  ),
+  SERVER_RESTRICTIONS,
   restrictImports(['mobile/**/*.{js,ts,tsx}'], MOBILE_RESTRICTIONS),
   restrictImports(
     ['mobile/src/**/*.{ts,tsx}', 'mobile/App.tsx'],

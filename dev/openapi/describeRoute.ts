@@ -4,13 +4,10 @@ import { NO_CONTENT_RESPONSE } from '@tabard/server/src/http/responses';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
-const AGENT_DESCRIPTION =
-  'Role: any member, with a token that is bound to an open enrollment.';
 const ACCESS_DESCRIPTIONS = {
   public: 'Needs no token.',
   member: 'Role: any member.',
-  agent: AGENT_DESCRIPTION,
-  handler: AGENT_DESCRIPTION,
+  agent: 'Role: any member, with a token that is bound to an open enrollment.',
   admin: 'Role: admin.',
 };
 

@@ -78,6 +78,7 @@ export function createInventory(model: TabletModel): Inventory {
     ...model,
     name: model.model,
     app_version: APP_VERSION,
+    security_patch_date: null,
     storage_free_mb: Math.round(model.storage_total_mb * 0.58),
     battery_pct: 82,
     is_charging: false,

@@ -13,10 +13,6 @@ import {
   type RequestLimiter,
 } from './auth/requestLimits';
 import type { Config } from './config';
-import {
-  createAgentTransactionRunner,
-  type AgentTransactionRunner,
-} from './db/agentTransactions';
 import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { createPool, POOL_OPTIONS, verifyConnection } from './db/pools';
@@ -35,8 +31,6 @@ export interface ServerContext {
    * planned as index look-ups, so they pass lists as arrays or JSON and never scan a fleet.
    */
   agentDb: Database;
-  /** Every write that a tablet requests and that can wait for a device lock goes through this. */
-  runAgentTransaction: AgentTransactionRunner;
   /** The pool behind `db`. */
   pool: Pool;
   healthPool: Pool;
@@ -57,15 +51,13 @@ export function createContext(
   const pool = createPool(databaseUrl, logger, POOL_OPTIONS.general);
   const agentPool = createPool(databaseUrl, logger, POOL_OPTIONS.agent);
   const healthPool = createPool(databaseUrl, logger, POOL_OPTIONS.health);
-  const db = createDatabase(pool);
   const agentDb = createDatabase(agentPool, { preparesStatements: true });
   return {
     config,
     clock,
     logger,
-    db,
+    db: createDatabase(pool),
     agentDb,
-    runAgentTransaction: createAgentTransactionRunner(db),
     pool,
     healthPool,
     authenticateToken: createTokenAuthenticator(agentDb, clock),

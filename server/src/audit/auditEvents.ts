@@ -24,7 +24,18 @@ import { createPage, decodeCursor } from '../http/pagination';
 const cursorSchema = z.tuple([timestampInputSchema, z.int()]);
 
 /** Null unless the event issued commands. Nearly all end as done, so only the others are indexed and counted. */
-const COMMAND_COUNTS = sql<CommandCounts | null>`NULL::json`;
+const COMMAND_COUNTS = sql<CommandCounts | null>`(
+  SELECT json_build_object(
+    'queued', count(*) FILTER (WHERE state = 'queued'),
+    'delivered', count(*) FILTER (WHERE state = 'delivered'),
+    'done', command_count - count(*),
+    'failed', count(*) FILTER (WHERE state = 'failed'),
+    'cancelled', count(*) FILTER (WHERE state = 'cancelled')
+  )
+  FROM commands
+  WHERE audit_event_id = audit_events.id AND state <> 'done'
+  HAVING command_count IS NOT NULL
+)`;
 
 const COMMAND_COUNTS_TEXT = sql`(
   SELECT string_agg(value || ' ' || key, ', ') FROM json_each_text(${COMMAND_COUNTS}) WHERE value <> '0'

@@ -3,13 +3,12 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
 import { limitPendingRequests } from '../http/pendingRequests';
-import { requireEnrollment } from './authenticateToken';
 import type { AgentSession, Session } from './Session';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Defaults to `admin`. The handler of a `handler` route authenticates the bearer token itself. */
-    access?: 'public' | 'member' | 'agent' | 'admin' | 'handler';
+    /** Defaults to `admin`. */
+    access?: 'public' | 'member' | 'agent' | 'admin';
   }
   interface FastifyRequest {
     /** Set on `member`, `agent` and `admin` routes. */
@@ -19,7 +18,7 @@ declare module 'fastify' {
   }
 }
 
-export function getBearerToken(request: FastifyRequest): string {
+function getBearerToken(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (token === undefined) {
     throw new ApiError('unauthorized', 'Sign in first');
@@ -27,18 +26,27 @@ export function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
+function requireEnrollment(session: Session): AgentSession {
+  const { enrollmentId, deviceId } = session;
+  if (enrollmentId === null || deviceId === null) {
+    throw new ApiError('not_enrolled', 'Enroll this tablet first');
+  }
+  return { ...session, enrollmentId, deviceId };
+}
+
 async function checkAccess(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<void> {
   const { access = 'admin' } = request.routeOptions.config;
-  if (request.is404 || access === 'public' || access === 'handler') {
+  if (request.is404 || access === 'public') {
     return;
   }
   request.session = await context.authenticateToken(
     'access',
     getBearerToken(request),
   );
+  // An admin's console is not limited, even on an enrolled tablet.
   if (access !== 'admin') {
     context.limitRequestRate(request.session);
   } else if (request.session.role !== 'admin') {

@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
-import type { ServerContext } from '../context';
 import { createBatcher } from '../db/batching';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
 import type { Clock } from '../time';
-import type { AgentSession, Session } from './Session';
+import type { Session } from './Session';
 import { hashToken } from './tokens';
 
 type TokenType = 'access' | 'refresh';
@@ -83,20 +82,4 @@ export function createTokenAuthenticator(
     refresh: createLoader('refresh'),
   };
   return (tokenType, token) => loaders[tokenType](token);
-}
-
-export function authenticateToken(
-  context: ServerContext,
-  tokenType: TokenType,
-  token: string,
-): Promise<Session> {
-  return context.authenticateToken(tokenType, token);
-}
-
-export function requireEnrollment(session: Session): AgentSession {
-  const { enrollmentId, deviceId } = session;
-  if (enrollmentId === null || deviceId === null) {
-    throw new ApiError('not_enrolled', 'Enroll this tablet first');
-  }
-  return { ...session, enrollmentId, deviceId };
 }

@@ -42,6 +42,7 @@ async function verifyCredentials(
     .selectFrom('members')
     .select(['user_id', 'password_hash'])
     .where('email', '=', email)
+    .where('is_erased', '=', false)
     .executeTakeFirst();
   const passwordHash = member?.password_hash;
   const limits = getLoginLimits(email, passwordHash ?? '', clientAddress);

@@ -5,7 +5,9 @@ import pg from 'pg';
 const UNAVAILABLE_STATE_PATTERN = /^(08|53|57|25P03)/;
 
 /** PostgreSQL is unreachable, overloaded or too slow, so the same request can succeed later. */
-export class DatabaseUnavailableError extends Error {}
+export class DatabaseUnavailableError extends Error {
+  readonly statusCode = 503;
+}
 
 /** Rethrows an error of the pg driver, as a `DatabaseUnavailableError` unless the statement was at fault. */
 export function rethrowDriverError(error: Error): never {

@@ -1,6 +1,5 @@
 import type { ErrorBody } from '@tabard/contract';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { DatabaseUnavailableError } from '../db/errors';
 import { ApiError } from './ApiError';
 import { createUnavailableError } from './pendingRequests';
 
@@ -19,7 +18,7 @@ export function sendError(
       code: 'invalid_input',
       message: error.message,
     } satisfies ErrorBody);
-  } else if (error instanceof DatabaseUnavailableError) {
+  } else if (error.statusCode === 503) {
     request.log.error({ err: error, req: request }, 'Database unavailable');
     reply.status(503).send(createUnavailableError().body);
   } else {

@@ -43,6 +43,18 @@ function createQueues(
   });
 }
 
+/** The schedule of a job that an earlier version had would go on queueing runs that nothing takes. */
+async function removeUnknownSchedules(
+  boss: PgBoss,
+  jobs: readonly ScheduledJob[],
+): Promise<void> {
+  for (const { name } of await boss.getSchedules()) {
+    if (!jobs.some(job => job.name === name)) {
+      await boss.unschedule(name);
+    }
+  }
+}
+
 /** Runs each job now and then on its schedule, in one process at a time. Returns the function that stops them. */
 export async function startJobs(
   context: ServerContext,
@@ -60,6 +72,7 @@ export async function startJobs(
   boss.on('error', error => logger.error({ err: error }, 'Job queue failed'));
   await boss.start();
   await createQueues(context, boss, jobs);
+  await removeUnknownSchedules(boss, jobs);
 
   for (const job of jobs) {
     await boss.schedule(job.name, job.cron);

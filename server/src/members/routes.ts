@@ -7,6 +7,7 @@ import {
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
+import { eraseMember } from './eraseMember';
 import { getMember, listMembers } from './readMembers';
 import { createMember, updateMember } from './saveMember';
 
@@ -72,5 +73,19 @@ export function registerMemberRoutes(
     },
     ({ session, params, body }) =>
       updateMember(context, session, params.user_id, body),
+  );
+
+  app.post(
+    '/members/:user_id/erase',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary:
+          'Erase the personal data of a deactivated member without devices',
+        params: memberParamsSchema,
+        response: { 200: memberSchema },
+      },
+    },
+    ({ session, params }) => eraseMember(context, session, params.user_id),
   );
 }

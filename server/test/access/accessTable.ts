@@ -71,6 +71,7 @@ export const ACCESS_TABLE = {
   'POST /commands/:id/cancel': OWN_ADMIN,
   'POST /commands/:id/resend': OWN_ADMIN,
   'GET /messages': ANY_ADMIN,
+  'GET /messages/:id/recipients': OWN_ADMIN,
   'POST /messages': OWN_ADMIN,
   'GET /alerts': ANY_ADMIN,
   'POST /alerts/:id/read': OWN_ADMIN,
@@ -80,6 +81,7 @@ export const ACCESS_TABLE = {
   'POST /members': ANY_ADMIN,
   'GET /members/:user_id': OWN_ADMIN,
   'PATCH /members/:user_id': OWN_ADMIN,
+  'POST /members/:user_id/erase': OWN_ADMIN,
   'GET /audit-events': ANY_ADMIN,
   'GET /audit-events/export': ANY_ADMIN,
 

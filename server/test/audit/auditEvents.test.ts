@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { createMemberClient } from '../support/accounts';
 import { listAllPages, listAuditEvents } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
+import { createEnrolledDevice } from '../support/devices';
 import { getData } from '../support/TestClient';
 
 /** It is 00:30 on 11 March in the organisation's time zone. */
@@ -105,6 +106,56 @@ it.each([
     );
   },
 );
+
+describe('a bulk command', () => {
+  /** Of four tablets, one has not checked in, one has the command, one finished it and one failed. */
+  async function createServerWithCommand() {
+    const { adminClient } = await createTestServer();
+    const [deliveredDevice, doneDevice, failedDevice] = await Promise.all(
+      Array.from({ length: 4 }, () => createEnrolledDevice(adminClient)),
+    );
+    await adminClient.post('/commands', { type: 'inventory', filter: {} });
+    const receiveCommandId = async device =>
+      (await device.checkIn()).commands[0].id;
+    await receiveCommandId(deliveredDevice);
+    await doneDevice.checkIn({
+      acked_command_ids: [await receiveCommandId(doneDevice)],
+    });
+    await failedDevice.checkIn({
+      failed_commands: [
+        { id: await receiveCommandId(failedDevice), reason: 'Timeout' },
+      ],
+    });
+    return { adminClient };
+  }
+
+  it('is one event with its current counts', async () => {
+    const { adminClient } = await createServerWithCommand();
+
+    expect(
+      await listAuditEvents(adminClient, { kind: 'command' }),
+    ).toMatchObject([
+      {
+        subject: { id: null, name: '4 devices' },
+        command_counts: {
+          queued: 1,
+          delivered: 1,
+          done: 1,
+          failed: 1,
+          cancelled: 0,
+        },
+      },
+    ]);
+  });
+
+  it('is exported with those counts', async () => {
+    const { adminClient } = await createServerWithCommand();
+
+    const { data } = await adminClient.get('/audit-events/export');
+
+    expect(data).toContain('"1 queued, 1 delivered, 1 done, 1 failed"');
+  });
+});
 
 describe('the export', () => {
   async function exportRows(adminClient, filter) {

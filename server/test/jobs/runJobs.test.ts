@@ -31,6 +31,16 @@ it('runs a job again on request', async () => {
   await expect.poll(() => job.run, POLL_OPTIONS).toHaveBeenCalledTimes(2);
 });
 
+it('removes the schedule of a job that no longer exists', async () => {
+  const { context } = await createTestServer();
+  await startJob(context);
+
+  const { job } = await startJob(context);
+
+  const { rows } = await context.pool.query('SELECT name FROM pgboss.schedule');
+  expect(rows).toEqual([{ name: job.name }]);
+});
+
 it('tells a running job that the server is stopping', async () => {
   const { context } = await createTestServer();
   const { job, stopJobs } = await startJob(context, (_context, stopSignal) =>

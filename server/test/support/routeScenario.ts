@@ -40,6 +40,13 @@ export async function createRecords(adminClient) {
     alert,
     now: adminClient.server.clock.now(),
     userId: device.client.account.user_id,
+    formerMember: await getData(
+      adminClient.post('/members', {
+        ...generateCredentials(),
+        display_name: 'Former Employee',
+        is_active: false,
+      }),
+    ),
     unusedPolicy: await createPolicy(adminClient),
     certificate: await createCertificate(adminClient),
     code: (await createEnrollmentCode(adminClient, { max_uses: 10_000 })).code,

@@ -92,6 +92,9 @@ const REQUEST_BUILDERS = {
       is_active: true,
     },
   }),
+  'POST /members/:user_id/erase': ({ formerMember }) => ({
+    id: formerMember.user_id,
+  }),
 
   'GET /enrollment-codes': () => ({ query: SEQUENCE_PAGE }),
   'POST /enrollment-codes': ({ policy, now }) => ({
@@ -199,6 +202,10 @@ const REQUEST_BUILDERS = {
       request_id: randomUUID(),
       device_ids: [device.id],
     },
+  }),
+  'GET /messages/:id/recipients': ({ message }) => ({
+    id: message.id,
+    query: { ...NAME_PAGE, is_read: false },
   }),
   'POST /messages/:id/read': ({ message }) => ({ id: message.id }),
   'GET /alerts': () => ({ query: SEQUENCE_PAGE }),

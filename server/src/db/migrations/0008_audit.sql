@@ -6,7 +6,19 @@ CREATE INDEX members_by_name ON members (org_id, display_name COLLATE natural_or
 CREATE INDEX policies_by_name ON policies (org_id, name COLLATE natural_order, id);
 CREATE INDEX certificates_by_name ON certificates (org_id, name COLLATE natural_order, id);
 
-ALTER TABLE members ADD COLUMN is_erased boolean NOT NULL DEFAULT false CHECK (NOT (is_erased AND is_active));
+ALTER TABLE members
+  ADD COLUMN is_erased boolean NOT NULL DEFAULT false CHECK (NOT (is_erased AND is_active)),
+  -- Earlier names and e-mail addresses, which an erasure has to find in stored text.
+  ADD COLUMN former_names text[] NOT NULL DEFAULT '{}';
+
+CREATE FUNCTION record_former_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.former_names = ARRAY(SELECT DISTINCT unnest(OLD.former_names || OLD.display_name || OLD.email));
+  RETURN NEW;
+END $$;
+CREATE TRIGGER record_former_names BEFORE UPDATE ON members
+  FOR EACH ROW WHEN ((OLD.display_name, OLD.email) <> (NEW.display_name, NEW.email) AND NOT NEW.is_erased)
+  EXECUTE FUNCTION record_former_names();
 
 -- NULL for a session that is older than this column.
 ALTER TABLE sessions ADD COLUMN created_at timestamptz;

@@ -20,6 +20,7 @@ export interface AccountTables {
     password_hash: string;
     is_active: Generated<boolean>;
     is_erased: Generated<boolean>;
+    former_names: Generated<string[]>;
     created_at: Timestamp;
     search_text: GeneratedAlways<string>;
   };

@@ -1,1 +1,0 @@
-export { matchSearchWords } from '../db/expressions';

@@ -1,1 +1,0 @@
-export { selectMemberReference } from '../db/expressions';
