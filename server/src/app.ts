@@ -4,6 +4,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import { registerDownloadRoutes } from './actions/downloadRoutes';
 import { registerActionRoutes } from './actions/routes';
 import { registerAlertRoutes } from './alerts/routes';
+import { registerAssetRoutes } from './assets/routes';
 import { registerAuditRoutes } from './audit/routes';
 import { registerAccessControl } from './auth/accessControl';
 import { registerAuthRoutes } from './auth/routes';
@@ -22,6 +23,7 @@ import { limitPendingRequests } from './http/pendingRequests';
 import { ignoreEmptyBody, refuseUnknownKeys } from './http/requestBodies';
 import { compileSerializer, compileValidator } from './http/schemaCompilers';
 import { sendError } from './http/sendError';
+import { registerImportRoutes } from './imports/routes';
 import { registerMemberRoutes } from './members/routes';
 import { registerMessageRoutes } from './messages/routes';
 import { registerPolicyRoutes } from './policies/routes';
@@ -105,6 +107,10 @@ export async function createApp(
   registerAccessControl(app, context);
   for (const registerRoutes of ROUTE_MODULES) {
     registerRoutes(app, context);
+  }
+  if (!app.hasRoute({ method: 'GET', url: '/assets' })) {
+    registerAssetRoutes(app, context);
+    registerImportRoutes(app, context);
   }
   return app;
 }

@@ -8,6 +8,7 @@ import {
 import pg from 'pg';
 import { rethrowDriverError } from './errors';
 import type { AccountTables } from './tables/accounts';
+import type { AssetTables } from './tables/assets';
 import type { AuditTables } from './tables/audit';
 import type { CommandTables } from './tables/commands';
 import type { DeviceTables } from './tables/devices';
@@ -17,6 +18,7 @@ import type { MonitoringTables } from './tables/monitoring';
 import type { PolicyTables } from './tables/policies';
 
 export type Tables = AccountTables &
+  AssetTables &
   AuditTables &
   DeviceTables &
   PolicyTables &

@@ -1,1 +1,0 @@
-export { isConstraintViolation } from './errors';
