@@ -44,8 +44,11 @@ export async function cancelCommand(
 export async function resendCommand(
   api: ApiClient,
   commandId: string,
+  requestId: string,
 ): Promise<Command> {
-  const response = await api.post(`/commands/${commandId}/resend`);
+  const response = await api.post(`/commands/${commandId}/resend`, {
+    request_id: requestId,
+  });
   return parseBody(commandSchema, response);
 }
 

@@ -1,25 +1,31 @@
 import {
+  assetStateResultSchema,
   buildPageSchema,
   deviceCountSchema,
   deviceDetailSchema,
+  deviceIdsSchema,
   deviceListItemSchema,
   fleetSummarySchema,
+  targetPreviewSchema,
   usageSchema,
+  type AssetLink,
+  type AssetStateChange,
+  type AssetStateResult,
   type DeviceCount,
   type DeviceDetail,
-  type DeviceExportQuery,
   type DeviceFilter,
+  type DeviceIds,
   type DeviceListItem,
   type DeviceListQuery,
+  type DeviceTarget,
   type DeviceUpdate,
   type FleetSummary,
   type Page,
+  type TargetPreview,
   type Usage,
   type UsageTotals,
 } from '@tabard/contract';
-import type { FileDownloader } from '../services/FileDownloader';
 import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
-import { downloadFile } from './downloadFile';
 import { parseBody } from './responses';
 
 export async function listDevices(
@@ -36,6 +42,22 @@ export async function countDevices(
 ): Promise<DeviceCount> {
   const response = await api.get('/devices/count', { params: filter });
   return parseBody(deviceCountSchema, response);
+}
+
+export async function listDeviceIds(
+  api: ApiClient,
+  filter: DeviceFilter,
+): Promise<DeviceIds> {
+  const response = await api.get('/devices/ids', { params: filter });
+  return parseBody(deviceIdsSchema, response);
+}
+
+export async function previewTarget(
+  api: ApiClient,
+  target: DeviceTarget,
+): Promise<TargetPreview> {
+  const response = await api.post('/devices/target-preview', target);
+  return parseBody(targetPreviewSchema, response);
 }
 
 export async function getFleetSummary(api: ApiClient): Promise<FleetSummary> {
@@ -60,26 +82,44 @@ export async function updateDevice(
   return parseBody(deviceDetailSchema, response);
 }
 
+export async function linkAsset(
+  api: ApiClient,
+  deviceId: string,
+  link: AssetLink,
+): Promise<DeviceDetail> {
+  const response = await api.post(`/devices/${deviceId}/asset-link`, link);
+  return parseBody(deviceDetailSchema, response);
+}
+
+export async function changeAssetState(
+  api: ApiClient,
+  change: AssetStateChange,
+): Promise<AssetStateResult> {
+  const response = await api.post('/asset-state-changes', change, {
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
+  return parseBody(assetStateResultSchema, response);
+}
+
 export async function setDeviceUsage(
   api: ApiClient,
   deviceId: string,
   totals: UsageTotals,
+  requestId: string,
 ): Promise<Usage> {
-  const response = await api.put(`/devices/${deviceId}/usage`, totals);
+  const response = await api.put(`/devices/${deviceId}/usage`, {
+    ...totals,
+    request_id: requestId,
+  });
   return parseBody(usageSchema, response);
 }
 
-/** Returns the path of the CSV file. */
-export function downloadDeviceExport(
+export async function declineUnenrollment(
   api: ApiClient,
-  fileDownloader: FileDownloader,
-  params: Partial<DeviceExportQuery>,
-  fileName: string,
-): Promise<string> {
-  return downloadFile(api, fileDownloader, {
-    url: '/devices/export',
-    params,
-    fileName,
-    timeout: BULK_REQUEST_TIMEOUT_MS,
+  deviceId: string,
+  requestId: string,
+): Promise<void> {
+  await api.delete(`/devices/${deviceId}/unenroll-request`, {
+    data: { request_id: requestId },
   });
 }

@@ -1,7 +1,20 @@
-import { DEVICE_STATUS_LABELS, type Device } from '@tabard/contract';
+import {
+  DEVICE_STATUS_LABELS,
+  type Device,
+  type DeviceListItem,
+} from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { ComplianceBadge } from '../status/ComplianceBadge';
 import { StatusBadge } from '../status/StatusBadge';
+
+export const QUEUED_RETIREMENT_LABEL = 'Retirement queued';
+
+/** An approved unenroll request keeps its `status` until the device retires. */
+export function describeDeviceStatus(device: DeviceListItem): string {
+  return device.is_retire_queued
+    ? QUEUED_RETIREMENT_LABEL
+    : DEVICE_STATUS_LABELS[device.status];
+}
 
 interface DeviceBadgeProps {
   device: Device;

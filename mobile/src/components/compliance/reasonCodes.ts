@@ -10,11 +10,31 @@ export interface CodeDescription {
 }
 
 const REASON_DESCRIPTIONS: Record<ReasonCode, CodeDescription> = {
-  payload_failed: { label: 'Install failed', icon: 'close-circle-outline', tone: 'danger' },
-  os_outdated: { label: 'Below minimum OS', icon: 'layers-outline', tone: 'danger' },
-  checkin_overdue: { label: 'Check-in overdue', icon: 'cloud-offline-outline', tone: 'danger' },
-  location_permission_denied: { label: 'Location denied', icon: 'location-outline', tone: 'danger' },
-  action_pending: { label: 'Waiting for the user', icon: 'download-outline', tone: 'neutral' },
+  payload_failed: {
+    label: 'Install failed',
+    icon: 'close-circle-outline',
+    tone: 'danger',
+  },
+  os_outdated: {
+    label: 'Below minimum OS',
+    icon: 'layers-outline',
+    tone: 'danger',
+  },
+  checkin_overdue: {
+    label: 'Check-in overdue',
+    icon: 'cloud-offline-outline',
+    tone: 'danger',
+  },
+  location_permission_denied: {
+    label: 'Location denied',
+    icon: 'location-outline',
+    tone: 'danger',
+  },
+  action_pending: {
+    label: 'Waiting for the user',
+    icon: 'download-outline',
+    tone: 'neutral',
+  },
 };
 
 /** A newer server can send a `code` that this app does not know. */
@@ -27,24 +47,3 @@ export function describeReasonCode(code: ReasonCode): CodeDescription {
     }
   );
 }
-
-export const REASON_LABELS: Record<ReasonCode, string> = {
-  payload_failed: 'Install failed',
-  checkin_overdue: 'Check-in overdue',
-  location_permission_denied: 'Location denied',
-  action_pending: 'Waiting to install',
-};
-
-export const REASON_ICONS: Record<ReasonCode, IconName> = {
-  payload_failed: 'close-circle-outline',
-  checkin_overdue: 'cloud-offline-outline',
-  location_permission_denied: 'location-outline',
-  action_pending: 'download-outline',
-};
-
-export const REASON_TONES: Record<ReasonCode, Tone> = {
-  payload_failed: 'danger',
-  checkin_overdue: 'danger',
-  location_permission_denied: 'danger',
-  action_pending: 'neutral',
-};

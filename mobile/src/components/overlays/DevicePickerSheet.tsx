@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useSearch } from '../../hooks/useSearch';
-import { useDeviceList } from '../../queries/useDeviceList';
+import { useDeviceList } from '../../queries/devices';
 import { EmptyState } from '../states/EmptyState';
 import { MultiSelectSheet } from './MultiSelectSheet';
 
@@ -14,7 +14,7 @@ interface DevicePickerSheetProps {
 
 export function DevicePickerSheet(props: DevicePickerSheetProps): ReactNode {
   const search = useSearch();
-  const list = useDeviceList({ search: search.term });
+  const list = useDeviceList({ search: search.term }, true);
   return (
     <MultiSelectSheet
       {...props}

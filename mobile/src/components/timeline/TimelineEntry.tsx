@@ -4,10 +4,7 @@ import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { spacing, type Tone } from '../../theme';
 import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
-import {
-  StatusBadge,
-  type StatusBadgeProps,
-} from '../status/StatusBadge';
+import { StatusBadge, type StatusBadgeProps } from '../status/StatusBadge';
 import { AppText } from '../text/AppText';
 
 export const MARKER_SIZE = 34;

@@ -18,8 +18,14 @@ interface TimelineRowProps {
   children: ReactNode;
 }
 
-function isSameDay(timestamp: string, otherTimestamp: string | undefined): boolean {
-  return otherTimestamp !== undefined && dayjs(timestamp).isSame(otherTimestamp, 'day');
+function isSameDay(
+  timestamp: string,
+  otherTimestamp: string | undefined,
+): boolean {
+  return (
+    otherTimestamp !== undefined &&
+    dayjs(timestamp).isSame(otherTimestamp, 'day')
+  );
 }
 
 /** The first entry of a day gets a heading, and a line joins the entries of one day. */
@@ -46,7 +52,9 @@ export function TimelineRow({
         </AppText>
       )}
       <View style={styles.entry}>
-        {isSameDay(timestamp, nextTimestamp) && <View style={styles.connector} />}
+        {isSameDay(timestamp, nextTimestamp) && (
+          <View style={styles.connector} />
+        )}
         {children}
       </View>
     </>

@@ -13,13 +13,22 @@ interface ValueChangeProps {
   hasLabel?: boolean;
 }
 
-export function ValueChange({ label, oldText, newText, hasLabel }: ValueChangeProps): ReactNode {
+export function ValueChange({
+  label,
+  oldText,
+  newText,
+  hasLabel,
+}: ValueChangeProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <View
       accessible
       role="group"
-      aria-label={oldText === undefined ? `${label}: ${newText}` : `${label} from ${oldText} to ${newText}`}
+      aria-label={
+        oldText === undefined
+          ? `${label}: ${newText}`
+          : `${label} from ${oldText} to ${newText}`
+      }
       style={styles.change}
     >
       {hasLabel && <AppText variant="caption">{label}</AppText>}

@@ -1,0 +1,47 @@
+import {
+  assetSchema,
+  assetSummarySchema,
+  buildPageSchema,
+  type Asset,
+  type AssetListQuery,
+  type AssetSummary,
+  type AssetUpdate,
+  type NewAsset,
+  type Page,
+} from '@tabard/contract';
+import type { ApiClient } from './client';
+import { parseBody } from './responses';
+
+export async function listAssets(
+  api: ApiClient,
+  params: Partial<AssetListQuery>,
+): Promise<Page<Asset>> {
+  const response = await api.get('/assets', { params });
+  return parseBody(buildPageSchema(assetSchema), response);
+}
+
+export async function getAssetSummary(api: ApiClient): Promise<AssetSummary> {
+  return parseBody(assetSummarySchema, await api.get('/assets/summary'));
+}
+
+export async function createAsset(
+  api: ApiClient,
+  asset: NewAsset,
+): Promise<Asset> {
+  return parseBody(assetSchema, await api.post('/assets', asset));
+}
+
+export async function updateAsset(
+  api: ApiClient,
+  assetId: string,
+  update: AssetUpdate,
+): Promise<Asset> {
+  return parseBody(assetSchema, await api.patch(`/assets/${assetId}`, update));
+}
+
+export async function deleteAsset(
+  api: ApiClient,
+  assetId: string,
+): Promise<void> {
+  await api.delete(`/assets/${assetId}`);
+}
