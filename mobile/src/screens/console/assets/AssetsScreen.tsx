@@ -1,0 +1,114 @@
+import type { Asset } from '@tabard/contract';
+import { useCallback, useState, type ReactNode } from 'react';
+import type { IconAction } from '../../../components/buttons/Action';
+import { FloatingActionButton } from '../../../components/buttons/FloatingActionButton';
+import { ChoiceChips } from '../../../components/inputs/ChoiceChips';
+import { SearchPill } from '../../../components/inputs/SearchPill';
+import { PagedItemList } from '../../../components/screen/PagedItemList';
+import { Screen } from '../../../components/screen/Screen';
+import { EmptyState } from '../../../components/states/EmptyState';
+import { NoMatchState } from '../../../components/states/NoMatchState';
+import { useSearch } from '../../../hooks/useSearch';
+import { useAssetList, useAssetSummary } from '../../../queries/assets';
+import type { ScreenProps } from '../../../routing/routes';
+import { formatNumber } from '../../../utils/formatNumber';
+import { NewAssetSheet } from './AssetForm';
+import { AssetRow } from './AssetRow';
+import { AssetSheet } from './AssetSheet';
+import { ASSET_VIEW_NAMES, ASSET_VIEWS } from './assetViews';
+
+export function AssetsScreen({
+  route,
+  navigation,
+}: ScreenProps<'Assets'>): ReactNode {
+  const search = useSearch();
+  const [viewName, setViewName] = useState(
+    route.params?.view ?? 'never_enrolled',
+  );
+  const [isAdding, setIsAdding] = useState(false);
+  const [openedAsset, setOpenedAsset] = useState<Asset | null>(null);
+  const view = ASSET_VIEWS[viewName];
+  const isSearching = search.term !== undefined;
+  // A search covers the whole register, so that a tag is found whatever its state.
+  const list = useAssetList(
+    isSearching ? { search: search.term } : view.filter,
+  );
+  const { data: summary, refetch: refetchSummary } = useAssetSummary();
+
+  const openAsset = useCallback(
+    (asset: Asset) =>
+      asset.device
+        ? navigation.push('DeviceDetail', { deviceId: asset.device.id })
+        : setOpenedAsset(asset),
+    [navigation],
+  );
+  const importAction: IconAction = {
+    icon: 'document-attach-outline',
+    label: 'Import a spreadsheet',
+    onPress: () => navigation.push('Import', { kind: 'assets' }),
+  };
+  const viewOptions = ASSET_VIEW_NAMES.map(name => {
+    const { label, getCount } = ASSET_VIEWS[name];
+    return {
+      value: name,
+      label: summary ? `${label} · ${formatNumber(getCount(summary))}` : label,
+    };
+  });
+
+  return (
+    <Screen
+      title="Assets"
+      actions={[importAction]}
+      floatingControls={
+        <>
+          <SearchPill label="Search assets" search={search} />
+          <FloatingActionButton
+            label="Add asset"
+            onPress={() => setIsAdding(true)}
+          />
+        </>
+      }
+    >
+      <PagedItemList
+        // Remounting shows the results of a search from the top.
+        key={search.term}
+        list={list}
+        getKey={asset => asset.id}
+        header={
+          !isSearching && (
+            <ChoiceChips
+              label="Show"
+              options={viewOptions}
+              value={viewName}
+              onChange={setViewName}
+            />
+          )
+        }
+        renderItem={asset => <AssetRow asset={asset} onPress={openAsset} />}
+        emptyState={
+          isSearching ? (
+            <NoMatchState onClear={() => search.setText('')} />
+          ) : (
+            <EmptyState
+              icon="pricetags-outline"
+              title={view.emptyTitle}
+              description="The register holds every enrolled tablet, and those that you add or import."
+              action={importAction}
+            />
+          )
+        }
+        onRefreshHeader={refetchSummary}
+      />
+      {isAdding && <NewAssetSheet onClose={() => setIsAdding(false)} />}
+      {openedAsset && (
+        <AssetSheet
+          // An edit or a deletion can remove the asset from the list while its sheet is open.
+          asset={
+            list.items.find(({ id }) => id === openedAsset.id) ?? openedAsset
+          }
+          onClose={() => setOpenedAsset(null)}
+        />
+      )}
+    </Screen>
+  );
+}
