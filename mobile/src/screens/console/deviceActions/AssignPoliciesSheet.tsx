@@ -21,7 +21,7 @@ export function AssignPoliciesSheet({
     return (
       <Sheet title={`Policies for ${devices}`} onClose={onClose}>
         <ScrollContent>
-          <RowGroup footnote="Other policies stay as they are.">
+          <RowGroup footnote="A policy that a device has through its group, or as one for all devices, is changed in the Policies tab.">
             <ListRow
               icon="add-circle-outline"
               title="Assign policies"

@@ -1,15 +1,15 @@
-import type { AssignmentChange } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
+import type { AssignmentChange, Policy } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { changePolicyAssignments } from '../../../api/policies';
 import { MultiSelectSheet } from '../../../components/overlays/MultiSelectSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { usePolicyList } from '../../../queries/usePolicyList';
+import {
+  useChangePolicyAssignments,
+  usePolicyList,
+} from '../../../queries/policies';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { describePolicy } from '../policies/policySections';
-import { describeAssignmentResult } from './describeOutcomes';
+import { describePolicyChange } from './describeOutcomes';
 import type { DeviceActionProps } from './DeviceActionProps';
 
 interface PolicyChangeSheetProps extends Pick<
@@ -19,27 +19,31 @@ interface PolicyChangeSheetProps extends Pick<
   title: string;
   confirmLabel: string;
   initialIds: string[];
+  /** Replaces a policy's description where it returns text. */
+  getNote?: (policy: Policy) => string | undefined;
   buildChange: (selectedIds: string[]) => AssignmentChange;
 }
 
 /** Lets the admin select policies, and sends the assignment change that the selection means. */
 export function PolicyChangeSheet({
+  getNote,
   buildChange,
   onDone,
   ...sheetProps
 }: PolicyChangeSheetProps): ReactNode {
-  const api = useApi();
   const navigation = useAppNavigation();
   const { showToast } = useToast();
   const list = usePolicyList();
-  const change = useMutation({
-    mutationFn: (selectedIds: string[]) =>
-      changePolicyAssignments(api, buildChange(selectedIds)),
-    onSuccess(result) {
-      showToast({ message: describeAssignmentResult(result), tone: 'success' });
-      onDone?.();
-    },
-  });
+  const changeAssignments = useChangePolicyAssignments();
+
+  async function saveChange(selectedIds: string[]): Promise<void> {
+    const result = await changeAssignments(buildChange(selectedIds));
+    showToast({
+      message: describePolicyChange(result.changed_device_count),
+      tone: 'success',
+    });
+    onDone?.();
+  }
 
   function openPolicyEditor(): void {
     sheetProps.onClose();
@@ -51,7 +55,7 @@ export function PolicyChangeSheet({
       {...sheetProps}
       list={list}
       searchLabel="Search policies"
-      getSubtitle={describePolicy}
+      getSubtitle={policy => getNote?.(policy) ?? describePolicy(policy)}
       emptyState={
         <EmptyState
           icon="shield-checkmark-outline"
@@ -60,7 +64,7 @@ export function PolicyChangeSheet({
           action={{ label: 'Create a policy', onPress: openPolicyEditor }}
         />
       }
-      onConfirm={change.mutateAsync}
+      onConfirm={saveChange}
     />
   );
 }

@@ -1,19 +1,38 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { createCommands, previewRetirement } from '../../../api/commands';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
-import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
-import { queryKeys } from '../../../queries/queryKeys';
+import {
+  useCreateCommands,
+  useRetirementPreview,
+} from '../../../queries/commands';
 import { formatCount } from '../../../utils/formatNumber';
 import { describeRetirement } from './describeOutcomes';
 import type { DeviceDialogProps } from './DeviceActionProps';
 import { RetirementImpact } from './RetirementImpact';
+import { DeviceNames } from './TargetNames';
 
 interface RetireDialogProps extends DeviceDialogProps {
   isInitiallyForced?: boolean;
+  isInitiallyLost?: boolean;
+}
+
+function describeTiming(
+  deviceCount: number,
+  signedOutCount: number,
+  isForced: boolean,
+): string {
+  const subject = deviceCount === 1 ? 'The tablet' : 'Each tablet';
+  if (isForced) {
+    return `${subject} loses access to the server now, and clears Tabard if it connects again.`;
+  }
+  if (signedOutCount === 0) {
+    return `${subject} signs out and clears Tabard at its next check-in.`;
+  }
+  return signedOutCount === deviceCount
+    ? `${subject} is signed out, so it retires now, and clears Tabard if it connects again.`
+    : `${formatCount(signedOutCount, 'tablet is', 'tablets are')} signed out and will retire now. Any other signs out and clears Tabard at its next check-in.`;
 }
 
 export function RetireDialog({
@@ -21,54 +40,63 @@ export function RetireDialog({
   deviceCount,
   deviceName,
   isInitiallyForced = false,
+  isInitiallyLost = false,
   onDone,
   onClose,
 }: RetireDialogProps): ReactNode {
-  const api = useApi();
   const { showToast } = useToast();
-  const [isForced, setIsForced] = useState(isInitiallyForced);
-  const preview = useQuery({
-    queryKey: queryKeys.retirementPreview(target),
-    queryFn: () => previewRetirement(api, target),
-    // A cached preview could omit a device or a credential from an irreversible decision.
-    gcTime: 0,
-  });
-  const retirement = useMutation({
-    mutationFn: () =>
-      createCommands(api, { ...target, type: 'retire', force: isForced }),
-    onSuccess({ created_count }) {
-      showToast({
-        message: describeRetirement(created_count, isForced),
-        tone: 'success',
-      });
-      onDone?.();
-    },
-  });
+  const createCommands = useCreateCommands();
+  const previewQuery = useRetirementPreview(target);
+  const [isImmediate, setIsImmediate] = useState(isInitiallyForced);
+  const [isLost, setIsLost] = useState(isInitiallyLost);
+  const isForced = isImmediate || isLost;
+  const preview = previewQuery.data;
+  const activeCount = preview?.device_count ?? deviceCount;
+  const signedOutCount = preview?.signed_out_count ?? 0;
+  const canWait = signedOutCount < activeCount;
 
-  const currentCount = preview.data?.device_count ?? deviceCount;
-  const subject = currentCount === 1 ? 'The tablet' : 'Each tablet';
-  const consequence = isForced
-    ? 'loses access to the server now, and clears Tabard if it connects again'
-    : 'signs out and clears Tabard at its next check-in';
+  async function retireDevices(): Promise<void> {
+    const result = await createCommands({
+      ...target,
+      type: 'retire',
+      force: isForced,
+      ...(isLost && { is_lost: true }),
+    });
+    showToast({
+      message: describeRetirement(result, isForced),
+      tone: 'success',
+    });
+    onDone?.();
+  }
+
   return (
     <ConfirmDialog
-      title={`Retire ${deviceName ?? formatCount(currentCount, 'device')}?`}
-      message={`${subject} ${consequence}. Installed profiles stay on it.`}
-      confirmLabel={isForced ? 'Retire now' : 'Retire'}
+      title={`Retire ${deviceName ?? formatCount(activeCount, 'device')}?`}
+      message={`${describeTiming(activeCount, signedOutCount, isForced)} Installed profiles stay on it.`}
+      confirmLabel={canWait && !isForced ? 'Retire' : 'Retire now'}
       isDestructive
-      isConfirmDisabled={preview.data === undefined || currentCount === 0}
-      onConfirm={retirement.mutateAsync}
+      isConfirmDisabled={preview === undefined || activeCount === 0}
+      onConfirm={retireDevices}
       onClose={onClose}
     >
+      {preview && deviceName === undefined && <DeviceNames preview={preview} />}
       <RowGroup>
         <SwitchRow
           title="Lost or stolen"
-          subtitle="Retire without waiting"
-          isOn={isForced}
-          onChange={setIsForced}
+          subtitle="Retire now, and block it from enrolling again"
+          isOn={isLost}
+          onChange={setIsLost}
         />
+        {canWait && !isLost && (
+          <SwitchRow
+            title="Do not wait"
+            subtitle="For a broken or erased tablet"
+            isOn={isImmediate}
+            onChange={setIsImmediate}
+          />
+        )}
       </RowGroup>
-      <RetirementImpact preview={preview} />
+      <RetirementImpact preview={previewQuery} />
     </ConfirmDialog>
   );
 }

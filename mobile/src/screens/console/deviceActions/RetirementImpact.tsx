@@ -1,9 +1,10 @@
-import { PAYLOAD_TYPE_LABELS, type RetirementPreview } from '@tabard/contract';
+import type { RetirementPreview } from '@tabard/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { Banner } from '../../../components/status/Banner';
 import { getErrorMessage } from '../../../utils/getErrorMessage';
+import { CredentialsBanner } from './CredentialsBanner';
 
 interface RetirementImpactProps {
   preview: UseQueryResult<RetirementPreview>;
@@ -34,9 +35,9 @@ export function RetirementImpact({
       </>
     );
   }
-  const credentialLines = preview.data.downloaded_credentials.map(
-    ({ type, subject }) => `${PAYLOAD_TYPE_LABELS[type]}: ${subject}`,
-  );
+  if (preview.data.device_count === 0) {
+    return <Banner tone="info" message="Already retired." />;
+  }
   return (
     <>
       {preview.data.includes_own_device && (
@@ -46,20 +47,7 @@ export function RetirementImpact({
           message="You will be signed out."
         />
       )}
-      {credentialLines.length > 0 ? (
-        <Banner
-          tone="warning"
-          icon="key-outline"
-          title="Rotate any secrets in these downloads"
-          message={credentialLines.join('\n')}
-        />
-      ) : (
-        <Banner
-          tone="neutral"
-          icon="key-outline"
-          message="No credentials were downloaded."
-        />
-      )}
+      <CredentialsBanner credentials={preview.data.downloaded_credentials} />
     </>
   );
 }

@@ -1,5 +1,11 @@
-import type { AssignmentResult } from '@tabard/contract';
+import {
+  ASSET_STATE_LABELS,
+  type AssetState,
+  type CommandCreation,
+} from '@tabard/contract';
 import { formatCount } from '../../../utils/formatNumber';
+
+const UNCHANGED_MESSAGE = 'Nothing needed to change';
 
 /** `createdCount` leaves out devices that already have an open request. */
 export function describeInventoryRequest(createdCount: number): string {
@@ -9,18 +15,47 @@ export function describeInventoryRequest(createdCount: number): string {
 }
 
 export function describeRetirement(
-  createdCount: number,
+  { created_count, retired_count = 0 }: CommandCreation,
   isForced: boolean,
 ): string {
-  if (createdCount === 0) {
+  if (created_count === 0) {
     return isForced ? 'Already retired' : 'Retirement is already queued';
   }
-  const devices = formatCount(createdCount, 'device');
-  return isForced ? `${devices} retired` : `Retiring ${devices}`;
+  const retiredCount = isForced ? created_count : retired_count;
+  const queuedCount = created_count - retiredCount;
+  return [
+    retiredCount > 0 && `${formatCount(retiredCount, 'device')} retired`,
+    queuedCount > 0 && `Retiring ${formatCount(queuedCount, 'device')}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
 }
 
-export function describeAssignmentResult(result: AssignmentResult): string {
-  return result.added_count + result.removed_count === 0
-    ? 'Nothing needed to change'
-    : `Policies updated on ${formatCount(result.device_count, 'device')}`;
+export function describePolicyChange(changedCount: number): string {
+  return changedCount === 0
+    ? UNCHANGED_MESSAGE
+    : `Policies updated on ${formatCount(changedCount, 'device')}`;
+}
+
+/** `groupName` is undefined when the devices left their groups. */
+export function describeGroupChange(
+  changedCount: number,
+  groupName: string | undefined,
+): string {
+  if (changedCount === 0) {
+    return UNCHANGED_MESSAGE;
+  }
+  const devices = formatCount(changedCount, 'device');
+  return groupName === undefined
+    ? `Group removed from ${devices}`
+    : `${devices} moved to ${groupName}`;
+}
+
+export function describeAssetStateChange(
+  changedCount: number,
+  state: AssetState,
+): string {
+  return changedCount === 0
+    ? UNCHANGED_MESSAGE
+    : `${formatCount(changedCount, 'device')} marked as ${ASSET_STATE_LABELS[state].toLowerCase()}`;
 }

@@ -9,6 +9,8 @@ jest.useFakeTimers();
 const PREVIEW_ROUTE = 'POST /devices/retirement-preview';
 const PREVIEW: RetirementPreview = {
   device_count: 12,
+  device_names: ['Van 1', 'Van 2'],
+  signed_out_count: 0,
   includes_own_device: false,
   downloaded_credentials: [],
 };
@@ -27,10 +29,16 @@ function renderDialogWithFailedPreview() {
   });
 }
 
-it('asks with the number of devices that match now', async () => {
-  await renderDialog({ device_count: 14 });
+it('names the devices', async () => {
+  await renderDialog();
 
-  expect(screen.getByText('Retire 14 devices?')).toBeOnTheScreen();
+  expect(screen.getByText('Van 1, Van 2 and 10 more')).toBeOnTheScreen();
+});
+
+it('does not count selected devices that are already retired', async () => {
+  await renderDialog({ device_count: 10 });
+
+  expect(screen.getByText('Retire 10 devices?')).toBeOnTheScreen();
 });
 
 it('says that installed profiles stay', async () => {
@@ -69,16 +77,82 @@ it('waits for the next check-in by default', async () => {
     ...TARGET,
     type: 'retire',
     force: false,
+    request_id: expect.any(String),
   });
 });
 
-it('forces the retirement of a lost tablet', async () => {
+it('retires a lost tablet at once, as lost', async () => {
   const { server } = await renderDialog();
 
   await pressControl('switch', 'Lost or stolen');
   await pressButton('Retire now');
 
+  expect(server.getLastBody('POST /commands')).toMatchObject({
+    force: true,
+    is_lost: true,
+  });
+});
+
+it('retires a broken tablet at once without marking it lost', async () => {
+  const { server } = await renderDialog();
+
+  await pressControl('switch', 'Do not wait');
+  await pressButton('Retire now');
+
   expect(server.getLastBody('POST /commands')).toMatchObject({ force: true });
+  expect(server.getLastBody('POST /commands')).not.toHaveProperty('is_lost');
+});
+
+it.each([
+  [12, /^Each tablet is signed out, so it retires now/],
+  [1, /^1 tablet is signed out and will retire now/],
+])(
+  'says that %d signed-out tablets do not wait for a check-in',
+  async (signedOutCount, expectedText) => {
+    await renderDialog({ signed_out_count: signedOutCount });
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+it('reports retired and queued devices separately', async () => {
+  const { server } = await renderDialog({ signed_out_count: 2 });
+  server.setResponse('POST /commands', { created_count: 12, retired_count: 2 });
+
+  await pressButton('Retire');
+
+  expect(
+    screen.getByText('2 devices retired. Retiring 10 devices'),
+  ).toBeOnTheScreen();
+});
+
+describe('after a lost response', () => {
+  async function loseResponse() {
+    const tablet = await renderDialog({
+      downloaded_credentials: [{ type: 'wifi', subject: 'Warehouse' }],
+    });
+    tablet.server.setFault('POST /commands', 'lost_response', 1);
+    tablet.server.setResponse(PREVIEW_ROUTE, { ...PREVIEW, device_count: 0 });
+    await pressControl('switch', 'Lost or stolen');
+    await pressButton('Retire now');
+    return tablet;
+  }
+
+  it('still lists the credentials to rotate', async () => {
+    await loseResponse();
+
+    expect(screen.getByText('Wi-Fi profile: Warehouse')).toBeOnTheScreen();
+  });
+
+  it('repeats the same request on Retry', async () => {
+    const { server } = await loseResponse();
+
+    await pressButton('Retry');
+
+    const [firstRequest, secondRequest] = server.getRequests('POST /commands');
+    expect(secondRequest?.body).toEqual(firstRequest?.body);
+    expect(screen.getByText('12 devices retired')).toBeOnTheScreen();
+  });
 });
 
 it('cannot be confirmed without the preview', async () => {

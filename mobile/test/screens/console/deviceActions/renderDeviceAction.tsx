@@ -13,6 +13,11 @@ export async function renderDeviceAction(
   arrangeServer?: (server: StandInServer) => void,
 ) {
   const tablet = await createTablet({ session: 'admin' });
+  tablet.server.setResponse('POST /devices/target-preview', {
+    device_count: 12,
+    device_names: ['Van 1', 'Van 2', 'Van 3'],
+    retired_devices: [],
+  });
   arrangeServer?.(tablet.server);
   const callbacks = { onDone: jest.fn(), onClose: jest.fn() };
   await renderComponent(

@@ -1,0 +1,34 @@
+import type { DeviceTarget, TargetPreview } from '@tabard/contract';
+import type { ReactNode } from 'react';
+import { Banner } from '../../../components/status/Banner';
+import { useTargetPreview } from '../../../queries/devices';
+import { formatNumber } from '../../../utils/formatNumber';
+
+interface DeviceNamesProps {
+  preview: Pick<TargetPreview, 'device_names' | 'device_count'>;
+}
+
+/** "Van 1, Van 2, Van 3 and 9 more" */
+export function DeviceNames({ preview }: DeviceNamesProps): ReactNode {
+  const names = preview.device_names.join(', ');
+  const unnamedCount = preview.device_count - preview.device_names.length;
+  return (
+    preview.device_count > 0 && (
+      <Banner
+        tone="neutral"
+        icon="tablet-portrait-outline"
+        message={
+          unnamedCount > 0
+            ? `${names} and ${formatNumber(unnamedCount)} more`
+            : names
+        }
+      />
+    )
+  );
+}
+
+/** Names a selection, which can hold devices that the list no longer shows. */
+export function TargetNames({ target }: { target: DeviceTarget }): ReactNode {
+  const preview = useTargetPreview(target).data;
+  return preview && <DeviceNames preview={preview} />;
+}
