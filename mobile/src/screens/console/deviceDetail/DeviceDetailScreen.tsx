@@ -1,29 +1,29 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
-import { getDevice } from '../../../api/devices';
 import type { IconAction } from '../../../components/buttons/Action';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
+import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { QueryPlaceholder } from '../../../components/states/QueryPlaceholder';
-import { useApi } from '../../../context/SessionContext';
-import type { ScreenProps } from '../../../navigation/routes';
-import { queryKeys } from '../../../queries/queryKeys';
-import { useLiveInterval } from '../../../queries/useLiveInterval';
-import { DeviceOverlay } from './DeviceOverlay';
-import type { OverlayName } from './DeviceSectionProps';
-import { DeviceSegments } from './DeviceSegments';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { useDevice } from '../../../queries/devices';
+import type { ScreenProps } from '../../../routing/routes';
+import { DeviceSegments, type Segment } from './DeviceSegments';
+import { DeviceActionTiles } from './header/DeviceActionTiles';
+import { DeviceNotices } from './header/DeviceNotices';
+import { DeviceSummary } from './header/DeviceSummary';
+import { DeviceOverlay } from './overlays/DeviceOverlay';
+import type { OverlayRequest } from './overlays/DeviceSectionProps';
+
+const SIDE_COLUMN_WIDTH = 296;
 
 export function DeviceDetailScreen({
   route,
 }: ScreenProps<'DeviceDetail'>): ReactNode {
-  const { deviceId } = route.params;
-  const api = useApi();
-  const [overlayName, setOverlayName] = useState<OverlayName>();
-  const query = useQuery({
-    queryKey: queryKeys.device(deviceId),
-    queryFn: () => getDevice(api, deviceId),
-    refetchInterval: useLiveInterval(),
-  });
+  const { hasSidebar } = useWindowLayout();
+  const [overlay, setOverlay] = useState<OverlayRequest>();
+  // Rotation remounts `DeviceSegments`.
+  const [segment, setSegment] = useState<Segment>('overview');
+  const query = useDevice(route.params.deviceId);
   const device = query.data;
 
   if (!device) {
@@ -39,24 +39,46 @@ export function DeviceDetailScreen({
   const menuAction: IconAction = {
     icon: 'ellipsis-horizontal',
     label: 'Device actions',
-    onPress: () => setOverlayName('menu'),
+    onPress: () => setOverlay({ name: 'menu' }),
   };
+  const sectionProps = { device, onOpenOverlay: setOverlay };
+  const summary = (
+    <>
+      <DeviceSummary {...sectionProps} />
+      <DeviceActionTiles {...sectionProps} />
+    </>
+  );
+  const segments = (
+    <DeviceSegments
+      {...sectionProps}
+      header={
+        <>
+          <DeviceNotices {...sectionProps} />
+          {!hasSidebar && summary}
+        </>
+      }
+      segment={segment}
+      fetchedAtMs={query.dataUpdatedAt}
+      onSegmentChange={setSegment}
+      onRefreshDevice={query.refetch}
+    />
+  );
   return (
     <Screen title={device.name} actions={[menuAction]}>
-      <DeviceSegments
-        device={device}
-        fetchedAtMs={query.dataUpdatedAt}
-        onRefreshDevice={query.refetch}
-        onOpenOverlay={setOverlayName}
-      />
-      {overlayName && (
-        <DeviceOverlay
-          name={overlayName}
-          device={device}
-          onOpenOverlay={setOverlayName}
-          onClose={() => setOverlayName(undefined)}
+      {hasSidebar ? (
+        <SplitPanes
+          leftWidth={SIDE_COLUMN_WIDTH}
+          left={<ScrollContent>{summary}</ScrollContent>}
+          right={segments}
         />
+      ) : (
+        segments
       )}
+      <DeviceOverlay
+        {...sectionProps}
+        overlay={overlay}
+        onClose={() => setOverlay(undefined)}
+      />
     </Screen>
   );
 }

@@ -3,14 +3,13 @@ import { actAndFlush } from '../../../support/actAndFlush';
 import { buildActionItem } from '../../../support/builders';
 import {
   LANDSCAPE_TABLET_WINDOW,
+  PHONE_WINDOW,
   pressButton,
+  pressControl,
   resizeWindow,
 } from '../../../support/interactions';
-import {
-  advanceLiveInterval,
-  openDeviceDetail,
-  renderDeviceList,
-} from './openDeviceDetail';
+import { advanceLiveInterval } from '../deviceList/renderDevicesTab';
+import { openDeviceDetail, renderDeviceList } from './openDeviceDetail';
 
 jest.useFakeTimers();
 
@@ -79,11 +78,21 @@ it.each(['commands', 'events', 'enrollments'])(
   },
 );
 
-it('shows key inventory values above the segments on a tablet', async () => {
+it('shows key inventory values on a tablet', async () => {
   await openDeviceDetail({ asset_tag: 'AS-1017', battery_pct: null });
 
   await resizeWindow(LANDSCAPE_TABLET_WINDOW);
 
   expect(screen.getByLabelText('Asset tag: AS-1017')).toBeOnTheScreen();
   expect(screen.getByLabelText('Battery: Not reported')).toBeOnTheScreen();
+});
+
+it('keeps the selected segment when the window gains a side column', async () => {
+  await resizeWindow(PHONE_WINDOW);
+  await openDeviceDetail();
+  await pressControl('tab', 'Commands');
+
+  await resizeWindow(LANDSCAPE_TABLET_WINDOW);
+
+  expect(screen.getByRole('tab', { name: 'Commands' })).toBeSelected();
 });

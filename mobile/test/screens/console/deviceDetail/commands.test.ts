@@ -4,11 +4,8 @@ import { buildErrorResponse } from '../../../fakes/standIn/http';
 import { TIMESTAMP } from '../../../support/builders';
 import { buildCommand, buildPage } from '../../../support/consoleBuilders';
 import { pressButton, pressControl } from '../../../support/interactions';
-import {
-  advanceLiveInterval,
-  buildLocalTimestamp,
-  openDeviceDetail,
-} from './openDeviceDetail';
+import { advanceLiveInterval } from '../deviceList/renderDevicesTab';
+import { buildLocalTimestamp, openDeviceDetail } from './openDeviceDetail';
 
 jest.useFakeTimers();
 
@@ -58,20 +55,25 @@ it('says that a cancelled command never arrived', async () => {
   expect(screen.getByLabelText('Delivered: Never')).toBeOnTheScreen();
 });
 
-it('shows what an inventory request found changed', async () => {
-  await openCommands([
-    buildCommand({
-      state: 'done',
-      result: {
-        changes: [{ field: 'carrier', old_value: null, new_value: 'Vodafone' }],
-      },
-    }),
-  ]);
+it.each([
+  ['carrier', null, 'Vodafone', 'Carrier from Not reported to Vodafone'],
+  ['wifi_ssid', 'Depot', 'Guest', 'Wi-Fi network from Depot to Guest'],
+  ['storage_free_mb', '74000', '900', 'Free storage from 74 GB to 900 MB'],
+] as const)(
+  'shows that an inventory request found %s changed',
+  async (field, oldValue, newValue, expectedLabel) => {
+    await openCommands([
+      buildCommand({
+        state: 'done',
+        result: {
+          changes: [{ field, old_value: oldValue, new_value: newValue }],
+        },
+      }),
+    ]);
 
-  expect(
-    screen.getByLabelText('Carrier from Not reported to Vodafone'),
-  ).toBeOnTheScreen();
-});
+    expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+  },
+);
 
 it.each<[string, Partial<Command>]>([
   [
@@ -85,6 +87,10 @@ it.each<[string, Partial<Command>]>([
   [
     'Storage is unreadable',
     { state: 'failed', failure_reason: 'Storage is unreadable' },
+  ],
+  [
+    'Li Wei enrolled the tablet',
+    { state: 'cancelled', cancellation_reason: 'Li Wei enrolled the tablet' },
   ],
 ])('shows the outcome "%s"', async (expectedText, command) => {
   await openCommands([buildCommand(command)]);

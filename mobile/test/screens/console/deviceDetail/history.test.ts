@@ -1,4 +1,8 @@
-import type { DeviceEnrollment, DeviceEvent } from '@tabard/contract';
+import type {
+  ComplianceHistoryEntry,
+  DeviceEnrollment,
+  DeviceEvent,
+} from '@tabard/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { actAndFlush } from '../../../support/actAndFlush';
 import { buildComplianceReason, generateId } from '../../../support/builders';
@@ -45,6 +49,19 @@ it.each([
     'Status from Enrolled to Unenroll requested',
   ],
   ['asset_tag', null, 'AT-0042', 'Asset tag from None to AT-0042'],
+  [
+    'asset_state',
+    'in_use',
+    'in_repair',
+    'Asset state from In use to In repair',
+  ],
+  [
+    'warranty_end_date',
+    null,
+    '2027-03-01',
+    'Warranty end date from None to 1 Mar 2027',
+  ],
+  ['group', 'Leeds', null, 'Group from Leeds to None'],
 ] as const)(
   'formats the old and new %s',
   async (field, oldValue, newValue, expectedLabel) => {
@@ -58,6 +75,7 @@ it.each([
 
 it.each<[DeviceEvent['type'], string, string | null, string]>([
   ['enrolled', 'Li Wei', null, 'Enrolled by Li Wei'],
+  ['asset_linked', 'AS-1017', null, 'Linked to the asset AS-1017'],
   ['policy_assigned', 'Drivers', null, "Policy 'Drivers' assigned"],
   ['policy_unassigned', 'Drivers', null, "Policy 'Drivers' removed"],
   [
@@ -95,6 +113,17 @@ it.each([
   ]);
 
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+it('does not attribute an imported asset value to the tablet', async () => {
+  await openHistory(EVENTS_ROUTE, [
+    buildDeviceEvent({
+      field: 'cost_centre',
+      created_at: buildLocalTimestamp('2026-03-10T09:30'),
+    }),
+  ]);
+
+  expect(screen.getByText('09:30')).toBeOnTheScreen();
 });
 
 it('gives each day one heading', async () => {
@@ -169,21 +198,40 @@ it('loads the users on a retry after a timeout', async () => {
   expect(screen.getByText('Li Wei')).toBeOnTheScreen();
 });
 
-it.each([
-  ['Open for 3 days', null],
-  ['Resolved after 2 hours', buildLocalTimestamp('2026-03-07T11:00')],
-])(
-  'shows the duration of a reason as "%s"',
-  async (expectedText, resolvedAt) => {
+describe('a compliance reason', () => {
+  async function openReason(
+    end: Pick<ComplianceHistoryEntry, 'resolved_at' | 'resolution'>,
+  ) {
     const reason = buildComplianceReason({
       started_at: buildLocalTimestamp('2026-03-07T09:00'),
     });
     await openHistory('GET /devices/:id/compliance-history', [
-      { ...reason, id: 1, resolved_at: resolvedAt },
+      { ...reason, id: 1, ...end },
     ]);
-
     await pressControl('radio', 'Compliance');
+  }
 
-    expect(screen.getByText(expectedText)).toBeOnTheScreen();
-  },
-);
+  it('says how long it has been open', async () => {
+    await openReason({ resolved_at: null, resolution: null });
+
+    expect(screen.getByText('Open for 3 days')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['fixed', 'Fixed after 2 hours'],
+    ['not_required', 'No longer required after 2 hours'],
+    ['retired', 'Ended by retirement after 2 hours'],
+    ['superseded', 'Replaced after 2 hours'],
+    [null, 'Ended after 2 hours'],
+  ] as const)(
+    'with the resolution %s reads "%s"',
+    async (resolution, expectedText) => {
+      await openReason({
+        resolved_at: buildLocalTimestamp('2026-03-07T11:00'),
+        resolution,
+      });
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+});

@@ -1,5 +1,4 @@
 import type { DeviceDetail } from '@tabard/contract';
-import { LIVE_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
 import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildDeviceDetail,
@@ -30,10 +29,6 @@ export async function openDeviceDetail(overrides: Partial<DeviceDetail> = {}) {
   const context = await renderDeviceList(overrides);
   await pressButton(/Bay 2/);
   return context;
-}
-
-export function advanceLiveInterval() {
-  return actAndFlush(() => jest.advanceTimersByTime(LIVE_INTERVAL_MS));
 }
 
 /** The ISO text of a time in the test process's own time zone. */

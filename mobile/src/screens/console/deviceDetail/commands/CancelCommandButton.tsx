@@ -1,10 +1,11 @@
 import type { Command } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { cancelCommand } from '../../../../api/commands';
 import { Button } from '../../../../components/buttons/Button';
 import { ConfirmDialog } from '../../../../components/overlays/ConfirmDialog';
-import { COMMAND_SUMMARIES } from './describeCommand';
-import { useCommandAction } from './useCommandAction';
+import { useToast } from '../../../../context/ToastContext';
+import { useSubmission } from '../../../../hooks/useSubmission';
+import { useCancelCommand } from '../../../../queries/commands';
+import { describeCommandType } from './describeCommand';
 
 interface CancelCommandButtonProps {
   label: string;
@@ -15,13 +16,15 @@ export function CancelCommandButton({
   label,
   command,
 }: CancelCommandButtonProps): ReactNode {
+  const { showToast } = useToast();
+  const cancelCommand = useCancelCommand();
   const [isConfirming, setIsConfirming] = useState(false);
-  const { title } = COMMAND_SUMMARIES[command.type];
+  const { title } = describeCommandType(command.type);
   // A refusal is a toast, because this component unmounts once the command is no longer queued.
-  const { runAction, isPending } = useCommandAction(
-    api => cancelCommand(api, command.id),
-    `${title} cancelled`,
-  );
+  const { submitInput, isPending } = useSubmission(async () => {
+    await cancelCommand(command.id);
+    showToast({ message: `${title} cancelled`, tone: 'success' });
+  });
   return (
     <>
       <Button
@@ -38,7 +41,7 @@ export function CancelCommandButton({
           cancelLabel="Go back"
           confirmLabel="Cancel command"
           isDestructive
-          onConfirm={runAction}
+          onConfirm={submitInput}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -2,13 +2,13 @@ import type { Command } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../../components/text/AppText';
-import { TimelineEntry } from '../timeline/TimelineEntry';
-import { ValueChange } from '../timeline/ValueChange';
+import { TimelineEntry } from '../../../../components/timeline/TimelineEntry';
+import { DeviceFieldChange } from '../changes/DeviceFieldChange';
 import { CancelCommandButton } from './CancelCommandButton';
 import { CommandSteps } from './CommandSteps';
 import {
   COMMAND_STATE_BADGES,
-  COMMAND_SUMMARIES,
+  describeCommandType,
   describeResult,
 } from './describeCommand';
 import { ResendCommandButton } from './ResendCommandButton';
@@ -21,7 +21,7 @@ interface CommandEntryProps {
 export const CommandEntry = memo(
   ({ command, isDeviceRetired }: CommandEntryProps): ReactNode => {
     const { type, state, message_title, failure_reason } = command;
-    const { icon, title } = COMMAND_SUMMARIES[type];
+    const { icon, title } = describeCommandType(type);
     const resultText = describeResult(command);
     // The server refuses to resend a message, whose recipients are fixed.
     const isResendable =
@@ -41,11 +41,16 @@ export const CommandEntry = memo(
           </AppText>
         )}
         {command.result?.changes?.map((change, index) => (
-          <ValueChange key={index} change={change} hasFieldLabel />
+          <DeviceFieldChange key={index} change={change} hasLabel />
         ))}
         {failure_reason !== null && (
           <AppText variant="label" color="danger">
             {failure_reason}
+          </AppText>
+        )}
+        {command.cancellation_reason !== null && (
+          <AppText variant="caption" color="secondary">
+            {command.cancellation_reason}
           </AppText>
         )}
         {state === 'queued' && (

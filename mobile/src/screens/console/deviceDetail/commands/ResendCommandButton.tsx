@@ -1,17 +1,19 @@
 import type { ReactNode } from 'react';
-import { resendCommand } from '../../../../api/commands';
 import { Button } from '../../../../components/buttons/Button';
-import { useCommandAction } from './useCommandAction';
+import { useToast } from '../../../../context/ToastContext';
+import { useSubmission } from '../../../../hooks/useSubmission';
+import { useResendCommand } from '../../../../queries/commands';
 
 export function ResendCommandButton({
   commandId,
 }: {
   commandId: string;
 }): ReactNode {
-  const { runAction, isPending } = useCommandAction(
-    api => resendCommand(api, commandId),
-    'Command sent again',
-  );
+  const { showToast } = useToast();
+  const { submitInput, isPending } = useSubmission(useResendCommand(), {
+    onSuccess: () =>
+      showToast({ message: 'Command sent again', tone: 'success' }),
+  });
   return (
     <Button
       label="Resend"
@@ -19,7 +21,7 @@ export function ResendCommandButton({
       icon="refresh"
       isCompact
       isLoading={isPending}
-      onPress={runAction}
+      onPress={() => submitInput(commandId)}
     />
   );
 }

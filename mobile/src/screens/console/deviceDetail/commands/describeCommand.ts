@@ -1,9 +1,10 @@
 import type { Command, CommandState, CommandType } from '@tabard/contract';
 import type { StatusBadgeProps } from '../../../../components/status/StatusBadge';
-import { formatEntryTime } from '../timeline/formatTimelineTime';
-import type { EntrySummary } from '../timeline/TimelineEntry';
+import { formatEntryTime } from '../../../../components/timeline/formatTimelineTime';
+import type { EntrySummary } from '../../../../components/timeline/TimelineEntry';
+import { formatCode } from '../../../../utils/formatCode';
 
-export const COMMAND_SUMMARIES: Record<CommandType, EntrySummary> = {
+const COMMAND_SUMMARIES: Record<CommandType, EntrySummary> = {
   inventory: { icon: 'hardware-chip-outline', title: 'Inventory request' },
   checkin: { icon: 'sync-outline', title: 'Check-in request' },
   retire: { icon: 'archive-outline', title: 'Retirement' },
@@ -17,6 +18,16 @@ export const COMMAND_STATE_BADGES: Record<CommandState, StatusBadgeProps> = {
   failed: { label: 'Failed', tone: 'danger' },
   cancelled: { label: 'Cancelled', tone: 'neutral', icon: 'close-circle' },
 };
+
+/** A newer server can send a `type` that this app does not know. */
+export function describeCommandType(type: CommandType): EntrySummary {
+  return (
+    COMMAND_SUMMARIES[type] ?? {
+      icon: 'paper-plane-outline',
+      title: formatCode(type),
+    }
+  );
+}
 
 interface CommandStep {
   label: string;
@@ -64,7 +75,7 @@ export function describeResult({
       return result?.is_forced
         ? 'Retired without waiting for the tablet.'
         : 'The tablet was told to sign out and clear Tabard.';
-    case 'message':
+    default:
       return null;
   }
 }

@@ -6,20 +6,25 @@ import type { IconName } from '../../../../components/icons/Icon';
 import { IconTile } from '../../../../components/icons/IconTile';
 import { AppText } from '../../../../components/text/AppText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { spacing } from '../../../../theme';
+import { spacing, type Tone } from '../../../../theme';
 
 interface DecisionCardProps {
   icon: IconName;
+  tone?: Tone;
   title: string;
   message: string;
+  /** Below the message. */
+  details?: ReactNode;
   /** Compact buttons. */
   children: ReactNode;
 }
 
 export function DecisionCard({
   icon,
+  tone = 'warning',
   title,
   message,
+  details,
   children,
 }: DecisionCardProps): ReactNode {
   const { isWide } = useWindowLayout();
@@ -27,9 +32,9 @@ export function DecisionCard({
   return (
     <Card>
       <View style={styles.row}>
-        <IconTile icon={icon} tone="warning" />
+        <IconTile icon={icon} tone={tone} />
         <View style={styles.texts}>
-          <AppText role="heading" variant="cardTitle" color="warning">
+          <AppText role="heading" variant="cardTitle" color={tone}>
             {title}
           </AppText>
           <AppText variant="caption" color="secondary">
@@ -38,6 +43,7 @@ export function DecisionCard({
         </View>
         {isWide && <View style={styles.trailingButtons}>{buttons}</View>}
       </View>
+      {details}
       {!isWide && buttons}
     </Card>
   );

@@ -10,8 +10,11 @@ import { AppText } from '../../../../components/text/AppText';
 import { RelativeTime } from '../../../../components/text/RelativeTime';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { spacing } from '../../../../theme';
-import { KeyInventory } from './KeyInventory';
+import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
+import { KeyValues } from './KeyValues';
 
+// A phone's header truncates a longer name.
+const MAX_HEADER_NAME_LENGTH = 22;
 const NO_BREAK_SPACE = '\u00a0';
 
 /** "iPad Air · iPadOS 18.2", without the parts that the tablet did not report. */
@@ -22,7 +25,10 @@ function describeSystem(device: DeviceDetail): string {
   );
 }
 
-export function DeviceSummary({ device }: { device: DeviceDetail }): ReactNode {
+export function DeviceSummary({
+  device,
+  onOpenOverlay,
+}: DeviceSectionProps): ReactNode {
   const { isWide } = useWindowLayout();
   const status = (
     <View style={isWide ? styles.statusColumn : styles.statusRow}>
@@ -34,13 +40,15 @@ export function DeviceSummary({ device }: { device: DeviceDetail }): ReactNode {
   );
   return (
     <Card>
+      {device.name.length > MAX_HEADER_NAME_LENGTH && (
+        <AppText variant="header" selectable>
+          {device.name}
+        </AppText>
+      )}
       <View style={styles.identity}>
-        <IconTile icon="tablet-portrait-outline" size={56} />
+        <IconTile icon="tablet-portrait-outline" size={48} />
         <View style={styles.texts}>
-          <AppText variant="title" selectable>
-            {device.name}
-          </AppText>
-          <AppText color="secondary">
+          <AppText variant="cardTitle">
             {device.assigned_user.display_name}
           </AppText>
           <AppText variant="caption" color="muted">
@@ -49,14 +57,9 @@ export function DeviceSummary({ device }: { device: DeviceDetail }): ReactNode {
         </View>
         {isWide && status}
       </View>
-      {isWide ? (
-        <>
-          <Divider />
-          <KeyInventory device={device} />
-        </>
-      ) : (
-        status
-      )}
+      {!isWide && status}
+      <Divider />
+      <KeyValues device={device} onOpenOverlay={onOpenOverlay} />
     </Card>
   );
 }
@@ -65,7 +68,7 @@ const styles = StyleSheet.create({
   identity: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.cardGap,
+    gap: spacing.md,
   },
   texts: { flex: 1 },
   statusRow: {

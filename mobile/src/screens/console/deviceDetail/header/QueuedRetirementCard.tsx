@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
+import { useCommandList } from '../../../../queries/commands';
 import { CancelCommandButton } from '../commands/CancelCommandButton';
-import { useCommandList } from '../commands/useCommandList';
-import type { DeviceSectionProps } from '../DeviceSectionProps';
+import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 import { DecisionCard } from './DecisionCard';
 
 export function QueuedRetirementCard({
@@ -26,7 +26,7 @@ export function QueuedRetirementCard({
         label="Retire now"
         variant="destructive"
         isCompact
-        onPress={() => onOpenOverlay('retire')}
+        onPress={() => onOpenOverlay({ name: 'retire' })}
       />
     </DecisionCard>
   );

@@ -1,7 +1,7 @@
 import { DEVICE_STATUS_LABELS } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
-import type { DeviceSectionProps } from '../DeviceSectionProps';
+import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 import { DecisionCard } from './DecisionCard';
 
 export function UnenrollRequestCard({
@@ -18,12 +18,12 @@ export function UnenrollRequestCard({
         label="Decline"
         variant="secondary"
         isCompact
-        onPress={() => onOpenOverlay('declineUnenrollment')}
+        onPress={() => onOpenOverlay({ name: 'declineUnenrollment' })}
       />
       <Button
         label="Approve"
         isCompact
-        onPress={() => onOpenOverlay('retire')}
+        onPress={() => onOpenOverlay({ name: 'retire' })}
       />
     </DecisionCard>
   );

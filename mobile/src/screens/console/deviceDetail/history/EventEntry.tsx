@@ -1,16 +1,15 @@
 import type { DeviceEvent } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { AppText } from '../../../../components/text/AppText';
-import { formatEntryTime } from '../timeline/formatTimelineTime';
-import { TimelineEntry } from '../timeline/TimelineEntry';
-import { ValueChange } from '../timeline/ValueChange';
-import { describeEvent } from './describeEvent';
+import { formatEntryTime } from '../../../../components/timeline/formatTimelineTime';
+import { TimelineEntry } from '../../../../components/timeline/TimelineEntry';
+import { DeviceFieldChange } from '../changes/DeviceFieldChange';
+import { describeActor, describeEvent } from './describeEvent';
 
 export const EventEntry = memo(
   ({ event }: { event: DeviceEvent }): ReactNode => {
-    const { field, actor, created_at } = event;
+    const { field, created_at } = event;
     const { detail, ...summary } = describeEvent(event);
-    const actorName = actor?.display_name ?? 'Reported by the tablet';
     const detailText = detail && (
       <AppText variant="caption" color="secondary">
         {detail}
@@ -19,9 +18,15 @@ export const EventEntry = memo(
     return (
       <TimelineEntry
         {...summary}
-        caption={`${formatEntryTime(created_at)} · ${actorName}`}
+        caption={[formatEntryTime(created_at), describeActor(event)]
+          .filter(Boolean)
+          .join(' · ')}
       >
-        {field ? <ValueChange change={{ ...event, field }} /> : detailText}
+        {field ? (
+          <DeviceFieldChange change={{ ...event, field }} />
+        ) : (
+          detailText
+        )}
       </TimelineEntry>
     );
   },

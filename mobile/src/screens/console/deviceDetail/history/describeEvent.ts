@@ -1,16 +1,19 @@
 import {
   FAILURE_REASON_LABELS,
+  inventorySchema,
   type DeviceEvent,
   type TrackedField,
 } from '@tabard/contract';
 import { CONFIRMATION_LABELS } from '../../../../components/device/ActionItemRow';
 import type { IconName } from '../../../../components/icons/Icon';
-import type { EntrySummary } from '../timeline/TimelineEntry';
-import { TRACKED_FIELD_LABELS } from '../timeline/trackedFields';
+import type { EntrySummary } from '../../../../components/timeline/TimelineEntry';
+import { formatCode } from '../../../../utils/formatCode';
+import { getFieldLabel } from '../changes/trackedFields';
 
 const FIELD_ICONS: Record<TrackedField, IconName> = {
   platform: 'layers-outline',
   os_version: 'layers-outline',
+  security_patch_date: 'bandage-outline',
   app_version: 'apps-outline',
   manufacturer: 'hardware-chip-outline',
   model: 'hardware-chip-outline',
@@ -20,6 +23,13 @@ const FIELD_ICONS: Record<TrackedField, IconName> = {
   carrier: 'cellular-outline',
   name: 'create-outline',
   asset_tag: 'pricetag-outline',
+  hardware_serial: 'barcode-outline',
+  purchase_date: 'calendar-outline',
+  warranty_end_date: 'calendar-outline',
+  cost_centre: 'wallet-outline',
+  phone_number: 'call-outline',
+  asset_state: 'cube-outline',
+  group: 'business-outline',
   notes: 'document-text-outline',
   assigned_user: 'people-outline',
   status: 'flag-outline',
@@ -43,11 +53,13 @@ export function describeEvent({
   switch (type) {
     case 'enrolled':
       return { icon: 'log-in-outline', title: `Enrolled by ${subject}` };
+    case 'asset_linked':
+      return { icon: 'link-outline', title: `Linked to the asset ${subject}` };
     case 'field_changed':
       return field
         ? {
-            icon: FIELD_ICONS[field],
-            title: `${TRACKED_FIELD_LABELS[field]} changed`,
+            icon: FIELD_ICONS[field] ?? 'create-outline',
+            title: `${getFieldLabel(field)} changed`,
           }
         : { icon: 'create-outline', title: 'Details changed' };
     case 'policy_assigned':
@@ -71,5 +83,26 @@ export function describeEvent({
         title: `${subject} failed`,
         detail: INSTALL_RESULT_LABELS.get(new_value),
       };
+    default:
+      return {
+        icon: 'ellipse-outline',
+        title: formatCode(type),
+        detail: subject ?? undefined,
+      };
   }
+}
+
+/** Null for a change that the server or the command line made. */
+export function describeActor({
+  actor,
+  type,
+  field,
+}: DeviceEvent): string | null {
+  const isTabletReport =
+    type === 'payload_installed' ||
+    type === 'payload_failed' ||
+    (field !== null && field in inventorySchema.shape);
+  return (
+    actor?.display_name ?? (isTabletReport ? 'Reported by the tablet' : null)
+  );
 }

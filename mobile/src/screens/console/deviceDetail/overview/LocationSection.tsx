@@ -1,6 +1,7 @@
 import type { DeviceDetail } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Section } from '../../../../components/cards/Section';
+import { OpenInMapsRow } from '../../../../components/map/OpenInMapsRow';
 import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { ValueRow } from '../../../../components/rows/ValueRow';
@@ -47,6 +48,7 @@ export function LocationSection({
           label="Recorded"
           value={`${formatRelativeTime(recorded_at, nowMs)} · ${formatDateTime(recorded_at)}`}
         />
+        <OpenInMapsRow latitude={lat} longitude={lng} label={device.name} />
       </RowGroup>
     </Section>
   );

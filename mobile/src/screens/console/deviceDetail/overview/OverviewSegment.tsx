@@ -6,8 +6,10 @@ import { AssignedPolicies } from '../../../../components/device/AssignedPolicies
 import { UsageCards } from '../../../../components/device/UsageCards';
 import { UsagePeriodGroup } from '../../../../components/device/UsagePeriodGroup';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import type { DeviceSectionProps } from '../DeviceSectionProps';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
+import { formatDate } from '../../../../utils/formatTime';
+import { describePolicySource } from '../overlays/describePolicySource';
+import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 import { LocationSection } from './LocationSection';
 import { ProfileGroup } from './ProfileGroup';
 import { ReasonGroup } from './ReasonGroup';
@@ -23,6 +25,9 @@ export function OverviewSegment({
   const policies = (
     <AssignedPolicies
       policies={device.policies}
+      getSubtitle={policy =>
+        `${describePolicySource(policy, device)} · ${formatDate(policy.assigned_at)}`
+      }
       onPolicyPress={policyId => navigation.push('PolicyEditor', { policyId })}
     />
   );
@@ -30,10 +35,10 @@ export function OverviewSegment({
     <CardColumns
       left={
         <>
-          {isManaged && <ReasonGroup reasons={device.compliance_details} />}
           {device.warnings.length > 0 && (
             <WarningGroup device={device} onOpenOverlay={onOpenOverlay} />
           )}
+          {isManaged && <ReasonGroup reasons={device.compliance_details} />}
           {device.action_items.length > 0 && (
             <ProfileGroup items={device.action_items} />
           )}
@@ -51,7 +56,7 @@ export function OverviewSegment({
                 label="Enter data use"
                 variant="secondary"
                 icon="create-outline"
-                onPress={() => onOpenOverlay('enterUsage')}
+                onPress={() => onOpenOverlay({ name: 'enterUsage' })}
               />
             )}
           </Section>

@@ -1,9 +1,6 @@
 import type { ComplianceReason } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import {
-  REASON_ICONS,
-  REASON_TONES,
-} from '../../../../components/compliance/reasonCodes';
+import { describeReasonCode } from '../../../../components/compliance/reasonCodes';
 import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { AppText } from '../../../../components/text/AppText';
@@ -26,22 +23,23 @@ export function ReasonGroup({
           subtitle="Nothing is overdue or waiting."
         />
       )}
-      {reasons.map(
-        ({ code, message, remediation, started_at, action_item_id }) => (
+      {reasons.map(({ code, message, remediation, started_at }, index) => {
+        const { icon, tone } = describeReasonCode(code);
+        return (
           <ListRow
-            key={action_item_id ?? code}
-            icon={REASON_ICONS[code]}
-            iconTone={REASON_TONES[code]}
+            key={index}
+            icon={icon}
+            iconTone={tone}
             title={message}
             subtitle={remediation}
           >
-            <AppText variant="label" color={REASON_TONES[code]}>
+            <AppText variant="label" color={tone}>
               Since {formatDateTime(started_at)} ·{' '}
               {formatDuration(started_at, nowMs)}
             </AppText>
           </ListRow>
-        ),
-      )}
+        );
+      })}
     </RowGroup>
   );
 }

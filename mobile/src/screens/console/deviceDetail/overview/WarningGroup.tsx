@@ -1,10 +1,10 @@
 import type { WarningCode } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { WARNING_ICONS } from '../../../../components/compliance/warningCodes';
+import { describeWarningCode } from '../../../../components/compliance/warningCodes';
 import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import type { DeviceSectionProps } from '../DeviceSectionProps';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
+import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 
 export function WarningGroup({
   device,
@@ -12,30 +12,40 @@ export function WarningGroup({
 }: DeviceSectionProps): ReactNode {
   const navigation = useAppNavigation();
 
-  function openRemediation(code: WarningCode): void {
-    switch (code) {
-      case 'certificate_expiring':
-      case 'certificate_expired':
-        return navigation.push('Policies', { segment: 'certificates' });
-      case 'storage_low':
-        return navigation.push('Compose', {
-          target: { device_ids: [device.id] },
-        });
-      case 'no_policy_assigned':
-        return onOpenOverlay('assignPolicies');
-    }
+  function openCertificates(): void {
+    navigation.push('Policies', { segment: 'certificates' });
   }
+
+  function openMessage(): void {
+    navigation.push('Compose', { target: { device_ids: [device.id] } });
+  }
+
+  function openPolicyPicker(): void {
+    onOpenOverlay({ name: 'assignPolicies' });
+  }
+
+  const remediationActions: Record<WarningCode, () => void> = {
+    certificate_expiring: openCertificates,
+    certificate_expired: openCertificates,
+    storage_low: openMessage,
+    limit_reached: openMessage,
+    no_policy_assigned: openPolicyPicker,
+    policy_conflict: openPolicyPicker,
+    payload_unsupported: openPolicyPicker,
+    warranty_expiring: () => onOpenOverlay({ name: 'editAsset' }),
+    user_deactivated: () => onOpenOverlay({ name: 'retire' }),
+  };
 
   return (
     <RowGroup title="Warnings">
       {device.warnings.map(({ code, message, remediation }, index) => (
         <ListRow
           key={index}
-          icon={WARNING_ICONS[code]}
+          icon={describeWarningCode(code).icon}
           iconTone="warning"
           title={message}
           subtitle={remediation}
-          onPress={() => openRemediation(code)}
+          onPress={remediationActions[code]}
         />
       ))}
     </RowGroup>

@@ -1,48 +1,59 @@
 import type { ReactNode } from 'react';
-import { createCommands } from '../../../../api/commands';
 import {
   MenuSheet,
   type MenuAction,
 } from '../../../../components/overlays/MenuSheet';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { useCommandAction } from '../commands/useCommandAction';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import type {
   DeviceSectionProps,
   DeviceSheetProps,
-} from '../DeviceSectionProps';
+} from './DeviceSectionProps';
+
+interface DeviceMenuProps extends DeviceSectionProps, DeviceSheetProps {
+  onRequestCheckin: () => void;
+}
 
 export function DeviceMenu({
   device,
   onOpenOverlay,
+  onRequestCheckin,
   onClose,
-}: DeviceSectionProps & DeviceSheetProps): ReactNode {
+}: DeviceMenuProps): ReactNode {
   const navigation = useAppNavigation();
-  const { runAction: requestCheckin } = useCommandAction(
-    api => createCommands(api, { type: 'checkin', device_ids: [device.id] }),
-    'Check-in requested',
-  );
-
   const { user_id, display_name } = device.assigned_user;
   const enrolledActions: MenuAction[] = [
     {
       icon: 'sync-outline',
       label: 'Request check-in',
-      subtitle: 'Follow it under Commands',
-      onPress: requestCheckin,
+      onPress: onRequestCheckin,
     },
     {
       icon: 'cellular-outline',
       label: 'Enter data use',
-      subtitle: 'Totals for the current period',
-      onPress: () => onOpenOverlay('enterUsage'),
+      onPress: () => onOpenOverlay({ name: 'enterUsage' }),
+    },
+    {
+      icon: 'business-outline',
+      label: 'Move to a group',
+      onPress: () => onOpenOverlay({ name: 'chooseGroup' }),
+    },
+    {
+      icon: 'link-outline',
+      label: 'Link to an asset',
+      subtitle: 'Such as after a factory reset',
+      onPress: () => onOpenOverlay({ name: 'chooseAsset' }),
     },
   ];
   const assetActions: MenuAction[] = [
     {
       icon: 'create-outline',
       label: 'Edit asset details',
-      subtitle: 'Name, asset tag and notes',
-      onPress: () => onOpenOverlay('editAsset'),
+      onPress: () => onOpenOverlay({ name: 'editAsset' }),
+    },
+    {
+      icon: 'cube-outline',
+      label: 'Change asset state',
+      onPress: () => onOpenOverlay({ name: 'changeAssetState' }),
     },
     {
       icon: 'person-outline',
@@ -52,6 +63,14 @@ export function DeviceMenu({
         navigation.push('DeviceList', {
           filter: { user_id },
           title: display_name,
+        }),
+    },
+    {
+      icon: 'time-outline',
+      label: 'Show activity',
+      onPress: () =>
+        navigation.push('Activity', {
+          subject: { id: device.id, name: device.name },
         }),
     },
   ];

@@ -1,34 +1,39 @@
-import { usageTotalsSchema, type UsageTotals } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
+import {
+  usageTotalsSchema,
+  usedMegabytesSchema,
+  type UsageTotals,
+} from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { setDeviceUsage } from '../../../../api/devices';
 import { Banner } from '../../../../components/status/Banner';
 import { AppText } from '../../../../components/text/AppText';
-import { useApi } from '../../../../context/SessionContext';
 import { useToast } from '../../../../context/ToastContext';
 import { FormSheet } from '../../../../forms/FormSheet';
 import { NumberField } from '../../../../forms/NumberField';
 import { useFormSubmit } from '../../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../../forms/useSchemaForm';
+import { useSetDeviceUsage } from '../../../../queries/devices';
 import { formatDate } from '../../../../utils/formatTime';
-import type { DeviceSheetProps } from '../DeviceSectionProps';
+import type { DeviceSheetProps } from './DeviceSectionProps';
+
+const usageFormSchema = usageTotalsSchema.extend({
+  roaming_mb: usedMegabytesSchema.nullable().transform(usedMb => usedMb ?? 0),
+});
 
 export function UsageSheet({ device, onClose }: DeviceSheetProps): ReactNode {
   const { usage } = device;
-  const api = useApi();
   const { showToast } = useToast();
-  const form = useSchemaForm(usageTotalsSchema, {
+  const form = useSchemaForm(usageFormSchema, {
     home_mb: usage.home_mb ?? undefined,
-    roaming_mb: usage.roaming_mb ?? undefined,
+    roaming_mb: usage.roaming_mb,
   });
-  const update = useMutation({
-    mutationFn: (totals: UsageTotals) => setDeviceUsage(api, device.id, totals),
-    onSuccess() {
-      showToast({ message: 'Data use saved', tone: 'success' });
-      onClose();
-    },
-  });
-  const submitForm = useFormSubmit(form, update.mutateAsync);
+  const setDeviceUsage = useSetDeviceUsage(device.id);
+  const submitForm = useFormSubmit(form, saveTotals, onClose);
+
+  async function saveTotals(totals: UsageTotals): Promise<void> {
+    await setDeviceUsage(totals);
+    showToast({ message: 'Data use saved', tone: 'success' });
+  }
+
   return (
     <FormSheet
       form={form}
@@ -59,6 +64,7 @@ export function UsageSheet({ device, onClose }: DeviceSheetProps): ReactNode {
         name="roaming_mb"
         label="Used while roaming"
         unit="MB"
+        placeholder="0"
         onSubmit={submitForm}
       />
     </FormSheet>

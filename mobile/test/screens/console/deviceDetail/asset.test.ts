@@ -1,0 +1,159 @@
+import type { Asset } from '@tabard/contract';
+import { screen } from '@testing-library/react-native';
+import { actAndFlush } from '../../../support/actAndFlush';
+import {
+  buildAsset,
+  buildAssetDevice,
+  buildPage,
+} from '../../../support/consoleBuilders';
+import { pressButton, pressControl } from '../../../support/interactions';
+import { openDeviceDetail, renderDeviceList } from './openDeviceDetail';
+
+jest.useFakeTimers();
+
+const UPDATE_ROUTE = 'PATCH /devices/:id';
+const LINK_ROUTE = 'POST /devices/:id/asset-link';
+
+it('changes the asset state', async () => {
+  const { server } = await openDeviceDetail();
+
+  await pressButton('Asset state: In use');
+  await pressControl('radio', /In repair/);
+  await pressButton('Save');
+
+  expect(server.getLastBody(UPDATE_ROUTE)).toMatchObject({
+    asset_state: 'in_repair',
+  });
+});
+
+describe('a lost asset', () => {
+  it('lists the credentials that it downloaded', async () => {
+    await openDeviceDetail({
+      status: 'retired',
+      asset_state: 'lost',
+      downloaded_credentials: [{ type: 'wifi', subject: 'Warehouse' }],
+    });
+
+    expect(screen.getByText('Wi-Fi profile: Warehouse')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['enrolled', 'in_use'],
+    ['retired', 'in_stock'],
+  ] as const)(
+    'whose device is %s becomes %s when found',
+    async (status, expectedState) => {
+      const { server } = await openDeviceDetail({
+        status,
+        asset_state: 'lost',
+      });
+
+      await pressButton('Mark as found');
+      await pressButton('It is found');
+
+      expect(server.getLastBody(UPDATE_ROUTE)).toMatchObject({
+        asset_state: expectedState,
+      });
+    },
+  );
+
+  it('is retired as lost by default', async () => {
+    await openDeviceDetail({ asset_state: 'lost' });
+
+    await pressButton('Retire device');
+
+    expect(
+      screen.getByRole('switch', { name: 'Lost or stolen' }),
+    ).toBeChecked();
+  });
+});
+
+describe('a tag that did not link at enrollment', () => {
+  const oldDevice = buildAssetDevice({ name: 'Van 3' });
+  const asset = buildAsset({ device: oldDevice });
+
+  async function openClaim(taggedAssets: Asset[]) {
+    const context = await renderDeviceList({ claimed_asset_tag: 'AS-1017' });
+    context.server.setResponse('GET /assets', buildPage(taggedAssets));
+    context.server.setResponse(LINK_ROUTE, context.device);
+    await pressButton(/Bay 2/);
+    await actAndFlush();
+    return context;
+  }
+
+  it('names the device that linking retires', async () => {
+    await openClaim([asset]);
+
+    await pressButton('Link it');
+
+    expect(screen.getByText('This retires Van 3')).toBeOnTheScreen();
+  });
+
+  it('links the asset and retires its old device in one request', async () => {
+    const { server } = await openClaim([asset]);
+
+    await pressButton('Link it');
+    await pressButton('Link and retire');
+
+    expect(server.getLastBody(LINK_ROUTE)).toMatchObject({
+      asset_id: asset.id,
+      retire_device_id: oldDevice.id,
+    });
+  });
+
+  it('reports success on Retry after a lost response', async () => {
+    const { server, device, deviceRoute } = await openClaim([asset]);
+    await pressButton('Link it');
+    server.setFault(LINK_ROUTE, 'lost_response', 1);
+    server.setResponse(deviceRoute, { ...device, claimed_asset_tag: null });
+    await pressButton('Link and retire');
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('Linked to AS-1017')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Use this tag', 'AS-1017'],
+    ['Ignore', null],
+  ])(
+    'is settled with "%s" when no asset has it',
+    async (label, expectedTag) => {
+      const { server } = await openClaim([]);
+
+      await pressButton(label);
+
+      expect(server.getLastBody(UPDATE_ROUTE)).toMatchObject({
+        asset_tag: expectedTag,
+      });
+    },
+  );
+});
+
+it('links an asset that is chosen from the menu', async () => {
+  const asset = buildAsset();
+  const { server } = await openDeviceDetail();
+  server.setResponse('GET /assets', buildPage([asset]));
+  await pressButton('Device actions');
+  await pressButton(/Link to an asset/);
+
+  await pressControl('radio', /AS-1017/);
+  await pressButton('Link');
+
+  expect(server.getLastBody(LINK_ROUTE)).toEqual({
+    asset_id: asset.id,
+    request_id: expect.any(String),
+  });
+});
+
+it('leads from a retired device to the one that replaced it', async () => {
+  const successor = buildAssetDevice({ name: 'Van 3' });
+  const { server } = await openDeviceDetail({
+    status: 'retired',
+    asset_devices: [successor],
+  });
+
+  await pressButton(/now enrolled as Van 3/);
+
+  expect(server.getRequests(`GET /devices/${successor.id}`)).toHaveLength(1);
+});
