@@ -2,17 +2,22 @@ import { useState, type ReactNode } from 'react';
 import { SearchPill } from '../../../components/inputs/SearchPill';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
-import type { ScreenProps } from '../../../navigation/routes';
-import { useDeviceCount } from '../../../queries/useDeviceCount';
-import { useDeviceList } from '../../../queries/useDeviceList';
-import { useFleetSummary } from '../../../queries/useFleetSummary';
+import {
+  useDeviceCount,
+  useDeviceList,
+  useFleetSummary,
+} from '../../../queries/devices';
+import type { ScreenProps } from '../../../routing/routes';
 import { EmptyDeviceList } from './EmptyDeviceList';
 import { FilterChips } from './filters/FilterChips';
+import { UnenrollRequestChip } from './filters/UnenrollRequestChip';
 import { useDeviceFilters } from './filters/useDeviceFilters';
 import { ListSheet, type SheetContent } from './ListSheet';
 import { ListToolbar, type DeviceSort } from './ListToolbar';
+import { RetiredMatchesBanner } from './RetiredMatchesBanner';
 import { DeviceRow } from './rows/DeviceRow';
 import { BulkActions } from './selection/BulkActions';
+import { MessageAllButton } from './selection/MessageAllButton';
 import { useDeviceSelection } from './selection/useDeviceSelection';
 import { SummaryCard } from './SummaryCard';
 import { useHeaderProps } from './useHeaderProps';
@@ -25,37 +30,65 @@ export function DeviceListScreen({
   const [sort, setSort] = useState<DeviceSort>('name');
   const [sheetContent, setSheetContent] = useState<SheetContent | null>(null);
   const query = { ...filter, sort };
-  const list = useDeviceList(query);
+  const selection = useDeviceSelection(filter);
+  // Rows of the previous search term must not be offered for selection.
+  const list = useDeviceList(
+    query,
+    search.term !== undefined && !selection.isActive,
+  );
   const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
   const summaryQuery = useFleetSummary();
-  const selection = useDeviceSelection(
-    filter,
-    list.items.length > 0,
-    matchCount,
+  const summary = summaryQuery.data;
+  // No action applies to a retired device.
+  const hasSelectableRows =
+    list.items.length > 0 && filter.status !== 'retired';
+  const headerProps = useHeaderProps(
+    route.params?.title,
+    selection,
+    hasSelectableRows,
   );
-  const headerProps = useHeaderProps(route.params?.title, selection);
 
+  const count = list.isComplete ? list.items.length : matchCount;
+  const selectableMatches =
+    hasSelectableRows && !list.isPlaceholder && count !== undefined
+      ? { filter, list, count }
+      : undefined;
   const isScoped = route.params !== undefined;
   const isNewOrganisation =
-    summaryQuery.data?.total === 0 &&
-    summaryQuery.data.by_status.retired === 0 &&
+    summary?.total === 0 &&
+    summary.by_status.retired === 0 &&
     list.items.length === 0;
   // Search results need the room above the keyboard.
   const isSummaryVisible =
     !isScoped && !list.error && search.term === undefined;
+  const canMatchRetiredDevices =
+    filter.status === undefined &&
+    (filter.search !== undefined || filter.asset_state !== undefined);
   const listHeader = (
     <>
       {isSummaryVisible && (
         <SummaryCard query={summaryQuery} filters={filters} />
       )}
-      <FilterChips filters={filters} onOpenSheet={setSheetContent} />
-      <ListToolbar
-        sort={sort}
-        matchCount={matchCount}
-        selection={selection}
-        onSortChange={setSort}
-        onExport={() => setSheetContent('export')}
-      />
+      {!isNewOrganisation && (
+        <ListToolbar
+          filterChips={
+            <FilterChips filters={filters} onOpenSheet={setSheetContent}>
+              {summary && !isScoped && !filters.isNarrowed && (
+                <UnenrollRequestChip summary={summary} filters={filters} />
+              )}
+            </FilterChips>
+          }
+          sort={sort}
+          matchCount={count}
+          selectableMatches={selectableMatches}
+          selection={selection}
+          onSortChange={setSort}
+          onExport={() => setSheetContent('export')}
+        />
+      )}
+      {canMatchRetiredDevices && list.isComplete && (
+        <RetiredMatchesBanner filter={filter} />
+      )}
     </>
   );
 
@@ -67,6 +100,9 @@ export function DeviceListScreen({
           <>
             <SearchPill label="Search devices" search={search} />
             {selection.isActive && <BulkActions selection={selection} />}
+            {!selection.isActive && isScoped && selectableMatches && (
+              <MessageAllButton matches={selectableMatches} />
+            )}
           </>
         )
       }
@@ -76,7 +112,7 @@ export function DeviceListScreen({
         key={search.term}
         list={list}
         getKey={device => device.id}
-        header={!isNewOrganisation && listHeader}
+        header={listHeader}
         renderItem={(device, index) => (
           <DeviceRow
             device={device}
@@ -98,7 +134,7 @@ export function DeviceListScreen({
           content={sheetContent}
           filters={filters}
           query={query}
-          matchCount={matchCount}
+          matchCount={count}
           onClose={() => setSheetContent(null)}
         />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { NoMatchState } from '../../../components/states/NoMatchState';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { EmptyFleetState } from './EmptyFleetState';
 import type { DeviceFilters } from './filters/useDeviceFilters';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 
 export function EmptyFleetState(): ReactNode {
   const navigation = useAppNavigation();

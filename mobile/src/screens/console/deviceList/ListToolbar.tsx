@@ -5,6 +5,8 @@ import type { IconAction } from '../../../components/buttons/Action';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/icons/Icon';
 import { AppText } from '../../../components/text/AppText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import type { DeviceMatches } from '../../../queries/devices';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { SelectAllChip } from './selection/SelectAllChip';
@@ -18,48 +20,63 @@ const SORT_LABELS: Record<DeviceSort, string> = {
 };
 
 interface ListToolbarProps {
+  filterChips: ReactNode;
   sort: DeviceSort;
   matchCount: number | undefined;
+  selectableMatches: DeviceMatches | undefined;
   selection: DeviceSelection;
   onSortChange: (sort: DeviceSort) => void;
   onExport: () => void;
 }
 
+/** The filter chips and the list's controls, which share one line in a landscape window. */
 export function ListToolbar({
+  filterChips,
   sort,
   matchCount,
+  selectableMatches,
   selection,
   onSortChange,
   onExport,
 }: ListToolbarProps): ReactNode {
+  const { hasSidebar } = useWindowLayout();
   return (
-    <View style={styles.toolbar}>
-      <AppText
-        aria-live="polite"
-        variant="section"
-        color="muted"
-        style={styles.count}
-      >
-        {matchCount !== undefined && formatCount(matchCount, 'result')}
-      </AppText>
-      {selection.isActive ? (
-        <SelectAllChip selection={selection} />
-      ) : (
-        <>
-          <ToolbarButton
-            icon="swap-vertical"
-            label={SORT_LABELS[sort]}
-            onPress={() =>
-              onSortChange(sort === 'name' ? 'last_checkin' : 'name')
-            }
+    <View style={hasSidebar ? styles.line : styles.stack}>
+      <View style={hasSidebar && styles.chips}>{filterChips}</View>
+      <View style={styles.controls}>
+        <AppText
+          aria-live="polite"
+          variant="section"
+          color="muted"
+          style={styles.count}
+        >
+          {matchCount !== undefined && formatCount(matchCount, 'result')}
+        </AppText>
+        {selection.isActive && selectableMatches && (
+          <SelectAllChip
+            // Remounting drops a response for the previous filter.
+            key={JSON.stringify(selectableMatches.filter)}
+            matches={selectableMatches}
+            selection={selection}
           />
-          <ToolbarButton
-            icon="share-outline"
-            label="Export"
-            onPress={onExport}
-          />
-        </>
-      )}
+        )}
+        {!selection.isActive && (
+          <>
+            <ToolbarButton
+              icon="swap-vertical"
+              label={SORT_LABELS[sort]}
+              onPress={() =>
+                onSortChange(sort === 'name' ? 'last_checkin' : 'name')
+              }
+            />
+            <ToolbarButton
+              icon="share-outline"
+              label="Export"
+              onPress={onExport}
+            />
+          </>
+        )}
+      </View>
     </View>
   );
 }
@@ -76,7 +93,11 @@ function ToolbarButton({ icon, label, onPress }: IconAction): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  toolbar: {
+  stack: { gap: spacing.cardGap },
+  // The gap exceeds the padding that `ChipRow` scrolls through.
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+  chips: { flex: 1 },
+  controls: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     flexWrap: 'wrap',

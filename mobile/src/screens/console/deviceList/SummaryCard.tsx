@@ -1,41 +1,44 @@
-import { DEVICE_STATUS_LABELS, type FleetSummary } from '@tabard/contract';
+import type { FleetSummary } from '@tabard/contract';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
-import { Card } from '../../../components/cards/Card';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Banner } from '../../../components/status/Banner';
 import { COMPLIANCE_TONES } from '../../../components/status/ComplianceBadge';
 import { SegmentedBar } from '../../../components/status/SegmentedBar';
+import { AppText } from '../../../components/text/AppText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { radii, useStyles, type Palette } from '../../../theme';
+import {
+  getCardStyle,
+  radii,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { formatShare } from '../../../utils/formatShare';
 import {
   isOptionSelected,
   listComplianceOptions,
-  type FilterOption,
 } from './filters/filterOptions';
 import type { DeviceFilters } from './filters/useDeviceFilters';
+import { FleetLinks } from './FleetLinks';
 
-const UNENROLL_REQUEST_OPTION: FilterOption = {
-  label: DEVICE_STATUS_LABELS.retire_requested,
-  filter: { status: 'retire_requested' },
-};
+// At the default text size.
+const MIN_BAR_WIDTH = 280;
 
 interface SummaryCardProps {
   query: UseQueryResult<FleetSummary>;
   filters: DeviceFilters;
 }
 
+/** One line in a wide window, which leaves the height to the rows. */
 export function SummaryCard({
   query: { data: summary, isError, refetch },
-  filters: { isNarrowed, selectedOptions, setOption },
+  filters: { selectedOptions, setOption },
 }: SummaryCardProps): ReactNode {
   const styles = useStyles(createStyles);
-  const navigation = useAppNavigation();
-  const { isNarrow, isWide } = useWindowLayout();
+  const { isWide } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   if (!summary) {
     return isError ? (
       <Banner
@@ -44,11 +47,11 @@ export function SummaryCard({
         onPress={refetch}
       />
     ) : (
-      <View style={styles.placeholder} />
+      <View style={[styles.placeholder, isWide && styles.widePlaceholder]} />
     );
   }
   if (summary.total === 0) {
-    return null;
+    return <FleetLinks />;
   }
 
   const segments = listComplianceOptions(summary).map(option => {
@@ -61,52 +64,52 @@ export function SummaryCard({
       onPress: () => setOption('compliance', isSelected ? undefined : option),
     };
   });
-  const requestCount = summary.by_status.retire_requested;
-  const requestBanner = requestCount > 0 && !isNarrowed && (
-    <View style={isWide && styles.inlineBanner}>
-      <Banner
-        tone="warning"
-        icon="exit-outline"
-        message={formatCount(requestCount, 'unenroll request')}
-        onPress={() => setOption('status', UNENROLL_REQUEST_OPTION)}
-      />
-    </View>
-  );
   return (
-    <Card
-      title={formatCount(summary.total, 'device')}
-      subtitle={`${formatShare(summary.by_compliance.compliant, summary.total)} compliant`}
-      trailing={
-        <>
-          {isWide && requestBanner}
-          <Button
-            label="Overview"
-            icon={isNarrow ? undefined : 'stats-chart'}
-            variant="secondary"
-            isCompact
-            onPress={() => navigation.push('FleetOverview')}
-          />
-        </>
-      }
-    >
-      <SegmentedBar segments={segments} />
-      {!isWide && requestBanner}
-    </Card>
+    <View style={[styles.card, isWide && styles.wideCard]}>
+      <View style={!isWide && styles.titleLine}>
+        <AppText role="heading" variant="cardTitle">
+          {formatCount(summary.total, 'device')}
+        </AppText>
+        <AppText variant="caption" color="muted">
+          {`${formatShare(summary.by_compliance.compliant, summary.total)} compliant`}
+        </AppText>
+      </View>
+      <View
+        style={
+          isWide && [styles.wideBar, { flexBasis: MIN_BAR_WIDTH * fontScale }]
+        }
+      >
+        <SegmentedBar segments={segments} />
+      </View>
+      <FleetLinks isStacked={isWide} />
+    </View>
   );
 }
 
 function createStyles(palette: Palette) {
   return StyleSheet.create({
+    card: { ...getCardStyle(palette), padding: spacing.lg, gap: spacing.md },
+    wideCard: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      columnGap: spacing.xxl,
+      paddingVertical: spacing.md,
+    },
+    titleLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      justifyContent: 'space-between',
+      columnGap: spacing.md,
+    },
+    wideBar: { flexGrow: 100 },
     // As high as the card, so that the rows stay in place when it arrives.
     placeholder: {
-      height: 158,
+      height: 184,
       borderRadius: radii.card,
       backgroundColor: palette.pressed,
     },
-    inlineBanner: {
-      width: '32%',
-      overflow: 'hidden',
-      borderRadius: radii.pill,
-    },
+    widePlaceholder: { height: 86 },
   });
 }

@@ -1,7 +1,7 @@
 import type { IconButtonProps } from '../../../components/buttons/IconButton';
 import type { ScreenHeaderProps } from '../../../components/screen/ScreenHeader';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useUnreadAlertCount } from '../../../queries/useUnreadAlertCount';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import { useUnreadAlertCount } from '../../../queries/alerts';
 import { formatNumber } from '../../../utils/formatNumber';
 import type { DeviceSelection } from './selection/useDeviceSelection';
 
@@ -9,6 +9,7 @@ import type { DeviceSelection } from './selection/useDeviceSelection';
 export function useHeaderProps(
   scopeTitle: string | undefined,
   selection: DeviceSelection,
+  hasSelectableRows: boolean,
 ): ScreenHeaderProps {
   const navigation = useAppNavigation();
   const alertsAction: IconButtonProps = {
@@ -20,8 +21,8 @@ export function useHeaderProps(
   const selectAction: IconButtonProps = {
     icon: 'checkbox-outline',
     label: 'Select devices',
-    isDisabled: !selection.isAvailable,
-    onPress: selection.selectNone,
+    isDisabled: !hasSelectableRows,
+    onPress: selection.startSelection,
   };
 
   if (selection.isActive) {

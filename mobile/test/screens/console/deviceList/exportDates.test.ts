@@ -1,15 +1,4 @@
-import {
-  getCalendarDate,
-  listDatePresets,
-} from '../../../../src/screens/console/deviceList/export/exportDates';
-
-it.each([
-  ['2026-04-01T04:30:00Z', 'America/Chicago', '2026-03-31'],
-  ['2026-04-01T05:10:00Z', 'America/Chicago', '2026-04-01'],
-  ['2026-12-31T11:30:00Z', 'Pacific/Auckland', '2027-01-01'],
-])('at %s the date in %s is %s', (timestamp, timeZone, expectedDate) => {
-  expect(getCalendarDate(Date.parse(timestamp), timeZone)).toBe(expectedDate);
-});
+import { listDatePresets } from '../../../../src/screens/console/deviceList/export/exportDates';
 
 it.each([
   ['2027-01-01', 'Yesterday', '2026-12-31'],

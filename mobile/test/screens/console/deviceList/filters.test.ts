@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
+  buildGroup,
   buildMember,
   buildPage,
   buildPolicy,
@@ -14,6 +15,7 @@ import {
 jest.useFakeTimers();
 
 const policy = buildPolicy({ name: 'Drivers' });
+const group = buildGroup({ name: 'Bristol' });
 const member = buildMember({ display_name: 'Li Wei' });
 
 it.each([
@@ -26,10 +28,19 @@ it.each([
   ['Policy', 'Drivers', { policy_id: policy.id }],
   ['User', 'Li Wei', { user_id: member.user_id }],
   ['Status', 'Retired', { status: 'retired' }],
+  ['Status', 'Retirement queued', { is_retire_queued: 'true' }],
+  ['Group', 'Bristol', { group_id: group.id }],
+  ['Asset state', 'In repair', { asset_state: 'in_repair' }],
+  [
+    'OS older than',
+    'Older than iPadOS 18.2',
+    { platform: 'ios', os_version_below: '18.2' },
+  ],
   ['Platform', 'iPadOS', { platform: 'ios' }],
 ])('filters by %s', async (facet, option, expectedFilter) => {
   const { server } = await renderDevicesTab();
   server.setResponse('GET /policies', buildPage([policy]));
+  server.setResponse('GET /groups', buildPage([group]));
   server.setResponse('GET /members', buildPage([member]));
 
   await chooseFilter(facet, option);
@@ -67,13 +78,46 @@ it('removes only the filter whose chip is pressed', async () => {
   expect(getLastQuery(server)).toEqual({ model: 'ET40', sort: 'name' });
 });
 
-it('drops the OS version when a platform is chosen', async () => {
+it.each([
+  ['OS version', 'Android 9'],
+  ['OS older than', 'Older than Android 13'],
+])('drops "%s" when a platform is chosen', async (facet, option) => {
   const { server } = await renderDevicesTab();
-  await chooseFilter('OS version', 'Android 9');
+  await chooseFilter(facet, option);
 
   await chooseFilter('Platform', 'iPadOS');
 
   expect(getLastQuery(server)).toEqual({ platform: 'ios', sort: 'name' });
+});
+
+it('filters from the chip of a common facet', async () => {
+  const { server } = await renderDevicesTab();
+
+  await pressButton('Last seen');
+  await pressControl('radio', 'Not seen for 7 days');
+
+  expect(getLastQuery(server)).toMatchObject({ last_seen: 'over_7d' });
+});
+
+it('offers no OS threshold that no device is below', async () => {
+  await renderDevicesTab();
+  await pressButton('Filters');
+
+  await pressButton('OS older than');
+
+  const labels = screen
+    .getAllByText(/^Older than/)
+    .map(text => text.props.children);
+  expect(labels).toEqual(['Older than Android 13', 'Older than iPadOS 18.2']);
+});
+
+it("does not show the previous filter's rows while the list loads", async () => {
+  const { server } = await renderDevicesTab();
+  server.holdResponses('GET /devices');
+
+  await pressButton('Pending: 9');
+
+  expect(screen.queryByText('Bay 2')).toBeNull();
 });
 
 it('sorts by last seen', async () => {
@@ -115,7 +159,8 @@ describe('the filter sheet', () => {
     ['button', 'Clear all'],
   ])('clears a choice through the %s "%s"', async (role, label) => {
     const { server } = await renderDevicesTab();
-    await chooseFilter('Filters', 'Pending');
+    await pressButton('Filters');
+    await pressControl('radio', 'Pending');
 
     await pressControl(role, label);
 
@@ -133,7 +178,8 @@ describe('a pushed list', () => {
 
   it('keeps the filter that it was opened with when the others are cleared', async () => {
     const { server } = await openModelList();
-    await chooseFilter('Filters', 'Pending');
+    await pressButton('Filters');
+    await pressControl('radio', 'Pending');
 
     await pressButton('Clear all');
 
@@ -143,7 +189,9 @@ describe('a pushed list', () => {
   it('does not offer the facet that its title names', async () => {
     await openModelList();
 
-    expect(screen.getByRole('heading', { name: 'ET40' })).toBeOnTheScreen();
+    await pressButton('Filters');
+
+    expect(screen.getByRole('button', { name: 'Policy' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Model' })).toBeNull();
   });
 });

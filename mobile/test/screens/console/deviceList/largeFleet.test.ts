@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { FLEET_INTERVAL_MS } from '../../../../src/queries/useLiveInterval';
 import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildDeviceDetail,
@@ -8,7 +7,7 @@ import {
   buildPage,
 } from '../../../support/consoleBuilders';
 import { PHONE_WINDOW, pressButton } from '../../../support/interactions';
-import { renderDevicesTab } from './renderDevicesTab';
+import { advanceLiveInterval, renderDevicesTab } from './renderDevicesTab';
 
 jest.useFakeTimers();
 
@@ -116,7 +115,7 @@ it('polls three loaded pages once in three intervals', async () => {
   const { server } = await renderPages(3);
 
   for (let intervalCount = 0; intervalCount < 3; intervalCount += 1) {
-    await actAndFlush(() => jest.advanceTimersByTime(FLEET_INTERVAL_MS));
+    await advanceLiveInterval();
   }
 
   expect(server.getRequests('GET /devices')).toHaveLength(3);

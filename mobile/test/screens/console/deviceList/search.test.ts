@@ -1,12 +1,16 @@
 import { screen } from '@testing-library/react-native';
 import { actAndFlush } from '../../../support/actAndFlush';
-import { buildPage } from '../../../support/consoleBuilders';
+import {
+  buildDeviceListItem,
+  buildPage,
+} from '../../../support/consoleBuilders';
 import { fillField, pressButton } from '../../../support/interactions';
 import {
   chooseFilter,
   getLastQuery,
   renderDevicesTab,
   searchDevices,
+  setMatches,
 } from './renderDevicesTab';
 
 jest.useFakeTimers();
@@ -82,4 +86,37 @@ it('clears the search from the no-match state', async () => {
   await pressButton('Show all');
 
   expect(screen.getByRole('searchbox')).toHaveDisplayValue('');
+});
+
+describe('a term that matches retired devices', () => {
+  const retiredDevice = buildDeviceListItem({
+    name: 'Van 13',
+    status: 'retired',
+  });
+
+  it('opens the only one', async () => {
+    const { server } = await renderDevicesTab();
+    setMatches(server, [], [retiredDevice]);
+    await searchDevices('AS-1013');
+
+    await pressButton('1 retired device matches');
+
+    expect(server.getRequests(`GET /devices/${retiredDevice.id}`)).toHaveLength(
+      1,
+    );
+  });
+
+  it('lists several', async () => {
+    const { server } = await renderDevicesTab();
+    setMatches(
+      server,
+      [],
+      [retiredDevice, buildDeviceListItem({ status: 'retired' })],
+    );
+    await searchDevices('AS-101');
+
+    await pressButton('2 retired devices match');
+
+    expect(screen.getByText('Van 13')).toBeOnTheScreen();
+  });
 });

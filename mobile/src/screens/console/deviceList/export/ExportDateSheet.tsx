@@ -1,23 +1,17 @@
 import { dateSchema } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { useMaskedInputProps } from 'react-native-mask-input';
 import * as z from 'zod';
 import { Sheet } from '../../../../components/overlays/Sheet';
 import { ScrollContent } from '../../../../components/screen/ScrollContent';
+import { DateField } from '../../../../forms/DateField';
 import { SubmitButton } from '../../../../forms/SubmitButton';
-import { TextField } from '../../../../forms/TextField';
 import { useFormSubmit } from '../../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../../forms/useSchemaForm';
-import type { ExportDevices } from './useDeviceExport';
-
-// The mask supplies the hyphens, which the numeric keypad lacks.
-const DATE_MASK = [/\d/, /\d/, /\d/, /\d/, '-', /\d/, /\d/, '-', /\d/, /\d/];
 
 interface ExportDateSheetProps {
   /** YYYY-MM-DD, in the organisation's time zone. */
   today: string;
-  onExport: ExportDevices;
+  onExport: (asOfDate: string) => Promise<void>;
   onClose: () => void;
 }
 
@@ -36,12 +30,6 @@ export function ExportDateSheet({
     { as_of: '' },
   );
   const submitForm = useFormSubmit(form, ({ as_of }) => onExport(as_of));
-  const { field } = useController({ control: form.control, name: 'as_of' });
-  const { value, onChangeText } = useMaskedInputProps({
-    mask: DATE_MASK,
-    value: field.value,
-    onChangeText: maskedText => field.onChange(maskedText),
-  });
   return (
     <Sheet
       title="Export a past date"
@@ -55,16 +43,12 @@ export function ExportDateSheet({
       }
     >
       <ScrollContent>
-        <TextField
+        <DateField
           form={form}
           name="as_of"
           label="Date"
           hint={`Year, month, day. Today is ${today}.`}
-          placeholder="YYYY-MM-DD"
-          inputMode="numeric"
           autoFocus
-          value={value}
-          onChangeText={onChangeText}
           onSubmit={submitForm}
         />
       </ScrollContent>

@@ -8,19 +8,22 @@ import { RowGroup } from '../../../../components/rows/RowGroup';
 import { ScrollContent } from '../../../../components/screen/ScrollContent';
 import { Banner } from '../../../../components/status/Banner';
 import { useSignedInSession } from '../../../../context/SessionContext';
-import { useErrorToast } from '../../../../hooks/useErrorToast';
-import { useNow } from '../../../../hooks/useNow';
+import { useSubmission } from '../../../../hooks/useSubmission';
+import { useToday } from '../../../../hooks/useToday';
+import { useCsvExport } from '../../../../queries/useCsvExport';
 import { usePalette } from '../../../../theme';
 import { formatCount } from '../../../../utils/formatNumber';
 import { formatDate } from '../../../../utils/formatTime';
-import { getCalendarDate, listDatePresets } from './exportDates';
+import { listDatePresets } from './exportDates';
 import { ExportDateSheet } from './ExportDateSheet';
-import { useDeviceExport } from './useDeviceExport';
 
 const KEYS_WITHOUT_HISTORY = [
   'search',
   'policy_id',
+  'rollout_state',
   'warning_code',
+  'asset_state',
+  'is_retire_queued',
   'last_seen',
 ] as const;
 
@@ -38,21 +41,24 @@ export function ExportSheet({
 }: ExportSheetProps): ReactNode {
   const palette = usePalette();
   const timeZone = useSignedInSession().account.organisation.time_zone;
-  const today = getCalendarDate(useNow(), timeZone);
-  const exportDevices = useDeviceExport(query, today);
-  const showErrorToast = useErrorToast();
-  const [pendingLabel, setPendingLabel] = useState<string | null>(null);
+  const today = useToday();
+  const exportCsv = useCsvExport();
+  const { submitInput, isPending } = useSubmission(exportDevices);
+  const [pressedLabel, setPressedLabel] = useState<string>();
   const [isTypingDate, setIsTypingDate] = useState(false);
 
-  async function runExport(label: string, asOfDate?: string): Promise<void> {
-    setPendingLabel(label);
-    try {
-      await exportDevices(asOfDate);
-    } catch (error) {
-      showErrorToast(error, () => runExport(label, asOfDate));
-    } finally {
-      setPendingLabel(null);
-    }
+  /** Without `asOfDate` it exports current values. */
+  function exportDevices(asOfDate: string | undefined): Promise<void> {
+    return exportCsv({
+      url: '/devices/export',
+      params: { ...query, as_of: asOfDate },
+      fileName: `devices-${asOfDate ?? today}.csv`,
+    });
+  }
+
+  function runExport(label: string, asOfDate?: string): Promise<void> {
+    setPressedLabel(label);
+    return submitInput(asOfDate);
   }
 
   function renderExportRow(
@@ -66,7 +72,7 @@ export function ExportSheet({
         title={label}
         subtitle={subtitle}
         trailing={
-          label === pendingLabel ? (
+          isPending && label === pressedLabel ? (
             <ActivityIndicator
               aria-label="Exporting"
               color={palette.text.default}
@@ -76,26 +82,14 @@ export function ExportSheet({
           )
         }
         hasChevron={false}
-        isDisabled={pendingLabel !== null}
+        isDisabled={isPending}
         onPress={() => runExport(label, asOfDate)}
       />
     );
   }
 
   return (
-    <Sheet
-      title="Export as CSV"
-      onClose={onClose}
-      upperLayer={
-        isTypingDate && (
-          <ExportDateSheet
-            today={today}
-            onExport={exportDevices}
-            onClose={() => setIsTypingDate(false)}
-          />
-        )
-      }
-    >
+    <Sheet title="Export as CSV" onClose={onClose}>
       <ScrollContent>
         <RowGroup>
           {renderExportRow(
@@ -105,24 +99,31 @@ export function ExportSheet({
         </RowGroup>
         <RowGroup
           title="As this list was on a past date"
-          footnote={`Assigned user, status, OS version, compliance and reasons at the end of that day (${timeZone.replaceAll('_', ' ')} time).`}
+          footnote={`Assigned user, group, status, OS version, compliance and reasons at the end of that day (${timeZone.replaceAll('_', ' ')} time).`}
         >
           {listDatePresets(today).map(({ label, date }) =>
             renderExportRow(label, formatDate(date), date),
           )}
           <ListRow
             title="Another date"
-            isDisabled={pendingLabel !== null}
+            isDisabled={isPending}
             onPress={() => setIsTypingDate(true)}
           />
         </RowGroup>
         {KEYS_WITHOUT_HISTORY.some(key => query[key] !== undefined) && (
           <Banner
             tone="info"
-            message="Search, policy, warning and last seen filters use today's values, also for a past date."
+            message="Search, policy, warning, asset state and last seen filters use today's values, also for a past date."
           />
         )}
       </ScrollContent>
+      {isTypingDate && (
+        <ExportDateSheet
+          today={today}
+          onExport={exportDevices}
+          onClose={() => setIsTypingDate(false)}
+        />
+      )}
     </Sheet>
   );
 }

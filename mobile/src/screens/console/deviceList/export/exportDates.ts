@@ -8,19 +8,6 @@ interface DatePreset {
   date: string;
 }
 
-/** The date in `timeZone`, as YYYY-MM-DD. */
-export function getCalendarDate(timeMs: number, timeZone: string): string {
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: '2-digit',
-    day: '2-digit',
-  })
-    .format(timeMs)
-    .split('/');
-  return `${year}-${month}-${day}`;
-}
-
 /** The last day of each period that ended before `today`. */
 export function listDatePresets(today: string): DatePreset[] {
   const day = dayjs(today);

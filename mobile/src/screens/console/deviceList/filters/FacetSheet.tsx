@@ -4,7 +4,7 @@ import { Sheet } from '../../../../components/overlays/Sheet';
 import type { Facet } from './facets';
 import { MemberOptions } from './MemberOptions';
 import type { OptionChoice } from './OptionRow';
-import { PolicyOptions } from './PolicyOptions';
+import { GroupOptions, PolicyOptions } from './RecordOptions';
 import { SummaryOptions } from './SummaryOptions';
 import type { DeviceFilters } from './useDeviceFilters';
 
@@ -43,6 +43,7 @@ export function FacetSheet({
       }
     >
       {listOptions && <SummaryOptions listOptions={listOptions} {...choice} />}
+      {key === 'group_id' && <GroupOptions {...choice} />}
       {key === 'policy_id' && <PolicyOptions {...choice} />}
       {key === 'user_id' && <MemberOptions {...choice} />}
     </Sheet>

@@ -7,11 +7,14 @@ import type { DeviceFilters } from './useDeviceFilters';
 interface FilterChipsProps {
   filters: DeviceFilters;
   onOpenSheet: (content: 'filters' | Facet) => void;
+  /** After the Filters chip. */
+  children: ReactNode;
 }
 
 export function FilterChips({
   filters: { facets, selectedOptions, setOption },
   onOpenSheet,
+  children,
 }: FilterChipsProps): ReactNode {
   const unsetFacets = facets.filter(({ key }) => !selectedOptions[key]);
   return (
@@ -22,6 +25,7 @@ export function FilterChips({
         label="Filters"
         onPress={() => onOpenSheet('filters')}
       />
+      {children}
       {facets.map(({ key }) => {
         const option = selectedOptions[key];
         return (
@@ -37,14 +41,16 @@ export function FilterChips({
           )
         );
       })}
-      {unsetFacets.map(facet => (
-        <Chip
-          key={facet.key}
-          label={facet.label}
-          trailingIcon="chevron-down"
-          onPress={() => onOpenSheet(facet)}
-        />
-      ))}
+      {unsetFacets
+        .filter(facet => facet.hasChip)
+        .map(facet => (
+          <Chip
+            key={facet.key}
+            label={facet.label}
+            trailingIcon="chevron-down"
+            onPress={() => onOpenSheet(facet)}
+          />
+        ))}
     </ChipRow>
   );
 }

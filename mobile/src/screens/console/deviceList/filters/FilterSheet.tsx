@@ -6,7 +6,7 @@ import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { ScrollContent } from '../../../../components/screen/ScrollContent';
 import { QueryContent } from '../../../../components/states/QueryContent';
-import { useFleetSummary } from '../../../../queries/useFleetSummary';
+import { useFleetSummary } from '../../../../queries/devices';
 import { formatCount } from '../../../../utils/formatNumber';
 import type { Facet } from './facets';
 import { FacetSheet } from './FacetSheet';
@@ -34,15 +34,6 @@ export function FilterSheet({
     <Sheet
       title="Filters"
       onClose={onClose}
-      upperLayer={
-        openFacet && (
-          <FacetSheet
-            facet={openFacet}
-            filters={filters}
-            onClose={() => setOpenFacet(null)}
-          />
-        )
-      }
       footer={
         <ButtonRow>
           <Button
@@ -88,6 +79,13 @@ export function FilterSheet({
           ))}
         </RowGroup>
       </ScrollContent>
+      {openFacet && (
+        <FacetSheet
+          facet={openFacet}
+          filters={filters}
+          onClose={() => setOpenFacet(null)}
+        />
+      )}
     </Sheet>
   );
 }

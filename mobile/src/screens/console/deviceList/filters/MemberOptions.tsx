@@ -4,12 +4,12 @@ import { SearchPill } from '../../../../components/inputs/SearchPill';
 import { PagedItemList } from '../../../../components/screen/PagedItemList';
 import { NoMatchState } from '../../../../components/states/NoMatchState';
 import { useSearch } from '../../../../hooks/useSearch';
-import { useMemberList } from '../../../../queries/useMemberList';
+import { useMemberList } from '../../../../queries/members';
 import { OptionRow, type OptionChoice } from './OptionRow';
 
 export function MemberOptions(choice: OptionChoice): ReactNode {
   const search = useSearch();
-  const list = useMemberList(search.term);
+  const list = useMemberList({ search: search.term });
   return (
     <PagedItemList
       list={list}

@@ -4,7 +4,7 @@ import { Section } from '../../../../components/cards/Section';
 import { ItemList } from '../../../../components/screen/ItemList';
 import { EmptyState } from '../../../../components/states/EmptyState';
 import { QueryContent } from '../../../../components/states/QueryContent';
-import { useFleetSummary } from '../../../../queries/useFleetSummary';
+import { useFleetSummary } from '../../../../queries/devices';
 import { getOptionKey, type FilterOption } from './filterOptions';
 import { OptionRow, type OptionChoice } from './OptionRow';
 
@@ -33,8 +33,8 @@ export function SummaryOptions({
           {() => (
             <EmptyState
               icon="tablet-portrait-outline"
-              title="Nothing reported yet"
-              description="Tablets report this when they check in."
+              title="Nothing to choose from"
+              description="The choices come from what tablets report when they check in."
             />
           )}
         </QueryContent>

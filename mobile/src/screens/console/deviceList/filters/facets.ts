@@ -1,8 +1,10 @@
 import type { DeviceFilter, FleetSummary } from '@tabard/contract';
 import {
+  listAssetStateOptions,
   listComplianceOptions,
   listLastSeenOptions,
   listModelOptions,
+  listOsThresholdOptions,
   listOsVersionOptions,
   listPlatformOptions,
   listReasonOptions,
@@ -21,6 +23,8 @@ export interface Facet {
   listOptions?: (summary: FleetSummary) => FilterOption[];
   /** The options are few enough for the filter sheet to show them all. */
   isInline?: boolean;
+  /** It is used often enough to have a chip above the list. */
+  hasChip?: boolean;
 }
 
 export const FACETS: Facet[] = [
@@ -29,12 +33,15 @@ export const FACETS: Facet[] = [
     label: 'Compliance',
     listOptions: listComplianceOptions,
     isInline: true,
+    hasChip: true,
   },
+  { key: 'group_id', label: 'Group', hasChip: true },
   {
     key: 'last_seen',
     label: 'Last seen',
     listOptions: listLastSeenOptions,
     isInline: true,
+    hasChip: true,
   },
   {
     key: 'reason_code',
@@ -49,9 +56,19 @@ export const FACETS: Facet[] = [
     isInline: true,
   },
   { key: 'os_version', label: 'OS version', listOptions: listOsVersionOptions },
+  {
+    key: 'os_version_below',
+    label: 'OS older than',
+    listOptions: listOsThresholdOptions,
+  },
   { key: 'model', label: 'Model', listOptions: listModelOptions },
   { key: 'policy_id', label: 'Policy' },
   { key: 'user_id', label: 'User' },
+  {
+    key: 'asset_state',
+    label: 'Asset state',
+    listOptions: listAssetStateOptions,
+  },
   { key: 'status', label: 'Status', listOptions: listStatusOptions },
   { key: 'platform', label: 'Platform', listOptions: listPlatformOptions },
 ];

@@ -1,19 +1,23 @@
 import {
+  ASSET_STATE_LABELS,
+  assetStateSchema,
   COMPLIANCE_LABELS,
   complianceSchema,
   DEVICE_STATUS_LABELS,
-  deviceStatusSchema,
+  deviceFilterSchema,
   lastSeenSchema,
   PLATFORM_LABELS,
   platformSchema,
   reasonCodeSchema,
   warningCodeSchema,
   type DeviceFilter,
+  type DeviceStatus,
   type FleetSummary,
   type LastSeen,
 } from '@tabard/contract';
-import { REASON_LABELS } from '../../../../components/compliance/reasonCodes';
-import { WARNING_LABELS } from '../../../../components/compliance/warningCodes';
+import { QUEUED_RETIREMENT_LABEL } from '../../../../components/compliance/DeviceBadge';
+import { describeReasonCode } from '../../../../components/compliance/reasonCodes';
+import { describeWarningCode } from '../../../../components/compliance/warningCodes';
 import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
 
 export interface FilterOption {
@@ -68,7 +72,7 @@ export function listReasonOptions(
   summary: FleetSummary,
 ): CountedOption<'reason_code'>[] {
   return reasonCodeSchema.options.map(code => ({
-    label: REASON_LABELS[code],
+    label: describeReasonCode(code).label,
     filter: { reason_code: code },
     count: summary.by_reason[code],
   }));
@@ -78,7 +82,7 @@ export function listWarningOptions(
   summary: FleetSummary,
 ): CountedOption<'warning_code'>[] {
   return warningCodeSchema.options.map(code => ({
-    label: WARNING_LABELS[code],
+    label: describeWarningCode(code).label,
     filter: { warning_code: code },
     count: summary.by_warning[code],
   }));
@@ -94,11 +98,41 @@ export function listLastSeenOptions(
   }));
 }
 
-export function listStatusOptions(summary: FleetSummary): CountedOption[] {
-  return deviceStatusSchema.options.map(status => ({
+export function buildStatusOption(
+  summary: FleetSummary,
+  status: DeviceStatus,
+): CountedOption {
+  return {
     label: DEVICE_STATUS_LABELS[status],
     filter: { status },
     count: summary.by_status[status],
+  };
+}
+
+export function buildQueuedRetirementOption(
+  summary: FleetSummary,
+): CountedOption {
+  return {
+    label: QUEUED_RETIREMENT_LABEL,
+    filter: { is_retire_queued: true },
+    count: summary.retire_queued_count,
+  };
+}
+
+export function listStatusOptions(summary: FleetSummary): CountedOption[] {
+  return [
+    buildStatusOption(summary, 'enrolled'),
+    buildStatusOption(summary, 'retire_requested'),
+    buildQueuedRetirementOption(summary),
+    buildStatusOption(summary, 'retired'),
+  ];
+}
+
+export function listAssetStateOptions(summary: FleetSummary): CountedOption[] {
+  return assetStateSchema.options.map(state => ({
+    label: ASSET_STATE_LABELS[state],
+    filter: { asset_state: state },
+    count: summary.by_asset_state[state],
   }));
 }
 
@@ -122,6 +156,26 @@ export function listOsVersionOptions(
     .sort((first, second) =>
       versionCollator.compare(first.label, second.label),
     );
+}
+
+/** One threshold for each version in the fleet that has an older one. */
+export function listOsThresholdOptions(summary: FleetSummary): FilterOption[] {
+  return (
+    listOsVersionOptions(summary)
+      .filter(
+        ({ filter }, index, options) =>
+          options[index - 1]?.filter.platform === filter.platform,
+      )
+      .map(({ label, filter }) => ({
+        label: `Older than ${label}`,
+        filter: {
+          platform: filter.platform,
+          os_version_below: filter.os_version,
+        },
+      }))
+      // A tablet can report a version that is not a number, such as a preview's code name.
+      .filter(({ filter }) => deviceFilterSchema.safeParse(filter).success)
+  );
 }
 
 export function listModelOptions(summary: FleetSummary): CountedOption[] {

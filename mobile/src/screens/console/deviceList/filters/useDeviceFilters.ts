@@ -6,6 +6,13 @@ import type { FilterOption } from './filterOptions';
 
 type SelectedOptions = Partial<Record<FacetKey, FilterOption>>;
 
+/** Each of these sets the filter's platform, so at most one of them applies. */
+const PLATFORM_FACET_KEYS: FacetKey[] = [
+  'platform',
+  'os_version',
+  'os_version_below',
+];
+
 export interface DeviceFilters {
   /** The scope, the selected options and the search term together. */
   filter: DeviceFilter;
@@ -38,13 +45,12 @@ export function useDeviceFilters(
   );
 
   function setOption(key: FacetKey, option: FilterOption | undefined): void {
-    // An OS version includes its platform, so each of the two replaces the other.
-    const replacedOptions: SelectedOptions = option?.filter.platform
-      ? { platform: undefined, os_version: undefined }
-      : {};
+    const replacedKeys = option?.filter.platform ? PLATFORM_FACET_KEYS : [];
     setSelectedOptions(options => ({
       ...options,
-      ...replacedOptions,
+      ...Object.fromEntries(
+        replacedKeys.map(replacedKey => [replacedKey, undefined]),
+      ),
       [key]: option,
     }));
   }
@@ -57,7 +63,11 @@ export function useDeviceFilters(
   return {
     filter,
     search,
-    facets: FACETS.filter(({ key }) => scope?.[key] === undefined),
+    facets: FACETS.filter(
+      ({ key }) =>
+        scope?.[PLATFORM_FACET_KEYS.includes(key) ? 'platform' : key] ===
+        undefined,
+    ),
     selectedOptions,
     isNarrowed:
       search.term !== undefined ||

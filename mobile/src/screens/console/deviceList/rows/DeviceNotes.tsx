@@ -1,14 +1,17 @@
-import {
-  DEVICE_STATUS_LABELS,
-  type DeviceFilter,
-  type DeviceListItem,
+import type {
+  DeviceFilter,
+  DeviceListItem,
+  WarningCode,
 } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { describeAssetState } from '../../../../components/compliance/assetStates';
+import { describeDeviceStatus } from '../../../../components/compliance/DeviceBadge';
 import {
-  REASON_ICONS,
-  REASON_TONES,
+  describeReasonCode,
+  type CodeDescription,
 } from '../../../../components/compliance/reasonCodes';
-import { WARNING_ICONS } from '../../../../components/compliance/warningCodes';
+import { describeWarningCode } from '../../../../components/compliance/warningCodes';
+import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
 import { AppText } from '../../../../components/text/AppText';
 import { formatCount, formatMegabytes } from '../../../../utils/formatNumber';
 import { formatDate } from '../../../../utils/formatTime';
@@ -21,25 +24,37 @@ export interface DeviceContentProps {
   filter: DeviceFilter;
 }
 
+interface DeviceNotesProps extends DeviceContentProps {
+  /** A reason takes one line, unless the list is filtered by a problem. */
+  isDense?: boolean;
+}
+
 /** What needs attention on a device, below its name. */
-export function DeviceNotes({ device, filter }: DeviceContentProps): ReactNode {
+export function DeviceNotes({
+  device,
+  filter,
+  isDense,
+}: DeviceNotesProps): ReactNode {
   const { visibleReasons, hiddenCount, isRemediationVisible } =
     summarizeReasons(device.compliance_details, filter);
+  const hasDetails = !isDense || isRemediationVisible;
   return (
     <>
-      {visibleReasons.map(reason => (
+      {visibleReasons.map((reason, index) => (
         <Note
-          key={reason.action_item_id ?? reason.code}
-          icon={REASON_ICONS[reason.code]}
-          tone={REASON_TONES[reason.code]}
-          text={reason.message}
+          key={index}
+          {...describeReasonCode(reason.code)}
+          label={reason.message}
+          numberOfLines={hasDetails ? undefined : 1}
         >
-          <AppText variant="caption" color="muted">
-            Since {formatDate(reason.started_at)}
-            {hiddenCount > 0 &&
-              reason === visibleReasons.at(-1) &&
-              ` · ${formatCount(hiddenCount, 'more reason')}`}
-          </AppText>
+          {hasDetails && (
+            <AppText variant="caption" color="muted">
+              Since {formatDate(reason.started_at)}
+              {hiddenCount > 0 &&
+                reason === visibleReasons.at(-1) &&
+                ` · ${formatCount(hiddenCount, 'more reason')}`}
+            </AppText>
+          )}
           {isRemediationVisible && (
             <AppText variant="caption" color="secondary">
               <AppText variant="label" color="secondary">
@@ -50,21 +65,54 @@ export function DeviceNotes({ device, filter }: DeviceContentProps): ReactNode {
           )}
         </Note>
       ))}
-      {filter.warning_code === 'storage_low' &&
-        device.storage_free_mb !== null && (
-          <Note
-            icon={WARNING_ICONS.storage_low}
-            tone="warning"
-            text={`Only ${formatMegabytes(device.storage_free_mb)} free`}
-          />
-        )}
-      {device.status === 'retire_requested' && (
-        <Note
-          icon="exit-outline"
-          tone="warning"
-          text={DEVICE_STATUS_LABELS.retire_requested}
-        />
-      )}
+      {listStatusNotes(device, filter).map(note => (
+        <Note key={note.label} {...note} />
+      ))}
     </>
   );
+}
+
+/** Null when the row has nothing to add to the warning's name. */
+function explainWarning(
+  device: DeviceListItem,
+  code: WarningCode,
+): string | null {
+  if (code === 'storage_low' && device.storage_free_mb !== null) {
+    return `Only ${formatMegabytes(device.storage_free_mb)} free`;
+  }
+  if (code === 'warranty_expiring' && device.warranty_end_date !== null) {
+    return `Warranty ends ${formatDate(device.warranty_end_date)}`;
+  }
+  if (code === 'user_deactivated') {
+    return `${device.assigned_user.display_name} is deactivated`;
+  }
+  return null;
+}
+
+function listStatusNotes(
+  device: DeviceListItem,
+  filter: DeviceFilter,
+): CodeDescription[] {
+  const notes: CodeDescription[] = [];
+  if (filter.warning_code) {
+    const warning = describeWarningCode(filter.warning_code);
+    const label = explainWarning(device, filter.warning_code) ?? warning.label;
+    notes.push({ ...warning, label });
+  }
+  if (filter.os_version_below) {
+    const label = `Runs ${formatOperatingSystem(device)}`;
+    notes.push({ icon: 'layers-outline', tone: 'warning', label });
+  }
+  if (device.is_retire_queued || device.status === 'retire_requested') {
+    const tone = device.is_retire_queued ? 'neutral' : 'warning';
+    notes.push({
+      icon: 'exit-outline',
+      tone,
+      label: describeDeviceStatus(device),
+    });
+  }
+  if (device.asset_state !== 'in_use') {
+    notes.push(describeAssetState(device.asset_state));
+  }
+  return notes;
 }

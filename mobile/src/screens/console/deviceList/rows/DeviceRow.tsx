@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { Icon } from '../../../../components/icons/Icon';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { spacing } from '../../../../theme';
 import { CompactContent } from './CompactContent';
 import type { DeviceContentProps } from './DeviceNotes';
@@ -52,7 +52,7 @@ export const DeviceRow = memo(function DeviceRowView({
         feedback="highlight"
         onPress={hasCheckbox ? toggleDevice : openDetail}
         onLongPress={isSelectable ? toggleDevice : undefined}
-        style={styles.row}
+        style={[styles.row, isWide && styles.tableRow]}
       >
         {hasCheckbox && (
           <Icon
@@ -74,4 +74,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  tableRow: { paddingVertical: spacing.sm },
 });

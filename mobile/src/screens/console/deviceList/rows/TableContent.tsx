@@ -1,7 +1,10 @@
+import type { WarningCode } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
+import { describeWarningCode } from '../../../../components/compliance/warningCodes';
 import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
+import { Icon } from '../../../../components/icons/Icon';
 import { Divider } from '../../../../components/rows/Divider';
 import { AppText } from '../../../../components/text/AppText';
 import { spacing } from '../../../../theme';
@@ -48,7 +51,7 @@ export function TableContent({
           {device.name}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {[device.assigned_user.display_name, device.asset_tag]
+          {[device.assigned_user.display_name, device.group?.name]
             .filter(Boolean)
             .join(' · ')}
         </AppText>
@@ -58,16 +61,31 @@ export function TableContent({
           {device.model ?? 'Not reported'}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={1}>
-          {formatOperatingSystem(device)}
+          {[formatOperatingSystem(device), device.asset_tag]
+            .filter(Boolean)
+            .join(' · ')}
         </AppText>
       </View>
       <View style={styles.complianceColumn}>
         <View style={styles.statusLine}>
           <DeviceBadge device={device} />
+          <WarningIcons codes={device.warning_codes} />
           <LastSeenText timestamp={device.last_checkin} />
         </View>
-        <DeviceNotes device={device} filter={filter} />
+        <DeviceNotes device={device} filter={filter} isDense />
       </View>
+    </View>
+  );
+}
+
+function WarningIcons({ codes }: { codes: WarningCode[] }): ReactNode {
+  return (
+    <View style={styles.warnings}>
+      {codes.map(describeWarningCode).map(({ label, icon, tone }) => (
+        <View key={label} role="img" aria-label={label}>
+          <Icon name={icon} size={16} color={tone} />
+        </View>
+      ))}
     </View>
   );
 }
@@ -77,16 +95,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
   },
   cells: { flex: 1, flexDirection: 'row', gap: spacing.md },
   nameColumn: { width: '28%' },
   modelColumn: { width: '24%' },
-  complianceColumn: { flex: 1, gap: spacing.xxs },
+  complianceColumn: { flex: 1 },
+  warnings: { flexGrow: 1, flexDirection: 'row', gap: spacing.xs },
   statusLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
 });

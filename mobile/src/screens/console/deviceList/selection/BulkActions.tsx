@@ -1,21 +1,30 @@
+import type { Group } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../../components/buttons/Button';
 import {
   MenuSheet,
   type MenuAction,
 } from '../../../../components/overlays/MenuSheet';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { getFloatingStyle, useStyles, type Palette } from '../../../../theme';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { formatCount } from '../../../../utils/formatNumber';
+import { BulkAssetStateSheet } from '../../deviceActions/AssetStateSheet';
 import { AssignPoliciesSheet } from '../../deviceActions/AssignPoliciesSheet';
 import type { DeviceActionProps } from '../../deviceActions/DeviceActionProps';
+import { MoveToGroupDialog } from '../../deviceActions/MoveToGroupDialog';
 import { RequestInventoryDialog } from '../../deviceActions/RequestInventoryDialog';
 import { RetireDialog } from '../../deviceActions/RetireDialog';
+import { GroupPickerSheet } from '../../groups/GroupPickerSheet';
+import { FloatingButton } from './FloatingButton';
 import type { DeviceSelection } from './useDeviceSelection';
 import { useHardwareBack } from './useHardwareBack';
 
-type OverlayName = 'menu' | 'inventory' | 'policies' | 'retire';
+type OverlayName =
+  | 'menu'
+  | 'inventory'
+  | 'policies'
+  | 'chooseGroup'
+  | 'moveToGroup'
+  | 'assetState'
+  | 'retire';
 
 /** The floating button of selection mode, with its menu and dialogs. */
 export function BulkActions({
@@ -23,14 +32,24 @@ export function BulkActions({
 }: {
   selection: DeviceSelection;
 }): ReactNode {
-  const styles = useStyles(createStyles);
   const navigation = useAppNavigation();
   const [overlayName, setOverlayName] = useState<OverlayName | null>(null);
-  useHardwareBack(endSelection);
-
-  const actionProps: DeviceActionProps = {
+  // Copied when the menu opens, so that a late "Select all" response cannot change what is confirmed.
+  const [subject, setSubject] = useState({
     target,
     deviceCount: selectedCount,
+  });
+  const [group, setGroup] = useState<Group | null>(null);
+  useHardwareBack(endSelection);
+
+  function openMenu(): void {
+    setSubject({ target, deviceCount: selectedCount });
+    setOverlayName('menu');
+  }
+
+  const devices = formatCount(subject.deviceCount, 'device');
+  const actionProps: DeviceActionProps = {
+    ...subject,
     onDone: endSelection,
     onClose: () => setOverlayName(null),
   };
@@ -38,7 +57,7 @@ export function BulkActions({
     {
       icon: 'mail-outline',
       label: 'Send message',
-      onPress: () => navigation.push('Compose', { target }),
+      onPress: () => navigation.push('Compose', { target: subject.target }),
     },
     {
       icon: 'hardware-chip-outline',
@@ -51,23 +70,32 @@ export function BulkActions({
       onPress: () => setOverlayName('policies'),
     },
     {
+      icon: 'business-outline',
+      label: 'Move to a group',
+      onPress: () => setOverlayName('chooseGroup'),
+    },
+    {
+      icon: 'cube-outline',
+      label: 'Change asset state',
+      onPress: () => setOverlayName('assetState'),
+    },
+    {
       icon: 'archive-outline',
-      label: `Retire ${formatCount(selectedCount, 'device')}`,
+      label: `Retire ${devices}`,
       isDestructive: true,
       onPress: () => setOverlayName('retire'),
     },
   ];
   return (
-    <View style={styles.pill}>
-      <Button
+    <>
+      <FloatingButton
         label="Manage"
-        isCompact
         isDisabled={selectedCount === 0}
-        onPress={() => setOverlayName('menu')}
+        onPress={openMenu}
       />
       {overlayName === 'menu' && (
         <MenuSheet
-          title={`Manage ${formatCount(selectedCount, 'device')}`}
+          title={`Manage ${devices}`}
           actions={menuActions}
           onClose={actionProps.onClose}
         />
@@ -76,14 +104,21 @@ export function BulkActions({
         <RequestInventoryDialog {...actionProps} />
       )}
       {overlayName === 'policies' && <AssignPoliciesSheet {...actionProps} />}
+      {overlayName === 'chooseGroup' && (
+        <GroupPickerSheet
+          title={`Move ${devices} to`}
+          onSelect={selectedGroup => {
+            setGroup(selectedGroup);
+            setOverlayName('moveToGroup');
+          }}
+          onClose={actionProps.onClose}
+        />
+      )}
+      {overlayName === 'moveToGroup' && (
+        <MoveToGroupDialog {...actionProps} group={group} />
+      )}
+      {overlayName === 'assetState' && <BulkAssetStateSheet {...actionProps} />}
       {overlayName === 'retire' && <RetireDialog {...actionProps} />}
-    </View>
+    </>
   );
-}
-
-function createStyles(palette: Palette) {
-  return StyleSheet.create({
-    // Opaque, so that rows do not show through the disabled button.
-    pill: { ...getFloatingStyle(palette), flexDirection: 'row' },
-  });
 }

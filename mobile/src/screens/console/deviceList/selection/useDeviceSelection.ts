@@ -1,88 +1,61 @@
-import type { DeviceFilter, DeviceTarget } from '@tabard/contract';
+import type { DeviceFilter, DeviceIds, DeviceTarget } from '@tabard/contract';
 import { useCallback, useState } from 'react';
 import { useServices } from '../../../../context/ServicesContext';
-import { toggleId } from '../../../../utils/toggleId';
-
-interface SelectionState {
-  /** The filter whose matches were all selected. */
-  selectedFilter?: DeviceFilter;
-  /** The unchecked devices if `selectedFilter` is set, otherwise the checked ones. */
-  toggledIds: string[];
-}
+import {
+  buildTarget,
+  countSelectedDevices,
+  EMPTY_SELECTION,
+  includesDevice,
+  isValidForFilter,
+  setDevicesSelected,
+  setMatchesSelected,
+  type SelectionState,
+} from './selectionState';
 
 export interface DeviceSelection {
-  /** False when the list is empty or shows retired devices, which no action applies to. */
-  isAvailable: boolean;
   isActive: boolean;
-  isAllSelected: boolean;
   selectedCount: number;
-  /** How many devices `selectAll` selects. */
-  selectableCount: number;
   target: DeviceTarget;
   isSelected(deviceId: string): boolean;
-  /** Also enters selection mode. Stable while the filter is, so that rows can be memoized. */
+  /** Also enters selection mode. Its identity is stable, so that rows can be memoized. */
   toggleDevice(deviceId: string): void;
-  selectAll(): void;
-  /** Also enters selection mode. */
-  selectNone(): void;
+  /** `matches` are those of the list's current filter. */
+  setAllSelected(matches: DeviceIds, isSelected: boolean): void;
+  startSelection(): void;
   endSelection(): void;
 }
 
-const EMPTY_STATE: SelectionState = { toggledIds: [] };
-
-/** "Select all" lapses when the list's filter changes, so that it never covers other devices. */
-function getStateForFilter(
-  state: SelectionState | null,
-  filter: DeviceFilter,
-): SelectionState {
-  const hasLapsed =
-    state?.selectedFilter !== undefined && state.selectedFilter !== filter;
-  return state === null || hasLapsed ? EMPTY_STATE : state;
-}
-
-/** Devices chosen one by one stay selected across searches and filters. */
-export function useDeviceSelection(
-  filter: DeviceFilter,
-  hasRows: boolean,
-  matchCount = 0,
-): DeviceSelection {
+/** Selected devices stay selected across searches and filters. `filter` is the list's current one. */
+export function useDeviceSelection(filter: DeviceFilter): DeviceSelection {
   const { haptics } = useServices();
+  // Null outside selection mode.
   const [state, setState] = useState<SelectionState | null>(null);
-  const { selectedFilter, toggledIds } = getStateForFilter(state, filter);
-  const isAvailable = hasRows && filter.status !== 'retired';
+  const selection = state ?? EMPTY_SELECTION;
+  if (!isValidForFilter(selection, filter)) {
+    setState(EMPTY_SELECTION);
+  }
 
   const toggleDevice = useCallback(
     (deviceId: string) => {
       haptics.triggerFeedback('selection');
       setState(previousState => {
-        const currentState = getStateForFilter(previousState, filter);
-        return {
-          ...currentState,
-          toggledIds: toggleId(currentState.toggledIds, deviceId),
-        };
+        const previousSelection = previousState ?? EMPTY_SELECTION;
+        const wasSelected = includesDevice(previousSelection, deviceId);
+        return setDevicesSelected(previousSelection, [deviceId], !wasSelected);
       });
     },
-    [filter, haptics],
+    [haptics],
   );
 
   return {
-    isAvailable,
     isActive: state !== null,
-    isAllSelected: selectedFilter !== undefined && toggledIds.length === 0,
-    selectedCount: selectedFilter
-      ? Math.max(matchCount - toggledIds.length, 0)
-      : toggledIds.length,
-    selectableCount: isAvailable ? matchCount : 0,
-    target: selectedFilter
-      ? { filter, excluded_device_ids: toggledIds }
-      : { device_ids: toggledIds },
-    isSelected: deviceId =>
-      selectedFilter
-        ? !toggledIds.includes(deviceId)
-        : toggledIds.includes(deviceId),
+    selectedCount: countSelectedDevices(selection),
+    target: buildTarget(selection),
+    isSelected: deviceId => includesDevice(selection, deviceId),
     toggleDevice,
-    selectAll: () => setState({ selectedFilter: filter, toggledIds: [] }),
-    selectNone: () => setState(EMPTY_STATE),
+    setAllSelected: (matches, isSelected) =>
+      setState(setMatchesSelected(selection, filter, matches, isSelected)),
+    startSelection: () => setState(EMPTY_SELECTION),
     endSelection: () => setState(null),
   };
 }
