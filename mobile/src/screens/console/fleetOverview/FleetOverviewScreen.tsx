@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { QueryContent } from '../../../components/states/QueryContent';
-import { useFleetSummary } from '../../../queries/useFleetSummary';
+import { useFleetSummary } from '../../../queries/devices';
 import { EmptyFleetState } from '../deviceList/EmptyFleetState';
+import { AttentionColumns } from './AttentionColumns';
 import { DistributionColumns } from './distributions/DistributionColumns';
 import { TrendCard } from './trend/TrendCard';
 
@@ -18,6 +19,7 @@ export function FleetOverviewScreen(): ReactNode {
               <EmptyFleetState />
             ) : (
               <>
+                <AttentionColumns summary={summary} />
                 <TrendCard summary={summary} />
                 <DistributionColumns summary={summary} />
               </>

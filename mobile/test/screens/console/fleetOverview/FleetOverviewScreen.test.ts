@@ -1,6 +1,7 @@
 import type { FleetSummary } from '@tabard/contract';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AXIS_WIDTH } from '../../../../src/screens/console/fleetOverview/trend/Plot';
+import { buildAssetSummary } from '../../../support/consoleBuilders';
 import { pressButton, pressControl } from '../../../support/interactions';
 import {
   getLastQuery,
@@ -21,6 +22,12 @@ async function openOverview(overrides: Partial<FleetSummary> = {}) {
     trend: TREND,
     ...overrides,
   });
+  tablet.server.setResponse(
+    'GET /assets/summary',
+    buildAssetSummary({
+      by_state: { in_use: 120, in_stock: 0, in_repair: 0, lost: 2 },
+    }),
+  );
   await pressButton('Overview');
   return tablet;
 }
@@ -37,6 +44,30 @@ function touchDay(dayIndex: number) {
     nativeEvent: { locationX: (dayIndex + 0.5) * DAY_WIDTH },
   });
 }
+
+it('puts what needs action above the trend', async () => {
+  await openOverview();
+
+  const titles = screen
+    .getAllByRole('heading')
+    .map(heading => heading.props.children);
+
+  expect(titles.slice(1, 6)).toEqual([
+    'Compliance reasons',
+    'Leaving the fleet',
+    'Warnings',
+    'Assets',
+    'Last 30 days',
+  ]);
+});
+
+it('opens the assets that are lost', async () => {
+  const { server } = await openOverview();
+
+  await pressButton('Lost: 2 assets');
+
+  expect(getLastQuery(server, 'GET /assets')).toEqual({ asset_state: 'lost' });
+});
 
 describe('the trend', () => {
   it('compares today with the first day that had devices', async () => {
@@ -91,6 +122,8 @@ describe('the bars', () => {
     [/^Non-compliant: 3/, { compliance: 'noncompliant' }],
     [/^Check-in overdue: 3 devices/, { reason_code: 'checkin_overdue' }],
     [/^Low storage: 4 devices/, { warning_code: 'storage_low' }],
+    [/^Unenroll requested: 2/, { status: 'retire_requested' }],
+    [/^Retirement queued: 1/, { is_retire_queued: 'true' }],
     [/^Not seen for 30 days: 1 device/, { last_seen: 'over_30d' }],
     [/^Android 9: 6 devices/, { platform: 'android', os_version: '9' }],
     [/^ET40: 120 devices/, { model: 'ET40' }],
@@ -110,11 +143,21 @@ describe('the bars', () => {
     ).toHaveTextContent(/Get the tablet online/);
   });
 
-  it('open nothing for a count of zero', async () => {
+  it('leave out a reason that no device has', async () => {
     await openOverview();
 
-    expect(screen.getByText('Install failed')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /Install failed/ })).toBeNull();
+    expect(screen.queryByText('Install failed')).toBeNull();
+  });
+
+  it('open nothing for a count of zero', async () => {
+    await openOverview({
+      by_last_seen: { ...SUMMARY.by_last_seen, over_30d: 0 },
+    });
+
+    expect(screen.getByText('Not seen for 30 days')).toBeOnTheScreen();
+    expect(
+      screen.queryByRole('button', { name: /Not seen for 30 days/ }),
+    ).toBeNull();
   });
 
   it('order OS versions by number, oldest first', async () => {

@@ -7,7 +7,7 @@ import { IconTile } from '../../../../components/icons/IconTile';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { sizes, spacing, usePalette, type Tone } from '../../../../theme';
 import { formatCount, formatNumber } from '../../../../utils/formatNumber';
 import { formatShare } from '../../../../utils/formatShare';

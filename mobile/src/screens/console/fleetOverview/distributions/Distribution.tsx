@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
+import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
 import { formatNumber } from '../../../../utils/formatNumber';
 import { getOptionKey } from '../../deviceList/filters/filterOptions';
@@ -10,7 +11,8 @@ const COLLAPSED_BAR_COUNT = 8;
 
 interface DistributionProps {
   title: string;
-  footnote?: string;
+  /** Without it, a distribution that has no bars renders nothing. */
+  emptyTitle?: string;
   bars: Bar[];
   fleetSize: number;
 }
@@ -18,19 +20,25 @@ interface DistributionProps {
 /** Bars are scaled to the largest of them, so that small counts in a large fleet stay comparable. */
 export function Distribution({
   title,
-  footnote,
+  emptyTitle,
   bars,
   fleetSize,
 }: DistributionProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   if (bars.length === 0) {
-    return null;
+    return (
+      emptyTitle !== undefined && (
+        <RowGroup title={title}>
+          <ListRow icon="checkmark" iconTone="success" title={emptyTitle} />
+        </RowGroup>
+      )
+    );
   }
   const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
   const hiddenCount = bars.length - visibleBars.length;
   const maxCount = Math.max(...bars.map(bar => bar.count));
   return (
-    <RowGroup title={title} footnote={footnote}>
+    <RowGroup title={title}>
       {visibleBars.map(bar => (
         <BarRow
           key={getOptionKey(bar)}

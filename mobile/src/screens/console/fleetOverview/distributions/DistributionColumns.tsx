@@ -7,12 +7,7 @@ import type { ReactNode } from 'react';
 import { CardColumns } from '../../../../components/cards/CardColumns';
 import { listModelOptions } from '../../deviceList/filters/filterOptions';
 import { Distribution } from './Distribution';
-import {
-  listLastSeenBars,
-  listOsVersionBars,
-  listReasonBars,
-  listWarningBars,
-} from './listBars';
+import { listLastSeenBars, listOsVersionBars } from './listBars';
 
 export function DistributionColumns({
   summary,
@@ -24,20 +19,13 @@ export function DistributionColumns({
       left={
         <>
           <Distribution
-            title="Reasons"
-            footnote="A device can have several reasons."
-            bars={listReasonBars(summary)}
-            fleetSize={summary.total}
-          />
-          <Distribution
-            title="Warnings"
-            footnote="Warnings do not affect compliance."
-            bars={listWarningBars(summary)}
-            fleetSize={summary.total}
-          />
-          <Distribution
             title="Last seen"
             bars={listLastSeenBars(summary)}
+            fleetSize={summary.total}
+          />
+          <Distribution
+            title="Models"
+            bars={listModelOptions(summary)}
             fleetSize={summary.total}
           />
         </>
@@ -52,11 +40,6 @@ export function DistributionColumns({
               fleetSize={summary.total}
             />
           ))}
-          <Distribution
-            title="Models"
-            bars={listModelOptions(summary)}
-            fleetSize={summary.total}
-          />
         </>
       }
     />

@@ -4,14 +4,13 @@ import type {
   LastSeen,
   ReasonCode,
 } from '@tabard/contract';
-import {
-  REASON_ICONS,
-  REASON_TONES,
-} from '../../../../components/compliance/reasonCodes';
-import { WARNING_ICONS } from '../../../../components/compliance/warningCodes';
+import { describeReasonCode } from '../../../../components/compliance/reasonCodes';
+import { describeWarningCode } from '../../../../components/compliance/warningCodes';
 import type { IconName } from '../../../../components/icons/Icon';
 import type { Tone } from '../../../../theme';
 import {
+  buildQueuedRetirementOption,
+  buildStatusOption,
   listLastSeenOptions,
   listOsVersionOptions,
   listReasonOptions,
@@ -29,11 +28,12 @@ export interface Bar extends CountedOption {
 
 const REASON_REMEDIATIONS: Record<ReasonCode, string> = {
   payload_failed: 'Ask the user to install it again from Actions.',
+  os_outdated: "Ask the user to update in the tablet's settings.",
   checkin_overdue:
     'Get the tablet online and open Tabard, or retire it if it is lost.',
   location_permission_denied:
     "Ask the user to allow location in the tablet's settings.",
-  action_pending: 'Remind the user to install it from Actions.',
+  action_pending: 'Remind the user to finish the setup.',
 };
 
 const LAST_SEEN_TONES: Partial<Record<LastSeen, Tone>> = {
@@ -41,21 +41,43 @@ const LAST_SEEN_TONES: Partial<Record<LastSeen, Tone>> = {
   over_30d: 'danger',
 };
 
+function hasDevices(bar: Bar): boolean {
+  return bar.count > 0;
+}
+
 export function listReasonBars(summary: FleetSummary): Bar[] {
-  return listReasonOptions(summary).map(option => ({
-    ...option,
-    icon: REASON_ICONS[option.filter.reason_code],
-    tone: REASON_TONES[option.filter.reason_code],
-    remediation: REASON_REMEDIATIONS[option.filter.reason_code],
-  }));
+  return listReasonOptions(summary)
+    .filter(hasDevices)
+    .map(option => ({
+      ...option,
+      ...describeReasonCode(option.filter.reason_code),
+      remediation: REASON_REMEDIATIONS[option.filter.reason_code],
+    }));
 }
 
 export function listWarningBars(summary: FleetSummary): Bar[] {
-  return listWarningOptions(summary).map(option => ({
-    ...option,
-    icon: WARNING_ICONS[option.filter.warning_code],
-    tone: 'warning',
-  }));
+  return listWarningOptions(summary)
+    .filter(hasDevices)
+    .map(option => ({
+      ...option,
+      ...describeWarningCode(option.filter.warning_code),
+    }));
+}
+
+export function listRetirementBars(summary: FleetSummary): Bar[] {
+  const bars: Bar[] = [
+    {
+      ...buildStatusOption(summary, 'retire_requested'),
+      icon: 'exit-outline',
+      tone: 'warning',
+    },
+    {
+      ...buildQueuedRetirementOption(summary),
+      icon: 'archive-outline',
+      tone: 'neutral',
+    },
+  ];
+  return bars.filter(hasDevices);
 }
 
 export function listLastSeenBars(summary: FleetSummary): Bar[] {

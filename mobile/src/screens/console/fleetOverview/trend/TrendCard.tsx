@@ -7,7 +7,7 @@ import { Chip } from '../../../../components/inputs/Chip';
 import { COMPLIANCE_TONES } from '../../../../components/status/ComplianceBadge';
 import { SegmentedBar } from '../../../../components/status/SegmentedBar';
 import { AppText } from '../../../../components/text/AppText';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { spacing } from '../../../../theme';
 import { listComplianceOptions } from '../../deviceList/filters/filterOptions';
 import { formatShare } from '../../../../utils/formatShare';
