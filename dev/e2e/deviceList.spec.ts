@@ -45,37 +45,43 @@ test('Which tablets are non-compliant, why, since when, and what fixes each?', a
   ]);
 });
 
-test('Which still run an old OS version, are short of storage, or have not checked in for a month?', async ({
-  page,
-  tablet,
-  organisation,
-  server,
-}) => {
-  server.setClockOffset(-31 * DAY_MS);
-  await organisation.createEnrolledDevice({
-    inventory: { name: 'Tablet overdue' },
-  });
-  server.setClockOffset(0);
-  await organisation.createEnrolledDevice({
-    inventory: { name: 'Tablet outdated', os_version: '15.8' },
-  });
-  await organisation.createEnrolledDevice({
-    inventory: { name: 'Tablet full', storage_free_mb: 900 },
-  });
-  await signInAsAdmin(tablet, organisation.admin);
+for (const { question, inventory, offlineDayCount, barName, expectedRow } of [
+  {
+    question: 'Which tablets still run an old OS version?',
+    inventory: { os_version: '15.8' },
+    barName: /Older/,
+    expectedRow: /Tablet affected/,
+  },
+  {
+    question: 'Which tablets are short of storage?',
+    inventory: { storage_free_mb: 900 },
+    barName: /^Low storage: 1 device/,
+    expectedRow: /Tablet affected.*Only 900 MB free/,
+  },
+  {
+    question: 'Which tablets have not checked in for a month?',
+    offlineDayCount: 31,
+    barName: /^Not seen for 30 days: 1 device/,
+    expectedRow: /Tablet affected.*31 days ago/,
+  },
+]) {
+  test(question, async ({ page, tablet, organisation, server }) => {
+    server.setClockOffset(-(offlineDayCount ?? 0) * DAY_MS);
+    await organisation.createEnrolledDevice({
+      inventory: { name: 'Tablet affected', ...inventory },
+    });
+    server.setClockOffset(0);
+    await organisation.createEnrolledDevice({
+      inventory: { name: 'Tablet other' },
+    });
+    await signInAsAdmin(tablet, organisation.admin);
 
-  await page.getByRole('button', { name: 'Overview' }).click();
-
-  for (const [barName, expectedRow] of [
-    [/Older/, /Tablet outdated/],
-    [/^Low storage: 1 device/, /Tablet full.*Only 900 MB free/],
-    [/^Not seen for 30 days: 1 device/, /Tablet overdue.*31 days ago/],
-  ] as const) {
+    await page.getByRole('button', { name: 'Overview' }).click();
     await page.getByRole('button', { name: barName }).click();
+
     await expect(getDeviceRows(page)).toHaveText([expectedRow]);
-    await page.getByRole('button', { name: 'Back' }).click();
-  }
-});
+  });
+}
 
 test('What did the fleet look like on the last day of last quarter?', async ({
   page,
@@ -150,4 +156,85 @@ test('requesting inventory from all that match reaches no other device', async (
     [{ type: 'inventory' }],
     [],
   ]);
+});
+
+test('a tablet that starts to match while the retire dialog is open stays enrolled', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  for (const name of ['Tablet Köln 1', 'Tablet Köln 2']) {
+    await organisation.createEnrolledDevice({ inventory: { name } });
+  }
+  await signInAsAdmin(tablet, organisation.admin);
+  await page.getByRole('button', { name: 'Select devices' }).click();
+  await page.getByRole('checkbox', { name: 'Select all 2' }).click();
+  await page.getByRole('button', { name: 'Manage' }).click();
+  await page.getByRole('button', { name: 'Retire 2 devices' }).click();
+  await page.getByText('Tablet Köln 1, Tablet Köln 2').waitFor();
+
+  await organisation.createEnrolledDevice({
+    inventory: { name: 'Tablet Köln 3' },
+  });
+  await page.getByRole('switch', { name: 'Lost or stolen' }).click();
+  await page.getByRole('button', { name: 'Retire now' }).click();
+
+  await expect(page.getByText('2 devices retired')).toBeVisible();
+  expect(await adminClient.get('/devices')).toMatchObject({
+    items: [{ name: 'Tablet Köln 3' }],
+  });
+});
+
+test("searching a retired tablet's tag leads to it", async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  const { id } = await organisation.createEnrolledDevice({
+    inventory: { name: 'Tablet retired' },
+  });
+  await adminClient.patch(`/devices/${id}`, { asset_tag: 'AS-1013' });
+  await adminClient.post('/commands', {
+    type: 'retire',
+    force: true,
+    device_ids: [id],
+  });
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await page.getByRole('searchbox').fill('AS-1013');
+  await page.getByRole('button', { name: '1 retired device matches' }).click();
+
+  await expect(
+    page.getByRole('heading', { name: 'Tablet retired' }),
+  ).toBeVisible();
+});
+
+test('a landscape tablet shows eight rows above the search field', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  const member = await organisation.createMember();
+  const policy = await organisation.createPolicy();
+  for (let index = 1; index <= 8; index += 1) {
+    await organisation.createEnrolledDevice({
+      member,
+      inventory: { name: `Tablet ${index}` },
+      policyIds: [policy.id],
+    });
+  }
+  await page.setViewportSize({ width: 1180, height: 820 });
+
+  await signInAsAdmin(tablet, organisation.admin);
+
+  await page.getByRole('button', { name: 'Pending: 8' }).waitFor();
+  const rowBottom = await getDeviceRows(page)
+    .nth(7)
+    .evaluate(row => row.getBoundingClientRect().bottom);
+  const searchTop = await page
+    .getByRole('searchbox')
+    .evaluate(input => input.getBoundingClientRect().top);
+  expect(rowBottom).toBeLessThan(searchTop);
 });
