@@ -1,3 +1,4 @@
+import type { Group, SentMessage } from '@tabard/contract';
 import { expect, test } from './support/fixtures';
 import { enrollTablet, openTab, signInAsAdmin } from './support/flows';
 
@@ -35,4 +36,60 @@ test('Send an urgent message', async ({
   await expect
     .poll(() => adminClient.get('/messages'))
     .toMatchObject({ items: [{ read_count: 1 }] });
+});
+
+test('sends a reminder to those who have not read a message', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  const reader = await organisation.createEnrolledDevice();
+  const recipient = await organisation.createEnrolledDevice();
+  const { id } = await adminClient.post<SentMessage>('/messages', {
+    filter: {},
+    title: 'Stock count',
+    body: 'Friday at noon.',
+  });
+  await reader.checkIn();
+  await reader.client.post(`/messages/${id}/read`);
+  await signInAsAdmin(tablet, organisation.admin);
+  await openTab(tablet, 'Compose');
+  // A tablet lists sent messages beside the form.
+  if (test.info().project.name === 'phone') {
+    await page.getByRole('tab', { name: 'Sent' }).click();
+  }
+  await page.getByRole('button', { name: /^Stock count/ }).click();
+
+  await page.getByRole('button', { name: /^Message those/ }).click();
+  await page.getByRole('button', { name: 'Send message' }).click();
+  await page.getByText('Sent to 1 device').waitFor();
+
+  expect((await recipient.checkIn()).messages).toHaveLength(2);
+});
+
+test('sends a message to one group', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  await organisation.createEnrolledDevice();
+  const device = await organisation.createEnrolledDevice();
+  const group = await adminClient.post<Group>('/groups', { name: 'Leeds' });
+  await adminClient.post('/group-assignments', {
+    device_ids: [device.id],
+    group_id: group.id,
+  });
+  await signInAsAdmin(tablet, organisation.admin);
+  await openTab(tablet, 'Compose');
+
+  await page.getByRole('radio', { name: 'Group' }).click();
+  await page.getByRole('button', { name: 'Choose group' }).click();
+  await page.getByRole('radio', { name: /^Leeds/ }).click();
+  await page.getByLabel('Title').fill('Gate 4 is closed');
+  await page.getByLabel('Message', { exact: true }).fill('Use gate 2.');
+  await page.getByRole('button', { name: 'Send message' }).click();
+
+  await expect(page.getByText('Sent to 1 device')).toBeVisible();
 });

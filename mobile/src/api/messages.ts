@@ -1,9 +1,12 @@
 import {
   buildPageSchema,
+  messageRecipientSchema,
   sentMessageSchema,
+  type MessageRecipient,
   type NewMessage,
   type Page,
   type PageQuery,
+  type RecipientListQuery,
   type SentMessage,
 } from '@tabard/contract';
 import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
@@ -15,6 +18,17 @@ export async function listSentMessages(
 ): Promise<Page<SentMessage>> {
   const response = await api.get('/messages', { params });
   return parseBody(buildPageSchema(sentMessageSchema), response);
+}
+
+export async function listMessageRecipients(
+  api: ApiClient,
+  messageId: string,
+  params: Partial<RecipientListQuery>,
+): Promise<Page<MessageRecipient>> {
+  const response = await api.get(`/messages/${messageId}/recipients`, {
+    params,
+  });
+  return parseBody(buildPageSchema(messageRecipientSchema), response);
 }
 
 export async function sendMessage(

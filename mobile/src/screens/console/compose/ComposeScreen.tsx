@@ -5,7 +5,7 @@ import { TargetedComposer } from './TargetedComposer';
 
 export function ComposeScreen({ route }: ScreenProps<'Compose'>): ReactNode {
   return route.params ? (
-    <TargetedComposer target={route.params.target} />
+    <TargetedComposer {...route.params} />
   ) : (
     <ComposerWithSentList />
   );

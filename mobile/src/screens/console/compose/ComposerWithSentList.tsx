@@ -9,6 +9,7 @@ import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { MessageFields } from './MessageFields';
+import { SendDialog } from './SendDialog';
 import { SentMessageList } from './SentMessageList';
 import { useMessageForm } from './useMessageForm';
 
@@ -21,33 +22,52 @@ const SEGMENTS: Option<Segment>[] = [
 
 /** The draft is held here, so that it survives a change of segment or of window size. */
 export function ComposerWithSentList(): ReactNode {
-  const { isWide } = useWindowLayout();
+  const { isWide, hasSidebar } = useWindowLayout();
   const [segment, setSegment] = useState<Segment>('new');
-  const { form, filterTarget, submitForm, confirmationDialog } = useMessageForm(
-    { device_ids: [] },
-    () => setSegment('sent'),
+  const [sentCount, setSentCount] = useState(0);
+  const { form, submitForm, dialogProps } = useMessageForm(
+    { target: { device_ids: [] } },
+    () => {
+      setSegment('sent');
+      setSentCount(sentCount + 1);
+    },
   );
-  const fields = <MessageFields form={form} filterTarget={filterTarget} />;
+  // The key clears the notices about the previous message's recipients.
+  const fields = <MessageFields key={sentCount} form={form} />;
   const sendButton = (
     <SubmitButton form={form} label="Send message" onPress={submitForm} />
   );
+  const sendDialog = dialogProps && <SendDialog {...dialogProps} />;
 
   if (isWide) {
+    const composer = (
+      <>
+        <Section title="New message" />
+        <Card>
+          {fields}
+          {sendButton}
+        </Card>
+      </>
+    );
+    const sentHeading = <Section title="Sent" />;
     return (
       <Screen title="Compose">
-        <SplitPanes
-          left={
-            <ScrollContent>
-              <Section title="New message" />
-              <Card>
-                {fields}
-                {sendButton}
-              </Card>
-            </ScrollContent>
-          }
-          right={<SentMessageList header={<Section title="Sent" />} />}
-        />
-        {confirmationDialog}
+        {hasSidebar ? (
+          <SplitPanes
+            left={<ScrollContent>{composer}</ScrollContent>}
+            right={<SentMessageList header={sentHeading} />}
+          />
+        ) : (
+          <SentMessageList
+            header={
+              <>
+                {composer}
+                {sentHeading}
+              </>
+            }
+          />
+        )}
+        {sendDialog}
       </Screen>
     );
   }
@@ -68,7 +88,7 @@ export function ComposerWithSentList(): ReactNode {
       ) : (
         <SentMessageList header={segments} />
       )}
-      {confirmationDialog}
+      {sendDialog}
     </Screen>
   );
 }

@@ -1,21 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { listSentMessages } from '../../../api/messages';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useApi } from '../../../context/SessionContext';
-import { queryKeys } from '../../../queries/queryKeys';
-import { usePagedList } from '../../../queries/usePagedList';
-import { useLiveInterval } from '../../../queries/useLiveInterval';
+import { useSentMessageList } from '../../../queries/messages';
 import { SentMessageRow } from './SentMessageRow';
 import { SentMessageSheet } from './SentMessageSheet';
 
 export function SentMessageList({ header }: { header: ReactNode }): ReactNode {
-  const api = useApi();
-  const list = usePagedList(
-    queryKeys.sentMessageList,
-    cursor => listSentMessages(api, { cursor }),
-    { refetchInterval: useLiveInterval() },
-  );
+  const list = useSentMessageList();
   const [openMessageId, setOpenMessageId] = useState<string | null>(null);
   const openMessage = list.items.find(({ id }) => id === openMessageId);
   return (

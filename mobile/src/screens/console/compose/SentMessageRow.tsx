@@ -10,6 +10,17 @@ interface SentMessageRowProps {
   onPress: (messageId: string) => void;
 }
 
+function describeReceipts({
+  recipient_count,
+  delivered_count,
+  read_count,
+}: SentMessage): string {
+  // The counts leave out each recipient whose command was cancelled.
+  return recipient_count === 0
+    ? 'Cancelled before delivery'
+    : `${formatNumber(delivered_count)} of ${formatNumber(recipient_count)} delivered · ${formatNumber(read_count)} read`;
+}
+
 export const SentMessageRow = memo(function SentMessageRowView({
   message,
   onPress,
@@ -23,9 +34,7 @@ export const SentMessageRow = memo(function SentMessageRowView({
       onPress={() => onPress(message.id)}
     >
       <AppText variant="label" color="secondary">
-        {formatNumber(message.delivered_count)} of{' '}
-        {formatNumber(message.recipient_count)} delivered ·{' '}
-        {formatNumber(message.read_count)} read
+        {describeReceipts(message)}
       </AppText>
       <MessageMetadata message={message} />
     </ListRow>

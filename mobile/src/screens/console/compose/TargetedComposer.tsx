@@ -5,20 +5,18 @@ import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { DiscardGuard } from '../../../forms/DiscardGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useUnguardedExit } from '../../../forms/useUnguardedExit';
+import type { MessageDraft } from '../../../routing/routes';
 import { MessageFields } from './MessageFields';
+import { SendDialog } from './SendDialog';
 import { useMessageForm } from './useMessageForm';
 
 /** Opened from a device or a selection, to which it returns after sending. */
-export function TargetedComposer({
-  target,
-}: {
+export function TargetedComposer(props: {
   target: DeviceTarget;
+  draft?: MessageDraft;
 }): ReactNode {
   const { isExiting, exitScreen } = useUnguardedExit();
-  const { form, filterTarget, submitForm, confirmationDialog } = useMessageForm(
-    target,
-    exitScreen,
-  );
+  const { form, submitForm, dialogProps } = useMessageForm(props, exitScreen);
   return (
     <Screen
       title="New message"
@@ -28,9 +26,9 @@ export function TargetedComposer({
       }
     >
       <ScrollContent>
-        <MessageFields form={form} filterTarget={filterTarget} />
+        <MessageFields form={form} />
       </ScrollContent>
-      {confirmationDialog}
+      {dialogProps && <SendDialog {...dialogProps} />}
       {!isExiting && <DiscardGuard form={form} />}
     </Screen>
   );

@@ -1,37 +1,58 @@
-import { newMessageSchema, type NewMessage } from '@tabard/contract';
+import {
+  newMessageSchema,
+  type DeviceTarget,
+  type NewMessage,
+} from '@tabard/contract';
 import * as z from 'zod';
 import type { FormProps } from '../../../forms/FieldProps';
-import type { FilterTarget } from './filterTarget';
 
-interface MessageFormValues extends Pick<
+export interface MessageFormValues extends Pick<
   NewMessage,
   'title' | 'body' | 'priority'
 > {
-  targetType: 'selection' | 'filter';
+  targetType: 'selection' | 'group' | 'filter';
   device_ids: string[];
+  groupId: string | null;
+  /** An empty filter matches every device. */
+  filterTarget: Pick<DeviceTarget, 'filter' | 'excluded_device_ids'>;
 }
 
-export interface MessageFormProps extends FormProps<
+export type MessageFormProps = FormProps<MessageFormValues, NewMessage>;
+
+type RecipientValues = Pick<
   MessageFormValues,
-  NewMessage
-> {
-  /** The recipients while `targetType` is "filter". */
-  filterTarget: FilterTarget;
+  'targetType' | 'device_ids' | 'groupId' | 'filterTarget'
+>;
+
+/** Null until a device or a group is chosen. */
+export function buildTarget({
+  targetType,
+  device_ids,
+  groupId,
+  filterTarget,
+}: RecipientValues): DeviceTarget | null {
+  switch (targetType) {
+    case 'selection':
+      return device_ids.length > 0 ? { device_ids } : null;
+    case 'group':
+      return groupId === null ? null : { filter: { group_id: groupId } };
+    case 'filter':
+      return filterTarget;
+  }
 }
 
-export function buildMessageFormSchema(
-  filterTarget: FilterTarget,
-): z.ZodType<NewMessage, MessageFormValues> {
-  return z
-    .transform(
-      ({
-        targetType,
-        device_ids,
-        ...content
-      }: MessageFormValues): z.input<typeof newMessageSchema> =>
-        targetType === 'filter'
-          ? { ...content, ...filterTarget }
-          : { ...content, device_ids },
-    )
-    .pipe(newMessageSchema);
-}
+export const messageFormSchema: z.ZodType<NewMessage, MessageFormValues> = z
+  .transform(
+    ({
+      title,
+      body,
+      priority,
+      ...recipients
+    }: MessageFormValues): z.input<typeof newMessageSchema> => ({
+      title,
+      body,
+      priority,
+      ...(buildTarget(recipients) ?? { device_ids: [] }),
+    }),
+  )
+  .pipe(newMessageSchema);

@@ -1,0 +1,119 @@
+import type { DeviceTarget, NewMessage, TargetPreview } from '@tabard/contract';
+import { useState } from 'react';
+import { hasErrorCode } from '../../../api/ApiError';
+import { useToast } from '../../../context/ToastContext';
+import { useFormSubmit } from '../../../forms/useFormSubmit';
+import { useSchemaForm } from '../../../forms/useSchemaForm';
+import { useFetchRecipients, useSendMessage } from '../../../queries/messages';
+import type { MessageDraft } from '../../../routing/routes';
+import { formatCount } from '../../../utils/formatNumber';
+import { UserFacingError } from '../../../utils/getErrorMessage';
+import { messageFormSchema, type MessageFormProps } from './messageFormSchema';
+import type { SendDialogProps } from './SendDialog';
+
+interface MessageForm extends MessageFormProps {
+  submitForm(): Promise<void>;
+  /** Set while a message awaits confirmation. */
+  dialogProps: SendDialogProps | null;
+}
+
+interface AddressedMessage {
+  message: NewMessage;
+  recipients: TargetPreview;
+}
+
+export function useMessageForm(
+  { target, draft }: { target: DeviceTarget; draft?: MessageDraft },
+  onSent: () => void,
+): MessageForm {
+  const { showToast } = useToast();
+  const fetchRecipients = useFetchRecipients();
+  const sendMessage = useSendMessage();
+  const [unconfirmed, setUnconfirmed] = useState<AddressedMessage | null>(null);
+  const form = useSchemaForm(messageFormSchema, {
+    targetType: target.filter ? 'filter' : 'selection',
+    device_ids: target.device_ids ?? [],
+    groupId: null,
+    filterTarget: {
+      filter: target.filter ?? {},
+      excluded_device_ids: target.excluded_device_ids,
+    },
+    title: draft?.title ?? '',
+    body: draft?.body ?? '',
+    priority: 'normal',
+  });
+
+  async function addressMessage(
+    message: NewMessage,
+  ): Promise<AddressedMessage> {
+    const { device_ids, filter, excluded_device_ids } = message;
+    const recipients = await fetchRecipients({
+      device_ids,
+      filter,
+      excluded_device_ids,
+    });
+    if (recipients.device_count === 0) {
+      throw new UserFacingError('No enrolled device is among the recipients.');
+    }
+    return { message, recipients };
+  }
+
+  async function sendToRecipients({
+    message,
+    recipients,
+  }: AddressedMessage): Promise<void> {
+    const { recipient_count } = await sendMessage({
+      ...message,
+      expected_device_count: recipients.device_count,
+    });
+    showToast({
+      message: `Sent to ${formatCount(recipient_count, 'device')}`,
+      tone: 'success',
+    });
+  }
+
+  /** Resolves to the message when it needs confirmation, and to null once it is sent. */
+  async function sendToSingleDevice(
+    message: NewMessage,
+  ): Promise<AddressedMessage | null> {
+    const addressed = await addressMessage(message);
+    const { device_count, retired_devices } = addressed.recipients;
+    if (device_count > 1 || retired_devices.length > 0) {
+      return addressed;
+    }
+    await sendToRecipients(addressed);
+    return null;
+  }
+
+  async function sendConfirmedMessage(
+    addressed: AddressedMessage,
+  ): Promise<void> {
+    try {
+      await sendToRecipients(addressed);
+    } catch (error) {
+      if (hasErrorCode(error, 'target_changed')) {
+        setUnconfirmed(await addressMessage(addressed.message));
+      }
+      throw error;
+    }
+  }
+
+  function finishSending(): void {
+    setUnconfirmed(null);
+    form.reset();
+    onSent();
+  }
+
+  const submitForm = useFormSubmit(form, sendToSingleDevice, addressed =>
+    addressed ? setUnconfirmed(addressed) : finishSending(),
+  );
+
+  const dialogProps = unconfirmed && {
+    title: unconfirmed.message.title,
+    recipients: unconfirmed.recipients,
+    onConfirm: () => sendConfirmedMessage(unconfirmed),
+    onSuccess: finishSending,
+    onClose: () => setUnconfirmed(null),
+  };
+  return { form, submitForm, dialogProps };
+}
