@@ -13,11 +13,13 @@ import { MessageDetailScreen } from '../screens/agent/messages/MessageDetailScre
 import { MessagesScreen } from '../screens/agent/messages/MessagesScreen';
 import { ActivityScreen } from '../screens/console/activity/ActivityScreen';
 import { AlertsScreen } from '../screens/console/alerts/AlertsScreen';
+import { AssetsScreen } from '../screens/console/assets/AssetsScreen';
 import { ComposeScreen } from '../screens/console/compose/ComposeScreen';
 import { DeviceDetailScreen } from '../screens/console/deviceDetail/DeviceDetailScreen';
 import { DeviceListScreen } from '../screens/console/deviceList/DeviceListScreen';
 import { EnrollmentScreen } from '../screens/console/enrollment/EnrollmentScreen';
 import { FleetOverviewScreen } from '../screens/console/fleetOverview/FleetOverviewScreen';
+import { ImportScreen } from '../screens/console/imports/ImportScreen';
 import { MembersScreen } from '../screens/console/members/MembersScreen';
 import { PoliciesScreen } from '../screens/console/policies/PoliciesScreen';
 import { PolicyEditorScreen } from '../screens/console/policyEditor/PolicyEditorScreen';
@@ -43,6 +45,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
         <Stack.Screen name="DeviceList" component={DeviceListScreen} />
         <Stack.Screen name="FleetOverview" component={FleetOverviewScreen} />
         <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+        <Stack.Screen name="Assets" component={AssetsScreen} />
         <Stack.Screen name="Policies" component={PoliciesScreen} />
         <Stack.Screen name="PolicyEditor" component={PolicyEditorScreen} />
         <Stack.Screen name="Enrollment" component={EnrollmentScreen} />
@@ -50,6 +53,7 @@ export function TabStack({ tab }: { tab: Tab }): ReactNode {
         <Stack.Screen name="Members" component={MembersScreen} />
         <Stack.Screen name="Alerts" component={AlertsScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Account" component={AccountScreen} />
       </Stack.Navigator>
     </TabSectionContext>

@@ -8,7 +8,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { DeviceFilter, DeviceTarget } from '@tabard/contract';
+import type { DeviceFilter, DeviceTarget, ImportKind } from '@tabard/contract';
 import type { ScannerFailure } from '../services/CodeScanner';
 
 export type MessageDraft = { title: string; body: string };
@@ -51,7 +51,7 @@ export type TabStackParamList = {
   Alerts: undefined;
   /** With `subject`, it lists the changes to that one record. */
   Activity: { subject: { id: string; name: string } } | undefined;
-  Import: { kind: 'assets' | 'members' | 'usage' };
+  Import: { kind: ImportKind };
   Account: undefined;
 };
 

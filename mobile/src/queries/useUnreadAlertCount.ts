@@ -1,1 +1,0 @@
-export { useUnreadAlertCount } from './alerts';

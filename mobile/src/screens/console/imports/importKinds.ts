@@ -1,0 +1,45 @@
+import type { ImportKind } from '@tabard/contract';
+import type { IconName } from '../../../components/icons/Icon';
+import type { Option } from '../../../components/inputs/Option';
+
+interface ImportGuide {
+  icon: IconName;
+  title: string;
+  description: string;
+  requiredColumns: string;
+  optionalColumns: string;
+}
+
+export const IMPORT_KIND_OPTIONS: Option<ImportKind>[] = [
+  { value: 'assets', label: 'Assets' },
+  { value: 'members', label: 'Members' },
+  { value: 'usage', label: 'Data use' },
+];
+
+export const IMPORT_GUIDES: Record<ImportKind, ImportGuide> = {
+  assets: {
+    icon: 'pricetags-outline',
+    title: 'Import assets',
+    description:
+      'Your spreadsheet of tablets, or an edited export from Devices.',
+    requiredColumns: 'Asset tag or hardware serial',
+    optionalColumns:
+      'Model, purchase date, warranty end, cost centre, phone number, state',
+  },
+  members: {
+    icon: 'people-outline',
+    title: 'Import members',
+    description:
+      'An export from Microsoft 365, Google Workspace or Active Directory, or your own list.',
+    requiredColumns: 'E-mail, and name or first and last name',
+    optionalColumns: 'Role, and whether the account is enabled',
+  },
+  usage: {
+    icon: 'cellular-outline',
+    title: 'Import data use',
+    description:
+      "Your carrier's report for the current period. iPads cannot measure it themselves.",
+    requiredColumns: 'Phone number, asset tag or serial, and home data',
+    optionalColumns: 'Roaming data',
+  },
+};
