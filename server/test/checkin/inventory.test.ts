@@ -77,3 +77,41 @@ it('never overwrites the name that an admin gave', async () => {
 
   expect(view.device.name).toBe('Bay 2');
 });
+
+it('records a rename on the tablet', async () => {
+  const { adminClient, device } = await createServerWithDevice();
+  device.inventory.name = 'Van 7';
+
+  await device.checkIn();
+
+  const [event] = await listEvents(adminClient, device.id);
+  expect(event).toMatchObject({
+    field: 'name',
+    old_value: 'Test tablet',
+    new_value: 'Van 7',
+  });
+});
+
+it('records nothing for values that become unreadable and return unchanged', async () => {
+  const { adminClient, device } = await createServerWithDevice();
+
+  await device.checkIn({ inventory: {} });
+  await device.checkIn();
+
+  expect(await listEvents(adminClient, device.id)).toMatchObject([
+    { type: 'enrolled' },
+  ]);
+});
+
+it('records a value that changed while it was unreadable, from its last readable value', async () => {
+  const { adminClient, device } = await createServerWithDevice();
+  await device.checkIn({ inventory: {} });
+  device.inventory.os_version = '18.2';
+
+  await device.checkIn();
+
+  expect(await listEvents(adminClient, device.id)).toMatchObject([
+    { field: 'os_version', old_value: '18.1', new_value: '18.2' },
+    { type: 'enrolled' },
+  ]);
+});

@@ -197,3 +197,26 @@ describe("an inventory request's result", () => {
     expect(command.result.changes).toEqual([]);
   });
 });
+
+it('lists changes of the name, network and free storage in an inventory result, once each', async () => {
+  const { adminClient, device } = await createServerWithDevice();
+  Object.assign(device.inventory, {
+    name: 'Van 7',
+    storage_free_mb: 950,
+    wifi_ssid: 'Depot',
+    ip: '192.0.2.77',
+    battery_pct: 3,
+  });
+  const { id } = await deliverCommand(adminClient, device, 'inventory');
+  device.inventory.storage_free_mb = 900;
+
+  await device.checkIn({ acked_command_ids: [id] });
+
+  const [command] = await listCommands(adminClient, device);
+  expect(command.result.changes).toEqual([
+    { field: 'name', old_value: 'Test tablet', new_value: 'Van 7' },
+    { field: 'storage_free_mb', old_value: '64000', new_value: '900' },
+    { field: 'wifi_ssid', old_value: 'Office', new_value: 'Depot' },
+    { field: 'ip', old_value: '192.0.2.10', new_value: '192.0.2.77' },
+  ]);
+});

@@ -4,28 +4,36 @@ const OVERDUE_HOURS = 7 * 24;
 export class ComplianceModel {
   hour = 0;
   lastCheckinHour = 0;
-  isLocationDenied = false;
+  locationPermission = 'undetermined';
+  isPasscodeConfirmed = false;
+  isPasscodeMissing = false;
+  /** The latest check-in followed every confirmation of the passcode item, and reported no passcode. */
+  isPasscodeDisproved = false;
   assignedPolicies = new Set();
-  /** Maps a payload name to `installed` or `failed`. A payload without an entry is pending. */
+  /** Maps a payload name to `installed`, `failed` or `passcode_missing`. A payload without an entry is pending. */
   results = new Map();
+  /** Maps each open reason, as its code and subject, to the hour at which it started. */
+  startHours = new Map();
 
-  listOfferedPayloads(policies = this.assignedPolicies) {
-    const names = [...policies]
-      .flatMap(policy => policy.payloads)
-      .filter(({ expiryHour = Infinity }) => this.hour < expiryHour)
-      .map(payload => payload.name);
-    return [...new Set(names)];
+  listPayloads(policies = this.assignedPolicies) {
+    return [...new Set([...policies].flatMap(policy => policy.payloads))];
   }
 
-  listStates(policies) {
-    return this.listOfferedPayloads(policies).map(
-      name => this.results.get(name) ?? 'pending',
-    );
+  isOffered({ expiryHour = Infinity }) {
+    return this.hour < expiryHour;
+  }
+
+  listOfferedPayloads() {
+    return this.listPayloads().filter(payload => this.isOffered(payload));
+  }
+
+  getState(payload) {
+    return this.results.get(payload.name) ?? 'pending';
   }
 
   unassignPolicy(policy) {
     this.assignedPolicies.delete(policy);
-    const offeredNames = this.listOfferedPayloads();
+    const offeredNames = this.listOfferedPayloads().map(({ name }) => name);
     this.results = new Map(
       [...this.results].filter(([name]) => offeredNames.includes(name)),
     );
@@ -37,50 +45,104 @@ export class ComplianceModel {
     }
   }
 
-  checkIn(isLocationDenied) {
+  reportResult(payload, state) {
+    this.results.set(payload.name, state);
+    if (payload.isPasscode && state === 'installed') {
+      this.isPasscodeConfirmed = true;
+      this.isPasscodeDisproved = false;
+    }
+  }
+
+  checkIn(locationPermission, isPasscodeSet) {
     this.lastCheckinHour = this.hour;
-    this.isLocationDenied = isLocationDenied;
+    this.locationPermission = locationPermission;
+    this.isPasscodeDisproved =
+      this.isPasscodeConfirmed && isPasscodeSet === false;
+    this.isPasscodeMissing &&= isPasscodeSet !== true;
+    for (const payload of this.listPayloads().filter(
+      ({ isPasscode }) => isPasscode,
+    )) {
+      if (this.getState(payload) === 'installed' && isPasscodeSet === false) {
+        this.results.set(payload.name, 'passcode_missing');
+      } else if (
+        this.getState(payload) === 'passcode_missing' &&
+        isPasscodeSet
+      ) {
+        this.results.delete(payload.name);
+      }
+    }
   }
 
   reenrollDevice() {
     this.results.clear();
-    this.checkIn(false);
+    this.isPasscodeConfirmed = false;
+    this.checkIn('undetermined', true);
   }
 
-  listReasonCodes() {
-    const states = this.listStates(this.assignedPolicies);
-    const codes = states
-      .filter(state => state === 'failed')
-      .map(() => 'payload_failed');
-    if (this.hour - this.lastCheckinHour > OVERDUE_HOURS) {
-      codes.push('checkin_overdue');
-    }
-    if (
-      this.isLocationDenied &&
-      [...this.assignedPolicies].some(
-        policy => policy.fields.location_interval_min,
-      )
-    ) {
-      codes.push('location_permission_denied');
-    }
+  listCauses() {
+    const itemCodes = { pending: 'action_pending', failed: 'payload_failed' };
+    const locationCodes = {
+      undetermined: 'action_pending',
+      denied: 'location_permission_denied',
+    };
+    const isLocationEnabled = [...this.assignedPolicies].some(
+      policy => policy.fields.location_interval_min,
+    );
     return [
-      ...codes,
-      ...states
-        .filter(state => state === 'pending')
-        .map(() => 'action_pending'),
-    ];
+      ...this.listOfferedPayloads().map(payload => [
+        itemCodes[this.getState(payload)],
+        payload.name,
+      ]),
+      [this.isPasscodeMissing && 'payload_failed', 'passcode'],
+      [isLocationEnabled && locationCodes[this.locationPermission], 'location'],
+      [
+        this.hour - this.lastCheckinHour > OVERDUE_HOURS && 'checkin_overdue',
+        'checkin',
+      ],
+    ].filter(([code]) => code);
+  }
+
+  /** Call after each change. A reason keeps its start for as long as its cause lasts. */
+  updateReasons() {
+    const isPasscodeRequired = this.listPayloads().some(
+      payload => payload.isPasscode,
+    );
+    this.isPasscodeMissing =
+      isPasscodeRequired &&
+      (this.isPasscodeMissing || this.isPasscodeDisproved);
+    this.startHours = new Map(
+      this.listCauses().map(([code, subject]) => {
+        const key = `${code} ${subject}`;
+        const startHour =
+          code === 'checkin_overdue'
+            ? this.lastCheckinHour + OVERDUE_HOURS
+            : this.hour;
+        return [key, this.startHours.get(key) ?? startHour];
+      }),
+    );
+  }
+
+  /** Each is `<code> since <hour>`, sorted. */
+  listReasons() {
+    return [...this.startHours]
+      .map(([key, hour]) => `${key.split(' ')[0]} since ${hour}`)
+      .sort();
   }
 
   getCompliance() {
-    const codes = this.listReasonCodes();
-    if (codes.some(code => code !== 'action_pending')) {
+    const reasons = this.listReasons();
+    if (reasons.some(reason => !reason.startsWith('action_pending'))) {
       return 'noncompliant';
     }
-    return codes.length > 0 ? 'pending' : 'compliant';
+    return reasons.length > 0 ? 'pending' : 'compliant';
   }
 
   getRollout(policy) {
-    const states = this.listStates([policy]);
+    const states = policy.payloads.map(payload =>
+      this.isOffered(payload) && this.getState(payload) !== 'passcode_missing'
+        ? this.getState(payload)
+        : 'failed',
+    );
     const worstState =
       ['failed', 'pending'].find(state => states.includes(state)) ??
       'installed';

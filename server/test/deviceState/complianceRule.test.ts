@@ -31,6 +31,10 @@ const POLICIES = [
     payloads: [{ name: "Mail profile 'mail.example.com'" }, CERTIFICATE],
   },
   { fields: { wifi: null, location_interval_min: 15 }, payloads: [] },
+  {
+    fields: { name: 'Secure', wifi: null, passcode_required: true },
+    payloads: [{ name: "Passcode profile 'Secure'", isPasscode: true }],
+  },
 ];
 
 /** Each step applies one change to both the server and the model. */
@@ -49,19 +53,22 @@ const STEPS = {
     });
     model.editPolicy(POLICIES[index]);
   },
+  /** Starts an item, whatever its state, and leaves it in `state`. */
   async reportResult({ adminClient, device, model }, index, state) {
-    const openNames = model
-      .listOfferedPayloads()
-      .filter(name => model.results.get(name) !== 'installed');
-    if (openNames.length === 0) {
+    const payloads = model.listOfferedPayloads();
+    if (payloads.length === 0) {
       return;
     }
-    const name = openNames[index % openNames.length];
+    const payload = payloads[index % payloads.length];
     const { action_items } = await getDeviceDetail(adminClient, device.id);
-    const item = action_items.find(({ payload }) => payload.name === name);
+    const item = action_items.find(
+      candidate => candidate.payload.name === payload.name,
+    );
     await setActionState(device, item.id, 'awaiting_confirmation');
+    model.reportResult(payload, 'pending');
+    model.updateReasons();
     await setActionState(device, item.id, state);
-    model.results.set(name, state);
+    model.reportResult(payload, state);
   },
   async advanceClock({ adminClient, context, clock, device, model }, hours) {
     clock.advanceTime(hours * HOUR_MS);
@@ -70,13 +77,14 @@ const STEPS = {
     await device.client.refreshTokens();
     model.hour += hours;
   },
-  async checkIn(run, isLocationDenied) {
+  async checkIn(run, locationPermission, isPasscodeSet) {
+    run.device.inventory.is_passcode_set = isPasscodeSet;
     const response = await run.device.checkIn({
       sync_version: run.syncVersion,
-      location_permission: isLocationDenied ? 'denied' : 'granted',
+      location_permission: locationPermission,
     });
     run.syncVersion = response.sync_version;
-    run.model.checkIn(isLocationDenied);
+    run.model.checkIn(locationPermission, isPasscodeSet);
   },
   async reenrollDevice(run) {
     run.device = await createEnrolledDevice(run.adminClient, {
@@ -98,7 +106,13 @@ const stepArbitrary = fc.oneof(
   defineStep(4, 'reportResult', indexArbitrary, fc.constant('installed')),
   defineStep(2, 'reportResult', indexArbitrary, fc.constant('failed')),
   defineStep(2, 'advanceClock', fc.constantFrom(1, 3 * 24, 7 * 24)),
-  defineStep(2, 'checkIn', fc.boolean()),
+  defineStep(1, 'reportResult', indexArbitrary, fc.constant('pending')),
+  defineStep(
+    4,
+    'checkIn',
+    fc.constantFrom('granted', 'denied', 'undetermined'),
+    fc.constantFrom(false, true, null),
+  ),
   defineStep(1, 'reenrollDevice'),
 );
 
@@ -120,6 +134,7 @@ async function startRun(server) {
     ...server,
     policies,
     device,
+    startMs: clock.now().getTime(),
     syncVersion: null,
     model: new ComplianceModel(),
   };
@@ -130,15 +145,19 @@ async function expectServerToMatchModel({
   device,
   policies,
   model,
+  startMs,
 }) {
   const detail = await getData(adminClient.get(`/devices/${device.id}`));
   const storedPolicies = await Promise.all(
     policies.map(({ id }) => getData(adminClient.get(`/policies/${id}`))),
   );
 
-  expect(detail.compliance_details.map(reason => reason.code)).toEqual(
-    model.listReasonCodes(),
+  const reasons = detail.compliance_details.map(
+    ({ code, started_at }) =>
+      `${code} since ${(Date.parse(started_at) - startMs) / HOUR_MS}`,
   );
+
+  expect(reasons.sort()).toEqual(model.listReasons());
   expect(detail.compliance).toBe(model.getCompliance());
   expect(storedPolicies.map(policy => policy.rollout)).toEqual(
     POLICIES.map(policy => model.getRollout(policy)),
@@ -162,10 +181,11 @@ it(
         const run = await startRun(server);
         for (const [name, ...parameters] of steps) {
           await STEPS[name](run, ...parameters);
+          run.model.updateReasons();
           await expectServerToMatchModel(run);
         }
       }),
-      { seed: 20_300_101, numRuns: 25 },
+      { seed: 20_300_101, numRuns: 25, endOnFailure: true },
     );
   },
 );

@@ -3,7 +3,12 @@ import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQu
 import { DAY_MS, MINUTE_MS } from '../../src/time';
 import { forceRetireDevice } from '../support/commands';
 import { getDeviceDetail } from '../support/consoleQueries';
-import { installActionItem, MAIL, setActionState } from '../support/policies';
+import {
+  installActionItem,
+  MAIL,
+  setActionState,
+  unassignPolicy,
+} from '../support/policies';
 import { createPolicyScenario } from '../support/policyScenario';
 
 it.each(['pending', 'downloaded', 'awaiting_confirmation'])(
@@ -131,5 +136,49 @@ describe('a device with every kind of reason', () => {
     expect(
       (await getDeviceDetail(adminClient, device.id)).compliance_details,
     ).toEqual([]);
+  });
+});
+
+it("keeps a reason's start when its stored text is not today's wording", async () => {
+  const { context, clock, device } = await createPolicyScenario();
+  const { compliance_details } = (await device.checkIn()).device;
+  await context.db
+    .updateTable('compliance_reasons')
+    .set({ message: 'Older wording' })
+    .where('device_id', '=', device.id)
+    .execute();
+  clock.advanceTime(MINUTE_MS);
+
+  const view = await device.checkIn({ location_permission: 'granted' });
+
+  expect(view.device.compliance_details).toEqual(compliance_details);
+});
+
+it.each([
+  ['fixed', ({ device, item }) => installActionItem(device, item.id)],
+  [
+    'superseded',
+    ({ device, item }) => setActionState(device, item.id, 'failed'),
+  ],
+  [
+    'not_required',
+    ({ adminClient, policy, device }) =>
+      unassignPolicy(adminClient, policy.id, device.id),
+  ],
+  [
+    'retired',
+    ({ adminClient, device }) => forceRetireDevice(adminClient, device.id),
+  ],
+])('records that a reason ended as %s', async (resolution, endReason) => {
+  const scenario = await createPolicyScenario();
+
+  await endReason(scenario);
+
+  const history = await scenario.adminClient.get(
+    `/devices/${scenario.device.id}/compliance-history`,
+  );
+  expect(history.data.items.at(-1)).toMatchObject({
+    code: 'action_pending',
+    resolution,
   });
 });

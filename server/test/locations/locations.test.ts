@@ -121,3 +121,19 @@ it('deletes the samples that are more than 30 days old', async () => {
 
   expect(await listStoredSamples(server)).toEqual([createSample(MINUTE_MS)]);
 });
+
+it('stores at most one sample a minute, also across check-ins', async () => {
+  const server = await createServerWithLocation();
+
+  await server.device.checkIn({
+    locations: [createSample(1000), createSample(2000)],
+  });
+  await server.device.checkIn({
+    locations: [createSample(3000), createSample(MINUTE_MS)],
+  });
+
+  expect(await listStoredSamples(server)).toEqual([
+    createSample(2000),
+    createSample(MINUTE_MS),
+  ]);
+});

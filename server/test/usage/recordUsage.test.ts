@@ -15,6 +15,16 @@ describe('a report at check-in', () => {
     expect(usage).toMatchObject({ ...REPORT, source: 'device' });
   });
 
+  it('dates unchanged totals by the latest report', async () => {
+    const { clock, device } = await createServerWithDataLimit();
+    await device.checkIn({ usage: REPORT });
+    clock.setTime('2027-03-26T12:00:00Z');
+
+    const { usage } = await device.checkIn({ usage: REPORT });
+
+    expect(usage.recorded_at).toBe('2027-03-26T12:00:00.000Z');
+  });
+
   it('is ignored when it is for another period', async () => {
     const { device } = await createServerWithDataLimit();
 
