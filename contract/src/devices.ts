@@ -31,8 +31,6 @@ import { assignedPolicySchema } from './policies';
 import { serialSourceSchema } from './serial';
 import { usageSchema } from './usage';
 
-export { deviceStatusSchema };
-
 /** A device as its own employee sees it. */
 export const deviceSchema = inventorySchema.extend({
   id: idSchema,

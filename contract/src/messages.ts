@@ -7,7 +7,7 @@ import {
   timestampSchema,
 } from './common';
 import { deviceTargetSchema } from './deviceFilter';
-import { deviceStatusSchema } from './devices';
+import { deviceStatusSchema } from './deviceStatus';
 import { memberReferenceSchema } from './members';
 import { pageQuerySchema } from './pagination';
 

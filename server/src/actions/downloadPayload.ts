@@ -1,17 +1,33 @@
 import { sql } from 'kysely';
 import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
+import type { Database } from '../db/database';
 import { runAgentWrite } from '../deviceState/agentWrite';
 import { listActionItems } from '../deviceState/deviceView';
 import { reconcileStaleDevices } from '../deviceState/reconciliationQueue';
 import { decryptBytes } from '../encryption/cipher';
-import { createNotFoundError } from '../http/ApiError';
+import { ApiError, createNotFoundError } from '../http/ApiError';
 import { getFileFormat } from '../payloads/fileFormats';
 
 export interface PayloadFile {
   fileName: string;
   contentType: string;
   content: Buffer;
+}
+
+/** A lost tablet that is still enrolled must not receive the credentials that were rotated because of it. */
+async function assertNotLost(db: Database, deviceId: string): Promise<void> {
+  const asset = await db
+    .selectFrom('assets')
+    .select('asset_state')
+    .where('device_id', '=', deviceId)
+    .executeTakeFirst();
+  if (asset?.asset_state === 'lost') {
+    throw new ApiError(
+      'forbidden',
+      'This tablet was reported lost. Ask your IT administrator to mark it as found.',
+    );
+  }
 }
 
 /** Returns the id of the current item that entitles the tablet to `payloadId`, or throws 404. */
@@ -27,6 +43,7 @@ export async function getPayloadItemId(
   if (!item) {
     throw createNotFoundError('File');
   }
+  await assertNotLost(context.agentDb, session.deviceId);
   return item.id;
 }
 

@@ -42,7 +42,7 @@ async function listSignedOutIds(
 }
 
 /** Reconciliation completes a forced command. It replaces a queued one, so that the history names the admin who forced it. */
-export async function forceRetirement(
+async function forceRetirement(
   write: AdminWrite,
   deviceIds: string[],
 ): Promise<number> {

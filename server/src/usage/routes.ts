@@ -5,7 +5,7 @@ import {
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { enterUsage } from './supplyUsage';
+import { enterUsage } from './enterUsage';
 
 export function registerUsageRoutes(
   app: ApiServer,
