@@ -4,7 +4,6 @@ import { expect, test } from './support/fixtures';
 import { openTab, signInAsAdmin } from './support/flows';
 
 async function openFleetActivity(page: Page): Promise<void> {
-  await page.getByRole('button', { name: 'More' }).click();
   await page.getByRole('button', { name: /^Activity/ }).click();
 }
 
