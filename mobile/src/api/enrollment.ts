@@ -41,11 +41,3 @@ export async function requestUnenrollment(api: ApiClient): Promise<void> {
   const response = await api.post('/unenroll-request');
   assertNoContent(response);
 }
-
-export async function declineUnenrollment(
-  api: ApiClient,
-  deviceId: string,
-): Promise<void> {
-  const response = await api.delete(`/devices/${deviceId}/unenroll-request`);
-  assertNoContent(response);
-}

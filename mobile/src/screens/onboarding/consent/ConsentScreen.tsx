@@ -1,4 +1,4 @@
-import { buildTextSchema } from '@tabard/contract';
+import { assetTagSchema } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
 import * as z from 'zod';
 import { hasErrorCode } from '../../../api/ApiError';
@@ -19,7 +19,7 @@ import { ConsentDetails } from './ConsentDetails';
 import { ReplaceCodeSheet } from './ReplaceCodeSheet';
 import { useConsentExit } from './useConsentExit';
 
-const consentFormSchema = z.object({ asset_tag: buildTextSchema(60) });
+const consentFormSchema = z.object({ asset_tag: assetTagSchema });
 
 export function ConsentScreen(): ReactNode {
   const session = useSession();
