@@ -1,5 +1,5 @@
-import type { DeviceDetail } from '@tabard/contract';
-import { addCertificate } from '../seed/addCertificate';
+import type { Certificate, DeviceDetail } from '@tabard/contract';
+import { generateCertificatePem } from '@tabard/server/test/support/generateCertificatePem';
 import { completeSetup } from './support/completeSetup';
 import { enrollWithPolicy } from './support/enrollWithPolicy';
 import { expect, test } from './support/fixtures';
@@ -94,10 +94,9 @@ for (const platform of ['ios', 'android'] as const) {
     organisation,
     adminClient,
   }) => {
-    const ca = await addCertificate(adminClient, {
+    const ca = await adminClient.post<Certificate>('/certificates', {
       name: 'Company CA',
-      expiresAt: new Date('2049-01-01'),
-      isCa: true,
+      content_base64: btoa(generateCertificatePem({ expiresAt: '2049-01-01' })),
     });
     await tablet.updateSettings({ platform });
     const deviceId = await enrollWithPolicy(tablet, organisation, {
