@@ -24,7 +24,7 @@ export const PLATFORMS = ['ios', 'android'] as const;
 // The first launch transforms the whole app inside a test.
 jest.setTimeout(180_000);
 
-// Each launch loads every other module anew. The renderer and the test set-up hold on to these.
+// Each launch reloads every module except these, which the renderer and the test set-up reference.
 for (const name of ['react', '@tanstack/react-query', 'axios']) {
   const sharedModule = jest.requireActual(name);
   jest.doMock(name, () => sharedModule);

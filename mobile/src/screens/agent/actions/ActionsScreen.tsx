@@ -103,7 +103,7 @@ function ActionLists({ view, children }: ActionListsProps): ReactNode {
           title={`${installedItems.length} of ${items.length} installed`}
           subtitle={
             isOnline
-              ? 'Setup takes you through the rest, in order.'
+              ? 'Setup leads you through each item.'
               : 'Downloads are off until you are back online.'
           }
         >

@@ -10,21 +10,21 @@ interface CompletionCardProps {
   title: string;
   description: string;
   /** Replaces the drawing of a finished checklist. */
-  picture?: ReactNode;
+  illustration?: ReactNode;
   children?: ReactNode;
 }
 
 export function CompletionCard({
   title,
   description,
-  picture,
+  illustration,
   children,
 }: CompletionCardProps): ReactNode {
   const { isWide, hasSidebar } = useWindowLayout();
   return (
     <Card isStretched>
       <View style={styles.content}>
-        {picture ?? (
+        {illustration ?? (
           <SetupIllustration width={isWide || hasSidebar ? 380 : 240} />
         )}
         <View style={styles.texts}>
@@ -35,7 +35,7 @@ export function CompletionCard({
             {description}
           </AppText>
         </View>
-        {children}
+        {Boolean(children) && <View style={styles.footer}>{children}</View>}
       </View>
     </Card>
   );
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xl,
   },
+  footer: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
   texts: { maxWidth: maxWidths.dialog, gap: spacing.xs },
 });

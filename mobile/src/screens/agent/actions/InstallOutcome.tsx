@@ -1,4 +1,4 @@
-import type { ActionItem } from '@tabard/contract';
+import { PAYLOAD_TYPE_LABELS, type ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
@@ -34,10 +34,15 @@ export function InstallOutcome({
     : {
         title: 'Ready to use',
         description: `This item is set up on your tablet.${vpnHint}`,
-        picture: <IconTile icon="checkmark-circle" tone="success" size={72} />,
+        illustration: (
+          <IconTile icon="checkmark-circle" tone="success" size={72} />
+        ),
       };
   return (
     <CompletionCard {...outcome}>
+      <AppText variant="caption" color="muted" align="center">
+        {PAYLOAD_TYPE_LABELS[item.payload.type]} not working?
+      </AppText>
       <Button
         label="Install again"
         icon="refresh"

@@ -33,11 +33,11 @@ const SCENES: Record<StepScene, SceneShapes> = {
     target: { x: 106, y: 20, width: 58 },
   },
   sidebar: {
-    panel: { x: 10, y: 10, width: 144, height: 100 },
+    panel: { x: 9, y: 10, width: 154, height: 100 },
     textPath:
-      'M46 24h52M46 33h32M22 84h64M22 98h84M165 26h22M165 42h16M165 84h22M165 98h14',
+      'M46 24h52M46 33h32M22 84h64M22 98h84M172 26h16M172 42h10M172 84h16M172 98h10',
     controlPath: 'M28 28h.1',
-    target: { x: 15, y: 46, width: 134 },
+    target: { x: 13, y: 46, width: 146 },
   },
   list: {
     panel: FULL_PANEL,
@@ -114,9 +114,9 @@ export function StepDrawing({
         />
         <Text
           x={scene === 'switch' ? target.x + 10 : target.x + target.width / 2}
-          y={target.y + 16.5}
+          y={target.y + 16}
           textAnchor={scene === 'switch' ? 'start' : 'middle'}
-          fontSize={12.5}
+          fontSize={12}
           fontWeight="600"
           fill={palette.text.inverse}
         >

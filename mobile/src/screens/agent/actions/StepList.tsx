@@ -12,8 +12,8 @@ import { StepDrawing } from './StepDrawing';
 
 const DRAWING_WIDTHS = {
   phone: 132,
-  landscapeTablet: 156,
-  portraitTablet: 210,
+  landscapeTablet: 140,
+  portraitTablet: 186,
 };
 /** At the default text size. With less room, the text moves below its drawing. */
 const MIN_TEXT_WIDTH = 140;
