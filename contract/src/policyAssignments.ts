@@ -25,6 +25,7 @@ export type AssignmentChange = z.infer<typeof assignmentChangeSchema>;
 
 export const assignmentResultSchema = z.object({
   device_count: countSchema,
+  changed_device_count: countSchema,
   added_count: countSchema,
   removed_count: countSchema,
 });

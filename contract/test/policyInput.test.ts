@@ -5,6 +5,7 @@ const WIFI = { ssid: 'Warehouse', security: 'WPA2', password: 'passphrase' };
 const MAIL = { server: 'mail.example.com', port: 993 };
 const VPN = { server: 'vpn.example.com', type: 'IKEv2' };
 const POLICY = { name: 'Depot', wifi: WIFI, mail: MAIL, vpn: VPN };
+const CERTIFICATE_ID = '3b6f1c1e-52a4-4c0b-9d57-0a8f2e7c4d19';
 
 function listInvalidPaths(fields, schema = newPolicySchema) {
   const { error } = schema.safeParse({ ...POLICY, ...fields });
@@ -73,12 +74,16 @@ describe.each(['mail.server', 'mail.outgoing_server', 'vpn.server'])(
       },
     );
 
-    it.each(['', 'https://example.com', 'example.com:993', 'two words'])(
-      'refuses %j',
-      host => {
-        expect(validateField(path, host)).toEqual([path]);
-      },
-    );
+    it.each([
+      '',
+      'https://example.com',
+      'example.com:993',
+      'two words',
+      '999.999.999.999',
+      '192.168.1',
+    ])('refuses %j', host => {
+      expect(validateField(path, host)).toEqual([path]);
+    });
   },
 );
 
@@ -125,4 +130,97 @@ it.each(['IKEv2', 'IPSec'])('accepts an %s VPN with only its server', type => {
 
 it('requires the version in an update', () => {
   expect(listInvalidPaths({}, policyUpdateSchema)).toEqual(['version']);
+});
+
+it('refuses an SSID of only spaces', () => {
+  expect(validateField('wifi.ssid', '   ')).toEqual(['wifi.ssid']);
+});
+
+it('says that Android cannot use a non-ASCII Wi-Fi password', () => {
+  const wifi = { ...WIFI, password: 'Lager-Köln-£2027' };
+
+  const { error } = newPolicySchema.safeParse({ name: 'Depot', wifi });
+
+  expect(error.issues).toMatchObject([
+    {
+      path: ['wifi', 'password'],
+      message: expect.stringContaining('Android cannot use'),
+    },
+  ]);
+});
+
+describe('enterprise Wi-Fi', () => {
+  const EAP = {
+    method: 'peap',
+    ca_cert_id: CERTIFICATE_ID,
+    server_names: ['radius.example.com', '*.example.com'],
+  };
+  const ENTERPRISE_WIFI = { ssid: 'Corporate', security: 'WPA2', eap: EAP };
+
+  it('needs no password', () => {
+    expect(listInvalidPaths({ wifi: ENTERPRISE_WIFI })).toEqual([]);
+  });
+
+  it.each([
+    [{ password: 'passphrase' }, 'wifi.password'],
+    [{ security: 'open' }, 'wifi.security'],
+  ])('refuses %j', (fields, path) => {
+    expect(
+      listInvalidPaths({ wifi: { ...ENTERPRISE_WIFI, ...fields } }),
+    ).toEqual([path]);
+  });
+
+  it.each([
+    [{ ca_cert_id: null }, 'ca_cert_id'],
+    [{ server_names: [] }, 'server_names'],
+    [{ server_names: ['*'] }, 'server_names.0'],
+    [{ server_names: ['*.com'] }, 'server_names.0'],
+    [{ server_names: ['a.example.com;b.example.com'] }, 'server_names.0'],
+    [{ method: 'tls' }, 'identity_cert_id'],
+    [{ identity_cert_id: CERTIFICATE_ID }, 'identity_cert_id'],
+  ])('refuses eap with %j', (fields, path) => {
+    const wifi = { ...ENTERPRISE_WIFI, eap: { ...EAP, ...fields } };
+
+    expect(listInvalidPaths({ wifi })).toEqual([`wifi.eap.${path}`]);
+  });
+});
+
+describe('mail', () => {
+  const EXCHANGE = { type: 'exchange', server: 'outlook.office365.com' };
+
+  it('needs only the server of Exchange', () => {
+    expect(listInvalidPaths({ mail: EXCHANGE })).toEqual([]);
+  });
+
+  it.each([
+    [{ type: 'imap' }, 'mail.port'],
+    [{ port: 993 }, 'mail.port'],
+    [{ ssl: false }, 'mail.ssl'],
+    [{ outgoing_server: 'smtp.example.com' }, 'mail.outgoing_server'],
+  ])('refuses the Exchange settings with %j', (fields, path) => {
+    expect(listInvalidPaths({ mail: { ...EXCHANGE, ...fields } })).toEqual([
+      path,
+    ]);
+  });
+});
+
+describe.each(['ca_cert_id', 'identity_cert_id'])('vpn.%s', key => {
+  it.each([
+    [{ type: 'IPSec' }, 'vpn.type'],
+    [{ shared_secret: 'secret' }, 'vpn.shared_secret'],
+  ])('refuses %j beside it', (fields, path) => {
+    expect(
+      listInvalidPaths({ vpn: { ...VPN, [key]: CERTIFICATE_ID, ...fields } }),
+    ).toEqual([path]);
+  });
+});
+
+describe.each(['min_ios_version', 'min_android_version'])('%s', path => {
+  it.each(['17', '17.10', '17.5.1', null])('accepts %j', version => {
+    expect(validateField(path, version)).toEqual([]);
+  });
+
+  it.each(['', 'iOS 17', '17.', '17,5', 17])('refuses %j', version => {
+    expect(validateField(path, version)).toEqual([path]);
+  });
 });

@@ -1,6 +1,7 @@
 import {
   buildPageSchema,
   certificateSchema,
+  certificateUploadSchema,
   idParamsSchema,
   newCertificateSchema,
   pageQuerySchema,
@@ -8,9 +9,8 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { addCertificate } from './addCertificate';
-import { deleteCertificate } from './deleteCertificate';
-import { listCertificates } from './listCertificates';
+import { listCertificates } from './readCertificates';
+import { addCertificates, deleteCertificate } from './writeCertificates';
 
 export function registerCertificateRoutes(
   app: ApiServer,
@@ -34,14 +34,21 @@ export function registerCertificateRoutes(
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Add a PEM, DER or PKCS#12 certificate',
+        summary:
+          'Add the certificates of a PEM, DER, PKCS#7 or PKCS#12 file (200 when none is new)',
         body: newCertificateSchema,
-        response: { 201: certificateSchema },
+        response: {
+          200: certificateUploadSchema,
+          201: certificateUploadSchema,
+        },
       },
     },
-    ({ session, body }, reply) => {
-      reply.status(201);
-      return addCertificate(context, session.orgId, body);
+    async ({ session, body }, reply) => {
+      const upload = await addCertificates(context, session, body);
+      reply.status(
+        upload.certificates.some(({ is_new }) => is_new) ? 201 : 200,
+      );
+      return upload;
     },
   );
 
@@ -56,7 +63,7 @@ export function registerCertificateRoutes(
       },
     },
     async ({ session, params }, reply) => {
-      await deleteCertificate(context.db, session.orgId, params.id);
+      await deleteCertificate(context, session, params.id);
       reply.status(204);
     },
   );

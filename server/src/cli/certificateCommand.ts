@@ -1,18 +1,18 @@
 import { newCertificateSchema } from '@tabard/contract';
 import type { Command } from 'commander';
-import { addCertificate } from '../certificates/addCertificate';
+import { addCertificates } from '../certificates/writeCertificates';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { parseInput } from '../http/parseInput';
 import { getOrganisationByName } from '../organisations/getOrganisationByName';
 import { readUserFile } from './files';
-import { createOrganisationOption, createRequiredOption } from './options';
+import { createOrganisationOption } from './options';
 import { readPassword } from './readPassword';
 import { runWithContext } from './runWithContext';
 
 interface CertificateOptions {
   organisation: string;
-  name: string;
+  name?: string;
 }
 
 function isPasswordError(error: unknown): boolean {
@@ -30,37 +30,37 @@ async function runAddCertificate(
     context.db,
     options.organisation,
   );
+  const actor = { orgId, userId: null };
   const input = parseInput(newCertificateSchema, {
     name: options.name,
     content_base64: (await readUserFile(filePath)).toString('base64'),
   });
   // The password is read only when the file needs one, so that other files never wait for input.
-  const certificate = await addCertificate(context, orgId, input).catch(
+  const { certificates } = await addCertificates(context, actor, input).catch(
     async (error: unknown) => {
       if (!isPasswordError(error)) {
         throw error;
       }
       const password = await readPassword(`Password of ${filePath}`);
-      return addCertificate(context, orgId, { ...input, password });
+      return addCertificates(context, actor, { ...input, password });
     },
   );
-  console.log(
-    `Added "${certificate.name}" (${certificate.subject}) with id ${certificate.id}. It expires at ${certificate.expires_at}.`,
-  );
+  for (const { is_new, name, subject, id, expires_at } of certificates) {
+    console.log(
+      `${is_new ? 'Added' : 'Already added'} "${name}" (${subject}) with id ${id}. It expires at ${expires_at}.`,
+    );
+  }
 }
 
 export function registerCertificateCommand(program: Command): void {
   program
     .command('add-certificate')
-    .description('add a certificate that policies can deliver')
-    .argument('<file>', 'PEM, DER or PKCS#12 file')
+    .description('add the certificates of a file, for policies to deliver')
+    .argument('<file>', 'PEM, DER, PKCS#7 or PKCS#12 file')
     .addOption(createOrganisationOption())
-    .addOption(
-      createRequiredOption(
-        '--name <name>',
-        'the name shown in the console',
-        newCertificateSchema.shape.name,
-      ),
+    .option(
+      '--name <name>',
+      "the name shown in the console (default: the certificate's common name)",
     )
     .action((filePath: string, options: CertificateOptions) =>
       runWithContext(context => runAddCertificate(context, filePath, options)),

@@ -1,6 +1,7 @@
 import {
   buildPageSchema,
   codeRequestSchema,
+  codeValidationRequestSchema,
   codeValidationSchema,
   enrollmentCodeSchema,
   newEnrollmentCodeSchema,
@@ -8,10 +9,8 @@ import {
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
-import { createCode } from './createCode';
-import { listCodes } from './listCodes';
+import { createCode, listCodes, revokeCode } from './codes';
 import { validateCode } from './redeemCode';
-import { revokeCode } from './revokeCode';
 
 export function registerCodeRoutes(
   app: ApiServer,
@@ -52,11 +51,11 @@ export function registerCodeRoutes(
       config: { access: 'member' },
       schema: {
         summary: 'Check an enrollment code without using it',
-        body: codeRequestSchema,
+        body: codeValidationRequestSchema,
         response: { 200: codeValidationSchema },
       },
     },
-    request => validateCode(context, request.session, request.body.code),
+    request => validateCode(context, request.session, request.body),
   );
 
   app.post(
@@ -69,6 +68,6 @@ export function registerCodeRoutes(
         response: { 200: enrollmentCodeSchema },
       },
     },
-    request => revokeCode(context, request.session.orgId, request.params.code),
+    request => revokeCode(context, request.session, request.params.code),
   );
 }

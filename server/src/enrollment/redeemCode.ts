@@ -1,14 +1,20 @@
-import type { CodeValidation, EnrollmentCode } from '@tabard/contract';
+import type {
+  CodeValidation,
+  CodeValidationRequest,
+  EnrollmentCode,
+} from '@tabard/contract';
 import { sql } from 'kysely';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
-import type { DatabaseTransaction } from '../db/database';
+import type { Database, DatabaseTransaction } from '../db/database';
+import { setDeviceGroup } from '../groups/groupAssignments';
 import { ApiError } from '../http/ApiError';
-import { selectCodeState } from './codeState';
+import { selectCodeState } from './codes';
 
 const MAX_CODE_GUESSES = 20;
 
-type EnteredCode = CodeValidation & Pick<EnrollmentCode, 'state'>;
+type EnteredCode = Pick<CodeValidation, 'organisation_name'> &
+  Pick<EnrollmentCode, 'state'>;
 
 function createInvalidCodeError(): ApiError {
   return new ApiError('invalid', 'Code invalid or expired');
@@ -29,12 +35,6 @@ export async function getEnteredCode(
     .select([
       selectCodeState(clock.now()).as('state'),
       'organisations.name as organisation_name',
-      sql<boolean>`EXISTS (
-        SELECT FROM enrollment_code_policies
-        JOIN policies ON policies.id = enrollment_code_policies.policy_id
-        WHERE enrollment_code_policies.code = enrollment_codes.code
-          AND policies.location_interval_min IS NOT NULL
-      )`.as('location_enabled'),
     ])
     .where('org_id', '=', session.orgId)
     .where('code', '=', code)
@@ -59,14 +59,64 @@ export function assertCodeActive({ state }: EnteredCode): void {
   }
 }
 
+/** Whether any policy that the tablet will have after enrolling with `code` enables location. */
+async function isLocationEnabled(
+  db: Database,
+  orgId: string,
+  { code, serial = '' }: CodeValidationRequest,
+): Promise<boolean> {
+  const { rows } = await sql`
+    WITH device AS (SELECT id AS device_id FROM devices WHERE org_id = ${orgId} AND upper(serial) = upper(${serial}))
+    SELECT FROM policies WHERE location_interval_min IS NOT NULL AND id IN (
+      SELECT policy_id FROM enrollment_code_policies WHERE code = ${code}
+      UNION ALL
+      SELECT policy_id FROM policy_assignments JOIN device USING (device_id)
+      UNION ALL
+      SELECT policy_id FROM policy_scopes WHERE org_id = ${orgId} AND (group_id IS NULL OR group_id = coalesce(
+        (SELECT group_id FROM enrollment_codes WHERE code = ${code}),
+        (SELECT group_id FROM group_assignments JOIN device USING (device_id))
+      ))
+    )
+  `.execute(db);
+  return rows.length > 0;
+}
+
 export async function validateCode(
   context: ServerContext,
   session: Session,
-  code: string,
+  request: CodeValidationRequest,
 ): Promise<CodeValidation> {
-  const enteredCode = await getEnteredCode(context, session, code);
+  const enteredCode = await getEnteredCode(context, session, request.code);
   assertCodeActive(enteredCode);
-  return enteredCode;
+  return {
+    organisation_name: enteredCode.organisation_name,
+    location_enabled: await isLocationEnabled(
+      context.db,
+      session.orgId,
+      request,
+    ),
+  };
+}
+
+/** A code without a group leaves the device in its own. The admin who created `code` is the actor. */
+export async function assignCodeGroup(
+  transaction: DatabaseTransaction,
+  deviceId: string,
+  code: string,
+  now: Date,
+): Promise<void> {
+  const { group_id, created_by } = await transaction
+    .selectFrom('enrollment_codes')
+    .select(['group_id', 'created_by'])
+    .where('code', '=', code)
+    .executeTakeFirstOrThrow();
+  if (group_id !== null) {
+    await setDeviceGroup(
+      { transaction, userId: created_by, now },
+      [deviceId],
+      group_id,
+    );
+  }
 }
 
 /**

@@ -1,20 +1,35 @@
 import { hash, randomUUID } from 'node:crypto';
-import { platformSchema } from '@tabard/contract';
+import {
+  PAYLOAD_TYPE_LABELS,
+  platformSchema,
+  type Payload,
+  type PayloadType,
+} from '@tabard/contract';
 import type { DatabaseTransaction } from '../db/database';
 import { encryptBytes } from '../encryption/cipher';
 import { buildFileName } from './fileFormats';
-import type { RenderedPayload } from './renderPayloads';
 
 type PayloadSource =
-  | { org_id: string; policy_id: string; policy_version: number }
-  | { org_id: string; certificate_id: string; expires_at: string };
+  { policy_id: string; policy_version: number } | { certificate_id: string };
+
+export interface RenderedPayload extends Omit<
+  Payload,
+  'id' | 'platform' | 'file_name' | 'sha256'
+> {
+  contents: Record<Payload['platform'], Buffer>;
+  isSupportedOnAndroid: boolean;
+}
+
+export function buildPayloadName(type: PayloadType, subject: string): string {
+  return `${PAYLOAD_TYPE_LABELS[type]} '${subject}'`;
+}
 
 /** Stores one payload and its encrypted file for each platform. */
 export async function storePayload(
   transaction: DatabaseTransaction,
   encryptionKey: Buffer,
-  source: PayloadSource,
-  { contents, ...payload }: RenderedPayload,
+  source: PayloadSource & { org_id: string },
+  { contents, isSupportedOnAndroid, ...payload }: RenderedPayload,
 ): Promise<void> {
   for (const platform of platformSchema.options) {
     const id = randomUUID();
@@ -34,6 +49,7 @@ export async function storePayload(
         ...payload,
         id,
         platform,
+        is_supported: platform === 'ios' || isSupportedOnAndroid,
         file_name: fileName,
         file_path: filePath,
         sha256: hash('sha256', contents[platform]),
@@ -45,13 +61,12 @@ export async function storePayload(
 /** Deletes the files, which hold secrets. Their payload rows stay for the items that name them. */
 export async function deletePayloadFiles(
   transaction: DatabaseTransaction,
-  sourceColumn: 'policy_id' | 'certificate_id',
-  sourceId: string,
+  source: PayloadSource,
 ): Promise<void> {
   await transaction
     .deleteFrom('payload_files')
     .using('payloads')
     .whereRef('payloads.file_path', '=', 'payload_files.file_path')
-    .where(sourceColumn, '=', sourceId)
+    .where(eb => eb.and(source))
     .execute();
 }

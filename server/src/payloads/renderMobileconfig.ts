@@ -32,22 +32,31 @@ function buildCommonKeys(
   };
 }
 
-/** iPadOS replaces an installed profile that has the same `identifier`. */
+/** The UUID by which a profile's payloads refer to the one under `payloadKey`. */
+export function getPayloadUuid(
+  profileIdentifier: string,
+  payloadKey: string,
+): string {
+  return deriveUuid(`${profileIdentifier}.${payloadKey}`);
+}
+
+/**
+ * iPadOS replaces an installed profile that has the same `identifier`, and updates its payloads
+ * that have the same key.
+ */
 export function renderMobileconfig(
   identifier: string,
   displayName: string,
-  payload: ApplePayload,
+  payloadsByKey: Record<string, ApplePayload>,
 ): Buffer {
   return Buffer.from(
     build({
       ...buildCommonKeys(identifier, displayName),
       PayloadType: 'Configuration',
-      PayloadContent: [
-        {
-          ...buildCommonKeys(`${identifier}.payload`, displayName),
-          ...payload,
-        },
-      ],
+      PayloadContent: Object.entries(payloadsByKey).map(([key, payload]) => ({
+        ...buildCommonKeys(`${identifier}.${key}`, displayName),
+        ...payload,
+      })),
     }),
   );
 }

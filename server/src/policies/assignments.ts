@@ -1,5 +1,5 @@
 import type { AssignmentChange, AssignmentResult } from '@tabard/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import {
   runAdminWrite,
   type Actor,
@@ -25,7 +25,7 @@ export async function listPolicyNames(
     .select('name')
     .where('org_id', '=', orgId)
     .where(matchAnyId('id', policyIds))
-    .orderBy('name')
+    .orderBy(sql`name COLLATE natural_order`)
     .execute();
   if (policies.length < new Set(policyIds).size) {
     throw createNotFoundError('Policy');
@@ -33,55 +33,63 @@ export async function listPolicyNames(
   return policies.map(policy => policy.name);
 }
 
-/** Returns the number of new assignments. */
-async function assignPolicies(
+/** Returns the id of a device once for each assignment that `buildStatement` changed. */
+async function applyToPolicies(
+  write: AdminWrite,
+  policyIds: string[],
+  buildStatement: (policyId: string) => RawBuilder<{ device_id: string }>,
+): Promise<string[]> {
+  const deviceIdLists = [];
+  for (const policyId of policyIds) {
+    const { rows } = await buildStatement(policyId).execute(write.transaction);
+    const deviceIds = rows.map(row => row.device_id);
+    await queueReconciliation(write, deviceIds, policyId);
+    deviceIdLists.push(deviceIds);
+  }
+  return deviceIdLists.flat();
+}
+
+async function saveAssignments(
   write: AdminWrite,
   deviceIds: string[],
-  policyIds: string[],
-): Promise<number> {
-  let addedCount = 0;
-  for (const policyId of policyIds) {
-    const insertion = sql`
+  change: AssignmentChange,
+): Promise<AssignmentResult> {
+  const removals = await applyToPolicies(
+    write,
+    change.remove_policy_ids,
+    policyId => sql`
+      DELETE FROM policy_assignments WHERE policy_id = ${policyId} AND ${matchAnyId('device_id', deviceIds)}
+      RETURNING device_id
+    `,
+  );
+  const additions = await applyToPolicies(
+    write,
+    change.add_policy_ids,
+    policyId => sql`
       INSERT INTO policy_assignments (device_id, policy_id, assigned_at, assigned_by)
       SELECT unnest(${deviceIds}::uuid[]), ${policyId}, ${write.now}, ${write.userId}
       ON CONFLICT DO NOTHING
       RETURNING device_id
-    `;
-    addedCount += await queueReconciliation(write, insertion, policyId);
-  }
-  return addedCount;
-}
-
-/** Returns the number of removed assignments. */
-async function unassignPolicies(
-  write: AdminWrite,
-  deviceIds: string[],
-  policyIds: string[],
-): Promise<number> {
-  let removedCount = 0;
-  for (const policyId of policyIds) {
-    const deletion = sql`
-      DELETE FROM policy_assignments WHERE policy_id = ${policyId} AND ${matchAnyId('device_id', deviceIds)}
-      RETURNING device_id
-    `;
-    removedCount += await queueReconciliation(write, deletion, policyId);
-  }
-  return removedCount;
+    `,
+  );
+  return {
+    device_count: deviceIds.length,
+    changed_device_count: new Set([...removals, ...additions]).size,
+    added_count: additions.length,
+    removed_count: removals.length,
+  };
 }
 
 export function changeAssignments(
   context: ServerContext,
   actor: Actor,
-  {
-    add_policy_ids: addedIds,
-    remove_policy_ids: removedIds,
-    ...target
-  }: AssignmentChange,
+  change: AssignmentChange,
 ): Promise<AssignmentResult> {
+  const { add_policy_ids: addedIds, remove_policy_ids: removedIds } = change;
   return runAdminWrite(
     context,
     actor,
-    { action: 'policy.assign' },
+    { action: 'policy.assign', requestId: change.request_id },
     async write => {
       const { transaction, orgId, now } = write;
       await lockAssignments(transaction, orgId);
@@ -94,21 +102,19 @@ export function changeAssignments(
       const deviceIds = await listTargetDeviceIds(
         transaction,
         orgId,
-        target,
+        change,
         now,
       );
+      const result = await saveAssignments(write, deviceIds, change);
       return {
-        result: {
-          device_count: deviceIds.length,
-          removed_count: await unassignPolicies(write, deviceIds, removedIds),
-          added_count: await assignPolicies(write, deviceIds, addedIds),
-        },
+        result,
         subject: await getDevicesSubject(transaction, deviceIds),
         changes: listChanges(
           { policies: removedNames },
           { policies: addedNames },
         ),
         relatedIds: [...addedIds, ...removedIds],
+        isUnchanged: result.changed_device_count === 0,
       };
     },
   );

@@ -2,20 +2,25 @@ import {
   assignmentChangeSchema,
   assignmentResultSchema,
   buildPageSchema,
+  certificateReplacementSchema,
   idParamsSchema,
   newPolicySchema,
   pageQuerySchema,
+  policyEditPreviewSchema,
   policySchema,
+  policyScopeSchema,
   policyUpdateSchema,
+  replacementResultSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
 import { changeAssignments } from './assignments';
-import { createPolicy } from './createPolicy';
-import { deletePolicy } from './deletePolicy';
+import { setPolicyScope } from './policyScope';
+import { previewEdit } from './previewEdit';
 import { getPolicy, listPolicies } from './readPolicies';
-import { updatePolicy } from './updatePolicy';
+import { replaceCertificate } from './replaceCertificate';
+import { createPolicy, deletePolicy, updatePolicy } from './writePolicies';
 
 export function registerPolicyRoutes(
   app: ApiServer,
@@ -31,7 +36,7 @@ export function registerPolicyRoutes(
         response: { 200: buildPageSchema(policySchema) },
       },
     },
-    ({ session, query }) => listPolicies(context.db, session.orgId, query),
+    ({ session, query }) => listPolicies(context, session.orgId, query),
   );
 
   app.post(
@@ -46,7 +51,7 @@ export function registerPolicyRoutes(
     },
     ({ session, body }, reply) => {
       reply.status(201);
-      return createPolicy(context, session.orgId, body);
+      return createPolicy(context, session, body);
     },
   );
 
@@ -60,7 +65,7 @@ export function registerPolicyRoutes(
         response: { 200: policySchema },
       },
     },
-    ({ session, params }) => getPolicy(context.db, session.orgId, params.id),
+    ({ session, params }) => getPolicy(context, session.orgId, params.id),
   );
 
   app.put(
@@ -68,7 +73,8 @@ export function registerPolicyRoutes(
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Edit a policy and queue its payloads again',
+        summary:
+          'Edit a policy and queue all its payloads, or the changed ones',
         params: idParamsSchema,
         body: policyUpdateSchema,
         response: { 200: policySchema },
@@ -78,12 +84,43 @@ export function registerPolicyRoutes(
       updatePolicy(context, session, params.id, body),
   );
 
+  app.post(
+    '/policies/:id/preview',
+    {
+      config: { access: 'admin', recordSchema: policySchema },
+      schema: {
+        summary:
+          'Count the installs that an edit would queue, without saving it',
+        params: idParamsSchema,
+        body: policyUpdateSchema,
+        response: { 200: policyEditPreviewSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      previewEdit(context, session.orgId, params.id, body),
+  );
+
+  app.put(
+    '/policies/:id/scope',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Attach a policy to groups or to all devices',
+        params: idParamsSchema,
+        body: policyScopeSchema,
+        response: { 200: policySchema },
+      },
+    },
+    ({ session, params, body }) =>
+      setPolicyScope(context, session, params.id, body),
+  );
+
   app.delete(
     '/policies/:id',
     {
       config: { access: 'admin' },
       schema: {
-        summary: 'Delete a policy that no active device has',
+        summary: 'Delete a policy that has no scope and no active device',
         params: idParamsSchema,
         response: NO_CONTENT_RESPONSE,
       },
@@ -105,5 +142,20 @@ export function registerPolicyRoutes(
       },
     },
     ({ session, body }) => changeAssignments(context, session, body),
+  );
+
+  app.post(
+    '/certificates/:id/replace',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Replace a certificate in every policy that uses it',
+        params: idParamsSchema,
+        body: certificateReplacementSchema,
+        response: { 200: replacementResultSchema },
+      },
+    },
+    ({ session, params, body }) =>
+      replaceCertificate(context, session, params.id, body),
   );
 }

@@ -192,7 +192,9 @@ it.each(['PayloadIdentifier', 'PayloadUUID'])(
   'gives each section of each policy its own %s',
   async key => {
     const { adminClient, device } = await createPolicyScenario({ mail: MAIL });
-    const secondPolicy = await createPolicy(adminClient);
+    const secondPolicy = await createPolicy(adminClient, {
+      wifi: { ...WIFI, ssid: 'Yard' },
+    });
     await assignPolicy(adminClient, secondPolicy.id, device.id);
     const { action_items } = await device.checkIn();
 

@@ -85,6 +85,7 @@ it('swaps policies on the devices that match a filter', async () => {
 
   expect(response.data).toEqual({
     device_count: 1,
+    changed_device_count: 1,
     added_count: 1,
     removed_count: 1,
   });
@@ -149,5 +150,10 @@ it('skips a retired device', async () => {
 
   const result = await unassignPolicy(adminClient, policy.id, device.id);
 
-  expect(result).toEqual({ device_count: 0, added_count: 0, removed_count: 0 });
+  expect(result).toEqual({
+    device_count: 0,
+    changed_device_count: 0,
+    added_count: 0,
+    removed_count: 0,
+  });
 });

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { addMilliseconds, DAY_MS } from '../../src/time';
 import { generateCertificatePem } from './generateCertificatePem';
 import { getData } from './TestClient';
@@ -17,4 +18,26 @@ export function createCertificate(
       content_base64: Buffer.from(pem).toString('base64'),
     }),
   );
+}
+
+export function readFixture(fileName) {
+  return readFileSync(
+    new URL(`../certificates/fixtures/${fileName}`, import.meta.url),
+  );
+}
+
+export function postCertificate(adminClient, content, password) {
+  return adminClient.post('/certificates', {
+    name: 'Depot',
+    content_base64: Buffer.from(content).toString('base64'),
+    password,
+  });
+}
+
+/** Returns the id of the certificate in a fixture file. */
+export async function addFixture(adminClient, fileName) {
+  const { id } = await getData(
+    postCertificate(adminClient, readFixture(fileName), 'secret'),
+  );
+  return id;
 }

@@ -1,37 +1,61 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, randomBytes } from 'node:crypto';
 import forge from 'node-forge';
 
 interface CertificateOptions {
   expiresAt: Date | string;
+  validFrom?: Date | string;
   commonName?: string;
+  dnsName?: string;
   isCa?: boolean;
 }
 
-// Generating an RSA key is slow, so the certificates of one test file share it.
-let keyPair: { publicKey: string; privateKey: string } | undefined;
+const DNS_NAME_TYPE = 2;
 
-export function generateCertificatePem({
+// Generating an RSA key is slow, so the certificates of one test file share it.
+let sharedKeyPem: string | undefined;
+
+function getPrivateKey(): forge.pki.rsa.PrivateKey {
+  sharedKeyPem ??= generateKeyPairSync('rsa', { modulusLength: 2048 })
+    .privateKey.export({ type: 'pkcs8', format: 'pem' })
+    .toString();
+  return forge.pki.privateKeyFromPem(sharedKeyPem);
+}
+
+/** Self-signed, with a random serial number, so that no two are duplicates. */
+function generateCertificate({
   expiresAt,
+  validFrom = '2000-01-01T00:00:00Z',
   commonName = 'Example Root CA',
+  dnsName,
   isCa = true,
-}: CertificateOptions): string {
-  keyPair ??= generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
+}: CertificateOptions): forge.pki.Certificate {
+  const privateKey = getPrivateKey();
   const name = [{ name: 'commonName', value: commonName }];
+  const altNames = [{ type: DNS_NAME_TYPE, value: dnsName }];
   const certificate = forge.pki.createCertificate();
-  certificate.publicKey = forge.pki.publicKeyFromPem(keyPair.publicKey);
-  certificate.serialNumber = '01';
-  certificate.validity.notBefore = new Date('2000-01-01T00:00:00Z');
+  certificate.publicKey = forge.pki.setRsaPublicKey(privateKey.n, privateKey.e);
+  certificate.serialNumber = `01${randomBytes(8).toString('hex')}`;
+  certificate.validity.notBefore = new Date(validFrom);
   certificate.validity.notAfter = new Date(expiresAt);
   certificate.setSubject(name);
   certificate.setIssuer(name);
-  certificate.setExtensions([{ name: 'basicConstraints', cA: isCa }]);
-  certificate.sign(
-    forge.pki.privateKeyFromPem(keyPair.privateKey),
-    forge.md.sha256.create(),
-  );
-  return forge.pki.certificateToPem(certificate);
+  certificate.setExtensions([
+    { name: 'basicConstraints', cA: isCa },
+    ...(dnsName ? [{ name: 'subjectAltName', altNames }] : []),
+  ]);
+  certificate.sign(privateKey, forge.md.sha256.create());
+  return certificate;
+}
+
+export function generateCertificatePem(options: CertificateOptions): string {
+  return forge.pki.certificateToPem(generateCertificate(options));
+}
+
+export function generatePkcs12Base64(
+  options: CertificateOptions,
+  password: string,
+): string {
+  const certificate = generateCertificate({ ...options, isCa: false });
+  const pfx = forge.pkcs12.toPkcs12Asn1(getPrivateKey(), certificate, password);
+  return btoa(forge.asn1.toDer(pfx).getBytes());
 }

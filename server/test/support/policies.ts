@@ -66,3 +66,30 @@ export async function createDownloadUrl({ device, item }) {
   );
   return url;
 }
+
+export function buildEnterpriseWifi(eap) {
+  return {
+    ssid: 'Corporate',
+    security: 'WPA2',
+    eap: { method: 'peap', server_names: ['radius.example.com'], ...eap },
+  };
+}
+
+export function setPolicyScope(adminClient, policyId, scope) {
+  return getData(adminClient.put(`/policies/${policyId}/scope`, scope));
+}
+
+export async function installAllItems(device) {
+  for (const { id } of (await device.checkIn()).action_items) {
+    await installActionItem(device, id);
+  }
+}
+
+/** The payload types of the items that `device` has to install, sorted. */
+export async function listPendingTypes(device) {
+  const { action_items } = await device.checkIn();
+  return action_items
+    .filter(item => item.state === 'pending')
+    .map(item => item.payload.type)
+    .sort();
+}

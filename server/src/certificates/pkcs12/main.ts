@@ -1,8 +1,9 @@
-// The entry point of the child process of `readPkcs12`. It reads one request and writes one result.
+// The entry point of the child process of `convertPkcs12`. It reads one request and writes one result.
 import { json } from 'node:stream/consumers';
 import { ApiError } from '../../http/ApiError';
 import { decodePkcs12 } from './decodePkcs12';
-import type { Pkcs12Request, Pkcs12Result } from './readPkcs12';
+import { encodePkcs12 } from './encodePkcs12';
+import type { Pkcs12Request, Pkcs12Result } from './convertPkcs12';
 
 function handleRequest({
   contentBase64,
@@ -10,7 +11,11 @@ function handleRequest({
 }: Pkcs12Request): Pkcs12Result {
   try {
     const content = Buffer.from(contentBase64, 'base64');
-    return { certificatePem: decodePkcs12(content, password).toString() };
+    const identity = decodePkcs12(content, password);
+    return {
+      certificatePem: identity.certificate.toString(),
+      contentBase64: encodePkcs12(identity, password).toString('base64'),
+    };
   } catch (error) {
     const fieldErrors = error instanceof ApiError && error.body.field_errors;
     return {

@@ -20,6 +20,7 @@ export interface EnrollmentTables {
     expires_at: Timestamp;
     max_uses: number;
     used: Generated<number>;
+    group_id: string | null;
     revoked: Generated<boolean>;
     created_by: string;
     created_at: Timestamp;

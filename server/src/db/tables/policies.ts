@@ -13,13 +13,16 @@ import type {
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from './columns';
 
+interface Assignment {
+  assigned_at: Timestamp;
+  assigned_by: string | null;
+}
+
 export interface PolicyTables {
   policies: Omit<PolicySettings, 'id' | 'version' | 'cert_ids'> & {
     id: Generated<string>;
     version: Generated<number>;
     requeued_version: Generated<number>;
-    min_ios_version: string | null;
-    min_android_version: string | null;
     encrypted_wifi_password: Buffer | null;
     encrypted_vpn_shared_secret: Buffer | null;
     updated_at: Timestamp;
@@ -31,21 +34,33 @@ export interface PolicyTables {
     type: Certificate['type'];
     subject: string;
     issuer: string;
+    common_name: string | null;
+    alt_name: string | null;
+    is_intermediate_ca: boolean;
+    key_type: Certificate['key_type'];
     fingerprint: string;
+    source_sha256: string | null;
+    valid_from: Timestamp | null;
     expires_at: Timestamp;
     created_at: Timestamp;
   };
   policy_certificates: {
     policy_id: string;
     certificate_id: string;
-    is_standalone: Generated<boolean>;
+    is_standalone: boolean;
   };
-  policy_assignments: {
+  policy_assignments: Assignment & {
     device_id: string;
     policy_id: string;
     sequence_number: GeneratedAlways<number>;
-    assigned_at: Timestamp;
-    assigned_by: string | null;
+  };
+  groups: { id: Generated<string>; org_id: string; name: string };
+  group_assignments: Assignment & { device_id: string; group_id: string };
+  policy_scopes: Assignment & {
+    policy_id: string;
+    org_id: string;
+    group_id: string | null;
+    sequence_number: Generated<number>;
   };
   device_policies: {
     device_id: string;
@@ -57,14 +72,9 @@ export interface PolicyTables {
     rollout_state: keyof Policy['rollout'] | null;
   };
   payload_files: { file_path: string; encrypted_content: Buffer };
-  payloads: Omit<
-    Payload,
-    'id' | 'expires_at' | 'is_intermediate_ca' | 'prompts'
-  > & {
+  payloads: Omit<Payload, 'id' | 'expires_at'> & {
     id: Generated<string>;
-    is_supported: Generated<boolean>;
-    is_intermediate_ca: Generated<boolean>;
-    prompts: Generated<Payload['prompts']>;
+    is_supported: boolean;
     org_id: string;
     policy_id: string | null;
     policy_version: number | null;
@@ -80,7 +90,6 @@ export interface PolicyTables {
     failure_reason: FailureReason | null;
     confirmed_by: ConfirmationSource | null;
     downloaded_at: Timestamp | null;
-
     updated_at: Timestamp;
   };
   compliance_reasons: {
