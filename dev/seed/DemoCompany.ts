@@ -1,6 +1,7 @@
 import type {
   DeviceUpdate,
   EnrollmentCode,
+  Group,
   NewCommand,
   Policy,
 } from '@tabard/contract';
@@ -12,14 +13,15 @@ import { DemoTablet } from './DemoTablet';
 import { buildMember } from './members';
 
 interface CodeOptions {
-  policyNames: string[];
+  groupName?: string;
   maxUses: number;
   validDays: number;
 }
 
-/** The seeded tablets and policies by name, and the admin's operations on them. */
+/** The seeded tablets, policies and groups by name, and the admin's operations on them. */
 export class DemoCompany {
   private readonly tabletsByName = new Map<string, DemoTablet>();
+  private readonly groupIdsByName = new Map<string, string>();
 
   constructor(
     private readonly server: InProcessServer,
@@ -51,8 +53,28 @@ export class DemoCompany {
     return policy.id;
   }
 
+  getGroupId(name: string): string {
+    const groupId = this.groupIdsByName.get(name);
+    if (!groupId) {
+      throw new Error(`No group named "${name}" exists yet`);
+    }
+    return groupId;
+  }
+
+  async createGroup(name: string, policyNames: string[]): Promise<void> {
+    const { id } = await this.adminClient.post<Group>('/groups', { name });
+    this.groupIdsByName.set(name, id);
+    for (const policyName of policyNames) {
+      const url = `/policies/${this.getPolicyId(policyName)}`;
+      const { group_ids } = await this.adminClient.get<Policy>(url);
+      await this.adminClient.put(`${url}/scope`, {
+        group_ids: [...group_ids, id],
+      });
+    }
+  }
+
   async createCode({
-    policyNames,
+    groupName,
     maxUses,
     validDays,
   }: CodeOptions): Promise<string> {
@@ -64,7 +86,7 @@ export class DemoCompany {
           validDays * DAY_MS,
         ),
         max_uses: maxUses,
-        policy_ids: policyNames.map(name => this.getPolicyId(name)),
+        group_id: groupName && this.getGroupId(groupName),
       },
     );
     return code;

@@ -1,12 +1,11 @@
 import { MAX_PAGE_SIZE } from '@tabard/contract';
 import type { ServerContext } from '@tabard/server/src/context';
-import { createCode } from '@tabard/server/src/enrollment/createCode';
-import { listCodes } from '@tabard/server/src/enrollment/listCodes';
+import { createCode, listCodes } from '@tabard/server/src/enrollment/codes';
 import { addMilliseconds, DAY_MS } from '@tabard/server/src/time';
-import { STANDARD_POLICY_NAME } from './policies';
+import { DEMO_CODE_GROUP_NAME } from './teams';
 
 // Bypasses the routes, because the test admin's password may have been changed since the seed.
-async function createStandardCode(
+async function createDemoCode(
   context: ServerContext,
   orgId: string,
 ): Promise<string> {
@@ -17,33 +16,34 @@ async function createStandardCode(
     .where('org_id', '=', orgId)
     .where('role', '=', 'admin')
     .executeTakeFirstOrThrow();
-  const policies = await db
-    .selectFrom('policies')
+  const group = await db
+    .selectFrom('groups')
     .select('id')
     .where('org_id', '=', orgId)
-    .where('name', '=', STANDARD_POLICY_NAME)
-    .execute();
+    .where('name', '=', DEMO_CODE_GROUP_NAME)
+    .executeTakeFirst();
   const { code } = await createCode(
     context,
     { orgId, userId: admin.user_id },
     {
       expires_at: addMilliseconds(clock.now(), 30 * DAY_MS).toISOString(),
       max_uses: 100,
-      policy_ids: policies.map(policy => policy.id),
+      policy_ids: [],
+      group_id: group?.id,
     },
   );
   return code;
 }
 
-/** Returns an active code that assigns the standard policy, and creates one when none is left. */
+/** Returns an active code of the demo group, and creates one when none is left. */
 export async function getDemoEnrollmentCode(
   context: ServerContext,
   orgId: string,
 ): Promise<string> {
   const { items } = await listCodes(context, orgId, { limit: MAX_PAGE_SIZE });
   const activeCode = items.find(
-    ({ state, policy_names }) =>
-      state === 'active' && policy_names.includes(STANDARD_POLICY_NAME),
+    ({ state, group }) =>
+      state === 'active' && group?.name === DEMO_CODE_GROUP_NAME,
   );
-  return activeCode?.code ?? createStandardCode(context, orgId);
+  return activeCode?.code ?? createDemoCode(context, orgId);
 }

@@ -2,7 +2,7 @@ import type { NewMember, Role } from '@tabard/contract';
 
 export const COMPANY_NAME = 'Alderway Supplies';
 
-const TEST_PASSWORD = 'tabard-demo';
+export const TEST_PASSWORD = 'tabard-demo';
 
 /** "Inês Carvalho" gets the address ines.carvalho@example.com. */
 export function buildMember(

@@ -11,8 +11,9 @@ const CHECKIN_INTERVAL_DAYS = 3;
 async function enrollTeam(company: DemoCompany, team: Team): Promise<void> {
   const members = Object.entries(team.modelsByMember);
   const firstAssetNumber = 1001 + company.listTablets().length;
+  await company.createGroup(team.groupName, team.policyNames);
   const code = await company.createCode({
-    policyNames: team.policyNames,
+    groupName: team.groupName,
     maxUses: members.length,
     validDays: 7,
   });

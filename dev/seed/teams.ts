@@ -1,12 +1,16 @@
 import { TABLET_MODELS, type TabletModel } from '../simulation/tabletModels';
 import { STANDARD_POLICY_NAME } from './policies';
 
+export const DEMO_CODE_GROUP_NAME = 'Head Office';
+
 export interface Team {
   /** The tablets of "Van" are "Van 01", "Van 02" and so on, in the order of `modelsByMember`. */
   name: string;
+  groupName: string;
   enrolledDaysAgo: number;
   /** HH:mm in UTC, after enrollment at 08:00. */
   checkinTime: string;
+  /** The policies of its group. */
   policyNames: string[];
   /** Null for a team on mobile data. */
   wifiSsid: string | null;
@@ -24,13 +28,14 @@ const {
 } = TABLET_MODELS;
 
 const DEPOT_SETTINGS = {
-  policyNames: ['Security baseline', 'Depot Wi-Fi'],
+  policyNames: ['Depot Wi-Fi'],
   wifiSsid: 'Alderway Depot',
 };
 
 export const TEAMS: Team[] = [
   {
     name: 'Leeds Warehouse',
+    groupName: 'Leeds Warehouse',
     enrolledDaysAgo: 112,
     checkinTime: '08:24',
     ...DEPOT_SETTINGS,
@@ -53,9 +58,10 @@ export const TEAMS: Team[] = [
   },
   {
     name: 'Van',
+    groupName: 'Vans',
     enrolledDaysAgo: 98,
     checkinTime: '09:11',
-    policyNames: ['Security baseline', 'Delivery vans'],
+    policyNames: ['Delivery vans'],
     wifiSsid: null,
     modelsByMember: {
       "Seán O'Donnell": galaxyTabActive5,
@@ -76,9 +82,10 @@ export const TEAMS: Team[] = [
   },
   {
     name: 'Sales',
+    groupName: 'Sales',
     enrolledDaysAgo: 64,
     checkinTime: '10:37',
-    policyNames: ['Security baseline', 'Field sales'],
+    policyNames: ['Field sales'],
     wifiSsid: null,
     modelsByMember: {
       'Amélie Fournier': ipadAir,
@@ -95,6 +102,7 @@ export const TEAMS: Team[] = [
   },
   {
     name: 'Trade Counter',
+    groupName: 'Trade Counter',
     enrolledDaysAgo: 45,
     checkinTime: '11:52',
     ...DEPOT_SETTINGS,
@@ -112,6 +120,7 @@ export const TEAMS: Team[] = [
   },
   {
     name: 'Head Office',
+    groupName: DEMO_CODE_GROUP_NAME,
     enrolledDaysAgo: 27,
     checkinTime: '13:06',
     policyNames: [STANDARD_POLICY_NAME],
@@ -127,6 +136,7 @@ export const TEAMS: Team[] = [
   },
   {
     name: 'Bristol Depot',
+    groupName: 'Bristol Depot',
     enrolledDaysAgo: 9,
     checkinTime: '14:43',
     ...DEPOT_SETTINGS,

@@ -22,10 +22,11 @@ async function offboardEmployee(company: DemoCompany): Promise<void> {
   });
 }
 
+/** The hand-over cancels the queued retirement. */
 async function reassignTablet(company: DemoCompany): Promise<void> {
   const { profile } = company.getTablet('Leeds Warehouse 06');
+  await company.sendCommand(profile.name, { type: 'retire' });
   const code = await company.createCode({
-    policyNames: [],
     maxUses: 2,
     validDays: 1,
   });
@@ -41,7 +42,7 @@ async function requestUnenrollment(
 
 async function replaceVanCode(company: DemoCompany): Promise<void> {
   const options = {
-    policyNames: ['Security baseline', 'Delivery vans'],
+    groupName: 'Vans',
     validDays: 30,
   };
   const oldCode = await company.createCode({ ...options, maxUses: 50 });

@@ -1,35 +1,46 @@
 import type { Policy } from '@tabard/contract';
 import type { DemoCompany } from '../DemoCompany';
-import { STANDARD_POLICY_NAME } from '../policies';
+import { ALL_DEVICES_POLICY_NAME, STANDARD_POLICY_NAME } from '../policies';
 import type { DemoEvent } from './DemoEvent';
 
-async function editPolicySection(
-  company: DemoCompany,
+function editPolicy(
+  daysAgo: number,
   policyName: string,
-  section: 'wifi' | 'mail',
-  changes: Record<string, string>,
-): Promise<void> {
-  const url = `/policies/${company.getPolicyId(policyName)}`;
-  const policy = await company.adminClient.get<Policy>(url);
-  await company.adminClient.put(url, {
-    ...policy,
-    [section]: { ...policy[section], ...changes },
-  });
+  buildChanges: (policy: Policy) => object,
+): DemoEvent {
+  return {
+    daysAgo,
+    async run(company) {
+      const url = `/policies/${company.getPolicyId(policyName)}`;
+      const policy = await company.adminClient.get<Policy>(url);
+      await company.adminClient.put(url, {
+        ...policy,
+        ...buildChanges(policy),
+        requeue: 'changed',
+      });
+    },
+  };
 }
 
-async function assignLabelPrinters(company: DemoCompany): Promise<void> {
-  await company.adminClient.post('/policy-assignments', {
-    device_ids: ['Leeds Warehouse 01', 'Leeds Warehouse 02'].map(
-      name => company.getTablet(name).device.id,
-    ),
-    add_policy_ids: [company.getPolicyId('Label printers')],
-  });
+function assignPolicy(
+  daysAgo: number,
+  policyName: string,
+  tabletNames: string[],
+): DemoEvent {
+  return {
+    daysAgo,
+    run: company =>
+      company.adminClient.post('/policy-assignments', {
+        device_ids: tabletNames.map(name => company.getTablet(name).device.id),
+        add_policy_ids: [company.getPolicyId(policyName)],
+      }),
+  };
 }
 
-async function unassignLoanTablet(company: DemoCompany): Promise<void> {
-  await company.adminClient.post('/policy-assignments', {
+async function prepareLoanTablet(company: DemoCompany): Promise<void> {
+  await company.adminClient.post('/group-assignments', {
     device_ids: [company.getTablet('Head Office 05').device.id],
-    remove_policy_ids: [company.getPolicyId(STANDARD_POLICY_NAME)],
+    group_id: null,
   });
   await company.updateDevice('Head Office 05', {
     name: 'Marketing loan tablet',
@@ -38,20 +49,23 @@ async function unassignLoanTablet(company: DemoCompany): Promise<void> {
 }
 
 export const POLICY_EVENTS: DemoEvent[] = [
-  { daysAgo: 34, run: assignLabelPrinters },
-  {
-    daysAgo: 19,
-    run: company =>
-      editPolicySection(company, 'Depot Wi-Fi', 'wifi', {
-        password: 'forklift-amber-south',
-      }),
-  },
-  { daysAgo: 6, run: unassignLoanTablet },
-  {
-    daysAgo: 1,
-    run: company =>
-      editPolicySection(company, 'Field sales', 'mail', {
-        server: 'mail.example.com',
-      }),
-  },
+  assignPolicy(34, 'Label printers', [
+    'Leeds Warehouse 01',
+    'Leeds Warehouse 02',
+  ]),
+  editPolicy(19, 'Depot Wi-Fi', ({ wifi }) => ({
+    wifi: { ...wifi, password: 'forklift-amber-south' },
+  })),
+  // Android keeps one VPN, and the van's group has another.
+  assignPolicy(13, STANDARD_POLICY_NAME, ['Van 09']),
+  // Android cannot install the policy's leaf certificate.
+  assignPolicy(10, 'Field sales', ['Head Office 03']),
+  editPolicy(7, ALL_DEVICES_POLICY_NAME, () => ({
+    min_ios_version: '18',
+    min_android_version: '13',
+  })),
+  { daysAgo: 6, run: prepareLoanTablet },
+  editPolicy(1, 'Field sales', ({ mail }) => ({
+    mail: { ...mail, server: 'mail.example.com' },
+  })),
 ];

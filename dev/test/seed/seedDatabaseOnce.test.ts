@@ -29,7 +29,7 @@ async function openServer() {
 }
 
 async function closeServer() {
-  await server.context.pool.end();
+  await server.context.close();
   await dropDatabase();
 }
 
@@ -83,7 +83,6 @@ test.describe('after an interrupted seed and a complete one', () => {
     'by_compliance',
     'by_status',
     'by_reason',
-    'by_warning',
     'by_last_seen',
   ] as const) {
     test(`has a device for every value of ${grouping}`, async () => {
@@ -92,6 +91,15 @@ test.describe('after an interrupted seed and a complete one', () => {
       expect(Object.values(summary[grouping])).not.toContain(0);
     });
   }
+
+  test('has every warning except the one that its policy for all devices prevents', async () => {
+    const summary = await adminClient.get<FleetSummary>('/devices/summary');
+
+    const absentWarnings = Object.entries(summary.by_warning).filter(
+      ([, deviceCount]) => deviceCount === 0,
+    );
+    expect(absentWarnings).toEqual([['no_policy_assigned', 0]]);
+  });
 
   for (const [url, field, schema] of [
     ['/alerts', 'type', alertSchema.shape.type],
