@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { certificateSchema } from './certificates';
+import { certificateSchema, type Certificate } from './certificates';
 import { countSchema, idSchema, timestampSchema } from './common';
 import { groupReferenceSchema } from './groups';
 import {
