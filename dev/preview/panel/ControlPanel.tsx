@@ -4,7 +4,7 @@ import { linkListener } from '../services/linkListener';
 import { foregroundApp } from '../tablet/foregroundApp';
 import { settingsStore } from '../tablet/settings';
 import { CodeForm } from './CodeForm';
-import { CheckboxField, ChoiceField, NumberField, TextField } from './fields';
+import { CheckboxField, ChoiceField, InputField } from './fields';
 import { SystemActivity } from './SystemActivity';
 
 function eraseTablet(): void {
@@ -40,10 +40,10 @@ export function ControlPanel(): ReactElement {
       <CheckboxField name="isDownloadCorrupted" label="Corrupt downloads" />
 
       <h3>Inventory</h3>
-      <TextField name="deviceName" label="Name" />
-      <TextField name="osVersion" label="OS version" />
-      <TextField name="wifiSsid" label="Wi-Fi network" />
-      <NumberField name="freeStorageMb" label="Free storage (MB)" />
+      <InputField name="deviceName" label="Name" />
+      <InputField name="osVersion" label="OS version" />
+      <InputField name="wifiSsid" label="Wi-Fi network" />
+      <InputField name="freeStorageMb" label="Free storage (MB)" />
       <CheckboxField name="isInventoryUnreadable" label="Unreadable" />
 
       <h3>Permissions</h3>
@@ -55,9 +55,9 @@ export function ControlPanel(): ReactElement {
         <>
           <CheckboxField name="isUsageAccessAllowed" label="Usage access" />
           <h3>Android</h3>
-          <NumberField name="homeUsageMb" label="Home data (MB)" />
-          <NumberField name="roamingUsageMb" label="Roaming data (MB)" />
-          <NumberField name="usageAgeDays" label="Used (days ago)" />
+          <InputField name="homeUsageMb" label="Home data (MB)" />
+          <InputField name="roamingUsageMb" label="Roaming data (MB)" />
+          <InputField name="usageAgeDays" label="Used (days ago)" />
           <CheckboxField name="isPatternLock" label="Pattern as screen lock" />
           <CheckboxField
             name="isCertificatePasswordWrong"

@@ -32,32 +32,24 @@ export function CheckboxField({
   );
 }
 
-export function NumberField({ name, label }: FieldProps<number>): ReactElement {
-  const settings = useStore(settingsStore);
+export function InputField({
+  name,
+  label,
+}: FieldProps<string | number>): ReactElement {
+  const value = useStore(settingsStore)[name];
+  const isNumber = typeof value === 'number';
   return (
     <label className="row">
       {label}
       <input
-        type="number"
+        type={isNumber ? 'number' : 'text'}
         min={0}
-        defaultValue={settings[name]}
-        onChange={event =>
-          updateSettings({ [name]: Number(event.target.value) })
+        defaultValue={value}
+        onChange={({ target }) =>
+          updateSettings({
+            [name]: isNumber ? Number(target.value) : target.value,
+          })
         }
-      />
-    </label>
-  );
-}
-
-export function TextField({ name, label }: FieldProps<string>): ReactElement {
-  const settings = useStore(settingsStore);
-  return (
-    <label className="row">
-      {label}
-      <input
-        type="text"
-        value={settings[name]}
-        onChange={event => updateSettings({ [name]: event.target.value })}
       />
     </label>
   );
