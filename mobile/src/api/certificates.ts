@@ -1,12 +1,17 @@
 import {
   buildPageSchema,
   certificateSchema,
+  certificateUploadSchema,
+  replacementResultSchema,
   type Certificate,
+  type CertificateReplacement,
+  type CertificateUpload,
   type NewCertificate,
   type Page,
   type PageQuery,
+  type ReplacementResult,
 } from '@tabard/contract';
-import type { ApiClient } from './client';
+import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function listCertificates(
@@ -17,12 +22,25 @@ export async function listCertificates(
   return parseBody(buildPageSchema(certificateSchema), response);
 }
 
-export async function createCertificate(
+export async function uploadCertificates(
   api: ApiClient,
-  certificate: NewCertificate,
-): Promise<Certificate> {
-  const response = await api.post('/certificates', certificate);
-  return parseBody(certificateSchema, response);
+  file: NewCertificate,
+): Promise<CertificateUpload> {
+  const response = await api.post('/certificates', file);
+  return parseBody(certificateUploadSchema, response);
+}
+
+export async function replaceCertificate(
+  api: ApiClient,
+  certificateId: string,
+  replacement: CertificateReplacement,
+): Promise<ReplacementResult> {
+  const response = await api.post(
+    `/certificates/${certificateId}/replace`,
+    replacement,
+    { timeout: BULK_REQUEST_TIMEOUT_MS },
+  );
+  return parseBody(replacementResultSchema, response);
 }
 
 export async function deleteCertificate(

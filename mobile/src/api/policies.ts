@@ -1,13 +1,16 @@
 import {
   assignmentResultSchema,
   buildPageSchema,
+  policyEditPreviewSchema,
   policySchema,
   type AssignmentChange,
   type AssignmentResult,
+  type NewPolicy,
   type Page,
   type PageQuery,
   type Policy,
-  type PolicyInput,
+  type PolicyEditPreview,
+  type PolicyScope,
   type PolicyUpdate,
 } from '@tabard/contract';
 import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
@@ -31,7 +34,7 @@ export async function getPolicy(
 
 export async function createPolicy(
   api: ApiClient,
-  policy: PolicyInput,
+  policy: NewPolicy,
 ): Promise<Policy> {
   const response = await api.post('/policies', policy);
   return parseBody(policySchema, response);
@@ -43,6 +46,26 @@ export async function updatePolicy(
   update: PolicyUpdate,
 ): Promise<Policy> {
   const response = await api.put(`/policies/${policyId}`, update, {
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
+  return parseBody(policySchema, response);
+}
+
+export async function previewPolicyEdit(
+  api: ApiClient,
+  policyId: string,
+  update: PolicyUpdate,
+): Promise<PolicyEditPreview> {
+  const response = await api.post(`/policies/${policyId}/preview`, update);
+  return parseBody(policyEditPreviewSchema, response);
+}
+
+export async function updatePolicyScope(
+  api: ApiClient,
+  policyId: string,
+  scope: PolicyScope,
+): Promise<Policy> {
+  const response = await api.put(`/policies/${policyId}/scope`, scope, {
     timeout: BULK_REQUEST_TIMEOUT_MS,
   });
   return parseBody(policySchema, response);

@@ -6,15 +6,14 @@ import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { ProgressBar } from '../../../components/status/ProgressBar';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
-import { useNow } from '../../../hooks/useNow';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/formatTime';
 import {
-  CODE_STATE_BADGES,
-  describeCodePolicies,
+  describeCodeAssignments,
   describeCodeUses,
-  formatCode,
+  formatEnrollmentCode,
+  getCodeStateBadge,
   getExpiryLabel,
 } from './describeCode';
 
@@ -28,8 +27,7 @@ export const CodeRow = memo(function CodeRowView({
   onPress,
 }: CodeRowProps): ReactNode {
   const { isWide, isNarrow } = useWindowLayout();
-  const nowMs = useNow();
-  const badge = <StatusBadge {...CODE_STATE_BADGES[code.state]} />;
+  const badge = <StatusBadge {...getCodeStateBadge(code)} />;
   const uses = (
     <AppText variant="caption" color="secondary">
       {describeCodeUses(code)}
@@ -43,15 +41,15 @@ export const CodeRow = memo(function CodeRowView({
   );
   const expiry = (
     <AppText variant="caption" color="muted">
-      {getExpiryLabel(code, nowMs)} {formatDate(code.expires_at)}
+      {getExpiryLabel(code)} {formatDate(code.expires_at)}
     </AppText>
   );
   return (
     <ListRow
       icon={isNarrow ? undefined : 'qr-code-outline'}
-      title={formatCode(code.code)}
-      subtitle={describeCodePolicies(code)}
-      numberOfLines={1}
+      title={formatEnrollmentCode(code)}
+      subtitle={describeCodeAssignments(code)}
+      numberOfLines={2}
       isEmphasized
       columns={isWide ? [usesWithBar, expiry, badge] : undefined}
       onPress={() => onPress(code)}

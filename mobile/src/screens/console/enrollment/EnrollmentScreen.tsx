@@ -1,15 +1,11 @@
 import type { EnrollmentCode } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { listEnrollmentCodes } from '../../../api/enrollmentCodes';
 import { FloatingActionButton } from '../../../components/buttons/FloatingActionButton';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { Screen } from '../../../components/screen/Screen';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useApi } from '../../../context/SessionContext';
-import type { ScreenProps } from '../../../navigation/routes';
-import { queryKeys } from '../../../queries/queryKeys';
-import { usePagedList } from '../../../queries/usePagedList';
-import { useLiveInterval } from '../../../queries/useLiveInterval';
+import type { ScreenProps } from '../../../routing/routes';
+import { useEnrollmentCodeList } from '../../../queries/enrollmentCodes';
 import { CodeRow } from './CodeRow';
 import { CodeSheet } from './CodeSheet';
 import { NewCodeSheet } from './NewCodeSheet';
@@ -17,12 +13,7 @@ import { NewCodeSheet } from './NewCodeSheet';
 export function EnrollmentScreen({
   route,
 }: ScreenProps<'Enrollment'>): ReactNode {
-  const api = useApi();
-  const list = usePagedList(
-    queryKeys.enrollmentCodeList,
-    cursor => listEnrollmentCodes(api, { cursor }),
-    { refetchInterval: useLiveInterval() },
-  );
+  const list = useEnrollmentCodeList();
   const [isCreating, setIsCreating] = useState(route.params !== undefined);
   const [selectedCode, setSelectedCode] = useState<EnrollmentCode | null>(null);
   // The list has the current use count, but lacks a new code until it has refetched.
@@ -62,7 +53,8 @@ export function EnrollmentScreen({
       />
       {isCreating && (
         <NewCodeSheet
-          initialPolicyIds={route.params ? [route.params.policyId] : []}
+          initialPolicyId={route.params?.policyId}
+          initialGroupId={route.params?.groupId}
           onCreated={showNewCode}
           onClose={() => setIsCreating(false)}
         />

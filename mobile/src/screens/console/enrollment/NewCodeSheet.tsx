@@ -1,127 +1,129 @@
-import { newEnrollmentCodeSchema, type EnrollmentCode } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
-import dayjs from 'dayjs';
+import {
+  enrollmentCodeFieldsSchema,
+  type EnrollmentCode,
+} from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import * as z from 'zod';
-import { createEnrollmentCode } from '../../../api/enrollmentCodes';
-import { SelectionButton } from '../../../components/inputs/SelectionButton';
 import { MultiSelectSheet } from '../../../components/overlays/MultiSelectSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useApi } from '../../../context/SessionContext';
 import { ChoiceField } from '../../../forms/ChoiceField';
-import { FieldFrame } from '../../../forms/FieldFrame';
 import { FormSheet } from '../../../forms/FormSheet';
 import { NumberField } from '../../../forms/NumberField';
+import { SelectionField } from '../../../forms/SelectionField';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { useSchemaForm } from '../../../forms/useSchemaForm';
-import { useServerClock } from '../../../hooks/useServerClock';
-import { usePolicyList } from '../../../queries/usePolicyList';
+import { useCreateEnrollmentCode } from '../../../queries/enrollmentCodes';
+import { useGroupList } from '../../../queries/groups';
+import { usePolicyList } from '../../../queries/policies';
+import { GroupPickerSheet } from '../groups/GroupPickerSheet';
 import { describePolicy } from '../policies/policySections';
 
-const HOURS_PER_DAY = 24;
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const LIFETIME_OPTIONS = [
-  { value: 1, label: '1 hour' },
-  { value: HOURS_PER_DAY, label: '1 day' },
-  { value: 7 * HOURS_PER_DAY, label: '7 days' },
-  { value: 30 * HOURS_PER_DAY, label: '30 days' },
+  { value: MINUTES_PER_HOUR, label: '1 hour' },
+  { value: MINUTES_PER_DAY, label: '1 day' },
+  { value: 7 * MINUTES_PER_DAY, label: '7 days' },
+  { value: 30 * MINUTES_PER_DAY, label: '30 days' },
 ];
 
-const codeFormSchema = newEnrollmentCodeSchema
-  .omit({ expires_at: true })
-  .extend({ lifetimeHours: z.number() })
+const codeFormSchema = enrollmentCodeFieldsSchema
+  .extend({ lifetime_min: z.number() })
   .required();
 
 interface NewCodeSheetProps {
-  initialPolicyIds: string[];
+  initialPolicyId?: string;
+  initialGroupId?: string;
   onCreated: (code: EnrollmentCode) => void;
   onClose: () => void;
 }
 
 export function NewCodeSheet({
-  initialPolicyIds,
+  initialPolicyId,
+  initialGroupId,
   onCreated,
   onClose,
 }: NewCodeSheetProps): ReactNode {
-  const api = useApi();
-  const getServerTimeMs = useServerClock();
+  const groupList = useGroupList();
   const policyList = usePolicyList();
-  const [isChoosingPolicies, setIsChoosingPolicies] = useState(false);
+  const [picker, setPicker] = useState<'group' | 'policies' | null>(null);
   const form = useSchemaForm(codeFormSchema, {
-    lifetimeHours: 7 * HOURS_PER_DAY,
+    lifetime_min: 7 * MINUTES_PER_DAY,
     max_uses: 1,
-    policy_ids: initialPolicyIds,
+    group_id: initialGroupId ?? null,
+    policy_ids: initialPolicyId ? [initialPolicyId] : [],
   });
-  const { field: policyIds, fieldState } = useController({
-    control: form.control,
-    name: 'policy_ids',
-  });
-  const creation = useMutation({
-    mutationFn: ({
-      lifetimeHours,
-      ...fields
-    }: z.output<typeof codeFormSchema>) =>
-      createEnrollmentCode(api, {
-        ...fields,
-        expires_at: dayjs(getServerTimeMs())
-          .add(lifetimeHours, 'hour')
-          .toISOString(),
-      }),
-    onSuccess: onCreated,
-  });
-  const submitForm = useFormSubmit(form, creation.mutateAsync);
+  const { control } = form;
+  const groupId = useController({ control, name: 'group_id' }).field;
+  const policyIds = useController({ control, name: 'policy_ids' }).field;
+  const submitForm = useFormSubmit(form, useCreateEnrollmentCode(), onCreated);
 
-  const policyPicker = (
-    <MultiSelectSheet
-      title="Choose policies"
-      list={policyList}
-      searchLabel="Search policies"
-      getSubtitle={describePolicy}
-      emptyState={
-        <EmptyState
-          icon="shield-checkmark-outline"
-          title="No policies yet"
-          description="A code works without one. You can assign policies after a tablet enrolls."
-        />
-      }
-      initialIds={policyIds.value}
-      onConfirm={policyIds.onChange}
-      onClose={() => setIsChoosingPolicies(false)}
-    />
-  );
   return (
-    <FormSheet
-      form={form}
-      title="New enrollment code"
-      submitLabel="Create code"
-      upperLayer={isChoosingPolicies && policyPicker}
-      onSubmit={submitForm}
-      onClose={onClose}
-    >
-      <ChoiceField
+    <>
+      <FormSheet
         form={form}
-        name="lifetimeHours"
-        label="Expires after"
-        options={LIFETIME_OPTIONS}
-      />
-      <NumberField
-        form={form}
-        name="max_uses"
-        label="Maximum uses"
-        hint="Each enrollment takes one use."
-      />
-      <FieldFrame
-        label="Policies (optional)"
-        hint="Assigned to each tablet as it enrolls."
-        errorMessage={fieldState.error?.message}
+        title="New enrollment code"
+        submitLabel="Create code"
+        onSubmit={submitForm}
+        onClose={onClose}
       >
-        <SelectionButton
-          selectedIds={policyIds.value}
-          items={policyList.items}
-          placeholder="Choose policies"
-          onPress={() => setIsChoosingPolicies(true)}
+        <ChoiceField
+          form={form}
+          name="lifetime_min"
+          label="Expires after"
+          options={LIFETIME_OPTIONS}
         />
-      </FieldFrame>
-    </FormSheet>
+        <NumberField
+          form={form}
+          name="max_uses"
+          label="Maximum uses"
+          hint="Each enrollment takes one use."
+        />
+        <SelectionField
+          form={form}
+          name="group_id"
+          label="Group (optional)"
+          hint="Each tablet joins it and gets its policies."
+          list={groupList}
+          placeholder="Choose a group"
+          onPress={() => setPicker('group')}
+        />
+        <SelectionField
+          form={form}
+          name="policy_ids"
+          label="Policies (optional)"
+          hint="On top of the group's and those for all devices."
+          list={policyList}
+          placeholder="Choose policies"
+          onPress={() => setPicker('policies')}
+        />
+      </FormSheet>
+      {picker === 'group' && (
+        <GroupPickerSheet
+          selectedId={groupId.value}
+          onSelect={group => groupId.onChange(group?.id ?? null)}
+          onClose={() => setPicker(null)}
+        />
+      )}
+      {picker === 'policies' && (
+        <MultiSelectSheet
+          title="Choose policies"
+          list={policyList}
+          searchLabel="Search policies"
+          getSubtitle={describePolicy}
+          emptyState={
+            <EmptyState
+              icon="shield-checkmark-outline"
+              title="No policies yet"
+              description="A code works without one. You can assign policies after a tablet enrolls."
+            />
+          }
+          initialIds={policyIds.value}
+          onConfirm={policyIds.onChange}
+          onClose={() => setPicker(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,11 +1,11 @@
-import { parseEnrollmentLink, type EnrollmentCode } from '@tabard/contract';
+import type { EnrollmentCode } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Card } from '../../../components/cards/Card';
 import { AppText } from '../../../components/text/AppText';
 import { lightPalette, radii, spacing } from '../../../theme';
-import { formatCode } from './describeCode';
+import { formatEnrollmentCode, getServerUrl } from './describeCode';
 
 const MAX_QR_CODE_SIZE = 300;
 /** The sheet's and the card's padding, on both sides. */
@@ -42,10 +42,10 @@ export function QrCodeCard({ code }: { code: EnrollmentCode }): ReactNode {
           selectable
           style={styles.code}
         >
-          {formatCode(code.code)}
+          {formatEnrollmentCode(code)}
         </AppText>
         <AppText color="secondary" align="center" selectable>
-          {parseEnrollmentLink(code.enrollment_url)?.serverUrl}
+          {getServerUrl(code)}
         </AppText>
       </View>
     </Card>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { SingleSelectSheet } from '../../../components/overlays/SingleSelectSheet';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useGroupList } from '../../../queries/groups';
-import { formatCount } from '../../../utils/formatNumber';
+import { describeGroup } from './describeGroup';
 
 interface GroupPickerSheetProps {
   title?: string;
@@ -31,7 +31,7 @@ export function GroupPickerSheet({
       selectedId={selectedId}
       noneLabel={isRequired ? undefined : 'No group'}
       searchLabel="Search groups"
-      getSubtitle={group => formatCount(group.device_count, 'device')}
+      getSubtitle={describeGroup}
       emptyState={
         <EmptyState
           icon="business-outline"

@@ -1,10 +1,8 @@
-import type { Policy } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { usePolicyList } from '../../../queries/usePolicyList';
-import { useLiveInterval } from '../../../queries/useLiveInterval';
-import { AssignDevicesSheet } from './AssignDevicesSheet';
+import { usePolicyList } from '../../../queries/policies';
+import { AssignPolicySheet } from './assignment/AssignPolicySheet';
 import { PolicyCard } from './PolicyCard';
 
 interface PolicyListProps {
@@ -13,8 +11,9 @@ interface PolicyListProps {
 }
 
 export function PolicyList({ header, onCreate }: PolicyListProps): ReactNode {
-  const list = usePolicyList(useLiveInterval());
-  const [policyToAssign, setPolicyToAssign] = useState<Policy | null>(null);
+  const list = usePolicyList();
+  const [policyIdToAssign, setPolicyIdToAssign] = useState<string | null>(null);
+  const policyToAssign = list.items.find(({ id }) => id === policyIdToAssign);
   return (
     <>
       <PagedItemList
@@ -23,7 +22,7 @@ export function PolicyList({ header, onCreate }: PolicyListProps): ReactNode {
         header={header}
         getKey={policy => policy.id}
         renderItem={policy => (
-          <PolicyCard policy={policy} onAssign={setPolicyToAssign} />
+          <PolicyCard policy={policy} onAssign={setPolicyIdToAssign} />
         )}
         emptyState={
           <EmptyState
@@ -35,9 +34,9 @@ export function PolicyList({ header, onCreate }: PolicyListProps): ReactNode {
         }
       />
       {policyToAssign && (
-        <AssignDevicesSheet
+        <AssignPolicySheet
           policy={policyToAssign}
-          onClose={() => setPolicyToAssign(null)}
+          onClose={() => setPolicyIdToAssign(null)}
         />
       )}
     </>

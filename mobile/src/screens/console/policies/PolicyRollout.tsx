@@ -1,71 +1,81 @@
 import type { Policy } from '@tabard/contract';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../components/buttons/Button';
-import { ListRow } from '../../../components/rows/ListRow';
+import { ProgressBar } from '../../../components/status/ProgressBar';
 import { SegmentedBar } from '../../../components/status/SegmentedBar';
 import { AppText } from '../../../components/text/AppText';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { spacing } from '../../../theme';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import { spacing, type Tone } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
-import { openPolicyDevices } from './openPolicyDevices';
 
-interface PolicyRolloutProps {
-  policy: Policy;
-  /** Offered in place of the device list while the policy has no devices. */
-  onAssign: () => void;
+interface RolloutSegment {
+  state: keyof Policy['rollout'];
+  label: string;
+  tone: Tone;
 }
 
-export function PolicyRollout({
-  policy,
-  onAssign,
-}: PolicyRolloutProps): ReactNode {
+const ROLLOUT_SEGMENTS: RolloutSegment[] = [
+  { state: 'installed', label: 'Installed', tone: 'success' },
+  { state: 'pending', label: 'Pending', tone: 'neutral' },
+  { state: 'failed', label: 'Failed', tone: 'danger' },
+];
+
+/** The counts are out of date until the server has applied a change to every device, so progress replaces them. */
+export function PolicyRollout({ policy }: { policy: Policy }): ReactNode {
+  return policy.queued_device_count > 0 ? (
+    <ChangeProgress policy={policy} />
+  ) : (
+    <RolloutCounts policy={policy} />
+  );
+}
+
+function RolloutCounts({ policy }: { policy: Policy }): ReactNode {
   const navigation = useAppNavigation();
-  const { installed, pending, failed } = policy.rollout;
-  if (policy.device_count === 0) {
-    return (
-      <View style={styles.unassigned}>
-        <View>
-          <AppText variant="row">Not assigned</AppText>
-          <AppText variant="caption" color="muted">
-            No device has this policy yet.
-          </AppText>
-        </View>
-        <Button
-          label="Assign to devices"
-          variant="secondary"
-          isCompact
-          onPress={onAssign}
-        />
-      </View>
-    );
+
+  function openDevices({ state, label }: RolloutSegment): void {
+    navigation.push('DeviceList', {
+      filter: { policy_id: policy.id, rollout_state: state },
+      title: `${label} · ${policy.name}`,
+    });
+  }
+
+  return (
+    <SegmentedBar
+      segments={ROLLOUT_SEGMENTS.map(segment => {
+        const count = policy.rollout[segment.state];
+        const onPress = count > 0 ? () => openDevices(segment) : undefined;
+        return { ...segment, count, onPress };
+      })}
+    />
+  );
+}
+
+function ChangeProgress({ policy }: { policy: Policy }): ReactNode {
+  const { device_count, queued_device_count } = policy;
+  // device_count moves while an assignment is applied, so the highest count seen is the total.
+  const [totalCount, setTotalCount] = useState(
+    Math.max(device_count, queued_device_count),
+  );
+  if (queued_device_count > totalCount) {
+    setTotalCount(queued_device_count);
   }
   return (
-    <View>
-      <ListRow
-        title={formatCount(policy.device_count, 'device')}
-        onPress={() => openPolicyDevices(navigation, policy)}
+    <View style={styles.progress}>
+      <ProgressBar
+        label="Applying the change"
+        tone="info"
+        percent={(1 - queued_device_count / totalCount) * 100}
       />
-      <View style={styles.bar}>
-        <SegmentedBar
-          segments={[
-            { label: 'Installed', count: installed, tone: 'success' },
-            { label: 'Pending', count: pending, tone: 'neutral' },
-            { label: 'Failed', count: failed, tone: 'danger' },
-          ]}
-        />
+      <View>
+        <AppText variant="cardTitle">Applying the change</AppText>
+        <AppText variant="caption" color="muted">
+          {formatCount(queued_device_count, 'device')} to go
+        </AppText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  unassigned: {
-    flexGrow: 1,
-    justifyContent: 'space-between',
-    gap: spacing.md,
-    padding: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  bar: { padding: spacing.lg, paddingTop: 0 },
+  progress: { gap: spacing.md },
 });

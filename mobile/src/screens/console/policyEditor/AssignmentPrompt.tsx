@@ -1,29 +1,24 @@
 import type { Policy } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
-import { ListRow } from '../../../components/rows/ListRow';
-import { RowGroup } from '../../../components/rows/RowGroup';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { AssignDevicesSheet } from '../policies/AssignDevicesSheet';
+import { useUnguardedExit } from '../../../forms/useUnguardedExit';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import { AssignmentOptions } from '../policies/assignment/AssignmentOptions';
 
 /** Follows the creation of a policy, with the ways in which it reaches a tablet. */
 export function AssignmentPrompt({ policy }: { policy: Policy }): ReactNode {
   const navigation = useAppNavigation();
-  const [isAssigning, setIsAssigning] = useState(false);
+  const { exitScreen } = useUnguardedExit();
   return (
     <Screen
       title="Policy created"
       width="text"
       footer={
-        <Button
-          label="Assign later"
-          variant="secondary"
-          onPress={navigation.goBack}
-        />
+        <Button label="Assign later" variant="secondary" onPress={exitScreen} />
       }
     >
       <ScrollContent>
@@ -35,30 +30,14 @@ export function AssignmentPrompt({ policy }: { policy: Policy }): ReactNode {
             description="Once you assign it, tablets receive it at their next check-in."
           />
         </View>
-        <RowGroup footnote="To assign it to a whole group, filter the list in Devices and select all that match.">
-          <ListRow
-            icon="tablet-portrait-outline"
-            title="Assign to devices"
-            subtitle="For tablets that are already enrolled"
-            onPress={() => setIsAssigning(true)}
-          />
-          <ListRow
-            icon="qr-code-outline"
-            title="Create an enrollment code"
-            subtitle="New tablets get it as they enroll"
-            onPress={() =>
-              navigation.replace('Enrollment', { policyId: policy.id })
-            }
-          />
-        </RowGroup>
-      </ScrollContent>
-      {isAssigning && (
-        <AssignDevicesSheet
+        <AssignmentOptions
           policy={policy}
-          onDone={navigation.goBack}
-          onClose={() => setIsAssigning(false)}
+          onAssigned={exitScreen}
+          onCreateCode={() =>
+            navigation.replace('Enrollment', { policyId: policy.id })
+          }
         />
-      )}
+      </ScrollContent>
     </Screen>
   );
 }

@@ -1,46 +1,59 @@
 import type { Policy } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
-import { deletePolicy } from '../../../api/policies';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
-import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { openPolicyDevices } from '../policies/openPolicyDevices';
+import { useDeletePolicy } from '../../../queries/policies';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
+import {
+  hasScope,
+  openPolicyDevices,
+} from '../policies/assignment/policyScope';
 
 interface DeletePolicyDialogProps {
   policy: Policy;
   onDeleted: () => void;
+  onEditScope: () => void;
   onClose: () => void;
 }
 
 export function DeletePolicyDialog({
   policy,
   onDeleted,
+  onEditScope,
   onClose,
 }: DeletePolicyDialogProps): ReactNode {
-  const api = useApi();
   const navigation = useAppNavigation();
   const { showToast } = useToast();
-  const deletion = useMutation({
-    mutationFn: () => deletePolicy(api, policy.id),
-    onSuccess() {
-      showToast({ message: 'Policy deleted', tone: 'success' });
-      onDeleted();
-    },
-  });
+  const deletePolicy = useDeletePolicy();
+  const [isInUse, setIsInUse] = useState(false);
 
-  if (hasErrorCode(deletion.error, 'policy_in_use')) {
+  async function requestDeletion(): Promise<void> {
+    try {
+      await deletePolicy(policy.id);
+    } catch (error) {
+      setIsInUse(hasErrorCode(error, 'policy_in_use'));
+      throw error;
+    }
+    showToast({ message: 'Policy deleted', tone: 'success' });
+    onDeleted();
+  }
+
+  if (isInUse) {
+    const nextStep = hasScope(policy)
+      ? { confirmLabel: 'Change groups', onConfirm: onEditScope }
+      : {
+          confirmLabel: 'View devices',
+          onConfirm: () => openPolicyDevices(navigation, policy),
+        };
     return (
       <ConfirmDialog
         // The key drops the error that the first dialog holds.
         key="refusal"
+        {...nextStep}
         title="Policy in use"
-        message="It cannot be deleted while it is assigned. Remove it from its devices first."
-        confirmLabel="View devices"
+        message="It cannot be deleted while it is assigned. Remove it from its groups and devices first."
         cancelLabel="Close"
-        onConfirm={() => openPolicyDevices(navigation, policy)}
         onClose={onClose}
       />
     );
@@ -51,7 +64,7 @@ export function DeletePolicyDialog({
       message="Its settings and passwords are deleted for good, and enrollment codes stop assigning it."
       confirmLabel="Delete"
       isDestructive
-      onConfirm={deletion.mutateAsync}
+      onConfirm={requestDeletion}
       onClose={onClose}
     />
   );

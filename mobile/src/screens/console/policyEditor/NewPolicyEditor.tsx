@@ -1,27 +1,22 @@
-import type { PolicyInput } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
-import { createPolicy } from '../../../api/policies';
+import type { Policy } from '@tabard/contract';
+import { useState, type ReactNode } from 'react';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
-import { useApi } from '../../../context/SessionContext';
 import { DiscardGuard } from '../../../forms/DiscardGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
+import { useCreatePolicy } from '../../../queries/policies';
 import { AssignmentPrompt } from './AssignmentPrompt';
 import { PolicyFields } from './PolicyFields';
-import { usePolicyForm } from './usePolicyForm';
+import { usePolicyForm } from './policyForm';
 
 export function NewPolicyEditor(): ReactNode {
-  const api = useApi();
   const form = usePolicyForm();
-  const creation = useMutation({
-    mutationFn: (input: PolicyInput) => createPolicy(api, input),
-  });
-  const submitForm = useFormSubmit(form, creation.mutateAsync);
+  const [createdPolicy, setCreatedPolicy] = useState<Policy | null>(null);
+  const submitForm = useFormSubmit(form, useCreatePolicy(), setCreatedPolicy);
 
-  if (creation.isSuccess) {
-    return <AssignmentPrompt policy={creation.data} />;
+  if (createdPolicy) {
+    return <AssignmentPrompt policy={createdPolicy} />;
   }
   return (
     <Screen

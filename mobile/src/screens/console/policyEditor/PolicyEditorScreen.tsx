@@ -1,12 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { getPolicy } from '../../../api/policies';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { QueryPlaceholder } from '../../../components/states/QueryPlaceholder';
-import { useApi } from '../../../context/SessionContext';
-import type { ScreenProps } from '../../../navigation/routes';
-import { queryKeys } from '../../../queries/queryKeys';
+import { usePolicy } from '../../../queries/policies';
+import type { ScreenProps } from '../../../routing/routes';
 import { NewPolicyEditor } from './NewPolicyEditor';
 import { StoredPolicyEditor } from './StoredPolicyEditor';
 
@@ -21,13 +18,7 @@ export function PolicyEditorScreen({
 }
 
 function PolicyLoader({ policyId }: { policyId: string }): ReactNode {
-  const api = useApi();
-  const query = useQuery({
-    queryKey: queryKeys.policy(policyId),
-    queryFn: () => getPolicy(api, policyId),
-    // The form takes its values once, so it must not start from a cached version.
-    gcTime: 0,
-  });
+  const query = usePolicy(policyId);
   if (query.data) {
     return (
       <StoredPolicyEditor

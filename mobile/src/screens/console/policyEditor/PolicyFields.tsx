@@ -1,22 +1,38 @@
 import { MAX_POLICY_NAME_LENGTH, type Policy } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { CardColumns } from '../../../components/cards/CardColumns';
 import { CountedTextField } from '../../../forms/CountedTextField';
-import type { PolicyFormProps } from './policyFormValues';
-import { CertificatesSection } from './sections/CertificatesSection';
-import { DataLimitsSection } from './sections/DataLimitsSection';
-import { LocationSection } from './sections/LocationSection';
-import { MailSection } from './sections/MailSection';
-import { PasscodeSection } from './sections/PasscodeSection';
-import { VpnSection } from './sections/VpnSection';
-import { WifiSection } from './sections/WifiSection';
+import { SwitchField } from '../../../forms/SwitchField';
+import { POLICY_SECTIONS } from '../policies/policySections';
+import type { PolicyForm } from './policyForm';
+
+interface PolicyFieldsProps {
+  form: PolicyForm;
+  storedPolicy?: Policy;
+}
 
 export function PolicyFields({
   form,
   storedPolicy,
-}: PolicyFormProps & { storedPolicy?: Policy }): ReactNode {
+}: PolicyFieldsProps): ReactNode {
+  const cards = Object.entries(POLICY_SECTIONS).map(
+    ([name, { label, icon, hint, Fields }]) => (
+      <SwitchField
+        key={name}
+        form={form}
+        name={`isSectionEnabled.${name}`}
+        label={label}
+        icon={icon}
+        hint={hint}
+      >
+        <Fields storedPolicy={storedPolicy} />
+      </SwitchField>
+    ),
+  );
+  const leftCardCount = Math.ceil(cards.length / 2);
   return (
-    <>
+    <FormProvider {...form}>
       <CountedTextField
         form={form}
         name="name"
@@ -24,28 +40,9 @@ export function PolicyFields({
         maxLength={MAX_POLICY_NAME_LENGTH}
       />
       <CardColumns
-        left={
-          <>
-            <PasscodeSection form={form} />
-            <WifiSection
-              form={form}
-              hasStoredPassword={Boolean(storedPolicy?.wifi?.has_password)}
-            />
-            <MailSection form={form} />
-          </>
-        }
-        right={
-          <>
-            <VpnSection
-              form={form}
-              hasStoredSecret={Boolean(storedPolicy?.vpn?.has_shared_secret)}
-            />
-            <CertificatesSection form={form} />
-            <DataLimitsSection form={form} />
-            <LocationSection form={form} />
-          </>
-        }
+        left={cards.slice(0, leftCardCount)}
+        right={cards.slice(leftCardCount)}
       />
-    </>
+    </FormProvider>
   );
 }

@@ -2,17 +2,23 @@ import type { Policy } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { CardColumns } from '../../../components/cards/CardColumns';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
 import { Banner } from '../../../components/status/Banner';
+import { RelativeTime } from '../../../components/text/RelativeTime';
 import { DiscardGuard } from '../../../forms/DiscardGuard';
 import { SubmitButton } from '../../../forms/SubmitButton';
 import { useUnguardedExit } from '../../../forms/useUnguardedExit';
+import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { formatCount } from '../../../utils/formatNumber';
-import { AssignDevicesSheet } from '../policies/AssignDevicesSheet';
+import { AssignPolicySheet } from '../policies/assignment/AssignPolicySheet';
+import { describeScope } from '../policies/assignment/policyScope';
+import { ScopeSheet } from '../policies/assignment/ScopeSheet';
 import { DeletePolicyDialog } from './DeletePolicyDialog';
 import { PolicyFields } from './PolicyFields';
+import { RequeueDialog } from './RequeueDialog';
 import { usePolicyUpdate } from './usePolicyUpdate';
 
 interface StoredPolicyEditorProps {
@@ -24,11 +30,13 @@ export function StoredPolicyEditor({
   policy,
   fetchedAtMs,
 }: StoredPolicyEditorProps): ReactNode {
-  const { form, submitForm, hasConflict } = usePolicyUpdate(policy);
+  const navigation = useAppNavigation();
   const { isExiting, exitScreen } = useUnguardedExit();
+  const { form, basePolicy, submitForm, hasConflict, requeueDialogProps } =
+    usePolicyUpdate(policy, exitScreen);
   const [overlay, setOverlay] = useState<'assign' | 'delete' | null>(null);
-  const isAssigned = policy.device_count > 0;
-  const devices = formatCount(policy.device_count, 'device');
+  const [isEditingScope, setIsEditingScope] = useState(false);
+  const { id, name, device_count } = policy;
   return (
     <Screen
       title="Edit policy"
@@ -50,7 +58,11 @@ export function StoredPolicyEditor({
           )}
           <SubmitButton
             form={form}
-            label={isAssigned ? `Save for ${devices}` : 'Save'}
+            label={
+              device_count > 0
+                ? `Save for ${formatCount(device_count, 'device')}`
+                : 'Save'
+            }
             onPress={submitForm}
           />
         </>
@@ -58,34 +70,54 @@ export function StoredPolicyEditor({
     >
       <ScrollContent>
         <OfflineNotice lastSyncedAt={fetchedAtMs} />
-        {isAssigned && (
-          <Banner
-            tone="info"
-            title={`An edit affects ${devices}`}
-            message="The policy's profiles and certificates have to be installed again."
-          />
-        )}
-        <PolicyFields form={form} storedPolicy={policy} />
-        <RowGroup>
-          <ListRow
-            icon="tablet-portrait-outline"
-            title="Assign to devices"
-            subtitle={isAssigned ? `Assigned to ${devices}` : 'Not assigned'}
-            isEmphasized
-            onPress={() => setOverlay('assign')}
-          />
-        </RowGroup>
+        <CardColumns
+          left={
+            <RowGroup>
+              <ListRow
+                icon="tablet-portrait-outline"
+                title="Assignment"
+                subtitle={describeScope(policy)}
+                onPress={() => setOverlay('assign')}
+              />
+            </RowGroup>
+          }
+          right={
+            <RowGroup>
+              <ListRow
+                icon="time-outline"
+                title="Activity"
+                subtitle={
+                  <>
+                    Last saved <RelativeTime timestamp={policy.updated_at} />
+                  </>
+                }
+                onPress={() =>
+                  navigation.push('Activity', { subject: { id, name } })
+                }
+              />
+            </RowGroup>
+          }
+        />
+        <PolicyFields
+          form={form}
+          storedPolicy={{ ...basePolicy, device_count }}
+        />
       </ScrollContent>
       {overlay === 'assign' && (
-        <AssignDevicesSheet policy={policy} onClose={() => setOverlay(null)} />
+        <AssignPolicySheet policy={policy} onClose={() => setOverlay(null)} />
       )}
       {overlay === 'delete' && (
         <DeletePolicyDialog
           policy={policy}
           onDeleted={exitScreen}
+          onEditScope={() => setIsEditingScope(true)}
           onClose={() => setOverlay(null)}
         />
       )}
+      {isEditingScope && (
+        <ScopeSheet policy={policy} onClose={() => setIsEditingScope(false)} />
+      )}
+      {requeueDialogProps && <RequeueDialog {...requeueDialogProps} />}
       {!isExiting && <DiscardGuard form={form} />}
     </Screen>
   );

@@ -1,48 +1,78 @@
-import type { Policy, PolicyInput } from '@tabard/contract';
-import { useMutation } from '@tanstack/react-query';
+import type {
+  Policy,
+  PolicyEditPreview,
+  PolicyInput,
+  PolicyUpdate,
+} from '@tabard/contract';
 import { useState } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
-import { getPolicy, updatePolicy } from '../../../api/policies';
-import { useApi } from '../../../context/SessionContext';
 import { useToast } from '../../../context/ToastContext';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { usePolicyEditRequests } from '../../../queries/policies';
 import {
   buildPolicyFormValues,
-  type PolicyFormProps,
-} from './policyFormValues';
-import { usePolicyForm } from './usePolicyForm';
+  usePolicyForm,
+  type PolicyForm,
+} from './policyForm';
+import type { RequeueDialogProps } from './RequeueDialog';
 
-interface PolicyUpdateForm extends PolicyFormProps {
+interface PolicyUpdateForm {
+  form: PolicyForm;
+  /** The version that the form's edits apply to. */
+  basePolicy: Policy;
   submitForm(): Promise<void>;
   /** A save met a newer version, which the form now holds beneath the admin's edits. */
   hasConflict: boolean;
+  /** Set while a save waits for the admin to choose what is sent again. */
+  requeueDialogProps: RequeueDialogProps | null;
 }
 
-export function usePolicyUpdate(initialPolicy: Policy): PolicyUpdateForm {
-  const api = useApi();
-  const navigation = useAppNavigation();
+interface PreviewedEdit {
+  input: PolicyInput;
+  preview: PolicyEditPreview;
+}
+
+function hasUnchangedPayloads(preview: PolicyEditPreview): boolean {
+  return (
+    preview.is_changed &&
+    preview.changed.install_count < preview.all.install_count
+  );
+}
+
+/** Resolves to null when the stored policy has a newer version than the request. */
+async function catchVersionConflict<Result>(
+  request: Promise<Result>,
+): Promise<Result | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if (hasErrorCode(error, 'version_conflict')) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export function usePolicyUpdate(
+  policy: Policy,
+  onSaved: () => void,
+): PolicyUpdateForm {
   const { showToast } = useToast();
+  const { fetchPolicy, previewEdit, updatePolicy } = usePolicyEditRequests(
+    policy.id,
+  );
   // A refetch must not advance this version, or a save would overwrite changes that the form never showed.
-  const [basePolicy, setBasePolicy] = useState(initialPolicy);
+  const [basePolicy, setBasePolicy] = useState(policy);
   const [hasConflict, setHasConflict] = useState(false);
+  const [requeue, setRequeue] = useState<PolicyUpdate['requeue']>('changed');
+  const [previewedEdit, setPreviewedEdit] = useState<PreviewedEdit | null>(
+    null,
+  );
   const form = usePolicyForm(basePolicy);
-  const { id, version } = basePolicy;
-  const update = useMutation({
-    mutationFn: (input: PolicyInput) =>
-      updatePolicy(api, id, { ...input, version }),
-    onSuccess(policy) {
-      showToast(
-        policy.version === version
-          ? { message: 'No changes to save', tone: 'info' }
-          : { message: `Saved as version ${policy.version}`, tone: 'success' },
-      );
-      navigation.goBack();
-    },
-  });
+  const { version } = basePolicy;
 
   async function mergeLatestVersion(): Promise<void> {
-    const latestPolicy = await getPolicy(api, id);
+    const latestPolicy = await fetchPolicy();
     form.reset(buildPolicyFormValues(latestPolicy), {
       keepDirtyValues: true,
       keepDirty: true,
@@ -51,16 +81,48 @@ export function usePolicyUpdate(initialPolicy: Policy): PolicyUpdateForm {
     setHasConflict(true);
   }
 
-  const submitForm = useFormSubmit(form, async input => {
-    try {
-      await update.mutateAsync(input);
-    } catch (error) {
-      if (!hasErrorCode(error, 'version_conflict')) {
-        throw error;
-      }
+  async function saveEdit(input: PolicyInput): Promise<void> {
+    const savedPolicy = await catchVersionConflict(
+      updatePolicy({ ...input, version, requeue }),
+    );
+    if (savedPolicy === null) {
       await mergeLatestVersion();
+      return;
+    }
+    showToast(
+      savedPolicy.version === version
+        ? { message: 'No changes to save', tone: 'info' }
+        : {
+            message: `Saved as version ${savedPolicy.version}`,
+            tone: 'success',
+          },
+    );
+    onSaved();
+  }
+
+  const submitForm = useFormSubmit(form, async input => {
+    // The newer version can be this edit, saved without a response. Only saving again tells.
+    const preview =
+      policy.device_count > 0 &&
+      (await catchVersionConflict(previewEdit({ ...input, version, requeue })));
+    if (preview && hasUnchangedPayloads(preview)) {
+      setPreviewedEdit({ input, preview });
+    } else {
+      await saveEdit(input);
     }
   });
 
-  return { form, submitForm, hasConflict };
+  return {
+    form,
+    basePolicy,
+    submitForm,
+    hasConflict,
+    requeueDialogProps: previewedEdit && {
+      preview: previewedEdit.preview,
+      requeue,
+      onChange: setRequeue,
+      onConfirm: () => saveEdit(previewedEdit.input),
+      onClose: () => setPreviewedEdit(null),
+    },
+  };
 }

@@ -1,32 +1,11 @@
-import type { Certificate } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../fakes/standIn/http';
+import { generateId } from '../../../support/builders';
 import { buildCertificate, buildPage } from '../../../support/consoleBuilders';
-import {
-  fillField,
-  pressButton,
-  pressControl,
-} from '../../../support/interactions';
-import { openPolicies } from './openPolicies';
+import { pressButton, pressControl } from '../../../support/interactions';
+import { openCertificates } from './openPolicies';
 
 jest.useFakeTimers();
-
-async function openCertificates(overrides: Partial<Certificate> = {}) {
-  const { server } = await openPolicies();
-  server.setResponse(
-    'GET /certificates',
-    buildPage([buildCertificate(overrides)]),
-  );
-  await pressControl('tab', 'Certificates');
-  return server;
-}
-
-async function addCertificate(pemText: string) {
-  await pressButton('New certificate');
-  await fillField('Certificate name', 'Root');
-  await fillField('PEM text', pemText);
-  await pressButton('Add certificate');
-}
 
 async function deleteCertificate() {
   await pressButton(/Company root/);
@@ -35,20 +14,23 @@ async function deleteCertificate() {
 }
 
 it.each([
+  ['not_yet_valid', 'Not valid yet'],
   ['valid', 'Valid'],
   ['expiring', 'Expires soon'],
   ['expired', 'Expired'],
 ] as const)(
   'labels the validity %s as "%s"',
   async (validity, expectedLabel) => {
-    await openCertificates({ validity });
+    await openCertificates([buildCertificate({ validity })]);
 
     expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
   },
 );
 
 it("shows an opened certificate's issuer and fingerprint", async () => {
-  await openCertificates({ issuer: 'CN=Issuer', fingerprint: 'AB:CD' });
+  await openCertificates([
+    buildCertificate({ issuer: 'CN=Issuer', fingerprint: 'AB:CD' }),
+  ]);
 
   await pressButton(/Company root/);
 
@@ -56,35 +38,8 @@ it("shows an opened certificate's issuer and fingerprint", async () => {
   expect(screen.getByText('AB CD')).toBeOnTheScreen();
 });
 
-it('sends the pasted text as base64 of its UTF-8 bytes', async () => {
-  const server = await openCertificates();
-  server.setResponse('POST /certificates', buildCertificate());
-
-  await addCertificate('€');
-
-  expect(server.getLastBody('POST /certificates')).toEqual({
-    name: 'Root',
-    content_base64: '4oKs',
-  });
-});
-
-it('keeps the pasted text when the server cannot read it', async () => {
-  const server = await openCertificates();
-  server.setResponse(
-    'POST /certificates',
-    buildErrorResponse(422, 'invalid_input', 'Invalid input', {
-      content_base64: 'This holds no certificate',
-    }),
-  );
-
-  await addCertificate('not PEM');
-
-  expect(screen.getByText('This holds no certificate')).toBeOnTheScreen();
-  expect(screen.getByLabelText('PEM text')).toHaveDisplayValue('not PEM');
-});
-
 it('removes a deleted certificate from the list', async () => {
-  const server = await openCertificates();
+  const { server } = await openCertificates([buildCertificate()]);
   server.setResponse('DELETE /certificates/:id');
   server.setResponse('GET /certificates', buildPage([]));
 
@@ -94,7 +49,7 @@ it('removes a deleted certificate from the list', async () => {
 });
 
 it('shows "Certificate in use" when deletion is refused', async () => {
-  const server = await openCertificates();
+  const { server } = await openCertificates([buildCertificate()]);
   server.setResponse(
     'DELETE /certificates/:id',
     buildErrorResponse(409, 'certificate_in_use', 'Certificate in use'),
@@ -103,4 +58,46 @@ it('shows "Certificate in use" when deletion is refused', async () => {
   await deleteCertificate();
 
   expect(screen.getByText('Certificate in use')).toBeOnTheScreen();
+});
+
+describe('replacement', () => {
+  const EXPIRING_ROOT = buildCertificate({
+    validity: 'expiring',
+    policies: [{ id: generateId(), name: 'Warehouse' }],
+  });
+  const NEW_ROOT = buildCertificate({ name: 'New root' });
+
+  async function startReplacement() {
+    const { server } = await openCertificates([
+      EXPIRING_ROOT,
+      NEW_ROOT,
+      buildCertificate({ name: 'Expired root', validity: 'expired' }),
+      buildCertificate({ name: 'Future root', validity: 'not_yet_valid' }),
+      buildCertificate({ name: 'Issuing CA', is_intermediate_ca: true }),
+      buildCertificate({ name: 'Identity', type: 'pkcs12' }),
+    ]);
+    await pressButton(/Company root/);
+    await pressButton('Replace in all policies');
+    return server;
+  }
+
+  it('offers only valid certificates of the same kind', async () => {
+    await startReplacement();
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/New root/);
+  });
+
+  it('changes every policy with one request', async () => {
+    const server = await startReplacement();
+    const route = `POST /certificates/${EXPIRING_ROOT.id}/replace`;
+    server.setResponse(route, { policy_count: 3 });
+
+    await pressControl('radio', /New root/);
+    await pressButton('Replace');
+
+    expect(server.getLastBody(route)).toMatchObject({
+      replacement_id: NEW_ROOT.id,
+    });
+    expect(screen.getByText('Replaced in 3 policies')).toBeOnTheScreen();
+  });
 });

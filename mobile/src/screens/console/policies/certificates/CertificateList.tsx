@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PagedItemList } from '../../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { useCertificateList } from '../../../../queries/useCertificateList';
+import { useCertificateList } from '../../../../queries/certificates';
 import { CertificateRow } from './CertificateRow';
 import { CertificateSheet } from './CertificateSheet';
 

@@ -6,9 +6,12 @@ import { RowMetadata } from '../../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
-import { formatDate } from '../../../../utils/formatTime';
-import { formatCount } from '../../../../utils/formatNumber';
-import { VALIDITY_BADGES } from './describeCertificate';
+import {
+  describeCertificateType,
+  describeValidityPeriod,
+  formatPolicyCount,
+  getValidityBadge,
+} from './describeCertificate';
 
 interface CertificateRowProps {
   certificate: Certificate;
@@ -20,26 +23,22 @@ export const CertificateRow = memo(function CertificateRowView({
   onPress,
 }: CertificateRowProps): ReactNode {
   const { isWide } = useWindowLayout();
-  const badge = <StatusBadge {...VALIDITY_BADGES[certificate.validity]} />;
+  const badge = <StatusBadge {...getValidityBadge(certificate.validity)} />;
   const expiry = (
     <AppText variant="caption" color="muted">
-      {certificate.validity === 'expired' ? 'Since' : 'Until'}{' '}
-      {formatDate(certificate.expires_at)}
+      {describeValidityPeriod(certificate)}
     </AppText>
   );
   const policyCount = (
     <AppText variant="caption" color="secondary">
-      {certificate.policy_count === 0
-        ? 'No policies'
-        : formatCount(certificate.policy_count, 'policy', 'policies')}
+      {formatPolicyCount(certificate.policy_count)}
     </AppText>
   );
   return (
     <ListRow
       icon={PAYLOAD_ICONS[certificate.type]}
       title={certificate.name}
-      subtitle={certificate.subject}
-      numberOfLines={1}
+      subtitle={describeCertificateType(certificate)}
       isEmphasized
       columns={isWide ? [policyCount, expiry, badge] : undefined}
       onPress={() => onPress(certificate.id)}

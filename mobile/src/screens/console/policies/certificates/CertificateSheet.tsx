@@ -7,19 +7,31 @@ import { RowGroup } from '../../../../components/rows/RowGroup';
 import { ValueRow } from '../../../../components/rows/ValueRow';
 import { ScrollContent } from '../../../../components/screen/ScrollContent';
 import { Banner } from '../../../../components/status/Banner';
-import { useAppNavigation } from '../../../../navigation/useAppNavigation';
-import { usePolicyList } from '../../../../queries/usePolicyList';
-import { formatCount } from '../../../../utils/formatNumber';
+import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { formatDateTime } from '../../../../utils/formatTime';
-import { DeleteCertificateDialog } from './DeleteCertificateDialog';
 import {
-  CERTIFICATE_TYPE_LABELS,
-  VALIDITY_BADGES,
-} from './describeCertificate';
+  CertificatePickerSheet,
+  type CertificateFilter,
+} from './CertificatePickerSheet';
+import { DeleteCertificateDialog } from './DeleteCertificateDialog';
+import { describeCertificateType } from './describeCertificate';
+import { ReplaceCertificateDialog } from './ReplaceCertificateDialog';
+import { ValidityWarning } from './ValidityWarning';
 
 interface CertificateSheetProps {
   certificate: Certificate;
   onClose: () => void;
+}
+
+function buildReplacementFilter(certificate: Certificate): CertificateFilter {
+  return {
+    description: 'a valid replacement',
+    isMatch: ({ id, type, is_intermediate_ca, validity }) =>
+      id !== certificate.id &&
+      type === certificate.type &&
+      is_intermediate_ca === certificate.is_intermediate_ca &&
+      (validity === 'valid' || validity === 'expiring'),
+  };
 }
 
 export function CertificateSheet({
@@ -27,11 +39,9 @@ export function CertificateSheet({
   onClose,
 }: CertificateSheetProps): ReactNode {
   const navigation = useAppNavigation();
-  const [isDeleting, setIsDeleting] = useState(false);
-  const policies = usePolicyList().items.filter(policy =>
-    policy.cert_ids.includes(certificate.id),
-  );
-  const validity = VALIDITY_BADGES[certificate.validity];
+  const [overlay, setOverlay] = useState<'replace' | 'delete' | null>(null);
+  const [replacement, setReplacement] = useState<Certificate | null>(null);
+  const isInUse = certificate.policies.length > 0;
 
   function openPolicy(policyId: string): void {
     onClose();
@@ -39,65 +49,99 @@ export function CertificateSheet({
   }
 
   return (
-    <Sheet
-      title={certificate.name}
-      onClose={onClose}
-      footer={
-        <Button
-          label="Delete certificate"
-          variant="destructive"
-          onPress={() => setIsDeleting(true)}
-        />
-      }
-      upperLayer={
-        isDeleting && (
-          <DeleteCertificateDialog
-            certificate={certificate}
-            onDeleted={onClose}
-            onClose={() => setIsDeleting(false)}
-          />
-        )
-      }
-    >
-      <ScrollContent>
-        {certificate.validity !== 'valid' && (
-          <Banner
-            tone={validity.tone}
-            title={validity.label}
-            message="Tablets are not offered an expired certificate. Add its replacement and choose that in your policies."
-          />
-        )}
-        <RowGroup>
-          <ValueRow
-            label="Type"
-            value={CERTIFICATE_TYPE_LABELS[certificate.type]}
-          />
-          <ValueRow label="Subject" value={certificate.subject || 'None'} />
-          <ValueRow label="Issuer" value={certificate.issuer || 'None'} />
-          <ValueRow
-            label="Valid until"
-            value={formatDateTime(certificate.expires_at)}
-          />
-          {/* Spaces let the fingerprint wrap between bytes. */}
-          <ValueRow
-            label="SHA-256 fingerprint"
-            value={certificate.fingerprint.replaceAll(':', ' ')}
-          />
-        </RowGroup>
-        <RowGroup>
-          <ValueRow
-            label="Used by"
-            value={formatCount(certificate.policy_count, 'policy', 'policies')}
-          />
-          {policies.map(policy => (
-            <ListRow
-              key={policy.id}
-              title={policy.name}
-              onPress={() => openPolicy(policy.id)}
+    <>
+      <Sheet
+        title={certificate.name}
+        onClose={onClose}
+        footer={
+          isInUse ? (
+            <Button
+              label="Replace in all policies"
+              variant={
+                certificate.validity === 'valid' ? 'secondary' : 'primary'
+              }
+              onPress={() => setOverlay('replace')}
             />
-          ))}
-        </RowGroup>
-      </ScrollContent>
-    </Sheet>
+          ) : (
+            <Button
+              label="Delete certificate"
+              variant="destructive"
+              onPress={() => setOverlay('delete')}
+            />
+          )
+        }
+      >
+        <ScrollContent>
+          <ValidityWarning certificate={certificate} />
+          {certificate.type === 'pkcs12' && certificate.key_type === null && (
+            <Banner
+              tone="info"
+              message="To use this identity for Wi-Fi or a VPN, add its file again."
+            />
+          )}
+          <CertificateDetails certificate={certificate} />
+          {isInUse && (
+            <RowGroup
+              title="Used by"
+              footnote="It can be deleted once no policy uses it."
+            >
+              {certificate.policies.map(policy => (
+                <ListRow
+                  key={policy.id}
+                  title={policy.name}
+                  onPress={() => openPolicy(policy.id)}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </ScrollContent>
+      </Sheet>
+      {overlay === 'replace' && (
+        <CertificatePickerSheet
+          filter={buildReplacementFilter(certificate)}
+          onSelect={setReplacement}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+      {replacement && (
+        <ReplaceCertificateDialog
+          certificate={certificate}
+          replacement={replacement}
+          onReplaced={onClose}
+          onClose={() => setReplacement(null)}
+        />
+      )}
+      {overlay === 'delete' && (
+        <DeleteCertificateDialog
+          certificate={certificate}
+          onDeleted={onClose}
+          onClose={() => setOverlay(null)}
+        />
+      )}
+    </>
+  );
+}
+
+function CertificateDetails({
+  certificate,
+}: {
+  certificate: Certificate;
+}): ReactNode {
+  const { subject, issuer, valid_from, expires_at, fingerprint } = certificate;
+  return (
+    <RowGroup>
+      <ValueRow label="Type" value={describeCertificateType(certificate)} />
+      <ValueRow label="Subject" value={subject || 'None'} />
+      <ValueRow label="Issuer" value={issuer || 'None'} />
+      {valid_from !== null && (
+        <ValueRow label="Valid from" value={formatDateTime(valid_from)} />
+      )}
+      <ValueRow label="Valid until" value={formatDateTime(expires_at)} />
+      {/* Spaces let the fingerprint wrap between bytes. */}
+      <ValueRow
+        label="SHA-256 fingerprint"
+        value={fingerprint.replaceAll(':', ' ')}
+      />
+    </RowGroup>
   );
 }
