@@ -7,7 +7,7 @@ import { useApi } from '../context/SessionContext';
 import { useToast } from '../context/ToastContext';
 import { useAgentActions } from '../hooks/agentHooks';
 import { useIsOnline } from '../hooks/useIsOnline';
-import type { CredentialRequest, Credentials } from './androidNetworks';
+import type { CredentialRequest } from './androidNetworks';
 import {
   installItem,
   type InstallContext,

@@ -2,7 +2,7 @@ import { formatEnrollmentLink } from '@tabard/contract';
 import { render, screen } from '@testing-library/react-native';
 import axios from 'axios';
 import { createElement } from 'react';
-import { AppRegistry, Linking, NativeModules, Platform } from 'react-native';
+import { AppRegistry, Linking, NativeModules } from 'react-native';
 import { createAxiosAdapter } from '../fakes/standIn/transports';
 import { StandInServer } from '../fakes/StandInServer';
 import { submitSignIn } from '../screens/onboarding/steps';

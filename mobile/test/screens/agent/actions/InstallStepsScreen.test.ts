@@ -6,7 +6,6 @@ import {
   openItem,
 } from '../../../support/installSteps';
 import { pressButton, pressControl } from '../../../support/interactions';
-import { offerPayload } from '../../../support/payloads';
 import { returnToApp } from '../../../support/returnToApp';
 import { silenceWarnings } from '../../../support/silenceWarnings';
 
