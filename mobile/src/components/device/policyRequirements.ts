@@ -1,6 +1,8 @@
 import {
   getEffectiveSettings,
+  PLATFORM_LABELS,
   type AssignedPolicy,
+  type DevicePlatform,
   type EffectiveSettings,
 } from '@tabard/contract';
 import { formatNumber } from '../../utils/formatNumber';
@@ -58,15 +60,26 @@ export function listEffectiveRequirements(
   });
 }
 
+function describeMinimumVersion(
+  platform: DevicePlatform,
+  version: string | null,
+): Requirement | null {
+  return version === null
+    ? null
+    : { label: PLATFORM_LABELS[platform], value: `${version} or later` };
+}
+
 export function listRequirements(policy: AssignedPolicy): Requirement[] {
   const { wifi, mail, vpn, cert_ids: certificateIds } = policy;
-  const profileRequirements = [
+  const sectionRequirements = [
     wifi && { label: 'Wi-Fi', value: wifi.ssid },
     mail && { label: 'Mail', value: mail.server },
     vpn && { label: 'VPN', value: vpn.server },
     certificateIds.length > 0
       ? { label: 'Certificates', value: formatNumber(certificateIds.length) }
       : null,
+    describeMinimumVersion('ios', policy.min_ios_version),
+    describeMinimumVersion('android', policy.min_android_version),
   ].filter(requirement => requirement !== null);
-  return [...profileRequirements, ...listEffectiveRequirements([policy])];
+  return [...sectionRequirements, ...listEffectiveRequirements([policy])];
 }

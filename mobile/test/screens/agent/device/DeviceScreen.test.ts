@@ -27,12 +27,14 @@ it('lists what a policy requires', async () => {
   const policy = buildAssignedPolicy({
     passcode_required: true,
     min_passcode_len: 8,
+    min_ios_version: '18.4',
     wifi: { ssid: 'Depot', security: 'WPA2', has_password: true },
   });
 
   await openDevice({ policies: [policy] });
 
   expect(screen.getByText('At least 8 characters')).toBeOnTheScreen();
+  expect(screen.getByText('18.4 or later')).toBeOnTheScreen();
   expect(screen.getByText('Depot')).toBeOnTheScreen();
 });
 
