@@ -106,6 +106,7 @@ export const buildAssignedPolicy = defineBuilder<AssignedPolicy>(() => ({
   org_id: ORG_ID,
   version: 1,
   wifi: null,
+  mail: null,
   vpn: null,
   assigned_at: TIMESTAMP,
   source: 'device',
