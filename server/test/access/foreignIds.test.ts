@@ -33,6 +33,10 @@ it.each([
   ['POST /commands', 'device_ids', 'device'],
   ['POST /messages', 'device_ids', 'device'],
   ['POST /devices/retirement-preview', 'device_ids', 'device'],
+  ['POST /devices/target-preview', 'device_ids', 'device'],
+  ['POST /asset-state-changes', 'device_ids', 'device'],
+  ['POST /group-assignments', 'device_ids', 'device'],
+  ['PUT /policies/:id/scope', 'group_ids', 'group'],
   ['POST /policy-assignments', 'device_ids', 'device'],
   ['POST /policy-assignments', 'add_policy_ids', 'unusedPolicy'],
   ['POST /policy-assignments', 'remove_policy_ids', 'policy'],
@@ -62,6 +66,24 @@ it.each([
     );
   },
 );
+
+it.each([
+  ['POST /group-assignments', 'group_id', 'group'],
+  ['POST /enrollment-codes', 'group_id', 'group'],
+  ['POST /certificates/:id/replace', 'replacement_id', 'certificate'],
+  ['POST /devices/:id/asset-link', 'asset_id', 'asset'],
+])('refuses %s with a foreign %s', async (route, field, recordName) => {
+  const { adminClient, records, foreignRecords } =
+    await createTwoOrganisations();
+  const { id, body } = await buildValidRequest(route, records, adminClient);
+
+  const response = await sendRequest(adminClient, route, {
+    id,
+    body: { ...body, [field]: foreignRecords[recordName].id },
+  });
+
+  expect(response.status).toBe(404);
+});
 
 it.each([
   ['policy_id', ({ policy }) => policy.id],

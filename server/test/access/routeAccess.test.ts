@@ -45,13 +45,9 @@ it.each(['foreignAdmin', 'otherEmployee'])(
   'shows %s none of the records on any route',
   async callerName => {
     const { callers, records } = await createServerWithCallers();
-    const { device, policy, certificate, message, alert, item, queuedCommand } =
-      records;
     const identifiers = [
-      ...[device, policy, certificate, message, alert, item, queuedCommand].map(
-        record => record.id,
-      ),
-      device.serial,
+      ...Object.values(records).flatMap(record => record.id ?? []),
+      records.device.serial,
       records.userId,
       records.code,
     ];

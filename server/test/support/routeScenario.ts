@@ -1,10 +1,12 @@
 import { HOUR_MS } from '../../src/time';
+import { createAsset } from '../assets/assetRequests';
 import { createAdminClient, generateCredentials } from './accounts';
 import { createCertificate } from './certificates';
 import { deliverCommand, forceRetireDevice, sendCommand } from './commands';
 import { listAlerts } from './consoleQueries';
 import { createTestServer } from './createTestServer';
 import { createEnrolledDevice, createEnrollmentCode } from './devices';
+import { createGroup } from './groups';
 import { sendMessage } from './messages';
 import { createDownloadUrl, createPolicy, VPN } from './policies';
 import { getData, TestClient } from './TestClient';
@@ -49,6 +51,9 @@ export async function createRecords(adminClient) {
     ),
     unusedPolicy: await createPolicy(adminClient),
     certificate: await createCertificate(adminClient),
+    replacementCertificate: await createCertificate(adminClient),
+    asset: await createAsset(adminClient),
+    group: await createGroup(adminClient),
     code: (await createEnrollmentCode(adminClient, { max_uses: 10_000 })).code,
     queuedCommand: await sendCommand(adminClient, device, 'inventory'),
     message: await sendMessage(adminClient, { device_ids: [device.id] }),

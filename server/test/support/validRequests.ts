@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '../../src/time';
+import { buildImportBody } from '../imports/importRequests';
 import { generateCredentials } from './accounts';
 import { generateCertificatePem } from './generateCertificatePem';
 import { MAIL, VPN, WIFI } from './policies';
@@ -16,8 +17,30 @@ const FILTER = {
   platform: 'ios',
   model: 'iPad Air',
   os_version: '18.1',
+  os_version_below: '19',
   last_seen: '24h',
+  asset_state: 'in_use',
 };
+
+function buildAssetBody() {
+  return {
+    asset_tag: randomUUID(),
+    hardware_serial: randomUUID(),
+    purchase_date: '2026-01-31',
+    warranty_end_date: '2029-01-31',
+    cost_centre: 'Logistics',
+    phone_number: '+44 7700 900123',
+    asset_state: 'in_stock',
+  };
+}
+
+function buildImportRequest() {
+  return {
+    body: buildImportBody('assets', ['asset_tag', randomUUID()], {
+      date_order: 'day_first',
+    }),
+  };
+}
 
 function buildPolicyBody({ certificate }) {
   return {
@@ -35,10 +58,18 @@ function buildPolicyBody({ certificate }) {
   };
 }
 
+async function buildPolicyUpdateRequest(records) {
+  const { id, version } = await getData(
+    records.adminClient.get(`/policies/${records.policy.id}`),
+  );
+  return { id, body: { ...buildPolicyBody(records), cert_ids: [], version } };
+}
+
 function buildCheckinBody({ device, syncVersion, queuedCommand, usage, now }) {
   return {
     inventory: device.inventory,
     sync_version: syncVersion,
+    inbox_cursor: null,
     acked_command_ids: [queuedCommand.id],
     failed_commands: [{ id: queuedCommand.id, reason: 'Timeout' }],
     usage: { period_start: usage.period_start, home_mb: 5, roaming_mb: 1 },
@@ -111,6 +142,7 @@ const REQUEST_BUILDERS = {
       code,
       serial: randomUUID(),
       serial_source: 'platform_id',
+      asset_tag: 'Unknown tag',
       request_id: randomUUID(),
       inventory: device.inventory,
     },
@@ -122,12 +154,12 @@ const REQUEST_BUILDERS = {
   'GET /policies': () => ({ query: NAME_PAGE }),
   'POST /policies': records => ({ body: buildPolicyBody(records) }),
   'GET /policies/:id': ({ policy }) => ({ id: policy.id }),
-  'PUT /policies/:id': async records => {
-    const { id, version } = await getData(
-      records.adminClient.get(`/policies/${records.policy.id}`),
-    );
-    return { id, body: { ...buildPolicyBody(records), cert_ids: [], version } };
-  },
+  'POST /policies/:id/preview': buildPolicyUpdateRequest,
+  'PUT /policies/:id': buildPolicyUpdateRequest,
+  'PUT /policies/:id/scope': ({ policy, group }) => ({
+    id: policy.id,
+    body: { includes_all_devices: false, group_ids: [group.id] },
+  }),
   'DELETE /policies/:id': ({ unusedPolicy }) => ({ id: unusedPolicy.id }),
   'POST /policy-assignments': ({ device, policy, unusedPolicy }) => ({
     body: {
@@ -143,6 +175,13 @@ const REQUEST_BUILDERS = {
       content_base64: btoa(generateCertificatePem({ expiresAt: now })),
       password: '',
     },
+  }),
+  'POST /certificates/:id/replace': ({
+    certificate,
+    replacementCertificate,
+  }) => ({
+    id: certificate.id,
+    body: { replacement_id: replacementCertificate.id },
   }),
   'DELETE /certificates/:id': ({ certificate }) => ({ id: certificate.id }),
   'GET /payloads/:id/file': ({ item }) => ({ id: item.payload.id }),
@@ -164,6 +203,9 @@ const REQUEST_BUILDERS = {
   'GET /devices/count': ({ policy, userId }) => ({
     query: { ...FILTER, policy_id: policy.id, user_id: userId },
   }),
+  'GET /devices/ids': ({ group }) => ({
+    query: { ...FILTER, group_id: group.id },
+  }),
   'GET /devices/export': ({ now }) => ({
     query: { ...FILTER, as_of: now.toISOString().slice(0, 10) },
   }),
@@ -182,6 +224,49 @@ const REQUEST_BUILDERS = {
   }),
   'POST /devices/retirement-preview': ({ device }) => ({
     body: { device_ids: [device.id] },
+  }),
+  'POST /devices/target-preview': ({ device }) => ({
+    body: { device_ids: [device.id] },
+  }),
+
+  'GET /assets': () => ({
+    query: {
+      ...NAME_PAGE,
+      search: 'tab',
+      asset_tag: 'TAB-7',
+      is_enrolled: false,
+    },
+  }),
+  'POST /assets': () => ({ body: buildAssetBody() }),
+  'GET /assets/:id': ({ asset }) => ({ id: asset.id }),
+  'PATCH /assets/:id': ({ asset }) => ({
+    id: asset.id,
+    body: { ...buildAssetBody(), expected_values: { cost_centre: null } },
+  }),
+  'DELETE /assets/:id': ({ asset }) => ({ id: asset.id }),
+  'POST /asset-state-changes': ({ device }) => ({
+    body: {
+      device_ids: [device.id],
+      expected_device_count: 1,
+      asset_state: 'in_repair',
+    },
+  }),
+  'POST /devices/:id/asset-link': ({ device, asset }) => ({
+    id: device.id,
+    body: { asset_id: asset.id, retire_device_id: null },
+  }),
+  'POST /imports/preview': buildImportRequest,
+  'POST /imports': buildImportRequest,
+
+  'GET /groups': () => ({ query: NAME_PAGE }),
+  'POST /groups': () => ({ body: { name: randomUUID() } }),
+  'PATCH /groups/:id': ({ group }) => ({
+    id: group.id,
+    body: { name: randomUUID() },
+  }),
+  'DELETE /groups/:id': ({ group }) => ({ id: group.id }),
+  'POST /group-assignments': ({ device, group }) => ({
+    body: { device_ids: [device.id], group_id: group.id },
   }),
 
   'POST /commands': () => ({
