@@ -15,6 +15,7 @@ import type { ServerContext } from './context';
 import { registerEnrollmentRoutes } from './enrollment/routes';
 import { registerHistoryRoutes } from './fleet/historyRoutes';
 import { registerDeviceRoutes } from './fleet/routes';
+import { registerGroupRoutes } from './groups/routes';
 import { registerHealthRoutes } from './health/routes';
 import { createNotFoundError } from './http/ApiError';
 import type { ApiServer } from './http/ApiServer';
@@ -44,6 +45,7 @@ const ROUTE_MODULES = [
   registerEnrollmentRoutes,
   registerCheckinRoutes,
   registerPolicyRoutes,
+  registerGroupRoutes,
   registerCertificateRoutes,
   registerDownloadRoutes,
   registerActionRoutes,
