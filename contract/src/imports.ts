@@ -21,7 +21,6 @@ export const importFileSchema = z.object({
   kind: importKindSchema,
   content_base64: z
     .base64('The file must be sent as base64')
-    .min(1, 'The file is empty')
     .max((MAX_IMPORT_FILE_BYTES / 3) * 4, IMPORT_FILE_TOO_LARGE_MESSAGE),
   date_order: dateOrderSchema
     .optional()

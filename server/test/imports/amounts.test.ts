@@ -20,6 +20,7 @@ it.each([
   ['999.9', 999],
   ['0.125', 1],
   ['.50', 1],
+  ['８５０．２５', 850],
 ])('reads %j as %i MB', (cell, expectedMegabytes) => {
   expect(megabytesSchema.parse(cell)).toBe(expectedMegabytes);
 });

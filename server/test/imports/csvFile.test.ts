@@ -40,6 +40,7 @@ it.each([
   ['padded cells', 'email , display_name\n j@x , "Jörg\u00A0" '],
   ['trailing delimiters', 'email,display_name\nj@x,Jörg,'],
   ['a repeated header', 'email,name\nj@x,Jörg\nemail,name'],
+  ['a rule below the header', 'email,name\n-----,----\nj@x,Jörg'],
   ['a total row', 'email,name\nj@x,Jörg\nTotal:,1'],
   ['UTF-16', Buffer.from('\uFEFFemail\tname\r\nj@x\tJörg', 'utf16le')],
   [
@@ -110,6 +111,7 @@ it.each([
     'Staff\nemail,surname',
     'Line 2: the header ["email","surname"] has no display_name column',
   ],
+  ['', 'The file is empty'],
   ['email,name,E-Mail', 'Line 1: the header has more than one email column'],
 ])('refuses the file %j', async (text, expectedMessage) => {
   await expect(readContent(text)).rejects.toThrow(expectedMessage);
@@ -120,3 +122,14 @@ it('refuses Windows-1252', async () => {
 
   await expect(readContent(bytes)).rejects.toThrow('Save it as UTF-8');
 });
+
+it.each(['Page 1 of 2', 'Source: Finance,'])(
+  'does not take the note %j for a record',
+  async note => {
+    const [row] = await readContent(`email,name\n${note}`);
+
+    expect(row.errors).toEqual([
+      expect.stringContaining('Delete it if it is a note'),
+    ]);
+  },
+);

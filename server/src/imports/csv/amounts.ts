@@ -22,7 +22,7 @@ function parseAmount(
   cell: string,
   separator: DecimalSeparator,
 ): number | undefined {
-  const text = cell.replace(UNIT_PATTERN, '');
+  const text = cell.normalize('NFKC').replace(UNIT_PATTERN, '');
   if (isExactScientificNotation(text)) {
     return Number(text.replace(',', '.'));
   }

@@ -6,6 +6,9 @@ import { decodeText, parseRecords, type CsvRecord } from './records';
 const TOTAL_LABEL_PATTERN =
   /^((grand |sub-?)?totals?|sum|summe|gesamt|totaal|totale)\s*($|[:(])/i;
 const TOTAL_VALUE_PATTERN = /^\P{L}*(MB)?$/u;
+const ALPHANUMERIC_PATTERN = /[\p{L}\p{N}]/u;
+// Running text, such as `Page 1 of 2` or `Source: Finance`.
+const NOTE_PATTERN = /: | \p{Ll}{2}/u;
 
 export interface CsvFile {
   text: string;
@@ -37,7 +40,7 @@ function isTotalRow([label = '', ...values]: readonly string[]): boolean {
   );
 }
 
-/** Leaves out titles, the header and its repetitions, blank rows and totals. */
+/** Leaves out titles, the header and its repetitions, blank rows, rules and totals. */
 async function* readDataRecords(
   text: string,
   header: CsvHeader,
@@ -46,7 +49,9 @@ async function* readDataRecords(
   for await (const record of parseRecords(text, {
     delimiter: header.delimiter,
   })) {
-    const filledCells = record.cells.filter(cell => cell !== '');
+    const filledCells = record.cells.filter(cell =>
+      ALPHANUMERIC_PATTERN.test(cell),
+    );
     if (header.cells.every((cell, index) => cell === record.cells[index])) {
       isBelowHeader = true;
     } else if (
@@ -92,19 +97,33 @@ export async function openCsvFile(
   return { text, header, rowCount, maxCellCount };
 }
 
-function parseRow<Fields>(
+function findShapeError(
   { header, maxCellCount }: CsvFile,
+  cells: readonly string[],
+): string | undefined {
+  if (cells.length > maxCellCount) {
+    return `the row has more cells than the header. Put quotation marks around a value that contains ${JSON.stringify(header.delimiter)}`;
+  }
+  const [firstValue = '', secondValue] = cells.filter(cell => cell !== '');
+  return maxCellCount > 1 && !secondValue && NOTE_PATTERN.test(firstValue)
+    ? `the row holds only ${JSON.stringify(firstValue)}. Delete it if it is a note, or fill in its other cells`
+    : undefined;
+}
+
+function parseRow<Fields>(
+  file: CsvFile,
   { lineNumber, cells }: CsvRecord,
   rowSchema: ZodType<Fields>,
 ): ValidRow<Fields> | InvalidRow {
+  const { header } = file;
   const values: Record<string, string> = {};
   for (const [columnName, { cellIndex }] of header.columns) {
     values[columnName] = cells[cellIndex] ?? '';
   }
   const name = Object.values(values).find(value => value !== '') ?? '';
-  if (cells.length > maxCellCount) {
-    const error = `the row has more cells than the header. Put quotation marks around a value that contains ${JSON.stringify(header.delimiter)}`;
-    return { lineNumber, name, errors: [error], missingOptions: [] };
+  const shapeError = findShapeError(file, cells);
+  if (shapeError) {
+    return { lineNumber, name, errors: [shapeError], missingOptions: [] };
   }
   const result = rowSchema.safeParse(values);
   if (result.success) {

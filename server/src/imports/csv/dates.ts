@@ -61,6 +61,7 @@ function parseDate(cell: string, order: DateOrder): string | undefined {
   }
   const [first = '', second = '', third = '', ...extraParts] =
     cell
+      .normalize('NFKC')
       .replace(TIME_PATTERN, '')
       .replace(WEEKDAY_PATTERN, '')
       .replace(ORDINAL_SUFFIX_PATTERN, '')

@@ -38,7 +38,7 @@ export interface CsvHeader extends CsvRecord {
 /** Removes the case, accents, spaces and punctuation of a heading or keyword. */
 export function normalizeKeyword(text: string): string {
   return text
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/[^\p{L}\p{N}]/gu, '');
 }

@@ -25,6 +25,9 @@ export function createFileError(message: string): ApiError {
 /** Decodes UTF-8, or the encoding that a byte order mark names. */
 export function decodeText(bytes: Uint8Array): string {
   const text = legacyHookDecode(bytes);
+  if (text === '') {
+    throw createFileError('The file is empty');
+  }
   if (text.includes('\uFFFD') || text.includes('\0')) {
     throw createFileError(
       'The file is not UTF-8 text. Save it as UTF-8 ("CSV UTF-8" in Excel) and try again',
