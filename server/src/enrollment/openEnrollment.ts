@@ -6,6 +6,7 @@ import { recordDeviceEvents } from '../deviceState/deviceEvents';
 import { lockAssignments } from '../deviceState/locks';
 import { reconcileDevices } from '../deviceState/reconcileDevices';
 import { enrollAsset } from './enrollAsset';
+import { assignCodeGroup } from './redeemCode';
 import { saveEnrolledDevice, type EnrollingMember } from './saveEnrolledDevice';
 
 export interface Enrollment {
@@ -89,6 +90,7 @@ export async function openEnrollment(
     request.asset_tag || null,
   );
   await assignCodePolicies(transaction, deviceId, request.code, now);
+  await assignCodeGroup(transaction, deviceId, request.code, now);
   await reconcileDevices(transaction, [deviceId], now);
   return enrollment;
 }

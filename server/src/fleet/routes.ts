@@ -14,11 +14,9 @@ import {
   idParamsSchema,
   targetPreviewSchema,
 } from '@tabard/contract';
-import { registerAssetRoutes } from '../assets/routes';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { sendCsvExport } from '../http/csvExport';
-import { registerImportRoutes } from '../imports/routes';
 import { linkAsset, updateDevice } from './editDevice';
 import { exportDevices } from './export/exportDevices';
 import { getDeviceDetail } from './getDeviceDetail';
@@ -34,9 +32,6 @@ export function registerDeviceRoutes(
   app: ApiServer,
   context: ServerContext,
 ): void {
-  registerAssetRoutes(app, context);
-  registerImportRoutes(app, context);
-
   app.get(
     '/devices',
     {

@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
-import { forceRetireDevice } from '../support/commands';
+import { forceRetireDevice, sendCommand } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
-import { createPolicy } from '../support/policies';
+import { assignGroup, createGroup } from '../support/groups';
+import { sendMessage } from '../support/messages';
+import { createPolicy, installActionItem } from '../support/policies';
 import {
   advanceDays,
   createNamedDevice,
@@ -16,6 +18,10 @@ it.each([
   [{ os_version: '17.1' }, ['Old Air', 'Old mini']],
   [{ model: 'iPad mini', os_version: '17.1' }, ['Old mini']],
   [{ model: '' }, []],
+  [{ platform: 'ios', os_version_below: '17.2' }, ['Old Air', 'Old mini']],
+  [{ platform: 'ios', os_version_below: '17.1.1' }, ['Old Air', 'Old mini']],
+  [{ platform: 'ios', os_version_below: '9' }, []],
+  [{ platform: 'android', os_version_below: '14.0' }, []],
 ])('filters the inventory by %j', async (filter, expectedNames) => {
   const { adminClient } = await createTestServer();
   for (const [name, inventory] of Object.entries({
@@ -113,4 +119,90 @@ it('refuses a misspelt filter', async () => {
   const response = await adminClient.get('/devices', { complience: 'pending' });
 
   expect(response.status).toBe(422);
+});
+
+it.each([
+  [{ rollout_state: 'pending' }, 'policy_id'],
+  [{ os_version_below: '17' }, 'platform'],
+])('refuses %j without %s', async (filter, missingField) => {
+  const { adminClient } = await createTestServer();
+
+  const { data } = await adminClient.get('/devices', filter);
+
+  expect(data.field_errors).toHaveProperty(missingField);
+});
+
+it("filters by a policy's rollout state", async () => {
+  const { adminClient } = await createTestServer();
+  const policyIds = [(await createPolicy(adminClient)).id];
+  await createNamedDevice(adminClient, 'Pending', { policyIds });
+  const device = await createNamedDevice(adminClient, 'Installed', {
+    policyIds,
+  });
+  await installActionItem(device, (await device.checkIn()).action_items[0].id);
+
+  const names = await listDeviceNames(adminClient, {
+    policy_id: policyIds[0],
+    rollout_state: 'pending',
+  });
+
+  expect(names).toEqual(['Pending']);
+});
+
+it('filters by an unread message', async () => {
+  const { adminClient } = await createTestServer();
+  await createNamedDevice(adminClient, 'Unread');
+  const device = await createNamedDevice(adminClient, 'Read');
+  const message = await sendMessage(adminClient);
+  await device.checkIn();
+  await device.client.post(`/messages/${message.id}/read`);
+
+  const names = await listDeviceNames(adminClient, {
+    unread_message_id: message.id,
+  });
+
+  expect(names).toEqual(['Unread']);
+});
+
+it('lists an approved unenroll request as a queued retirement instead', async () => {
+  const { adminClient } = await createTestServer();
+  const device = await createNamedDevice(adminClient, 'Approved');
+  await device.client.post('/unenroll-request');
+
+  await sendCommand(adminClient, device, 'retire');
+
+  const { data } = await adminClient.get('/devices', {
+    is_retire_queued: true,
+  });
+  expect(data.items).toMatchObject([
+    { name: 'Approved', is_retire_queued: true },
+  ]);
+  expect(
+    await listDeviceNames(adminClient, { status: 'retire_requested' }),
+  ).toEqual([]);
+});
+
+it('does not list a retired device as Compliant', async () => {
+  const { adminClient } = await createTestServer();
+  const device = await createNoncompliantDevice(adminClient, 'Retired');
+  await forceRetireDevice(adminClient, device.id);
+
+  const names = await listDeviceNames(adminClient, {
+    status: 'retired',
+    compliance: 'compliant',
+  });
+
+  expect(names).toEqual([]);
+});
+
+it('filters by group', async () => {
+  const { adminClient } = await createTestServer();
+  const { id, name } = await createGroup(adminClient, 'Leeds');
+  const device = await createNamedDevice(adminClient, 'Grouped');
+  await createNamedDevice(adminClient, 'Other');
+  await assignGroup(adminClient, id, device.id);
+
+  const { data } = await adminClient.get('/devices', { group_id: id });
+
+  expect(data.items).toMatchObject([{ name: 'Grouped', group: { id, name } }]);
 });

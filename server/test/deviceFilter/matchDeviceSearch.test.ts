@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 import { createMemberClient } from '../support/accounts';
+import { forceRetireDevice } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import { createNamedDevice, listDeviceNames } from '../fleet/fixtures';
 
@@ -112,4 +113,60 @@ it('no longer finds a device by its previous user', async () => {
   await createNamedDevice(adminClient, DEVICE_NAME, { serial });
 
   expect(await listDeviceNames(adminClient, { search: 'neill' })).toEqual([]);
+});
+
+it('does not match a short word inside a system id', async () => {
+  const { adminClient } = await createTestServer();
+  const memberClient = await createMemberClient(adminClient, {
+    email: 'driver@example.com',
+  });
+  for (const name of ['Van 7', 'Van 8', 'Van 17']) {
+    await createNamedDevice(adminClient, name, {
+      serial: `7${randomUUID()}`,
+      memberClient,
+    });
+  }
+
+  expect(await listDeviceNames(adminClient, { search: 'Van 7' })).toEqual([
+    'Van 7',
+    'Van 17',
+  ]);
+});
+
+it('finds a whole serial that is short', async () => {
+  const { adminClient } = await createTestServer();
+  await createNamedDevice(adminClient, 'Tablet', { serial: 'Q1' });
+
+  expect(await listDeviceNames(adminClient, { search: 'q1' })).toEqual([
+    'Tablet',
+  ]);
+});
+
+it('lists an exact name, tag or serial before other matches', async () => {
+  const { adminClient } = await createTestServer();
+  await createNamedDevice(adminClient, 'Airport Dock 1');
+  await createNamedDevice(adminClient, 'Dock 1');
+  await createNamedDevice(adminClient, 'Serial', { serial: 'DOCK1' });
+  const device = await createNamedDevice(adminClient, 'Tag');
+  await adminClient.patch(`/devices/${device.id}`, { asset_tag: 'DOCK-1' });
+
+  expect(await listDeviceNames(adminClient, { search: 'dock 1' })).toEqual([
+    'Dock 1',
+    'Serial',
+    'Tag',
+    'Airport Dock 1',
+  ]);
+});
+
+it('counts a retired device that matches by its tag', async () => {
+  const { adminClient } = await createTestServer();
+  const device = await createSearchableDevice(adminClient);
+  await forceRetireDevice(adminClient, device.id);
+
+  const { data } = await adminClient.get('/devices/count', {
+    search: 'IT/0042',
+    status: 'retired',
+  });
+
+  expect(data.device_count).toBe(1);
 });

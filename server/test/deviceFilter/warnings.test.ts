@@ -129,3 +129,47 @@ it.each([
 
   expect(names).toEqual(expectedNames);
 });
+
+it.each([
+  ['2030-03-01', []],
+  ['2030-03-02', ['The warranty ends on 2 March 2030']],
+  ['2030-05-01', ['The warranty ends on 1 May 2030']],
+  ['2030-05-02', []],
+])(
+  'on 2 March in Auckland, warns of a warranty that ends on %s with %j',
+  async (warranty_end_date, expectedMessages) => {
+    const { adminClient } = await createTestServer({
+      timeZone: 'Pacific/Auckland',
+      startTime: '2030-03-01T20:00:00Z',
+    });
+    const policyIds = [(await createPolicy(adminClient)).id];
+    const device = await createNamedDevice(adminClient, 'Tablet', {
+      policyIds,
+    });
+
+    await adminClient.patch(`/devices/${device.id}`, { warranty_end_date });
+
+    const warnings = await getWarnings(adminClient, device);
+    expect(warnings.map(warning => warning.message)).toEqual(expectedMessages);
+  },
+);
+
+it('lists the tablets that deactivated members still have', async () => {
+  const { adminClient } = await createTestServer();
+  await createNamedDevice(adminClient, 'Other');
+  const device = await createNamedDevice(adminClient, 'Leaver');
+  await adminClient.patch(`/members/${device.client.account.user_id}`, {
+    is_active: false,
+  });
+
+  const { data } = await adminClient.get('/devices', {
+    warning_code: 'user_deactivated',
+  });
+
+  expect(data.items).toMatchObject([
+    {
+      name: 'Leaver',
+      warning_codes: ['no_policy_assigned', 'user_deactivated'],
+    },
+  ]);
+});

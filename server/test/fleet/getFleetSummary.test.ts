@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createAdminClient } from '../support/accounts';
-import { forceRetireDevice } from '../support/commands';
+import { forceRetireDevice, sendCommand } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
 import {
   advanceDays,
@@ -15,9 +15,13 @@ async function createMixedFleet(adminClient) {
     inventory: { model: null, os_version: null },
   });
   await advanceDays(adminClient, 2);
-  await createNamedDevice(adminClient, 'Full', {
+  const fullDevice = await createNamedDevice(adminClient, 'Full', {
     inventory: { platform: 'android', storage_free_mb: 1 },
   });
+  await adminClient.patch(`/devices/${fullDevice.id}`, {
+    asset_state: 'in_repair',
+  });
+  await sendCommand(adminClient, fullDevice, 'retire');
   await createDeviceWithCertificate(adminClient, 'Two pending items', 20);
   const failedDevice = await createNoncompliantDevice(adminClient, 'Failed');
   await failedDevice.client.post('/unenroll-request');
@@ -36,9 +40,11 @@ function listFiltersWithCounts(summary) {
     reason_code: summary.by_reason,
     warning_code: summary.by_warning,
     last_seen: summary.by_last_seen,
+    asset_state: summary.by_asset_state,
   };
   return [
     { count: summary.total },
+    { count: summary.retire_queued_count, is_retire_queued: true },
     ...summary.by_os_version,
     ...summary.by_model,
     ...Object.entries(countsByFilterName).flatMap(([filterName, counts]) =>
@@ -60,6 +66,8 @@ it("counts the organisation's devices", async () => {
     total: 4,
     by_compliance: { compliant: 2, pending: 1, noncompliant: 1 },
     by_status: { enrolled: 3, retire_requested: 1, retired: 1 },
+    retire_queued_count: 1,
+    by_asset_state: { in_use: 3, in_stock: 0, in_repair: 1, lost: 0 },
     by_reason: {
       payload_failed: 1,
       checkin_overdue: 0,

@@ -170,3 +170,29 @@ it('counts the matching devices beyond the first page', async () => {
 
   expect(data).toEqual({ device_count: 60 });
 });
+
+it('sorts numbers by value, and accents with their letter', async () => {
+  const { adminClient } = await createTestServer();
+  const expectedNames = ['Étage', 'Van 1', 'Van 2', 'Van 10', 'Zone'];
+  for (const name of expectedNames.toReversed()) {
+    await createNamedDevice(adminClient, name);
+  }
+
+  expect(await listDeviceNames(adminClient)).toEqual(expectedNames);
+});
+
+it.each([1, 2, 3])(
+  'pages through the exact and the other matches of a search, %i at a time',
+  async limit => {
+    const { adminClient } = await createTestServer();
+    for (const name of ['Big van', 'Van', 'Van', 'Van 2']) {
+      await createNamedDevice(adminClient, name);
+    }
+    const expectedIds = await listIdsOfAllPages(adminClient, { search: 'van' });
+
+    const ids = await listIdsOfAllPages(adminClient, { search: 'van', limit });
+
+    expect(ids).toEqual(expectedIds);
+    expect(ids).toHaveLength(4);
+  },
+);

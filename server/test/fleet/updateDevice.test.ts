@@ -68,7 +68,7 @@ it("refuses another device's asset tag, whatever the case", async () => {
 
   expect(response.status).toBe(409);
   expect(response.data.field_errors).toEqual({
-    asset_tag: 'Another device already has this asset tag',
+    asset_tag: "This asset tag belongs to the device 'Dock 1'",
   });
 });
 
@@ -103,4 +103,31 @@ it('does not send the notes to the tablet', async () => {
   const view = await device.checkIn();
 
   expect(JSON.stringify(view)).not.toContain(ASSET_FIELDS.notes);
+});
+
+it("does not overwrite another admin's notes", async () => {
+  const { adminClient } = await createTestServer();
+  const device = await createEditedDevice(adminClient);
+
+  const { data } = await adminClient.patch(`/devices/${device.id}`, {
+    notes: 'Repaired',
+    expected_values: { notes: null },
+  });
+
+  expect(data).toMatchObject({
+    code: 'version_conflict',
+    field_errors: { notes: expect.stringContaining('Cracked corner') },
+  });
+});
+
+it('saves a field that still has its expected value', async () => {
+  const { adminClient } = await createTestServer();
+  const device = await createEditedDevice(adminClient);
+
+  const { data } = await adminClient.patch(`/devices/${device.id}`, {
+    cost_centre: 'Sales',
+    expected_values: { cost_centre: null },
+  });
+
+  expect(data).toMatchObject({ ...ASSET_FIELDS, cost_centre: 'Sales' });
 });

@@ -12,10 +12,9 @@ import type {
   WarningCode,
 } from '@tabard/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
-import type { AssetTables } from './assets';
 import type { Timestamp } from './columns';
 
-export interface DeviceTables extends AssetTables {
+export interface DeviceTables {
   devices: Omit<Inventory, 'name'> & {
     id: Generated<string>;
     org_id: string;

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../../src/time';
 import { createAdminClient } from '../../support/accounts';
+import { forceRetireDevice } from '../../support/commands';
 import { createTestServer } from '../../support/createTestServer';
 import {
   createNamedDevice,
@@ -118,5 +119,23 @@ it.each([{}, { as_of: '2026-03-31' }])(
     );
 
     expect(await exportRecords(adminClient, query)).toEqual([]);
+  },
+);
+
+it.each([{}, { as_of: '2026-03-31' }])(
+  "leaves a retired device's Compliance empty with %j",
+  async query => {
+    const { adminClient } = await createTestServer({
+      startTime: '2026-03-31T12:00:00Z',
+    });
+    const device = await createNoncompliantDevice(adminClient, 'Dock 1');
+    await forceRetireDevice(adminClient, device.id);
+
+    const records = await exportRecords(adminClient, {
+      ...query,
+      status: 'retired',
+    });
+
+    expect(records).toMatchObject([{ Status: 'Retired', Compliance: '' }]);
   },
 );

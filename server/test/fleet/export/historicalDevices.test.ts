@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { createMemberClient } from '../../support/accounts';
 import { forceRetireDevice } from '../../support/commands';
 import { createTestServer } from '../../support/createTestServer';
+import { assignGroup, createGroup } from '../../support/groups';
 import {
   assignPolicy,
   createPolicy,
@@ -204,7 +205,7 @@ it("has no column that presents today's value as a past one", async () => {
   const [record] = await exportEndOfMarch(adminClient);
 
   expect(Object.keys(record).join()).toBe(
-    'Current name,Serial,Asset tag,Assigned user,E-mail,Status,Compliance,Compliance reasons,Platform,OS version,Model',
+    'Current name,Serial,Asset tag,Assigned user,E-mail,Status,Compliance,Compliance reasons,Platform,OS version,Model,Group,Asset state,Hardware serial,Purchase date,Warranty end date,Cost centre,Phone number',
   );
 });
 
@@ -220,4 +221,46 @@ it("refuses a date that has not begun in the organisation's time zone", async ()
   expect(response.data.field_errors).toEqual({
     as_of: 'Choose today or an earlier date',
   });
+});
+
+it('gives and filters by the asset fields of that day', async () => {
+  const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
+  const device = await createNamedDevice(adminClient, 'Tablet');
+  await adminClient.patch(`/devices/${device.id}`, {
+    asset_state: 'in_repair',
+    cost_centre: 'Sales',
+    purchase_date: '2025-01-31',
+  });
+  await setTime(adminClient, APRIL_TIME);
+  await adminClient.patch(`/devices/${device.id}`, {
+    asset_state: 'in_use',
+    cost_centre: 'Logistics',
+  });
+
+  const records = await exportEndOfMarch(adminClient, {
+    asset_state: 'in_repair',
+  });
+
+  expect(records).toMatchObject([
+    {
+      'Asset state': 'In repair',
+      'Cost centre': 'Sales',
+      'Purchase date': '2025-01-31',
+    },
+  ]);
+});
+
+it('gives the group of that day, and the current one today', async () => {
+  const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
+  const device = await createNamedDevice(adminClient, 'Tablet');
+  const oldGroup = await createGroup(adminClient, 'Leeds');
+  const newGroup = await createGroup(adminClient, 'Lyon');
+  await assignGroup(adminClient, oldGroup.id, device.id);
+  await setTime(adminClient, APRIL_TIME);
+  await assignGroup(adminClient, newGroup.id, device.id);
+
+  expect(await exportEndOfMarch(adminClient)).toMatchObject([
+    { Group: 'Leeds' },
+  ]);
+  expect(await exportRecords(adminClient)).toMatchObject([{ Group: 'Lyon' }]);
 });
