@@ -6,9 +6,7 @@ import type { FormProps } from './FieldProps';
 import { SubmitButton } from './SubmitButton';
 
 interface FormSheetProps<Values extends FieldValues, Output>
-  extends
-    FormProps<Values, Output>,
-    Pick<SheetProps, 'title' | 'onClose' | 'upperLayer'> {
+  extends FormProps<Values, Output>, Pick<SheetProps, 'title' | 'onClose'> {
   submitLabel: string;
   onSubmit: () => void;
   children: ReactNode;

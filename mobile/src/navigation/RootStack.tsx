@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { renderScreenLayout } from '../components/screen/screenLayout';
 import { useSession } from '../context/SessionContext';
 import { ConsentScreen } from '../screens/onboarding/consent/ConsentScreen';
 import { EnrollDeviceScreen } from '../screens/onboarding/enrollDevice/EnrollDeviceScreen';
@@ -9,6 +8,7 @@ import { ScannerScreen } from '../screens/onboarding/scanner/ScannerScreen';
 import { SignInScreen } from '../screens/onboarding/signIn/SignInScreen';
 import { WelcomeScreen } from '../screens/onboarding/welcome/WelcomeScreen';
 import { MainTabs } from './MainTabs';
+import { renderScreenLayout } from './screenLayout';
 import type { RootStackParamList } from '../routing/routes';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();

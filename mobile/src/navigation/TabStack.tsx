@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { renderScreenLayout } from '../components/screen/screenLayout';
 import type { TabStackParamList } from '../routing/routes';
 import { TabSectionContext } from '../routing/tabSections';
 import { AccountScreen } from '../screens/account/AccountScreen';
@@ -23,6 +22,7 @@ import { ImportScreen } from '../screens/console/imports/ImportScreen';
 import { MembersScreen } from '../screens/console/members/MembersScreen';
 import { PoliciesScreen } from '../screens/console/policies/PoliciesScreen';
 import { PolicyEditorScreen } from '../screens/console/policyEditor/PolicyEditorScreen';
+import { renderScreenLayout } from './screenLayout';
 import type { Tab } from './shell/tabs';
 
 const Stack = createNativeStackNavigator<TabStackParamList>();

@@ -6,7 +6,6 @@ import {
   useQueryClient,
   type InfiniteData,
   type QueryKey,
-  type QueryStatus,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { isSessionError } from '../api/ApiError';
@@ -16,13 +15,7 @@ import { getLiveIntervalMs, LIVE_INTERVAL_MS } from './useLiveQuery';
 
 type Cursor = string | undefined;
 
-/** Returns the milliseconds until the next refetch, or false for none. */
-export type RefetchInterval = (query: {
-  state: { status: QueryStatus };
-}) => number | false;
-
 interface PagedListOptions {
-  refetchInterval?: RefetchInterval;
   /** While false, the list keeps its items and defers any refetch. */
   isEnabled?: boolean;
   /** Keeps the items of the previous key on screen while a new key loads. */

@@ -37,8 +37,6 @@ export interface SheetProps extends SaveState {
   isFullHeight?: boolean;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
-  /** A dialog or another sheet that opens while this sheet stays open. */
-  upperLayer?: ReactNode;
   /** `ScrollContent` or a list. */
   children: ReactNode;
 }
@@ -51,7 +49,6 @@ export function Sheet({
   isSaving,
   isFullHeight,
   footer,
-  upperLayer,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -120,7 +117,6 @@ export function Sheet({
         </ContentLayoutContext>
         {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
-      {upperLayer}
       {isConfirmingClose && leaveWarning && (
         <ConfirmDialog
           {...leaveWarning}

@@ -1,1 +1,0 @@
-export { useAppNavigation } from '../routing/useAppNavigation';
