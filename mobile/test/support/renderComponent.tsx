@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Text } from 'react-native';
 import { ToastHost } from '../../src/components/overlays/ToastHost';
-import { renderScreenLayout } from '../../src/components/screen/screenLayout';
+import { renderScreenLayout } from '../../src/navigation/screenLayout';
 import { AppearanceProvider } from '../../src/context/AppearanceContext';
 import { ServicesContext } from '../../src/context/ServicesContext';
 import { useSession } from '../../src/context/SessionContext';
