@@ -124,12 +124,16 @@ test('clears a tablet that is retired after it signed out offline', async ({
   const deviceId = await enrollWithPolicy(tablet, organisation, { wifi: null });
   await tablet.updateSettings({ isAirplaneMode: true });
   await signOut(tablet);
+  await Promise.all([
+    page.waitForResponse('**/auth/logout'),
+    tablet.updateSettings({ isAirplaneMode: false }),
+  ]);
+
   await adminClient.post('/commands', {
     type: 'retire',
     device_ids: [deviceId],
   });
-
-  await tablet.updateSettings({ isAirplaneMode: false });
+  await page.reload();
 
   await expect(page.getByLabel('Enter code manually')).toBeVisible();
 });
