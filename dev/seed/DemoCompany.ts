@@ -1,4 +1,6 @@
+import { hash } from 'node:crypto';
 import type {
+  DeviceDetail,
   DeviceUpdate,
   EnrollmentCode,
   Group,
@@ -12,6 +14,15 @@ import type { TabletProfile } from './buildTabletProfile';
 import { DemoTablet } from './DemoTablet';
 import { buildMember } from './members';
 
+const WARRANTY_DAYS = 730;
+
+interface AssetOptions {
+  model: string;
+  costCentre: string;
+  ageDays: number;
+  hasSim: boolean;
+}
+
 interface CodeOptions {
   groupName?: string;
   maxUses: number;
@@ -22,6 +33,7 @@ interface CodeOptions {
 export class DemoCompany {
   private readonly tabletsByName = new Map<string, DemoTablet>();
   private readonly groupIdsByName = new Map<string, string>();
+  private assetCount = 0;
 
   constructor(
     private readonly server: InProcessServer,
@@ -81,10 +93,7 @@ export class DemoCompany {
     const { code } = await this.adminClient.post<EnrollmentCode>(
       '/enrollment-codes',
       {
-        expires_at: addMilliseconds(
-          this.server.context.clock.now(),
-          validDays * DAY_MS,
-        ),
+        lifetime_min: validDays * 24 * 60,
         max_uses: maxUses,
         group_id: groupName && this.getGroupId(groupName),
       },
@@ -92,26 +101,59 @@ export class DemoCompany {
     return code;
   }
 
-  /** Adds the member, who then enrolls the tablet. */
+  /** Returns the new asset's tag. */
+  async addAsset({
+    model,
+    costCentre,
+    ageDays,
+    hasSim,
+  }: AssetOptions): Promise<string> {
+    this.assetCount += 1;
+    const assetTag = `AS-${1000 + this.assetCount}`;
+    await this.adminClient.post('/assets', {
+      asset_tag: assetTag,
+      hardware_serial: hash('sha256', assetTag).slice(0, 11).toUpperCase(),
+      model,
+      purchase_date: this.formatRelativeDate(-ageDays),
+      warranty_end_date: this.formatRelativeDate(WARRANTY_DAYS - ageDays),
+      cost_centre: costCentre,
+      // Ofcom reserves 07700 900000 to 900999 for fiction.
+      phone_number: hasSim ? `+44 7700 ${900_000 + this.assetCount}` : null,
+    });
+    return assetTag;
+  }
+
+  async addMember(memberName: string): Promise<void> {
+    await this.adminClient.post('/members', buildMember(memberName));
+  }
+
+  /** Deactivation signs the tablet out. */
+  async deactivateUser(tabletName: string): Promise<void> {
+    const { user_id } = await this.adminClient.get<DeviceDetail>(
+      this.getDeviceUrl(tabletName),
+    );
+    await this.adminClient.patch(`/members/${user_id}`, { is_active: false });
+    this.getTablet(tabletName).isOnline = false;
+  }
+
   async enrollTablet(
     profile: TabletProfile,
     memberName: string,
     code: string,
   ): Promise<void> {
-    const member = buildMember(memberName);
-    await this.adminClient.post('/members', member);
     const device = await ApiDevice.enroll(
-      await ApiClient.logIn(this.server, member),
+      await ApiClient.logIn(this.server, buildMember(memberName)),
       {
         code,
         serial: profile.serial,
         serial_source: 'platform_id',
+        asset_tag: profile.assetTag,
         inventory: profile.inventory,
       },
     );
     this.tabletsByName.set(
       profile.name,
-      new DemoTablet(profile, device, this.server.context.clock),
+      new DemoTablet(profile, memberName, device, this.server.context.clock),
     );
   }
 
@@ -124,5 +166,13 @@ export class DemoCompany {
       ...command,
       device_ids: [this.getTablet(tabletName).device.id],
     });
+  }
+
+  private formatRelativeDate(dayOffset: number): string {
+    const date = addMilliseconds(
+      this.server.context.clock.now(),
+      dayOffset * DAY_MS,
+    );
+    return date.toISOString().slice(0, 10);
   }
 }

@@ -21,6 +21,7 @@ export class DemoTablet {
 
   constructor(
     readonly profile: TabletProfile,
+    readonly memberName: string,
     readonly device: ApiDevice,
     private readonly clock: Clock,
   ) {}

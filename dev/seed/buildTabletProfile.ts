@@ -7,6 +7,7 @@ import type { Team } from './teams';
 export interface TabletProfile {
   name: string;
   serial: string;
+  assetTag: string;
   inventory: Inventory;
   /** The totals that the current usage period reaches. Null without mobile data. */
   usage: UsageTotals | null;
@@ -30,6 +31,7 @@ export function buildTabletProfile(
   team: Team,
   index: number,
   model: TabletModel,
+  assetTag: string,
 ): TabletProfile {
   const name = formatTabletName(team, index);
   const hasMobileData = team.wifiSsid === null;
@@ -37,6 +39,7 @@ export function buildTabletProfile(
   return {
     name,
     serial: generatePlatformId(name, model),
+    assetTag,
     inventory: {
       ...createInventory(model),
       name,

@@ -10,7 +10,6 @@ const CHECKIN_INTERVAL_DAYS = 3;
 
 async function enrollTeam(company: DemoCompany, team: Team): Promise<void> {
   const members = Object.entries(team.modelsByMember);
-  const firstAssetNumber = 1001 + company.listTablets().length;
   await company.createGroup(team.groupName, team.policyNames);
   const code = await company.createCode({
     groupName: team.groupName,
@@ -19,11 +18,15 @@ async function enrollTeam(company: DemoCompany, team: Team): Promise<void> {
   });
   await Promise.all(
     members.map(async ([memberName, model], index) => {
-      const profile = buildTabletProfile(team, index, model);
-      await company.enrollTablet(profile, memberName, code);
-      await company.updateDevice(profile.name, {
-        asset_tag: `AS-${firstAssetNumber + index}`,
+      const assetTag = await company.addAsset({
+        model: model.model,
+        costCentre: team.costCentre,
+        ageDays: team.tabletAgeDays,
+        hasSim: team.wifiSsid === null,
       });
+      const profile = buildTabletProfile(team, index, model, assetTag);
+      await company.addMember(memberName);
+      await company.enrollTablet(profile, memberName, code);
     }),
   );
 }

@@ -4,6 +4,7 @@ import { createOrganisation } from '@tabard/server/src/organisations/createOrgan
 import { ApiClient } from '../simulation/ApiClient';
 import { runScheduledJobs } from '../simulation/runScheduledJobs';
 import { DemoCompany } from './DemoCompany';
+import { ASSET_EVENTS } from './events/assetEvents';
 import { COMMAND_EVENTS } from './events/commandEvents';
 import { COMPLIANCE_EVENTS } from './events/complianceEvents';
 import { ENROLLMENT_EVENTS } from './events/enrollmentEvents';
@@ -28,6 +29,7 @@ const EVENTS = [
   ...MESSAGE_EVENTS,
   ...ENROLLMENT_EVENTS,
   ...COMPLIANCE_EVENTS,
+  ...ASSET_EVENTS,
   ...COMMAND_EVENTS,
   ...USAGE_EVENTS,
 ];

@@ -7,6 +7,9 @@ export interface Team {
   /** The tablets of "Van" are "Van 01", "Van 02" and so on, in the order of `modelsByMember`. */
   name: string;
   groupName: string;
+  costCentre: string;
+  /** From purchase to enrollment. */
+  tabletAgeDays: number;
   enrolledDaysAgo: number;
   /** HH:mm in UTC, after enrollment at 08:00. */
   checkinTime: string;
@@ -36,6 +39,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Leeds Warehouse',
     groupName: 'Leeds Warehouse',
+    costCentre: 'Warehousing',
+    tabletAgeDays: 300,
     enrolledDaysAgo: 112,
     checkinTime: '08:24',
     ...DEPOT_SETTINGS,
@@ -59,6 +64,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Van',
     groupName: 'Vans',
+    costCentre: 'Transport',
+    tabletAgeDays: 14,
     enrolledDaysAgo: 98,
     checkinTime: '09:11',
     policyNames: ['Delivery vans'],
@@ -83,6 +90,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Sales',
     groupName: 'Sales',
+    costCentre: 'Sales',
+    tabletAgeDays: 150,
     enrolledDaysAgo: 64,
     checkinTime: '10:37',
     policyNames: ['Field sales'],
@@ -103,6 +112,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Trade Counter',
     groupName: 'Trade Counter',
+    costCentre: 'Retail',
+    tabletAgeDays: 645,
     enrolledDaysAgo: 45,
     checkinTime: '11:52',
     ...DEPOT_SETTINGS,
@@ -121,6 +132,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Head Office',
     groupName: DEMO_CODE_GROUP_NAME,
+    costCentre: 'Administration',
+    tabletAgeDays: 10,
     enrolledDaysAgo: 27,
     checkinTime: '13:06',
     policyNames: [STANDARD_POLICY_NAME],
@@ -137,6 +150,8 @@ export const TEAMS: Team[] = [
   {
     name: 'Bristol Depot',
     groupName: 'Bristol Depot',
+    costCentre: 'Warehousing',
+    tabletAgeDays: 12,
     enrolledDaysAgo: 9,
     checkinTime: '14:43',
     ...DEPOT_SETTINGS,

@@ -1,4 +1,3 @@
-import type { DeviceDetail } from '@tabard/contract';
 import type { DemoCompany } from '../DemoCompany';
 import type { DemoEvent } from './DemoEvent';
 
@@ -7,19 +6,18 @@ async function retireStolenTablet(company: DemoCompany): Promise<void> {
   await company.updateDevice('Van 13', {
     notes: 'Stolen from the van overnight. SIM cancelled.',
   });
-  await company.sendCommand('Van 13', { type: 'retire', force: true });
+  await company.sendCommand('Van 13', {
+    type: 'retire',
+    force: true,
+    is_lost: true,
+  });
 }
 
 async function offboardEmployee(company: DemoCompany): Promise<void> {
   const tabletName = 'Trade Counter 08';
   await company.sendCommand(tabletName, { type: 'retire' });
   await company.getTablet(tabletName).checkIn();
-  const device = await company.adminClient.get<DeviceDetail>(
-    company.getDeviceUrl(tabletName),
-  );
-  await company.adminClient.patch(`/members/${device.user_id}`, {
-    is_active: false,
-  });
+  await company.deactivateUser(tabletName);
 }
 
 /** The hand-over cancels the queued retirement. */
@@ -30,6 +28,7 @@ async function reassignTablet(company: DemoCompany): Promise<void> {
     maxUses: 2,
     validDays: 1,
   });
+  await company.addMember('Noémie Laurent');
   await company.enrollTablet(profile, 'Noémie Laurent', code);
 }
 

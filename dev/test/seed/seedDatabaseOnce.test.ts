@@ -5,6 +5,7 @@ import {
   commandStateSchema,
   enrollmentCodeSchema,
   type Account,
+  type AssetSummary,
   type FleetSummary,
   type Page,
 } from '@tabard/contract';
@@ -115,6 +116,13 @@ test.describe('after an interrupted seed and a complete one', () => {
       );
     });
   }
+
+  test('has an asset for every count of the asset summary', async () => {
+    const { by_state, ...counts } =
+      await adminClient.get<AssetSummary>('/assets/summary');
+
+    expect(Object.values({ ...by_state, ...counts })).not.toContain(0);
+  });
 
   test('has a command in every state', async () => {
     const commands = await server.context.db
