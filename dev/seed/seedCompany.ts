@@ -1,5 +1,5 @@
 import { createApp } from '@tabard/server/src/app';
-import type { ServerContext } from '@tabard/server/src/context';
+import { createContext, type ServerContext } from '@tabard/server/src/context';
 import { createOrganisation } from '@tabard/server/src/organisations/createOrganisation';
 import { ApiClient } from '../simulation/ApiClient';
 import { runScheduledJobs } from '../simulation/runScheduledJobs';
@@ -34,12 +34,11 @@ const EVENTS = [
   ...USAGE_EVENTS,
 ];
 
-/** Replays the company's history through the real routes and jobs, and returns its organisation id. */
-export async function seedCompany(
-  realTimeContext: ServerContext,
+/** `timeline` is the clock of `context`. */
+async function replayHistory(
+  context: ServerContext,
+  timeline: Timeline,
 ): Promise<string> {
-  const timeline = new Timeline(realTimeContext.clock.now(), COMPANY_AGE_DAYS);
-  const context = { ...realTimeContext, clock: timeline };
   const server = { context, app: await createApp(context) };
 
   const orgId = await createOrganisation(context, {
@@ -64,4 +63,19 @@ export async function seedCompany(
   await timeline.runActions();
   await server.app.close();
   return orgId;
+}
+
+/** Replays the company's history through the real routes and jobs, and returns its organisation id. */
+export async function seedCompany({
+  config,
+  clock,
+  logger,
+}: ServerContext): Promise<string> {
+  const timeline = new Timeline(clock.now(), COMPANY_AGE_DAYS);
+  const context = createContext(config, timeline, logger);
+  try {
+    return await replayHistory(context, timeline);
+  } finally {
+    await context.close();
+  }
 }
