@@ -5,6 +5,7 @@ import {
   idParamsSchema,
   newCertificateSchema,
   pageQuerySchema,
+  repeatableRequestSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
@@ -59,11 +60,12 @@ export function registerCertificateRoutes(
       schema: {
         summary: 'Delete a certificate that no policy uses',
         params: idParamsSchema,
+        body: repeatableRequestSchema,
         response: NO_CONTENT_RESPONSE,
       },
     },
-    async ({ session, params }, reply) => {
-      await deleteCertificate(context, session, params.id);
+    async ({ session, params, body }, reply) => {
+      await deleteCertificate(context, session, params.id, body?.request_id);
       reply.status(204);
     },
   );

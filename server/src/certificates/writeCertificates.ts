@@ -141,11 +141,12 @@ export async function deleteCertificate(
   context: ServerContext,
   actor: Actor,
   certificateId: string,
+  requestId: string | undefined,
 ): Promise<void> {
   await runAdminWrite(
     context,
     actor,
-    { action: 'certificate.delete' },
+    { action: 'certificate.delete', requestId },
     async ({ transaction, orgId, now }) => {
       await lockAssignments(transaction, orgId);
       const certificate = await getCertificate(

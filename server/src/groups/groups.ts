@@ -152,11 +152,12 @@ export async function deleteGroup(
   context: ServerContext,
   actor: Actor,
   groupId: string,
+  requestId: string | undefined,
 ): Promise<void> {
   await runAdminWrite(
     context,
     actor,
-    { action: 'group.delete' },
+    { action: 'group.delete', requestId },
     async write => {
       const { transaction, orgId } = write;
       await lockAssignments(transaction, orgId);

@@ -6,6 +6,7 @@ import {
   groupSchema,
   idParamsSchema,
   pageQuerySchema,
+  repeatableRequestSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
@@ -68,11 +69,12 @@ export function registerGroupRoutes(
       schema: {
         summary: 'Delete a group that has no active device or enrollment code',
         params: idParamsSchema,
+        body: repeatableRequestSchema,
         response: NO_CONTENT_RESPONSE,
       },
     },
-    async ({ session, params }, reply) => {
-      await deleteGroup(context, session, params.id);
+    async ({ session, params, body }, reply) => {
+      await deleteGroup(context, session, params.id, body?.request_id);
       reply.status(204);
     },
   );

@@ -11,6 +11,7 @@ import {
   policyScopeSchema,
   policyUpdateSchema,
   replacementResultSchema,
+  repeatableRequestSchema,
 } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
@@ -122,11 +123,12 @@ export function registerPolicyRoutes(
       schema: {
         summary: 'Delete a policy that has no scope and no active device',
         params: idParamsSchema,
+        body: repeatableRequestSchema,
         response: NO_CONTENT_RESPONSE,
       },
     },
-    async ({ session, params }, reply) => {
-      await deletePolicy(context, session, params.id);
+    async ({ session, params, body }, reply) => {
+      await deletePolicy(context, session, params.id, body?.request_id);
       reply.status(204);
     },
   );

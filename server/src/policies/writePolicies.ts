@@ -162,11 +162,12 @@ export async function deletePolicy(
   context: ServerContext,
   actor: Actor,
   policyId: string,
+  requestId: string | undefined,
 ): Promise<void> {
   await runAdminWrite(
     context,
     actor,
-    { action: 'policy.delete' },
+    { action: 'policy.delete', requestId },
     async write => {
       const { transaction } = write;
       const store = await lockPolicyStore(context, write);
