@@ -46,8 +46,17 @@ function restrictImports(files, patterns) {
 }
 
 const MOBILE_RESTRICTIONS = [forbidWorkspaces('server', 'dev'), WEB_LIBRARIES];
+const APP_RESTRICTIONS = [
+  ...MOBILE_RESTRICTIONS,
+  TEST_CODE,
+  NATIVE_ONLY_LIBRARIES,
+  NATIVE_IMPLEMENTATIONS,
+];
 
-/** A module of server/src imports only the modules that follow it here, so no two import each other. */
+/**
+ * A module of server/src imports only the modules that follow it here, so no two import each other.
+ * context.ts is outside the order: it is wiring, but every module imports its type.
+ */
 const SERVER_MODULES = [
   // Wiring
   ['main', 'cli', 'startServer', 'app', 'jobList'],
@@ -75,32 +84,44 @@ const SERVER_MODULES = [
   ['logger', 'OperatorError', 'groupBy', 'time'],
 ].flat();
 
-/** Every module imports context.ts for its type, and context.ts itself imports from `auth` on. */
-function restrictServerImports(entry) {
-  const name = entry.name.replace(/\.ts$/, '');
-  const index = SERVER_MODULES.indexOf(name === 'context' ? 'auth' : name);
-  if (index === -1) {
-    throw new Error(`Add server/src/${name} to SERVER_MODULES`);
-  }
-  const [glob, rootPattern] = entry.isDirectory()
-    ? [`${name}/**/*.ts`, '(\\.\\./)+']
-    : [entry.name, '\\./'];
-  const higherModules = {
-    regex: `^${rootPattern}(${SERVER_MODULES.slice(0, index).join('|')})(/|$)`,
-    message: `${name} imports only the modules after it in SERVER_MODULES.`,
-  };
-  return restrictImports(
-    [`server/src/${glob}`],
-    [forbidWorkspaces('mobile', 'dev'), TEST_CODE, higherModules],
-  );
-}
+/** The same order for mobile/src. */
+const MOBILE_MODULES = [
+  ['app', 'navigation', 'screens', 'forms', 'native', 'components'],
+  ['payloads', 'routing', 'hooks', 'queries', 'context'],
+  ['session', 'sync', 'notifications', 'location'],
+  ['theme', 'api', 'storage', 'services', 'utils'],
+].flat();
 
-const SERVER_RESTRICTIONS = readdirSync(
-  new URL('server/src', import.meta.url),
-  { withFileTypes: true },
-)
-  .filter(entry => !entry.name.startsWith('.'))
-  .map(restrictServerImports);
+/** Adds the order of `modules` to the patterns that `getPatterns` returns for each entry of `directory`. */
+function restrictModules(directory, modules, getPatterns) {
+  return readdirSync(new URL(directory, import.meta.url), {
+    withFileTypes: true,
+  })
+    .filter(entry => !/^\.|\.d\.ts$|^context\.ts$/.test(entry.name))
+    .map(entry => {
+      const name = entry.name.replace(/\.tsx?$/, '');
+      if (!modules.includes(name)) {
+        throw new Error(
+          `Add ${directory}/${name} to its module order in eslint.config.mjs`,
+        );
+      }
+      const [glob, rootPattern] = entry.isDirectory()
+        ? [`${name}/**/*.{ts,tsx}`, '(\\.\\./)+']
+        : [entry.name, '\\./'];
+      const higherModules = modules.slice(0, modules.indexOf(name));
+      return restrictImports(
+        [`${directory}/${glob}`],
+        [
+          ...getPatterns(name),
+          {
+            regex: `^${rootPattern}(${higherModules.join('|')})(/|$)`,
+            caseSensitive: true,
+            message: `${name} imports only the modules that follow it in eslint.config.mjs.`,
+          },
+        ],
+      );
+    });
+}
 
 const HERMES_MESSAGE = 'Hermes, which runs the app on a tablet, lacks this.';
 const HERMES_RULES = {
@@ -179,19 +200,13 @@ export default defineConfig(
     [forbidWorkspaces('server', 'mobile', 'dev')],
   ),
   restrictImports(['server/**/*.ts'], [forbidWorkspaces('mobile', 'dev')]),
-  SERVER_RESTRICTIONS,
+  restrictModules('server/src', SERVER_MODULES, () => [
+    forbidWorkspaces('mobile', 'dev'),
+    TEST_CODE,
+  ]),
   restrictImports(['mobile/**/*.{js,ts,tsx}'], MOBILE_RESTRICTIONS),
-  restrictImports(
-    ['mobile/src/**/*.{ts,tsx}', 'mobile/App.tsx'],
-    [
-      ...MOBILE_RESTRICTIONS,
-      TEST_CODE,
-      NATIVE_ONLY_LIBRARIES,
-      NATIVE_IMPLEMENTATIONS,
-    ],
-  ),
-  restrictImports(
-    ['mobile/src/native/**/*.{ts,tsx}'],
-    [...MOBILE_RESTRICTIONS, TEST_CODE],
+  restrictImports(['mobile/App.tsx'], APP_RESTRICTIONS),
+  restrictModules('mobile/src', MOBILE_MODULES, name =>
+    name === 'native' ? [...MOBILE_RESTRICTIONS, TEST_CODE] : APP_RESTRICTIONS,
   ),
 );

@@ -30,6 +30,8 @@ export async function createRecords(adminClient) {
     failed_commands: [{ id: failedCommand.id, reason: 'Timeout' }],
   });
   await getData(device.client.post('/unenroll-request'));
+  const usedCertificate = await createCertificate(adminClient);
+  await createPolicy(adminClient, { cert_ids: [usedCertificate.id] });
   const [alert] = await listAlerts(adminClient);
   return {
     adminClient,
@@ -51,7 +53,7 @@ export async function createRecords(adminClient) {
     ),
     unusedPolicy: await createPolicy(adminClient),
     certificate: await createCertificate(adminClient),
-    replacementCertificate: await createCertificate(adminClient),
+    usedCertificate,
     asset: await createAsset(adminClient),
     group: await createGroup(adminClient),
     code: (await createEnrollmentCode(adminClient, { max_uses: 10_000 })).code,

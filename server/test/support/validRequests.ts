@@ -176,12 +176,9 @@ const REQUEST_BUILDERS = {
       password: '',
     },
   }),
-  'POST /certificates/:id/replace': ({
-    certificate,
-    replacementCertificate,
-  }) => ({
-    id: certificate.id,
-    body: { replacement_id: replacementCertificate.id },
+  'POST /certificates/:id/replace': ({ usedCertificate, certificate }) => ({
+    id: usedCertificate.id,
+    body: { replacement_id: certificate.id },
   }),
   'DELETE /certificates/:id': ({ certificate }) => ({ id: certificate.id }),
   'GET /payloads/:id/file': ({ item }) => ({ id: item.payload.id }),
