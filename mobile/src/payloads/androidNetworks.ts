@@ -6,7 +6,7 @@ type WifiSettings = Extract<AndroidProfile, { type: 'wifi' }>;
 type VpnSettings = Extract<AndroidProfile, { type: 'vpn' }>;
 
 /** What the user typed. It goes to Android, and neither to storage nor to the server. */
-export interface Credentials {
+interface Credentials {
   /** Ignored with a certificate, which names its holder. */
   username: string;
   password: string;
