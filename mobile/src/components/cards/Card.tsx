@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getCardStyle, spacing, useStyles, type Palette } from '../../theme';
 import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
 import { AppText } from '../text/AppText';
+
+/** At the default text size. With less room, `trailing` wraps below the title. */
+const MIN_TITLE_WIDTH = 108;
 
 interface CardProps {
   title?: string;
@@ -25,12 +28,15 @@ export function Card({
   children,
 }: CardProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.card, isStretched && styles.stretched]}>
       {title !== undefined && (
         <View style={styles.header}>
           {icon && <IconTile icon={icon} />}
-          <View style={styles.titles}>
+          <View
+            style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}
+          >
             <AppText role="heading" variant="cardTitle">
               {title}
             </AppText>
@@ -62,7 +68,6 @@ function createStyles(palette: Palette) {
       alignItems: 'center',
       gap: spacing.md,
     },
-    // With large text, `trailing` wraps instead of squeezing the title.
-    titles: { flexGrow: 1, flexBasis: '33%' },
+    titles: { flexGrow: 1, flexShrink: 1 },
   });
 }

@@ -15,7 +15,7 @@ import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../text/AppText';
 import type { Option } from './Option';
 
-const MAX_SEGMENT_WIDTH = 220;
+const MAX_SEGMENT_WIDTH = 280;
 
 interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];

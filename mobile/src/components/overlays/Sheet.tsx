@@ -65,6 +65,11 @@ export function Sheet({
     onFinish: isClosing ? onClose : undefined,
   });
 
+  // A save that fails behind the question can leave nothing to ask about.
+  if (isConfirmingClose && leaveWarning === null) {
+    setIsConfirmingClose(false);
+  }
+
   function requestClose(): void {
     if (leaveWarning) {
       setIsConfirmingClose(true);

@@ -10,7 +10,7 @@ import {
 } from '../../theme';
 import { formatNumber } from '../../utils/formatNumber';
 import { Touchable } from '../buttons/Touchable';
-import { Icon } from '../icons/Icon';
+import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
 import { TONE_ICONS } from './toneIcons';
 
@@ -18,6 +18,9 @@ interface BarSegment {
   label: string;
   count: number;
   tone: Tone;
+  icon?: IconName;
+  /** A press opens another screen. */
+  hasChevron?: boolean;
   isSelected?: boolean;
   onPress?: () => void;
 }
@@ -62,6 +65,8 @@ function LegendEntry({
   label,
   count,
   tone,
+  icon = TONE_ICONS[tone],
+  hasChevron,
   isSelected,
   onPress,
 }: BarSegment): ReactNode {
@@ -76,12 +81,9 @@ function LegendEntry({
       style={[styles.entry, isSelected && styles.selectedEntry]}
     >
       <View style={styles.figure}>
-        <Icon
-          name={TONE_ICONS[tone]}
-          size={15}
-          color={count > 0 ? tone : 'muted'}
-        />
+        <Icon name={icon} size={15} color={count > 0 ? tone : 'muted'} />
         <AppText variant="cardTitle">{formatNumber(count)}</AppText>
+        {hasChevron && <Icon name="chevron-forward" size={14} color="muted" />}
       </View>
       <AppText variant="caption" color="muted">
         {label}

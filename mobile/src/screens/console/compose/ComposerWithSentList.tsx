@@ -40,33 +40,21 @@ export function ComposerWithSentList(): ReactNode {
   const sendDialog = dialogProps && <SendDialog {...dialogProps} />;
 
   if (isWide) {
-    const composer = (
-      <>
-        <Section title="New message" />
-        <Card>
-          {fields}
-          {sendButton}
-        </Card>
-      </>
-    );
-    const sentHeading = <Section title="Sent" />;
     return (
       <Screen title="Compose">
-        {hasSidebar ? (
-          <SplitPanes
-            left={<ScrollContent>{composer}</ScrollContent>}
-            right={<SentMessageList header={sentHeading} />}
-          />
-        ) : (
-          <SentMessageList
-            header={
-              <>
-                {composer}
-                {sentHeading}
-              </>
-            }
-          />
-        )}
+        <SplitPanes
+          isStacked={!hasSidebar}
+          left={
+            <ScrollContent>
+              <Section title="New message" />
+              <Card>
+                {fields}
+                {sendButton}
+              </Card>
+            </ScrollContent>
+          }
+          right={<SentMessageList header={<Section title="Sent" />} />}
+        />
         {sendDialog}
       </Screen>
     );

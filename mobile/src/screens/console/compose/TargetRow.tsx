@@ -9,7 +9,7 @@ import { formatRecipientNames } from './describeRecipients';
 interface TargetRowProps {
   target: DeviceTarget;
   icon: IconName;
-  /** Precedes the count. */
+  /** The title, in place of the count. */
   name?: string;
   onPress?: () => void;
   onDevicesRetired: (retiredDevices: TargetPreview['retired_devices']) => void;
@@ -39,8 +39,8 @@ export function TargetRow({
   return (
     <ListRow
       icon={icon}
-      title={name === undefined ? count : `${name} · ${count}`}
-      subtitle={preview && formatRecipientNames(preview)}
+      title={name ?? count}
+      subtitle={name ? count : preview && formatRecipientNames(preview)}
       onPress={onPress}
     />
   );

@@ -44,7 +44,7 @@ function FileChooser({ kind, onPreviewed }: FileChooserProps): ReactNode {
   const refusalMessage = picking.refusalMessage ?? previewing.refusalMessage;
 
   return (
-    <Card>
+    <Card isStretched>
       <EmptyState {...IMPORT_GUIDES[kind]} />
       {refusalMessage !== undefined && (
         <Banner
@@ -84,7 +84,7 @@ export function FileStep({
         <FileChooser key={kind} kind={kind} onPreviewed={onPreviewed} />
         <RowGroup
           title="What the file needs"
-          footnote="You see every change before anything is saved. Importing a file twice changes nothing."
+          footnote="You see a preview before anything is saved. Importing a file twice changes nothing."
         >
           <ListRow
             icon="document-text-outline"

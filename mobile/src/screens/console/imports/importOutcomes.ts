@@ -1,14 +1,32 @@
 import type { ImportCounts } from '@tabard/contract';
+import type { IconName } from '../../../components/icons/Icon';
 import type { Tone } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/formatNumber';
 
 export type Outcome = keyof ImportCounts;
 
-export const OUTCOMES: { outcome: Outcome; label: string; tone: Tone }[] = [
-  { outcome: 'added', label: 'To add', tone: 'success' },
-  { outcome: 'changed', label: 'To change', tone: 'info' },
-  { outcome: 'unchanged', label: 'Unchanged', tone: 'neutral' },
-  { outcome: 'refused', label: 'Refused', tone: 'danger' },
+interface OutcomeDescription {
+  outcome: Outcome;
+  label: string;
+  tone: Tone;
+  icon: IconName;
+}
+
+export const OUTCOMES: OutcomeDescription[] = [
+  { outcome: 'added', label: 'To add', tone: 'success', icon: 'add-circle' },
+  { outcome: 'changed', label: 'To change', tone: 'info', icon: 'sync-circle' },
+  {
+    outcome: 'unchanged',
+    label: 'Unchanged',
+    tone: 'neutral',
+    icon: 'remove-circle',
+  },
+  {
+    outcome: 'refused',
+    label: 'Refused',
+    tone: 'danger',
+    icon: 'alert-circle',
+  },
 ];
 
 const OUTCOMES_BY_URGENCY: Outcome[] = ['refused', 'changed', 'added'];

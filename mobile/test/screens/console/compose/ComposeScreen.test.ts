@@ -170,3 +170,13 @@ it('asks again with the new count when the recipients have changed', async () =>
 
   expect(screen.getByText('Send to 41 devices?')).toBeOnTheScreen();
 });
+
+it('keeps the device picker open when the tablet is rotated', async () => {
+  await openDraft();
+  await resizeWindow(LANDSCAPE_TABLET_WINDOW);
+  await pressButton('Choose devices');
+
+  await resizeWindow({ width: 820, height: 1180 });
+
+  expect(screen.getByLabelText('Search devices')).toBeOnTheScreen();
+});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { pressButton } from '../../support/interactions';
-import { renderComponent } from '../../support/renderComponent';
+import { pressButton } from '../support/interactions';
+import { renderComponent } from '../support/renderComponent';
 
 jest.useFakeTimers();
 
