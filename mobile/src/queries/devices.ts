@@ -43,7 +43,7 @@ export interface DeviceMatches {
 
 export function useDeviceList(
   query: Partial<DeviceListQuery>,
-  shouldKeepPreviousItems = false,
+  { shouldKeepPreviousItems = false } = {},
 ): PagedList<DeviceListItem> {
   const api = useApi();
   return usePagedList(

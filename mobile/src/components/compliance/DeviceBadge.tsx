@@ -1,11 +1,8 @@
-import {
-  DEVICE_STATUS_LABELS,
-  type Device,
-  type DeviceListItem,
-} from '@tabard/contract';
+import { DEVICE_STATUS_LABELS, type DeviceListItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { ComplianceBadge } from '../status/ComplianceBadge';
 import { StatusBadge } from '../status/StatusBadge';
+import { describeAssetState } from './assetStates';
 
 export const QUEUED_RETIREMENT_LABEL = 'Retirement queued';
 
@@ -17,19 +14,24 @@ export function describeDeviceStatus(device: DeviceListItem): string {
 }
 
 interface DeviceBadgeProps {
-  device: Device;
+  device: DeviceListItem;
   isLarge?: boolean;
 }
 
-/** A retired device has no compliance to show. */
+/** A retired device has no compliance to show, and a lost one must not read as compliant. */
 export function DeviceBadge({ device, isLarge }: DeviceBadgeProps): ReactNode {
-  return device.status === 'retired' ? (
-    <StatusBadge
-      label={DEVICE_STATUS_LABELS.retired}
-      tone="neutral"
-      icon="archive"
-      isLarge={isLarge}
-    />
+  if (device.status === 'retired') {
+    return (
+      <StatusBadge
+        label={DEVICE_STATUS_LABELS.retired}
+        tone="neutral"
+        icon="archive"
+        isLarge={isLarge}
+      />
+    );
+  }
+  return device.asset_state === 'lost' ? (
+    <StatusBadge {...describeAssetState('lost')} isLarge={isLarge} />
   ) : (
     <ComplianceBadge compliance={device.compliance} isLarge={isLarge} />
   );

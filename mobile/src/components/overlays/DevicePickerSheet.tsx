@@ -14,7 +14,10 @@ interface DevicePickerSheetProps {
 
 export function DevicePickerSheet(props: DevicePickerSheetProps): ReactNode {
   const search = useSearch();
-  const list = useDeviceList({ search: search.term }, true);
+  const list = useDeviceList(
+    { search: search.term },
+    { shouldKeepPreviousItems: true },
+  );
   return (
     <MultiSelectSheet
       {...props}

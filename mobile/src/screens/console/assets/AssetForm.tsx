@@ -47,17 +47,17 @@ function AssetFormSheet(props: AssetFormSheetProps): ReactNode {
   const { form } = props;
   return (
     <FormSheet {...props}>
-      <AssetFormFields
-        form={form}
-        tagHint="The employee types or scans it at enrollment."
-      />
-      <TextField form={form} name="model" label={ASSET_FIELD_LABELS.model} />
       <ChoiceField
         form={form}
         name="asset_state"
         label={ASSET_FIELD_LABELS.asset_state}
         options={STATE_OPTIONS}
       />
+      <AssetFormFields
+        form={form}
+        tagHint="The employee types or scans it at enrollment."
+      />
+      <TextField form={form} name="model" label={ASSET_FIELD_LABELS.model} />
     </FormSheet>
   );
 }

@@ -43,7 +43,7 @@ export function AssetsScreen({
     [navigation],
   );
   const importAction: IconAction = {
-    icon: 'document-attach-outline',
+    icon: 'cloud-upload-outline',
     label: 'Import a spreadsheet',
     onPress: () => navigation.push('Import', { kind: 'assets' }),
   };

@@ -6,6 +6,7 @@ import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { formatCount } from '../../../utils/formatNumber';
 import type { DeviceActionProps } from './DeviceActionProps';
 import { PolicyChangeSheet } from './PolicyChangeSheet';
+import { TargetNames } from './TargetNames';
 
 /** The selected devices can have different policies, so the admin first chooses to assign or to remove. */
 export function AssignPoliciesSheet({
@@ -21,6 +22,7 @@ export function AssignPoliciesSheet({
     return (
       <Sheet title={`Policies for ${devices}`} onClose={onClose}>
         <ScrollContent>
+          <TargetNames target={target} />
           <RowGroup footnote="A policy that a device has through its group, or as one for all devices, is changed in the Policies tab.">
             <ListRow
               icon="add-circle-outline"

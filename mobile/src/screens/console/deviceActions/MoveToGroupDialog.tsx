@@ -15,9 +15,9 @@ interface MoveToGroupDialogProps extends DeviceDialogProps {
 
 function describePolicyEffect(group: Group | null): string {
   const names = group?.policies.map(policy => policy.name).join(', ');
-  return names
-    ? `The policies of any previous group are replaced by: ${names}.`
-    : 'The policies of any previous group no longer apply.';
+  const removalText =
+    'The policies of a previous group stop applying, and others stay.';
+  return names ? `This group brings ${names}. ${removalText}` : removalText;
 }
 
 export function MoveToGroupDialog({
@@ -51,7 +51,7 @@ export function MoveToGroupDialog({
           ? `Move ${subject} to ${group.name}?`
           : `Leave ${subject} without a group?`
       }
-      message={`${describePolicyEffect(group)} Other policies stay as they are.`}
+      message={describePolicyEffect(group)}
       confirmLabel={group ? 'Move' : 'Remove group'}
       onConfirm={moveDevices}
       onClose={onClose}

@@ -72,7 +72,7 @@ export function RetireDialog({
   return (
     <ConfirmDialog
       title={`Retire ${deviceName ?? formatCount(activeCount, 'device')}?`}
-      message={`${describeTiming(activeCount, signedOutCount, isForced)} Installed profiles stay on it.`}
+      message={`${describeTiming(activeCount, signedOutCount, isForced)} Installed profiles stay on ${activeCount === 1 ? 'it' : 'them'}.`}
       confirmLabel={canWait && !isForced ? 'Retire' : 'Retire now'}
       isDestructive
       isConfirmDisabled={preview === undefined || activeCount === 0}

@@ -2,7 +2,7 @@ import type { DeviceTarget, TargetPreview } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/status/Banner';
 import { useTargetPreview } from '../../../queries/devices';
-import { formatNumber } from '../../../utils/formatNumber';
+import { formatCount, formatNumber } from '../../../utils/formatNumber';
 
 interface DeviceNamesProps {
   preview: Pick<TargetPreview, 'device_names' | 'device_count'>;
@@ -30,5 +30,19 @@ export function DeviceNames({ preview }: DeviceNamesProps): ReactNode {
 /** Names a selection, which can hold devices that the list no longer shows. */
 export function TargetNames({ target }: { target: DeviceTarget }): ReactNode {
   const preview = useTargetPreview(target).data;
-  return preview && <DeviceNames preview={preview} />;
+  if (!preview) {
+    return null;
+  }
+  const retiredCount = preview.retired_devices.length;
+  return (
+    <>
+      <DeviceNames preview={preview} />
+      {retiredCount > 0 && (
+        <Banner
+          tone="info"
+          message={`${formatCount(retiredCount, 'selected device is', 'selected devices are')} retired by now, and left out.`}
+        />
+      )}
+    </>
+  );
 }

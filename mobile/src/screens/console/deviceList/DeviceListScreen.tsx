@@ -32,10 +32,9 @@ export function DeviceListScreen({
   const query = { ...filter, sort };
   const selection = useDeviceSelection(filter);
   // Rows of the previous search term must not be offered for selection.
-  const list = useDeviceList(
-    query,
-    search.term !== undefined && !selection.isActive,
-  );
+  const list = useDeviceList(query, {
+    shouldKeepPreviousItems: search.term !== undefined && !selection.isActive,
+  });
   const { data: matchCount, refetch: refetchCount } = useDeviceCount(filter);
   const summaryQuery = useFleetSummary();
   const summary = summaryQuery.data;
@@ -72,7 +71,11 @@ export function DeviceListScreen({
       {!isNewOrganisation && (
         <ListToolbar
           filterChips={
-            <FilterChips filters={filters} onOpenSheet={setSheetContent}>
+            <FilterChips
+              filters={filters}
+              isBelowSummary={isSummaryVisible}
+              onOpenSheet={setSheetContent}
+            >
               {summary && !isScoped && !filters.isNarrowed && (
                 <UnenrollRequestChip summary={summary} filters={filters} />
               )}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { RequestInventoryDialog } from '../../../../src/screens/console/deviceActions/RequestInventoryDialog';
+import { buildDeviceListItem } from '../../../support/consoleBuilders';
 import { pressButton } from '../../../support/interactions';
 import { renderDeviceAction, TARGET } from './renderDeviceAction';
 
@@ -17,6 +18,18 @@ it('names the devices', async () => {
   await renderDeviceAction(RequestInventoryDialog);
 
   expect(screen.getByText('Van 1, Van 2, Van 3 and 9 more')).toBeOnTheScreen();
+});
+
+it('says that a device retired after it was selected', async () => {
+  await renderDeviceAction(RequestInventoryDialog, server =>
+    server.setResponse('POST /devices/target-preview', {
+      device_count: 11,
+      device_names: ['Van 1'],
+      retired_devices: [buildDeviceListItem()],
+    }),
+  );
+
+  expect(screen.getByText(/^1 selected device is retired/)).toBeOnTheScreen();
 });
 
 it('sends an inventory command to the target', async () => {

@@ -14,7 +14,7 @@ jest.useFakeTimers();
 const UPDATE_ROUTE = 'PATCH /devices/:id';
 const LINK_ROUTE = 'POST /devices/:id/asset-link';
 
-it('changes the asset state', async () => {
+it('changes the asset state from the one that the admin saw', async () => {
   const { server } = await openDeviceDetail();
 
   await pressButton('Asset state: In use');
@@ -23,10 +23,18 @@ it('changes the asset state', async () => {
 
   expect(server.getLastBody(UPDATE_ROUTE)).toMatchObject({
     asset_state: 'in_repair',
+    expected_values: { asset_state: 'in_use' },
   });
 });
 
 describe('a lost asset', () => {
+  it('does not read as compliant', async () => {
+    await openDeviceDetail({ asset_state: 'lost', compliance: 'compliant' });
+
+    expect(screen.getByText('This tablet is lost')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Compliant|No compliance issues/)).toBeNull();
+  });
+
   it('lists the credentials that it downloaded', async () => {
     await openDeviceDetail({
       status: 'retired',

@@ -5,6 +5,7 @@ import { buildAlert, generateId } from '../../../support/builders';
 import {
   buildDeviceListItem,
   buildPage,
+  buildPolicy,
 } from '../../../support/consoleBuilders';
 import {
   LANDSCAPE_TABLET_WINDOW,
@@ -195,4 +196,24 @@ describe('without a manual refresh', () => {
 
     expect(screen.getByRole('button', { name: 'Alerts, 1' })).toBeOnTheScreen();
   });
+});
+
+it('explains a failed rollout on a device that has only a warning', async () => {
+  const device = buildDeviceListItem({
+    name: 'Van 13',
+    warning_codes: ['payload_unsupported'],
+  });
+  const policy = buildPolicy({
+    device_count: 1,
+    rollout: { installed: 0, pending: 0, failed: 1 },
+  });
+  await renderDevicesTab(server => {
+    setMatches(server, [device]);
+    server.setResponse('GET /policies', buildPage([policy]));
+  });
+  await pressControl('tab', 'Policies');
+
+  await pressButton('Failed: 1');
+
+  expect(getDeviceRow('Van 13')).toHaveTextContent(/Profile not supported/);
 });

@@ -77,7 +77,7 @@ export function KeyValues({
               <Icon name="chevron-forward" size={12} color="muted" />
             )}
           </View>
-          <AppText variant="button" numberOfLines={2}>
+          <AppText variant="section" numberOfLines={2}>
             {value}
           </AppText>
         </Touchable>

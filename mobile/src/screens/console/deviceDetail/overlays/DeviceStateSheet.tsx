@@ -1,5 +1,9 @@
-import { ASSET_STATE_LABELS, type AssetState } from '@tabard/contract';
-import type { ReactNode } from 'react';
+import {
+  ASSET_STATE_LABELS,
+  type AssetState,
+  type DeviceDetail,
+} from '@tabard/contract';
+import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../../../components/overlays/ConfirmDialog';
 import { useToast } from '../../../../context/ToastContext';
 import { useUpdateDevice } from '../../../../queries/devices';
@@ -8,12 +12,17 @@ import type { DeviceSheetProps } from './DeviceSectionProps';
 
 /** Edits the device, because a bulk change leaves out a retired one. */
 function useSaveAssetState(
-  deviceId: string,
+  device: DeviceDetail,
 ): (state: AssetState) => Promise<void> {
   const { showToast } = useToast();
-  const updateDevice = useUpdateDevice(deviceId);
+  const updateDevice = useUpdateDevice(device.id);
+  // A refetched `device` can hold a state that the admin has not seen.
+  const [initialState] = useState(device.asset_state);
   return async state => {
-    await updateDevice({ asset_state: state });
+    await updateDevice({
+      asset_state: state,
+      expected_values: { asset_state: initialState },
+    });
     showToast({
       message: `Marked as ${ASSET_STATE_LABELS[state].toLowerCase()}`,
       tone: 'success',
@@ -25,7 +34,7 @@ export function DeviceStateSheet({
   device,
   onClose,
 }: DeviceSheetProps): ReactNode {
-  const saveAssetState = useSaveAssetState(device.id);
+  const saveAssetState = useSaveAssetState(device);
   return (
     <AssetStateSheet
       subjectName={device.name}
@@ -40,7 +49,7 @@ export function MarkFoundDialog({
   device,
   onClose,
 }: DeviceSheetProps): ReactNode {
-  const saveAssetState = useSaveAssetState(device.id);
+  const saveAssetState = useSaveAssetState(device);
   const isEnrolled = [device, ...device.asset_devices].some(
     ({ status }) => status !== 'retired',
   );

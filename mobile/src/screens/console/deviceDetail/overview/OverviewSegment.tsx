@@ -22,6 +22,10 @@ export function OverviewSegment({
   const navigation = useAppNavigation();
   const { isWide } = useWindowLayout();
   const isManaged = device.status !== 'retired';
+  // Without reasons, the group says that all is well.
+  const hasReasonGroup =
+    device.compliance_details.length > 0 ||
+    (isManaged && device.asset_state !== 'lost');
   const policies = (
     <AssignedPolicies
       policies={device.policies}
@@ -38,7 +42,9 @@ export function OverviewSegment({
           {device.warnings.length > 0 && (
             <WarningGroup device={device} onOpenOverlay={onOpenOverlay} />
           )}
-          {isManaged && <ReasonGroup reasons={device.compliance_details} />}
+          {hasReasonGroup && (
+            <ReasonGroup reasons={device.compliance_details} />
+          )}
           {device.action_items.length > 0 && (
             <ProfileGroup items={device.action_items} />
           )}

@@ -22,7 +22,6 @@ const KEYS_WITHOUT_HISTORY = [
   'policy_id',
   'rollout_state',
   'warning_code',
-  'asset_state',
   'is_retire_queued',
   'last_seen',
 ] as const;
@@ -99,7 +98,7 @@ export function ExportSheet({
         </RowGroup>
         <RowGroup
           title="As this list was on a past date"
-          footnote={`Assigned user, group, status, OS version, compliance and reasons at the end of that day (${timeZone.replaceAll('_', ' ')} time).`}
+          footnote={`Assigned user, group, asset details, status, OS version, compliance and reasons at the end of that day (${timeZone.replaceAll('_', ' ')} time).`}
         >
           {listDatePresets(today).map(({ label, date }) =>
             renderExportRow(label, formatDate(date), date),
@@ -113,7 +112,7 @@ export function ExportSheet({
         {KEYS_WITHOUT_HISTORY.some(key => query[key] !== undefined) && (
           <Banner
             tone="info"
-            message="Search, policy, warning, asset state and last seen filters use today's values, also for a past date."
+            message="Search, policy, warning, queued retirement and last seen filters use today's values, also for a past date."
           />
         )}
       </ScrollContent>

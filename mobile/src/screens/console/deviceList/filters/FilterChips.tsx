@@ -6,6 +6,8 @@ import type { DeviceFilters } from './useDeviceFilters';
 
 interface FilterChipsProps {
   filters: DeviceFilters;
+  /** The summary card then filters by compliance. */
+  isBelowSummary: boolean;
   onOpenSheet: (content: 'filters' | Facet) => void;
   /** After the Filters chip. */
   children: ReactNode;
@@ -13,10 +15,14 @@ interface FilterChipsProps {
 
 export function FilterChips({
   filters: { facets, selectedOptions, setOption },
+  isBelowSummary,
   onOpenSheet,
   children,
 }: FilterChipsProps): ReactNode {
   const unsetFacets = facets.filter(({ key }) => !selectedOptions[key]);
+  const chipFacets = unsetFacets.filter(
+    ({ key, hasChip }) => hasChip && !(key === 'compliance' && isBelowSummary),
+  );
   return (
     // Remounting scrolls back to the start, where a newly selected option appears.
     <ChipRow key={unsetFacets.length}>
@@ -41,16 +47,14 @@ export function FilterChips({
           )
         );
       })}
-      {unsetFacets
-        .filter(facet => facet.hasChip)
-        .map(facet => (
-          <Chip
-            key={facet.key}
-            label={facet.label}
-            trailingIcon="chevron-down"
-            onPress={() => onOpenSheet(facet)}
-          />
-        ))}
+      {chipFacets.map(facet => (
+        <Chip
+          key={facet.key}
+          label={facet.label}
+          trailingIcon="chevron-down"
+          onPress={() => onOpenSheet(facet)}
+        />
+      ))}
     </ChipRow>
   );
 }

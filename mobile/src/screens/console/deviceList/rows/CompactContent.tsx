@@ -26,7 +26,10 @@ export function CompactContent({
           numberOfLines={1}
           style={styles.fill}
         >
-          {[device.assigned_user.display_name, device.group?.name, device.model]
+          {[
+            device.assigned_user.display_name,
+            device.group?.name ?? device.model,
+          ]
             .filter(Boolean)
             .join(' · ')}
         </AppText>

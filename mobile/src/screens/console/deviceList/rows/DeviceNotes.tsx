@@ -18,6 +18,13 @@ import { formatDate } from '../../../../utils/formatTime';
 import { Note } from './Note';
 import { summarizeReasons } from './summarizeReasons';
 
+// A rollout also fails where a payload is withheld, which is a warning and no reason.
+const WITHHELD_PAYLOAD_CODES: WarningCode[] = [
+  'certificate_expired',
+  'policy_conflict',
+  'payload_unsupported',
+];
+
 export interface DeviceContentProps {
   device: DeviceListItem;
   /** The list's filter, which decides what the row explains. */
@@ -65,8 +72,8 @@ export function DeviceNotes({
           )}
         </Note>
       ))}
-      {listStatusNotes(device, filter).map(note => (
-        <Note key={note.label} {...note} />
+      {listStatusNotes(device, filter).map((note, index) => (
+        <Note key={index} {...note} />
       ))}
     </>
   );
@@ -99,6 +106,12 @@ function listStatusNotes(
     const label = explainWarning(device, filter.warning_code) ?? warning.label;
     notes.push({ ...warning, label });
   }
+  if (filter.rollout_state === 'failed') {
+    const codes = device.warning_codes.filter(code =>
+      WITHHELD_PAYLOAD_CODES.includes(code),
+    );
+    notes.push(...codes.map(describeWarningCode));
+  }
   if (filter.os_version_below) {
     const label = `Runs ${formatOperatingSystem(device)}`;
     notes.push({ icon: 'layers-outline', tone: 'warning', label });
@@ -111,7 +124,9 @@ function listStatusNotes(
       label: describeDeviceStatus(device),
     });
   }
-  if (device.asset_state !== 'in_use') {
+  const isStateInBadge =
+    device.asset_state === 'lost' && device.status !== 'retired';
+  if (device.asset_state !== 'in_use' && !isStateInBadge) {
     notes.push(describeAssetState(device.asset_state));
   }
   return notes;
