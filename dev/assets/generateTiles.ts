@@ -7,7 +7,7 @@ import { selectTowns } from './selectTowns';
 import { MOBILE_DIRECTORY, writeMobileFile } from './writeMobileFile';
 
 const TILE_DIRECTORY = 'assets/bundled/tiles';
-const { tileZoom, tileSizePixels, displayZoom } = tileset;
+const { tileZoom, tileSizePixels } = tileset;
 
 async function writeTiles(): Promise<void> {
   const tilesPerSide = 2 ** tileZoom;
@@ -44,7 +44,7 @@ async function writeTiles(): Promise<void> {
 
 /** One array per field, which is half the size of one object per town. */
 async function writeTowns(): Promise<void> {
-  const towns = selectTowns(displayZoom);
+  const towns = selectTowns();
   const json = JSON.stringify({
     names: towns.map(town => town.name),
     x: towns.map(town => town.x),

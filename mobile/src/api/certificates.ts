@@ -26,7 +26,10 @@ export async function uploadCertificates(
   api: ApiClient,
   file: NewCertificate,
 ): Promise<CertificateUpload> {
-  const response = await api.post('/certificates', file);
+  const response = await api.post('/certificates', file, {
+    // The server can take 30 s to open a PKCS#12 file.
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
   return parseBody(certificateUploadSchema, response);
 }
 

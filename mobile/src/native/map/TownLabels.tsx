@@ -1,8 +1,8 @@
-import { memo, type ReactNode } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import tileset from '../../../assets/tileset.json';
 import towns from '../../../assets/towns.json';
-import { lightPalette, maxWidths, radii, typography } from '../../theme';
+import { lightPalette, radii, typography } from '../../theme';
 import { MAP_HEIGHT } from './MapFrame';
 import { getWorldSize, projectCoordinates, type Coordinates } from './mercator';
 
@@ -20,8 +20,11 @@ interface VisibleTown {
   top: number;
 }
 
-/** Largest first, as in the file. */
-function listVisibleTowns(coordinates: Coordinates): VisibleTown[] {
+/** The towns whose whole name fits on the map. Largest first, as in the file. */
+function listVisibleTowns(
+  coordinates: Coordinates,
+  mapWidth: number,
+): VisibleTown[] {
   const worldSize = getWorldSize(tileset.displayZoom);
   const center = projectCoordinates(coordinates, tileset.displayZoom);
   return towns.names.flatMap((name, index) => {
@@ -30,7 +33,8 @@ function listVisibleTowns(coordinates: Coordinates): VisibleTown[] {
     const left = offsetX - worldSize * Math.round(offsetX / worldSize);
     const top = Number(towns.y[index]) - center.y;
     const isVisible =
-      Math.abs(left) < maxWidths.wide / 2 &&
+      Math.abs(left) + (name.length * tileset.characterWidthPoints) / 2 <
+        mapWidth / 2 &&
       Math.abs(top) + LABEL_GAP + LABEL_HEIGHT < MAP_HEIGHT / 2;
     return isVisible ? [{ name, left, top }] : [];
   });
@@ -40,34 +44,43 @@ function listVisibleTowns(coordinates: Coordinates): VisibleTown[] {
 export const TownLabels = memo(function TownLabelsView(
   coordinates: Coordinates,
 ): ReactNode {
+  const [width, setWidth] = useState(0);
   return (
-    <View style={styles.center}>
-      {listVisibleTowns(coordinates).map(({ name, left, top }, index) => (
-        <View
-          key={`${left},${top}`}
-          testID={`town-${name}`}
-          style={[styles.town, { left, top }]}
-        >
-          <View style={styles.dot} />
-          {/* The generator spaced the towns for this font size. A name is on the side that faces away from the marker. */}
-          <Text
-            allowFontScaling={false}
+    <View
+      testID="town-layer"
+      style={StyleSheet.absoluteFill}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {listVisibleTowns(coordinates, width).map(
+        ({ name, left, top }, index) => (
+          <View
+            key={`${left},${top}`}
+            testID={`town-${name}`}
             style={[
-              styles.name,
-              index < EMPHASIZED_TOWN_COUNT && styles.emphasizedName,
-              { top: top < 0 ? -LABEL_GAP - LABEL_HEIGHT : LABEL_GAP },
+              styles.town,
+              { left: width / 2 + left, top: MAP_HEIGHT / 2 + top },
             ]}
           >
-            {name}
-          </Text>
-        </View>
-      ))}
+            <View style={styles.dot} />
+            {/* The generator spaced the towns for this font size. A name is on the side that faces away from the marker. */}
+            <Text
+              allowFontScaling={false}
+              style={[
+                styles.name,
+                index < EMPHASIZED_TOWN_COUNT && styles.emphasizedName,
+                { top: top < 0 ? -LABEL_GAP - LABEL_HEIGHT : LABEL_GAP },
+              ]}
+            >
+              {name}
+            </Text>
+          </View>
+        ),
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  center: { position: 'absolute', left: '50%', top: '50%' },
   town: { position: 'absolute' },
   dot: {
     position: 'absolute',

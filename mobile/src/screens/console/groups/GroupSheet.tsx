@@ -73,13 +73,13 @@ export function GroupSheet({ group, onClose }: GroupOverlayProps): ReactNode {
             <ListRow
               icon="qr-code-outline"
               title="Create an enrollment code"
-              subtitle="Its tablets join the group as they enroll"
+              subtitle="New tablets join as they enroll"
               onPress={openCodeForm}
             />
             <ListRow
               icon="tablet-portrait-outline"
               title="Move devices here"
-              subtitle="They leave their group and its policies"
+              subtitle="They leave their current group"
               onPress={() => setAction('moveDevices')}
             />
           </RowGroup>

@@ -101,6 +101,7 @@ export function DeleteGroupDialog({
 }: GroupOverlayProps & { onDeleted: () => void }): ReactNode {
   const { showToast } = useToast();
   const deleteGroup = useDeleteGroup();
+  const hasDevices = group.device_count > 0;
 
   async function requestDeletion(): Promise<void> {
     await deleteGroup(group.id);
@@ -111,7 +112,12 @@ export function DeleteGroupDialog({
   return (
     <ConfirmDialog
       title={`Delete ${group.name}?`}
-      message="Its policies are kept. It must have no devices and no active enrollment code."
+      message={
+        hasDevices
+          ? 'Move its devices to another group, or to none, first.'
+          : 'Its policies are kept.'
+      }
+      isConfirmDisabled={hasDevices}
       confirmLabel="Delete"
       isDestructive
       onConfirm={requestDeletion}

@@ -85,9 +85,11 @@ export const PolicyCard = memo(function PolicyCardView({
           onPress={() => onAssign(policy.id)}
         />
       </View>
-      <View style={styles.inset}>
-        <PolicyRollout policy={policy} />
-      </View>
+      {(hasDevices || policy.queued_device_count > 0) && (
+        <View style={styles.inset}>
+          <PolicyRollout policy={policy} />
+        </View>
+      )}
     </View>
   );
 });

@@ -44,7 +44,7 @@ function RolloutCounts({ policy }: { policy: Policy }): ReactNode {
       segments={ROLLOUT_SEGMENTS.map(segment => {
         const count = policy.rollout[segment.state];
         const onPress = count > 0 ? () => openDevices(segment) : undefined;
-        return { ...segment, count, onPress };
+        return { ...segment, count, onPress, hasChevron: count > 0 };
       })}
     />
   );

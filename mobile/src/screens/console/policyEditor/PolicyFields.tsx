@@ -10,11 +10,14 @@ import type { PolicyForm } from './policyForm';
 interface PolicyFieldsProps {
   form: PolicyForm;
   storedPolicy?: Policy;
+  /** Between the name and the sections. */
+  children?: ReactNode;
 }
 
 export function PolicyFields({
   form,
   storedPolicy,
+  children,
 }: PolicyFieldsProps): ReactNode {
   const cards = Object.entries(POLICY_SECTIONS).map(
     ([name, { label, icon, hint, Fields }]) => (
@@ -39,6 +42,7 @@ export function PolicyFields({
         label="Policy name"
         maxLength={MAX_POLICY_NAME_LENGTH}
       />
+      {children}
       <CardColumns
         left={cards.slice(0, leftCardCount)}
         right={cards.slice(leftCardCount)}

@@ -1,8 +1,8 @@
 import type { Policy } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
+import { CardColumns } from '../../../components/cards/CardColumns';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
-import { CardColumns } from '../../../components/cards/CardColumns';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
@@ -30,13 +30,12 @@ export function StoredPolicyEditor({
   policy,
   fetchedAtMs,
 }: StoredPolicyEditorProps): ReactNode {
-  const navigation = useAppNavigation();
   const { isExiting, exitScreen } = useUnguardedExit();
   const { form, basePolicy, submitForm, hasConflict, requeueDialogProps } =
     usePolicyUpdate(policy, exitScreen);
   const [overlay, setOverlay] = useState<'assign' | 'delete' | null>(null);
   const [isEditingScope, setIsEditingScope] = useState(false);
-  const { id, name, device_count } = policy;
+  const { device_count } = policy;
   return (
     <Screen
       title="Edit policy"
@@ -70,38 +69,12 @@ export function StoredPolicyEditor({
     >
       <ScrollContent>
         <OfflineNotice lastSyncedAt={fetchedAtMs} />
-        <CardColumns
-          left={
-            <RowGroup>
-              <ListRow
-                icon="tablet-portrait-outline"
-                title="Assignment"
-                subtitle={describeScope(policy)}
-                onPress={() => setOverlay('assign')}
-              />
-            </RowGroup>
-          }
-          right={
-            <RowGroup>
-              <ListRow
-                icon="time-outline"
-                title="Activity"
-                subtitle={
-                  <>
-                    Last saved <RelativeTime timestamp={policy.updated_at} />
-                  </>
-                }
-                onPress={() =>
-                  navigation.push('Activity', { subject: { id, name } })
-                }
-              />
-            </RowGroup>
-          }
-        />
         <PolicyFields
           form={form}
           storedPolicy={{ ...basePolicy, device_count }}
-        />
+        >
+          <PolicyLinks policy={policy} onAssign={() => setOverlay('assign')} />
+        </PolicyFields>
       </ScrollContent>
       {overlay === 'assign' && (
         <AssignPolicySheet policy={policy} onClose={() => setOverlay(null)} />
@@ -120,5 +93,45 @@ export function StoredPolicyEditor({
       {requeueDialogProps && <RequeueDialog {...requeueDialogProps} />}
       {!isExiting && <DiscardGuard form={form} />}
     </Screen>
+  );
+}
+
+interface PolicyLinksProps {
+  policy: Policy;
+  onAssign: () => void;
+}
+
+function PolicyLinks({ policy, onAssign }: PolicyLinksProps): ReactNode {
+  const navigation = useAppNavigation();
+  const { id, name } = policy;
+  return (
+    <CardColumns
+      left={
+        <RowGroup>
+          <ListRow
+            icon="tablet-portrait-outline"
+            title="Assignment"
+            subtitle={describeScope(policy)}
+            onPress={onAssign}
+          />
+        </RowGroup>
+      }
+      right={
+        <RowGroup>
+          <ListRow
+            icon="time-outline"
+            title="Activity"
+            subtitle={
+              <>
+                Last saved <RelativeTime timestamp={policy.updated_at} />
+              </>
+            }
+            onPress={() =>
+              navigation.push('Activity', { subject: { id, name } })
+            }
+          />
+        </RowGroup>
+      }
+    />
   );
 }

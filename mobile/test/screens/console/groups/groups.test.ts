@@ -25,8 +25,8 @@ async function openGroups(groups: Group[]) {
   return context;
 }
 
-async function openGroup() {
-  const context = await openGroups([GROUP]);
+async function openGroup(overrides: Partial<Group> = {}) {
+  const context = await openGroups([{ ...GROUP, ...overrides }]);
   await pressButton(/Leeds depot/);
   return context;
 }
@@ -109,15 +109,23 @@ it('offers an enrollment code that carries the group', async () => {
   });
 });
 
+it('does not delete a group that has devices', async () => {
+  await openGroup();
+
+  await pressButton('Delete group');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+});
+
 it("shows the server's reason for refusing a deletion", async () => {
-  const { server } = await openGroup();
+  const { server } = await openGroup({ device_count: 0 });
   server.setResponse(
     'DELETE /groups/:id',
-    buildErrorResponse(409, 'conflict', 'Move its devices first'),
+    buildErrorResponse(409, 'conflict', 'Revoke its code first'),
   );
 
   await pressButton('Delete group');
   await pressButton('Delete');
 
-  expect(screen.getByText('Move its devices first')).toBeOnTheScreen();
+  expect(screen.getByText('Revoke its code first')).toBeOnTheScreen();
 });

@@ -46,7 +46,7 @@ export function AssignmentOptions({
         <ListRow
           icon="qr-code-outline"
           title="Create an enrollment code"
-          subtitle="Its tablets get the policy as they enroll"
+          subtitle="New tablets get it as they enroll"
           onPress={onCreateCode}
         />
       </RowGroup>

@@ -47,7 +47,7 @@ const AUTHENTICATION_OPTIONS: Option<NetworkValues['authentication']>[] = [
 ];
 
 const AUTHENTICATION_HINTS: Record<NetworkValues['authentication'], string> = {
-  password: 'For an enterprise network, choose PEAP or EAP-TLS.',
+  password: 'PEAP and EAP-TLS are for enterprise networks.',
   peap: 'Employees enter their own user name and password.',
   tls: 'Tablets sign in with a certificate.',
 };
@@ -122,6 +122,7 @@ function WifiFields({ storedPolicy }: SectionFieldsProps): ReactNode {
   const form = useFormContext<WifiValues>();
   const wifi = useWatch({ control: form.control, name: 'wifi' });
   const isSecured = wifi.security !== 'open';
+  const hasPassword = isSecured && wifi.authentication === 'password';
   return (
     <>
       <TextField
@@ -129,6 +130,7 @@ function WifiFields({ storedPolicy }: SectionFieldsProps): ReactNode {
         form={form}
         name="wifi.ssid"
         label="Network name (SSID)"
+        nextField={hasPassword ? 'wifi.password' : undefined}
       />
       <ChoiceField
         form={form}
@@ -145,7 +147,7 @@ function WifiFields({ storedPolicy }: SectionFieldsProps): ReactNode {
           options={AUTHENTICATION_OPTIONS}
         />
       )}
-      {isSecured && wifi.authentication === 'password' && (
+      {hasPassword && (
         <PasswordField
           {...(storedPolicy?.wifi?.has_password && STORED_SECRET_PROPS)}
           form={form}
@@ -157,7 +159,7 @@ function WifiFields({ storedPolicy }: SectionFieldsProps): ReactNode {
       {isSecured && wifi.authentication === 'tls' && (
         <IdentityField form={form} name="wifi.eap.identity_cert_id" />
       )}
-      {isSecured && wifi.authentication !== 'password' && (
+      {isSecured && !hasPassword && (
         <>
           <CaField
             form={form}
