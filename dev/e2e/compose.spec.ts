@@ -93,3 +93,20 @@ test('sends a message to one group', async ({
 
   await expect(page.getByText('Sent to 1 device')).toBeVisible();
 });
+
+test('scrolls to an error that is out of view', async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  await page.setViewportSize({ width: 390, height: 480 });
+  await signInAsAdmin(tablet, organisation.admin);
+  await openTab(tablet, 'Compose');
+  await page.getByLabel('Title').fill('Gate 4 is closed');
+  await page.getByLabel('Message', { exact: true }).fill('Use gate 2.');
+  await expect(page.getByText('Choose devices')).not.toBeInViewport();
+
+  await page.getByRole('button', { name: 'Send message' }).click();
+
+  await expect(page.getByText('Choose at least one device')).toBeInViewport();
+});

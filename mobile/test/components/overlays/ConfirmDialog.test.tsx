@@ -57,3 +57,16 @@ it('ignores a second press while the action is pending', async () => {
 
   expect(onConfirm).toHaveBeenCalledTimes(1);
 });
+
+it("shows a refusal's field errors, because it has no fields", async () => {
+  const { onConfirm } = await renderDialog();
+  onConfirm.mockRejectedValue(
+    new ApiError('invalid_input', 'Some fields are not valid', {
+      fieldErrors: { device_ids: 'Choose fewer devices' },
+    }),
+  );
+
+  await pressButton('Delete');
+
+  expect(screen.getByText('Choose fewer devices')).toBeOnTheScreen();
+});
