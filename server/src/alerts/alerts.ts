@@ -77,15 +77,21 @@ export async function markAlertRead(
     { action: 'alert.read' },
     async ({ transaction, now }) => {
       const { title } = await transaction
-        .updateTable('alerts')
-        .set({ read_at: sql`coalesce(read_at, ${now})` })
+        .selectFrom('alerts')
+        .select('title')
         .where('org_id', '=', actor.orgId)
         .where('id', '=', alertId)
-        .returning('title')
         .executeTakeFirstOrThrow(() => createNotFoundError('Alert'));
+      const { numUpdatedRows } = await transaction
+        .updateTable('alerts')
+        .set({ read_at: now })
+        .where('id', '=', alertId)
+        .where('read_at', 'is', null)
+        .executeTakeFirstOrThrow();
       return {
         result: null,
         subject: { type: 'alert', id: alertId, name: title },
+        isUnchanged: numUpdatedRows === 0n,
       };
     },
   );
@@ -100,15 +106,16 @@ export async function markAllAlertsRead(
     actor,
     { action: 'alert.read_all' },
     async ({ transaction, now }) => {
-      await transaction
+      const { numUpdatedRows } = await transaction
         .updateTable('alerts')
         .set({ read_at: now })
         .where('org_id', '=', actor.orgId)
         .where('read_at', 'is', null)
-        .execute();
+        .executeTakeFirstOrThrow();
       return {
         result: null,
         subject: { type: 'alert', id: null, name: 'All alerts' },
+        isUnchanged: numUpdatedRows === 0n,
       };
     },
   );

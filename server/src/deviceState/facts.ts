@@ -40,10 +40,11 @@ export interface PolicyFacts extends Pick<
   | 'roaming_limit_mb'
   | 'period_start_day'
   | 'location_interval_min'
+  | 'min_ios_version'
+  | 'min_android_version'
 > {
   requeued_version: number;
-  min_ios_version: string | null;
-  min_android_version: string | null;
+
   payloads: PayloadFacts[];
 }
 
