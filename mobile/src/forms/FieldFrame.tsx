@@ -12,6 +12,7 @@ interface FieldFrameProps {
   errorMessage?: string;
   /** At the end of the label's line. */
   counter?: ReactNode;
+  isStretched?: boolean;
   children: ReactNode;
 }
 
@@ -20,11 +21,12 @@ export function FieldFrame({
   hint,
   errorMessage,
   counter,
+  isStretched,
   children,
 }: FieldFrameProps): ReactNode {
   const viewRef = useErrorScrollTarget(errorMessage !== undefined);
   return (
-    <View ref={viewRef} style={styles.field}>
+    <View ref={viewRef} style={[styles.field, isStretched && styles.stretched]}>
       <View style={styles.line}>
         <AppText variant="section" color="secondary" style={styles.text}>
           {label}
@@ -57,6 +59,7 @@ export function FieldFrame({
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
+  stretched: { flexGrow: 1 },
   line: { flexDirection: 'row', gap: spacing.xs },
   text: { flex: 1 },
 });

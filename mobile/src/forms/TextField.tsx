@@ -25,6 +25,8 @@ export interface TextFieldProps<Values extends FieldValues, Output>
   counter?: ReactNode;
   /** Inside the input, at its end. */
   accessory?: ReactNode;
+  /** A multiline input then takes the height that its parent has left. */
+  isStretched?: boolean;
 }
 
 export function TextField<Values extends FieldValues, Output>({
@@ -36,6 +38,7 @@ export function TextField<Values extends FieldValues, Output>({
   onSubmit,
   counter,
   accessory,
+  isStretched,
   style,
   ...inputProps
 }: TextFieldProps<Values, Output>): ReactNode {
@@ -46,9 +49,10 @@ export function TextField<Values extends FieldValues, Output>({
       label={label}
       hint={hint}
       counter={counter}
+      isStretched={isStretched}
       errorMessage={fieldState.error?.message}
     >
-      <View>
+      <View style={isStretched && styles.stretched}>
         <ThemedInput
           ref={field.ref}
           aria-label={label}
@@ -65,6 +69,7 @@ export function TextField<Values extends FieldValues, Output>({
           style={[
             styles.input,
             inputProps.multiline && styles.multilineInput,
+            isStretched ? styles.stretched : styles.boundedInput,
             fieldState.invalid && styles.invalidInput,
             Boolean(accessory) && styles.inputWithAccessory,
             style,
@@ -90,9 +95,10 @@ function createStyles(palette: Palette) {
     },
     multilineInput: {
       minHeight: 132,
-      maxHeight: 240,
       textAlignVertical: 'top',
     },
+    boundedInput: { maxHeight: 240 },
+    stretched: { flexGrow: 1 },
     invalidInput: {
       borderColor: palette.tones.danger.fill,
       outlineColor: palette.tones.danger.fill,

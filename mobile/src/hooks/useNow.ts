@@ -3,7 +3,7 @@ import { useServerClock } from './useServerClock';
 
 const REFRESH_INTERVAL_MS = 30_000;
 
-/** The server's time in milliseconds. Re-renders the caller so that relative times stay fresh. */
+/** The server's time in milliseconds. Re-renders the caller so that relative times stay current. */
 export function useNow(): number {
   const getServerTimeMs = useServerClock();
   const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);

@@ -6,13 +6,13 @@ const MIN_WIDE_WIDTH = 700;
 const MIN_WIDE_HEIGHT = 500;
 const MIN_SIDEBAR_WIDTH = 1000;
 
-/** True inside one of two panes, which has no room for further columns. */
+/** True inside one of two panes, which is too narrow for further columns. */
 export const IsInPaneContext = createContext(false);
 
 interface WindowLayout {
   /** The smallest phones, and a tablet's narrowest split view. */
   isNarrow: boolean;
-  /** There is room for two columns. */
+  /** Wide enough for two columns. */
   isWide: boolean;
   hasSidebar: boolean;
 }

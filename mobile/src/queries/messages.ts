@@ -32,7 +32,7 @@ export function useRecipientList(
   );
 }
 
-/** Returns a function that asks the server, past any cache, whom a message would reach now. */
+/** Returns a function that fetches a target's current devices, bypassing the cache. */
 export function useFetchRecipients(): (
   target: DeviceTarget,
 ) => Promise<TargetPreview> {

@@ -15,7 +15,7 @@ import { AppText } from '../text/AppText';
 import type { Action } from './Action';
 import { Touchable } from './Touchable';
 
-/** A screen's "create" action. It shows its label where there is room. */
+/** A screen's "create" action. It shows its label in a wide window. */
 export function FloatingActionButton({ label, onPress }: Action): ReactNode {
   const styles = useStyles(createStyles);
   const { isWide } = useWindowLayout();

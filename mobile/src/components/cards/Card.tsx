@@ -5,7 +5,7 @@ import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
 import { AppText } from '../text/AppText';
 
-/** At the default text size. With less room, `trailing` wraps below the title. */
+/** At the default text size. Below this width, `trailing` wraps below the title. */
 const MIN_TITLE_WIDTH = 108;
 
 interface CardProps {

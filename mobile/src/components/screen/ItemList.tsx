@@ -18,7 +18,7 @@ export interface ItemListProps<Item> {
   renderItem: (item: Item, index: number) => ReactNode;
   /**
    * Rows share one card, and so does a timeline, which has no dividers.
-   * Cards draw their own, in two columns where there is room.
+   * Cards draw their own, in two columns in a wide window.
    */
   layout?: 'rows' | 'timeline' | 'cards';
   header?: ReactNode;

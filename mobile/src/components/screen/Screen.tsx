@@ -60,7 +60,7 @@ export function Screen({
       columnStyle,
       { paddingTop: spacing.sm, paddingBottom: contentBottom + spacing.sm },
     ],
-    // The section switch takes the title's place in the header.
+    // The section switch replaces the title in the header.
     heading: switchableSection && !leadingAction && (
       <AppText role="heading" variant="display" style={styles.heading}>
         {title}

@@ -9,7 +9,7 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** A query's loading, error and offline states. Cached data outranks an error, unless the record is gone. */
+/** A query's loading, error and offline states. Cached data takes precedence over any error but `not_found`. */
 export function QueryContent<Data>({
   query,
   children,

@@ -3,7 +3,7 @@ import { Text } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { formatRelativeTime, type Timestamp } from '../../utils/formatTime';
 
-/** "12 min ago", kept fresh. It inherits the style of the text around it. */
+/** "12 min ago", updated as time passes. It inherits the style of the text around it. */
 export function RelativeTime({
   timestamp,
 }: {

@@ -14,7 +14,7 @@ import { listRangePresets, type DateRange } from './dateRanges';
 import { DateRangeSheet } from './DateRangeSheet';
 import { PersonSheet } from './PersonSheet';
 
-export interface FilterChoices {
+interface FilterChoices {
   person: MemberReference | null;
   kind: AuditKind | null;
   range: DateRange | null;

@@ -33,7 +33,9 @@ export function ComposerWithSentList(): ReactNode {
     },
   );
   // The key clears the notices about the previous message's recipients.
-  const fields = <MessageFields key={sentCount} form={form} />;
+  const fields = (
+    <MessageFields key={sentCount} form={form} hasColumns={isWide} />
+  );
   const sendButton = (
     <SubmitButton form={form} label="Send message" onPress={submitForm} />
   );

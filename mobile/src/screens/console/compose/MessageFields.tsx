@@ -16,40 +16,52 @@ const PRIORITY_OPTIONS: Option<MessagePriority>[] = [
   { value: 'urgent', label: 'Urgent' },
 ];
 
-/** In a wide window, the recipients and priority are beside the text. */
-export function MessageFields({ form }: MessageFormProps): ReactNode {
-  return (
-    <CardColumns
-      left={
-        <>
-          <RecipientsField form={form} />
-          <ChoiceField
-            form={form}
-            name="priority"
-            label="Priority"
-            hint="An urgent message stays on Home until it is read."
-            options={PRIORITY_OPTIONS}
-          />
-        </>
-      }
-      right={
-        <>
-          <CountedTextField
-            form={form}
-            name="title"
-            label="Title"
-            maxLength={MAX_MESSAGE_TITLE_LENGTH}
-            nextField="body"
-          />
-          <CountedTextField
-            form={form}
-            name="body"
-            label="Message"
-            maxLength={MAX_MESSAGE_BODY_LENGTH}
-            multiline
-          />
-        </>
-      }
-    />
+interface MessageFieldsProps extends MessageFormProps {
+  /** Puts the recipients and priority beside the text, where the window is wide. */
+  hasColumns?: boolean;
+}
+
+export function MessageFields({
+  form,
+  hasColumns,
+}: MessageFieldsProps): ReactNode {
+  const deliveryFields = (
+    <>
+      <RecipientsField form={form} />
+      <ChoiceField
+        form={form}
+        name="priority"
+        label="Priority"
+        hint="An urgent message stays on Home until it is read."
+        options={PRIORITY_OPTIONS}
+      />
+    </>
+  );
+  const textFields = (
+    <>
+      <CountedTextField
+        form={form}
+        name="title"
+        label="Title"
+        maxLength={MAX_MESSAGE_TITLE_LENGTH}
+        nextField="body"
+      />
+      <CountedTextField
+        form={form}
+        name="body"
+        label="Message"
+        maxLength={MAX_MESSAGE_BODY_LENGTH}
+        multiline
+        isStretched
+      />
+    </>
+  );
+  return hasColumns ? (
+    <CardColumns left={deliveryFields} right={textFields} />
+  ) : (
+    <>
+      {deliveryFields}
+      {textFields}
+    </>
   );
 }

@@ -6,7 +6,7 @@ import {
 import * as z from 'zod';
 import type { FormProps } from '../../../forms/FieldProps';
 
-export interface MessageFormValues extends Pick<
+interface MessageFormValues extends Pick<
   NewMessage,
   'title' | 'body' | 'priority'
 > {

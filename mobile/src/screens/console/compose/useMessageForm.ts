@@ -73,7 +73,7 @@ export function useMessageForm(
   }
 
   /** Resolves to the message when it needs confirmation, and to null once it is sent. */
-  async function sendToSingleDevice(
+  async function sendUnlessConfirmationIsNeeded(
     message: NewMessage,
   ): Promise<AddressedMessage | null> {
     const addressed = await addressMessage(message);
@@ -104,8 +104,10 @@ export function useMessageForm(
     onSent();
   }
 
-  const submitForm = useFormSubmit(form, sendToSingleDevice, addressed =>
-    addressed ? setUnconfirmed(addressed) : finishSending(),
+  const submitForm = useFormSubmit(
+    form,
+    sendUnlessConfirmationIsNeeded,
+    addressed => (addressed ? setUnconfirmed(addressed) : finishSending()),
   );
 
   const dialogProps = unconfirmed && {
