@@ -12,12 +12,16 @@ function isSupportedYear(isoText: string): boolean {
 }
 
 export const dateSchema = z.iso
-  .date('Enter a date as YYYY-MM-DD')
+  .date({ error: 'Enter a date as YYYY-MM-DD', abort: true })
   .refine(isSupportedYear, 'Enter a year from 1970 to 9998');
 
 /** A timestamp in a request, which may carry any UTC offset. */
 export const timestampInputSchema = z.iso
-  .datetime({ offset: true, error: 'Enter an ISO 8601 date and time' })
+  .datetime({
+    offset: true,
+    error: 'Enter an ISO 8601 date and time',
+    abort: true,
+  })
   .refine(isSupportedYear, 'Enter a year from 1970 to 9998');
 
 /** Untrimmed text that PostgreSQL can store. Every string in a request derives from it. */

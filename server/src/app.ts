@@ -50,6 +50,8 @@ const ROUTE_MODULES = [
   registerDownloadRoutes,
   registerActionRoutes,
   registerDeviceRoutes,
+  registerAssetRoutes,
+  registerImportRoutes,
   registerHistoryRoutes,
   registerCommandRoutes,
   registerMessageRoutes,
@@ -109,10 +111,6 @@ export async function createApp(
   registerAccessControl(app, context);
   for (const registerRoutes of ROUTE_MODULES) {
     registerRoutes(app, context);
-  }
-  if (!app.hasRoute({ method: 'GET', url: '/assets' })) {
-    registerAssetRoutes(app, context);
-    registerImportRoutes(app, context);
   }
   return app;
 }
