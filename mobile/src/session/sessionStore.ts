@@ -118,7 +118,6 @@ export function createSessionStore({
     return enqueueTransition(async () => {
       const nextRecord = {
         ...signedInRecord,
-        enrollmentCode: undefined,
         pendingSignOuts: record?.pendingSignOuts ?? [],
       };
       await saveSessionRecord(services, nextRecord);
