@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatDate } from '../../../utils/formatTime';
 import { describeAssetDevice } from './describeAsset';
@@ -20,6 +21,7 @@ export const AssetRow = memo(function AssetRowView({
   onPress,
 }: AssetRowProps): ReactNode {
   const { isWide } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   const { model, hardware_serial, purchase_date, warranty_end_date } = asset;
   const badge = <StatusBadge {...describeAssetState(asset.asset_state)} />;
   const warrantyText =
@@ -29,7 +31,7 @@ export const AssetRow = memo(function AssetRowView({
     isEmphasized: true,
     onPress: () => onPress(asset),
   };
-  return isWide ? (
+  return isWide && !hasLargeText ? (
     <ListRow
       {...rowProps}
       subtitle={describeAssetDevice(asset)}

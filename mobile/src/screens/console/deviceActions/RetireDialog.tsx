@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { SwitchRow } from '../../../components/rows/SwitchRow';
+import { Banner } from '../../../components/status/Banner';
 import { useToast } from '../../../context/ToastContext';
 import {
   useCreateCommands,
@@ -79,6 +80,13 @@ export function RetireDialog({
       onConfirm={retireDevices}
       onClose={onClose}
     >
+      {preview?.includes_own_device && (
+        <Banner
+          tone="danger"
+          title="This includes the tablet you are using"
+          message="You will be signed out."
+        />
+      )}
       {preview && deviceName === undefined && <DeviceNames preview={preview} />}
       <RowGroup>
         <SwitchRow

@@ -39,15 +39,6 @@ export function RetirementImpact({
     return <Banner tone="info" message="Already retired." />;
   }
   return (
-    <>
-      {preview.data.includes_own_device && (
-        <Banner
-          tone="danger"
-          title="This includes the tablet you are using"
-          message="You will be signed out."
-        />
-      )}
-      <CredentialsBanner credentials={preview.data.downloaded_credentials} />
-    </>
+    <CredentialsBanner credentials={preview.data.downloaded_credentials} />
   );
 }

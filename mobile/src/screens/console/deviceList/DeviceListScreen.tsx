@@ -104,7 +104,11 @@ export function DeviceListScreen({
             <SearchPill label="Search devices" search={search} />
             {selection.isActive && <BulkActions selection={selection} />}
             {!selection.isActive && isScoped && selectableMatches && (
-              <MessageAllButton matches={selectableMatches} />
+              <MessageAllButton
+                // Remounting drops a response for the previous filter.
+                key={JSON.stringify(filter)}
+                matches={selectableMatches}
+              />
             )}
           </>
         )

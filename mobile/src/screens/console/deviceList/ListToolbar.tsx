@@ -5,6 +5,7 @@ import type { IconAction } from '../../../components/buttons/Action';
 import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/icons/Icon';
 import { AppText } from '../../../components/text/AppText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { DeviceMatches } from '../../../queries/devices';
 import { sizes, spacing } from '../../../theme';
@@ -40,9 +41,11 @@ export function ListToolbar({
   onExport,
 }: ListToolbarProps): ReactNode {
   const { hasSidebar } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const isOneLine = hasSidebar && !hasLargeText;
   return (
-    <View style={hasSidebar ? styles.line : styles.stack}>
-      <View style={hasSidebar && styles.chips}>{filterChips}</View>
+    <View style={isOneLine ? styles.line : styles.stack}>
+      <View style={isOneLine && styles.chips}>{filterChips}</View>
       <View style={styles.controls}>
         <AppText
           aria-live="polite"
@@ -61,7 +64,7 @@ export function ListToolbar({
           />
         )}
         {!selection.isActive && (
-          <>
+          <View style={styles.buttons}>
             <ToolbarButton
               icon="swap-vertical"
               label={SORT_LABELS[sort]}
@@ -74,7 +77,7 @@ export function ListToolbar({
               label="Export"
               onPress={onExport}
             />
-          </>
+          </View>
         )}
       </View>
     </View>
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   count: { flexGrow: 1 },
+  buttons: { flexDirection: 'row', gap: spacing.lg },
   button: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ActionTile } from '../../../../components/buttons/ActionTile';
 import { TileRow } from '../../../../components/cards/TileRow';
+import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { spacing } from '../../../../theme';
 import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 
-const MIN_TILE_WIDTH = 76;
+const MIN_PAIR_WIDTH = 160;
 
 /** The tiles wrap in pairs, so that none is left alone on a line. */
 export function DeviceActionTiles({
@@ -17,8 +19,8 @@ export function DeviceActionTiles({
     return null;
   }
   return (
-    <TileRow minTileWidth={2 * MIN_TILE_WIDTH + spacing.sm}>
-      <TileRow minTileWidth={MIN_TILE_WIDTH}>
+    <TileRow minTileWidth={MIN_PAIR_WIDTH}>
+      <TilePair>
         <ActionTile
           icon="mail-outline"
           label="Send message"
@@ -31,8 +33,8 @@ export function DeviceActionTiles({
           label="Request inventory"
           onPress={() => onOpenOverlay({ name: 'requestInventory' })}
         />
-      </TileRow>
-      <TileRow minTileWidth={MIN_TILE_WIDTH}>
+      </TilePair>
+      <TilePair>
         <ActionTile
           icon="shield-checkmark-outline"
           label="Assign policy"
@@ -45,7 +47,24 @@ export function DeviceActionTiles({
           isDisabled={device.is_retire_queued}
           onPress={() => onOpenOverlay({ name: 'retire' })}
         />
-      </TileRow>
+      </TilePair>
     </TileRow>
   );
 }
+
+function TilePair({ children }: PropsWithChildren): ReactNode {
+  const { isWide } = useWindowLayout();
+  return (
+    <View style={[styles.pair, isWide && styles.widePair]}>
+      {Children.map(children, tile => (
+        <View style={styles.cell}>{tile}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  widePair: { gap: spacing.cardGap },
+  cell: { flex: 1 },
+});

@@ -8,13 +8,14 @@ import { IconTile } from '../../../../components/icons/IconTile';
 import { Divider } from '../../../../components/rows/Divider';
 import { AppText } from '../../../../components/text/AppText';
 import { RelativeTime } from '../../../../components/text/RelativeTime';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { spacing } from '../../../../theme';
 import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 import { KeyValues } from './KeyValues';
 
-// A phone's header truncates a longer name.
-const MAX_HEADER_NAME_LENGTH = 22;
+// The screen's title truncates a longer name, which the card then shows in full.
+const MAX_TITLE_LENGTHS = { phone: 22, tablet: 44 };
 const NO_BREAK_SPACE = '\u00a0';
 
 /** "iPad Air · iPadOS 18.2", without the parts that the tablet did not report. */
@@ -29,7 +30,11 @@ export function DeviceSummary({
   device,
   onOpenOverlay,
 }: DeviceSectionProps): ReactNode {
-  const { isWide } = useWindowLayout();
+  const { isWide, hasSidebar } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const isNameTruncated =
+    device.name.length >
+    MAX_TITLE_LENGTHS[isWide || hasSidebar ? 'tablet' : 'phone'];
   const status = (
     <View style={isWide ? styles.statusColumn : styles.statusRow}>
       <DeviceBadge device={device} isLarge />
@@ -40,13 +45,13 @@ export function DeviceSummary({
   );
   return (
     <Card>
-      {device.name.length > MAX_HEADER_NAME_LENGTH && (
+      {isNameTruncated && (
         <AppText variant="header" selectable>
           {device.name}
         </AppText>
       )}
       <View style={styles.identity}>
-        <IconTile icon="tablet-portrait-outline" size={48} />
+        {!hasLargeText && <IconTile icon="tablet-portrait-outline" size={48} />}
         <View style={styles.texts}>
           <AppText variant="cardTitle">
             {device.assigned_user.display_name}

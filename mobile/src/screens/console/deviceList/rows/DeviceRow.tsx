@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { Icon } from '../../../../components/icons/Icon';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { spacing } from '../../../../theme';
@@ -27,7 +28,9 @@ export const DeviceRow = memo(function DeviceRowView({
 }: DeviceRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { isWide } = useWindowLayout();
-  const Content = isWide ? TableContent : CompactContent;
+  const hasLargeText = useHasLargeText();
+  const isTable = isWide && !hasLargeText;
+  const Content = isTable ? TableContent : CompactContent;
   const isSelectable = device.status !== 'retired';
   const hasCheckbox = isSelectable && isChecked !== undefined;
 
@@ -41,7 +44,7 @@ export const DeviceRow = memo(function DeviceRowView({
 
   return (
     <>
-      {isWide && isFirst && (
+      {isTable && isFirst && (
         <TableHeading
           leadingWidth={hasCheckbox ? CHECKBOX_SIZE + spacing.md : 0}
         />
@@ -52,7 +55,7 @@ export const DeviceRow = memo(function DeviceRowView({
         feedback="highlight"
         onPress={hasCheckbox ? toggleDevice : openDetail}
         onLongPress={isSelectable ? toggleDevice : undefined}
-        style={[styles.row, isWide && styles.tableRow]}
+        style={[styles.row, isTable && styles.tableRow]}
       >
         {hasCheckbox && (
           <Icon

@@ -59,7 +59,6 @@ export function MessageAllButton({
   });
   return (
     <FloatingButton
-      icon="mail-outline"
       label={`${draft ? 'Remind' : 'Message'} ${formatNumber(matches.count)}`}
       isLoading={isPending}
       onPress={submitInput}
