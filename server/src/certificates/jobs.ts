@@ -1,5 +1,6 @@
 import { createAlerts } from '../alerts/alerts';
 import type { ServerContext } from '../context';
+import type { DatabaseTransaction } from '../db/database';
 import type { ScheduledJob } from '../jobs/startJobs';
 import { getValidity } from '../deviceState/certificateExpiry';
 
@@ -22,7 +23,6 @@ export async function alertExpiringCertificates({
       .innerJoin('organisations', 'organisations.id', 'certificates.org_id')
       .selectAll('certificates')
       .select('time_zone')
-
       .forKeyShare('certificates')
       .execute();
     await createAlerts(
@@ -40,6 +40,20 @@ export async function alertExpiringCertificates({
       now,
     );
   });
+}
+
+/** Marks the certificate's alert as read, once no policy needs the certificate. */
+export async function closeExpiryAlert(
+  transaction: DatabaseTransaction,
+  certificateId: string,
+  now: Date,
+): Promise<void> {
+  await transaction
+    .updateTable('alerts')
+    .set({ read_at: now })
+    .where('certificate_id', '=', certificateId)
+    .where('read_at', 'is', null)
+    .execute();
 }
 
 export const CERTIFICATE_ALERT_JOB: ScheduledJob = {

@@ -16,6 +16,7 @@ export interface RenderedPayload extends Omit<
   Payload,
   'id' | 'platform' | 'file_name' | 'sha256'
 > {
+  embedded_identity_name?: string;
   contents: Record<Payload['platform'], Buffer>;
   isSupportedOnAndroid: boolean;
 }

@@ -131,6 +131,7 @@ function renderProfile(
     type,
     name,
     is_intermediate_ca: false,
+    embedded_identity_name: identity?.name,
     expires_at: expiryTimes.toSorted()[0] ?? null,
     contents: {
       ios: renderMobileconfig(identifier, name, {

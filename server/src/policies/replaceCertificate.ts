@@ -6,6 +6,7 @@ import {
 } from '@tabard/contract';
 import { runAdminWrite, type Actor } from '../audit/adminWrite';
 import { listChanges } from '../audit/describeWrite';
+import { closeExpiryAlert } from '../certificates/jobs';
 import {
   getCertificate,
   loadCertificateLabels,
@@ -109,6 +110,7 @@ export function replaceCertificate(
           policyId,
         );
       }
+      await closeExpiryAlert(transaction, certificateId, now);
       const labelsById = await loadCertificateLabels(transaction, orgId);
       return {
         result: { policy_count: policyIds.length },

@@ -1,7 +1,9 @@
 import { expect, it } from 'vitest';
+import { alertExpiringCertificates } from '../../src/certificates/jobs';
 import { addFixture, createCertificate } from '../support/certificates';
 import { createTestServer } from '../support/createTestServer';
 import { createPolicy, listPendingTypes, VPN } from '../support/policies';
+import { createCertificateScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
 import { createInstalledPolicy } from './installedPolicy';
 
@@ -46,6 +48,20 @@ it('queues only the payloads that carry the certificate', async () => {
   await replaceCertificate(adminClient, certificate.id, id);
 
   expect(await listPendingTypes(device)).toEqual(['ca_certificate', 'wifi']);
+});
+
+it("closes the old certificate's expiry alert", async () => {
+  const { adminClient, context, certificate } =
+    await createCertificateScenario();
+  await alertExpiringCertificates(context);
+  const { id } = await createCertificate(adminClient);
+
+  await replaceCertificate(adminClient, certificate.id, id);
+
+  expect((await adminClient.get('/alerts')).data).toMatchObject({
+    items: [{ certificate_id: certificate.id }],
+    unread_count: 0,
+  });
 });
 
 it('lists the replacement once in a policy that had both', async () => {

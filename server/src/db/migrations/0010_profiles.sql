@@ -28,6 +28,9 @@ UPDATE policies SET
   mail = mail || '{"type": "imap"}',
   vpn = vpn || '{"ca_cert_id": null, "identity_cert_id": null}';
 
+-- The identity inside a profile, which must be revoked when a tablet that downloaded it is lost.
+ALTER TABLE payloads ADD embedded_identity_name text;
+
 UPDATE payloads SET is_intermediate_ca = true
 WHERE certificate_id IN (SELECT id FROM certificates WHERE is_intermediate_ca);
 

@@ -75,6 +75,7 @@ export interface PolicyTables {
   payloads: Omit<Payload, 'id' | 'expires_at'> & {
     id: Generated<string>;
     is_supported: boolean;
+    embedded_identity_name: string | null;
     org_id: string;
     policy_id: string | null;
     policy_version: number | null;

@@ -23,7 +23,7 @@ export interface CertificateIds {
   identity_cert_id: string | null;
 }
 
-export interface EmbeddedCertificate extends CertificateFile {
+interface EmbeddedCertificate extends CertificateFile {
   /** Identifies the certificate's payload inside the iPadOS profile. */
   payloadUuid: string;
 }
