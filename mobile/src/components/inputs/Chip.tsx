@@ -53,6 +53,7 @@ function createStyles(palette: Palette) {
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
       maxWidth: 260,
+      paddingVertical: spacing.xs,
       justifyContent: 'center',
     },
     chip: {

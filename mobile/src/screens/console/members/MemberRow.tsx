@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatCount } from '../../../utils/formatNumber';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
@@ -36,6 +37,8 @@ export const MemberRow = memo(function MemberRowView({
   onPress,
 }: MemberRowProps): ReactNode {
   const { isWide } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const hasColumns = isWide && !hasLargeText;
   const accessLabel = <AccessLabel member={member} />;
   const deviceCount = (
     <AppText variant="caption" color="muted">
@@ -52,10 +55,10 @@ export const MemberRow = memo(function MemberRowView({
       }
       subtitle={member.email}
       isEmphasized
-      columns={isWide ? [accessLabel, deviceCount] : undefined}
+      columns={hasColumns ? [accessLabel, deviceCount] : undefined}
       onPress={() => onPress(member)}
     >
-      {!isWide && (
+      {!hasColumns && (
         <RowMetadata>
           {accessLabel}
           {deviceCount}
