@@ -36,7 +36,7 @@ export interface WriteOutcome<Result> {
   relatedIds?: readonly string[];
   /** The number of commands that were inserted with this write's `auditEventId`. */
   commandCount?: number;
-  /** The request left everything as it was, so no event is recorded. */
+  /** The request left everything as it was, so Activity does not list it. */
   isUnchanged?: boolean;
 }
 
@@ -88,7 +88,7 @@ async function saveOutcome(
   await transaction
     .updateTable('audit_events')
     .set({
-      subject: JSON.stringify(subject),
+      subject: outcome.isUnchanged ? undefined : JSON.stringify(subject),
       changes: JSON.stringify(changes),
       result: JSON.stringify(result),
       command_count: outcome.commandCount,
@@ -136,14 +136,7 @@ export async function runAdminWrite<Result>(
       auditEventId,
       afterCommit: task => tasks.push(task),
     });
-    if (outcome.isUnchanged) {
-      await transaction
-        .deleteFrom('audit_events')
-        .where('id', '=', auditEventId)
-        .execute();
-    } else {
-      await saveOutcome(transaction, auditEventId, outcome);
-    }
+    await saveOutcome(transaction, auditEventId, outcome);
     return outcome.result;
   });
   for (const runTask of tasks) {

@@ -64,6 +64,7 @@ function selectEvents(
   let query = db
     .selectFrom('audit_events')
     .where(eb => eb.and({ org_id: orgId, actor_user_id: actorId, kind }))
+    .where('subject', 'is not', null)
     .orderBy('created_at', 'desc')
     .orderBy('id', 'desc');
   if (subjectId) {

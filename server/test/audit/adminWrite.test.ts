@@ -58,7 +58,7 @@ it('records only the successful retry of a failed request', async () => {
   ]);
 });
 
-it('records nothing for a save without a change', async () => {
+it('lists no event for a save without a change', async () => {
   const { adminClient } = await createTestServer();
 
   await adminClient.patch(`/members/${adminClient.account.user_id}`, {
@@ -66,6 +66,21 @@ it('records nothing for a save without a change', async () => {
   });
 
   expect(await listAuditEvents(adminClient, { kind: 'member' })).toEqual([]);
+});
+
+it('does not apply the repeat of a save that changed nothing', async () => {
+  const { adminClient } = await createTestServer();
+  const path = `/members/${adminClient.account.user_id}`;
+  const unchangedUpdate = {
+    display_name: 'Test Admin',
+    request_id: 'request-1',
+  };
+  await adminClient.patch(path, unchangedUpdate);
+  await adminClient.patch(path, { display_name: 'Ada' });
+
+  const response = await adminClient.patch(path, unchangedUpdate);
+
+  expect(response.data.display_name).toBe('Ada');
 });
 
 it('runs an afterCommit task once the write is visible', async () => {

@@ -32,6 +32,7 @@ CREATE TABLE audit_events (
   actor_user_id uuid REFERENCES members,
   action text NOT NULL,
   kind text NOT NULL GENERATED ALWAYS AS (split_part(action, '.', 1)) STORED,
+  -- Stays NULL for a write that changed nothing. Its row serves only a repeat of request_id.
   subject jsonb,
   changes jsonb NOT NULL DEFAULT '[]',
   command_count integer,
