@@ -16,7 +16,7 @@ import type { Config } from './config';
 import { createDatabase, type Database } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { createPool, POOL_OPTIONS, verifyConnection } from './db/pools';
-import { verifyEncryptionKey } from './encryption/verifyEncryptionKey';
+import { verifyEncryptionKey } from './encryption/keys';
 import { requestJob } from './jobs/requestJob';
 import type { Clock } from './time';
 

@@ -1,10 +1,3 @@
-import type { ScheduledJob } from '../jobs/startJobs';
-import { deleteExpiredSessions } from './sessions';
+import { SESSION_RETENTION_JOB } from './sessions';
 
-export const AUTH_JOBS: readonly ScheduledJob[] = [
-  {
-    name: 'delete-expired-sessions',
-    cron: '0 * * * *',
-    run: deleteExpiredSessions,
-  },
-];
+export const AUTH_JOBS = [SESSION_RETENTION_JOB];

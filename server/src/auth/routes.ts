@@ -8,8 +8,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { changePassword } from './changePassword';
-import { getAccount } from './getAccount';
+import { changePassword, getAccount } from './account';
 import { logIn } from './logIn';
 import { createSessionRefresher } from './refreshSession';
 import { revokeSession } from './sessions';

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { createNotFoundError } from '../http/ApiError';
+import type { ScheduledJob } from '../jobs/startJobs';
 import { addMilliseconds, MINUTE_MS } from '../time';
 import { createEnrollmentClosedError } from './authenticateToken';
 import {
@@ -166,3 +167,9 @@ export async function deleteExpiredSessions({
     .where('refresh_expires_at', '<=', clock.now().toISOString())
     .execute();
 }
+
+export const SESSION_RETENTION_JOB: ScheduledJob = {
+  name: 'delete-expired-sessions',
+  cron: '0 * * * *',
+  run: deleteExpiredSessions,
+};

@@ -1,5 +1,5 @@
 import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
-import { deriveKey } from './deriveKey';
+import { deriveKey } from './keys';
 
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_BYTES = 12;

@@ -1,7 +1,7 @@
 import type { onRequestHookHandler, RouteOptions } from 'fastify';
 import * as z from 'zod';
 import { createInvalidInputError } from './ApiError';
-import { MAX_FIELD_ERRORS } from './parseInput';
+import { MAX_FIELD_ERRORS } from './validation';
 
 declare module 'fastify' {
   interface FastifyContextConfig {

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { verifyEncryptionKey } from '../../src/encryption/verifyEncryptionKey';
+import { verifyEncryptionKey } from '../../src/encryption/keys';
 import { createTestServer } from '../support/createTestServer';
 
 it('still accepts the first key after refusing another', async () => {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { resolveTimeZone } from '../../src/organisations/resolveTimeZone';
+import { resolveTimeZone } from '../../src/organisations/lookups';
 import { createTestServer } from '../support/createTestServer';
 
 it.each([

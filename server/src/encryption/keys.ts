@@ -1,6 +1,14 @@
+import { hkdfSync } from 'node:crypto';
 import type { Database } from '../db/database';
 import { OperatorError } from '../OperatorError';
-import { deriveKey } from './deriveKey';
+
+/** Each purpose has its own 32-byte key, so that no output of one is valid for another. */
+export function deriveKey(
+  encryptionKey: Buffer,
+  purpose: 'storage' | 'download-url' | 'fingerprint',
+): Buffer {
+  return Buffer.from(hkdfSync('sha256', encryptionKey, '', purpose, 32));
+}
 
 /** The first start stores the key's fingerprint. Every later start must match it. */
 export async function verifyEncryptionKey(
