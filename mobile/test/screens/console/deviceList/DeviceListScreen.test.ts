@@ -11,6 +11,7 @@ import {
   LANDSCAPE_TABLET_WINDOW,
   PHONE_WINDOW,
   pressButton,
+  pressControl,
   resizeWindow,
 } from '../../../support/interactions';
 import { renderApp } from '../../../support/renderApp';

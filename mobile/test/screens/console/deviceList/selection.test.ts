@@ -124,7 +124,7 @@ it.each([
 });
 
 it('opens a message to the selected devices', async () => {
-  await startSelection();
+  const { server } = await startSelection();
   await pressControl('checkbox', /Van 14/);
   await pressControl('checkbox', /Bay 2/);
   await pressButton('Manage');
@@ -132,7 +132,9 @@ it('opens a message to the selected devices', async () => {
   await pressButton('Send message');
 
   expect(getHeading('New message')).toBeOnTheScreen();
-  expect(screen.getByText('2 devices')).toBeOnTheScreen();
+  expect(server.getLastBody('POST /devices/target-preview')).toEqual({
+    device_ids: [NONCOMPLIANT_DEVICE.id, COMPLIANT_DEVICE.id],
+  });
 });
 
 it('ends once the action is accepted', async () => {
