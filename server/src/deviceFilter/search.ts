@@ -30,16 +30,14 @@ export function matchExactText(term: string): RawBuilder<boolean> {
 }
 
 /** Every word of `term` occurs in `search_text`, or `term` is one identifier that is written with spaces. */
-export function matchSearchText(term: string): RawBuilder<boolean> {
+function matchWords(term: string): RawBuilder<boolean> {
   const words = term.split(/\s+/);
   const wordConditions = words.map(word =>
     matchPattern('%', word, isShort(word) ? '%/%' : '%'),
   );
   const alternatives = [sql`(${sql.join(wordConditions, sql` AND `)})`];
-  if (words.some(isShort)) {
-    alternatives.push(
-      isShort(term) ? matchExactText(term) : matchPattern('%', term, '%'),
-    );
+  if (words.some(isShort) && !isShort(term)) {
+    alternatives.push(matchPattern('%', term, '%'));
   }
   const digits = term.replace(/[\s()+./-]/g, '');
   if (/^\d+$/.test(digits) && digits.length > SUBSCRIBER_DIGIT_COUNT) {
@@ -48,6 +46,17 @@ export function matchSearchText(term: string): RawBuilder<boolean> {
     );
   }
   return sql`(${sql.join(alternatives, sql` OR `)})`;
+}
+
+/** The matches of `term` apart from the exact ones. */
+export function matchPartialText(term: string): RawBuilder<boolean> {
+  return sql`${matchWords(term)} AND NOT ${matchExactText(term)}`;
+}
+
+export function matchSearchText(term: string): RawBuilder<boolean> {
+  return isShort(term)
+    ? sql`(${matchWords(term)} OR ${matchExactText(term)})`
+    : matchWords(term);
 }
 
 /** A term of punctuation alone normalises to nothing and would match every row, so it must occur in the name as typed. */

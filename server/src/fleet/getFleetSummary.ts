@@ -15,19 +15,28 @@ import type { Database } from '../db/database';
 import { matchDeviceFilter } from '../deviceFilter/matchDeviceFilter';
 import { getComplianceTrend } from './complianceTrend';
 
-// Every count uses the list's own filter. The filters are shared out over concurrent statements by
-// what they read, because a fleet-wide scan for each would take a second.
+// Every count uses the list's own filter: on the groups of one scan where it reads only the device
+// row, and through an index where it reads another table.
 
+const JOINED_WARNINGS = ['warranty_expiring', 'user_deactivated'] as const;
+const DERIVED_WARNINGS = warningCodeSchema.exclude([
+  'storage_low',
+  ...JOINED_WARNINGS,
+]).options;
+
+/** A fleet has few distinct combinations of these. */
+const GROUP_COLUMNS = sql`org_id, status, compliance, reason_codes, warning_codes, platform, os_version, model`;
+
+type FilterMatcher = (filter: DeviceFilter) => RawBuilder<boolean>;
 type CountSelector = (filter: DeviceFilter) => RawBuilder<number>;
 
-/** A JSON object that maps each of `values` of one filter to its device count. */
+/** A JSON object that maps each of `values` to its device count. */
 function selectCounts<Value extends string>(
-  filterName: keyof DeviceFilter,
   values: readonly Value[],
-  selectCount: CountSelector,
+  selectCount: (value: Value) => RawBuilder<number>,
 ): RawBuilder<Record<Value, number>> {
   const entries = values.map(
-    value => sql`${sql.lit(value)}, ${selectCount({ [filterName]: value })}`,
+    value => sql`${sql.lit(value)}, ${selectCount(value)}`,
   );
   return sql`json_build_object(${sql.join(entries)})`;
 }
@@ -38,30 +47,65 @@ function selectDistribution<Rows>(
 ): RawBuilder<Rows> {
   return sql`(
     SELECT coalesce(json_agg(totals ORDER BY count DESC, ${columns}), '[]') FROM (
-      SELECT ${columns}, sum(count) AS count FROM inventory_groups WHERE (${columns}) IS NOT NULL GROUP BY ${columns}
+      SELECT ${columns}, sum(count) AS count FROM device_groups WHERE (${columns}) IS NOT NULL GROUP BY ${columns}
     ) AS totals
   )`;
 }
 
-function countByInventory(
+interface ScannedCounts extends Pick<
+  FleetSummary,
+  | 'total'
+  | 'by_compliance'
+  | 'by_reason'
+  | 'by_last_seen'
+  | 'by_os_version'
+  | 'by_model'
+> {
+  enrolled: number;
+  storage_low: number;
+  by_warning: Record<(typeof DERIVED_WARNINGS)[number], number>;
+}
+
+function countInOneScan(
   db: Database,
   orgId: string,
-  now: Date,
-): Promise<Pick<FleetSummary, 'by_os_version' | 'by_model'>> {
+  matchFilter: FilterMatcher,
+): Promise<ScannedCounts> {
+  const countRows: CountSelector = filter =>
+    sql`count(*) FILTER (WHERE ${matchFilter(filter)})`;
+  const countGroups: CountSelector = filter =>
+    sql`coalesce(sum(count) FILTER (WHERE ${matchFilter(filter)}), 0)::integer`;
+  const sumColumn = (column: string): RawBuilder<number> =>
+    sql`coalesce(sum(${sql.id(column)}), 0)::integer`;
+  const rowCounts = [
+    ...lastSeenSchema.options.map(last_seen =>
+      countRows({ last_seen }).as(last_seen),
+    ),
+    countRows({ warning_code: 'storage_low' }).as('storage_low'),
+  ];
   return db
-    .with('inventory_groups', query =>
-      query
-        .selectFrom('devices')
-        .select([
-          'platform',
-          'os_version',
-          'model',
-          db.fn.countAll().as('count'),
-        ])
-        .where(matchDeviceFilter(orgId, {}, now))
-        .groupBy(['platform', 'os_version', 'model']),
+    .with(
+      'device_groups',
+      () => sql`(
+      SELECT ${GROUP_COLUMNS}, count(*), ${sql.join(rowCounts)}
+      FROM devices WHERE org_id = ${orgId} GROUP BY ${GROUP_COLUMNS}
+    )`,
     )
-    .selectNoFrom([
+    .selectFrom('device_groups as devices')
+    .select([
+      countGroups({}).as('total'),
+      countGroups({ status: 'enrolled' }).as('enrolled'),
+      sumColumn('storage_low').as('storage_low'),
+      selectCounts(complianceSchema.options, compliance =>
+        countGroups({ compliance }),
+      ).as('by_compliance'),
+      selectCounts(reasonCodeSchema.options, reason_code =>
+        countGroups({ reason_code }),
+      ).as('by_reason'),
+      selectCounts(DERIVED_WARNINGS, warning_code =>
+        countGroups({ warning_code }),
+      ).as('by_warning'),
+      selectCounts(lastSeenSchema.options, sumColumn).as('by_last_seen'),
       selectDistribution<FleetSummary['by_os_version']>(
         sql`platform, os_version`,
       ).as('by_os_version'),
@@ -70,108 +114,56 @@ function countByInventory(
     .executeTakeFirstOrThrow();
 }
 
-async function countByFilters(
-  db: Database,
-  orgId: string,
-  now: Date,
-): Promise<Omit<FleetSummary, 'by_os_version' | 'by_model' | 'trend'>> {
-  const matchFilter = (filter: DeviceFilter): RawBuilder<boolean> =>
-    matchDeviceFilter(orgId, filter, now);
-  const countRows: CountSelector = filter =>
-    sql`count(*) FILTER (WHERE ${matchFilter(filter)})`;
-  const countGroups: CountSelector = filter =>
-    sql`coalesce(sum(device_count) FILTER (WHERE ${matchFilter(filter)}), 0)::integer`;
-  const countByIndex: CountSelector = filter =>
-    sql`(SELECT count(*) FROM devices WHERE ${matchFilter(filter)})`;
-  const joinedWarnings = ['warranty_expiring', 'user_deactivated'] as const;
-  const derivedWarnings = warningCodeSchema.exclude([
-    'storage_low',
-    ...joinedWarnings,
-  ]).options;
-  // A fleet has few distinct derived states.
-  const stateGroups = sql`(
-    SELECT org_id, status, compliance, reason_codes, warning_codes, count(*) AS device_count
-    FROM devices WHERE org_id = ${orgId} GROUP BY 1, 2, 3, 4, 5
-  )`;
+interface IndexedCounts {
+  retire_queued_count: number;
+  by_status: Omit<FleetSummary['by_status'], 'enrolled'>;
+  by_warning: Record<(typeof JOINED_WARNINGS)[number], number>;
+  by_asset_state: Omit<FleetSummary['by_asset_state'], 'in_use'>;
+}
 
-  const [derived, reported, { outOfUse, ...joined }] = await Promise.all([
-    db
-      .selectFrom(stateGroups.as('devices'))
-      .select([
-        countGroups({}).as('total'),
-        selectCounts('status', ['enrolled'], countGroups).as('by_status'),
-        selectCounts('compliance', complianceSchema.options, countGroups).as(
-          'by_compliance',
-        ),
-        selectCounts('reason_code', reasonCodeSchema.options, countGroups).as(
-          'by_reason',
-        ),
-        selectCounts('warning_code', derivedWarnings, countGroups).as(
-          'by_warning',
-        ),
-      ])
-      .executeTakeFirstOrThrow(),
-    db
-      .selectFrom('devices')
-      .select([
-        selectCounts('last_seen', lastSeenSchema.options, countRows).as(
-          'by_last_seen',
-        ),
-        selectCounts('warning_code', ['storage_low'], countRows).as(
-          'by_warning',
-        ),
-      ])
-      .where('org_id', '=', orgId)
-      .executeTakeFirstOrThrow(),
-    db
-      .selectNoFrom([
-        selectCounts(
-          'status',
-          deviceStatusSchema.exclude(['enrolled']).options,
-          countByIndex,
-        ).as('by_status'),
-        selectCounts('warning_code', joinedWarnings, countByIndex).as(
-          'by_warning',
-        ),
-        selectCounts(
-          'asset_state',
-          assetStateSchema.exclude(['in_use']).options,
-          countByIndex,
-        ).as('outOfUse'),
-        countByIndex({ is_retire_queued: true }).as('retire_queued_count'),
-      ])
-      .executeTakeFirstOrThrow(),
-  ]);
-  const inUseCount =
-    derived.total - outOfUse.in_stock - outOfUse.in_repair - outOfUse.lost;
-  return {
-    ...derived,
-    ...reported,
-    ...joined,
-    by_status: { ...derived.by_status, ...joined.by_status },
-    by_warning: {
-      ...derived.by_warning,
-      ...reported.by_warning,
-      ...joined.by_warning,
-    },
-    by_asset_state: { in_use: inUseCount, ...outOfUse },
-  };
+function countByIndex(
+  db: Database,
+  matchFilter: FilterMatcher,
+): Promise<IndexedCounts> {
+  const selectCount: CountSelector = filter =>
+    sql`(SELECT count(*) FROM devices WHERE ${matchFilter(filter)})`;
+  return db
+    .selectNoFrom([
+      selectCount({ is_retire_queued: true }).as('retire_queued_count'),
+      selectCounts(deviceStatusSchema.exclude(['enrolled']).options, status =>
+        selectCount({ status }),
+      ).as('by_status'),
+      selectCounts(JOINED_WARNINGS, warning_code =>
+        selectCount({ warning_code }),
+      ).as('by_warning'),
+      selectCounts(assetStateSchema.exclude(['in_use']).options, asset_state =>
+        selectCount({ asset_state }),
+      ).as('by_asset_state'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 export async function getFleetSummary(
   { db, clock }: ServerContext,
   session: Session,
 ): Promise<FleetSummary> {
+  const { orgId } = session;
   const now = clock.now();
-  const [counts, distributions] = await Promise.all([
-    countByFilters(db, session.orgId, now),
-    countByInventory(db, session.orgId, now),
+  const matchFilter: FilterMatcher = filter =>
+    matchDeviceFilter(orgId, filter, now);
+  const [{ enrolled, storage_low, ...scanned }, indexed] = await Promise.all([
+    countInOneScan(db, orgId, matchFilter),
+    countByIndex(db, matchFilter),
   ]);
-  const trend = await getComplianceTrend(
-    db,
-    session,
-    counts.by_compliance,
-    now,
-  );
-  return { ...counts, ...distributions, trend };
+  const { in_stock, in_repair, lost } = indexed.by_asset_state;
+  const in_use = scanned.total - in_stock - in_repair - lost;
+  return {
+    ...scanned,
+    retire_queued_count: indexed.retire_queued_count,
+    by_status: { enrolled, ...indexed.by_status },
+    by_warning: { storage_low, ...scanned.by_warning, ...indexed.by_warning },
+    // The two statements have a snapshot each, so a retirement between them could make the difference negative.
+    by_asset_state: { in_use: Math.max(0, in_use), in_stock, in_repair, lost },
+    trend: await getComplianceTrend(db, session, scanned.by_compliance, now),
+  };
 }

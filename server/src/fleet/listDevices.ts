@@ -24,7 +24,7 @@ import {
 import {
   matchDeviceSearch,
   matchExactText,
-  matchSearchText,
+  matchPartialText,
 } from '../deviceFilter/search';
 import { selectWarningCodes } from '../deviceFilter/warnings';
 import { addReasonMessages, selectDevices } from '../deviceState/deviceView';
@@ -95,10 +95,7 @@ async function listRankedIds(
     return [[], await listIds(sql`true`, cursor)];
   }
   const exactMatch = matchDeviceSearch(search, matchExactText(search));
-  const otherMatch = matchDeviceSearch(
-    search,
-    sql`${matchSearchText(search)} AND NOT ${matchExactText(search)}`,
-  );
+  const otherMatch = matchDeviceSearch(search, matchPartialText(search));
   if (cursor !== '' && !cursor.startsWith(EXACT_CURSOR_PREFIX)) {
     return [[], await listIds(otherMatch, cursor)];
   }

@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { isDeepStrictEqual } from 'node:util';
 import type {
   AuditSubject,
@@ -10,7 +11,12 @@ import type { ZodType } from 'zod';
 import type { WriteOutcome } from '../audit/adminWrite';
 import { listChanges } from '../audit/describeWrite';
 import { ApiError } from '../http/ApiError';
-import { readRows, type CsvFile, type ValidRow } from './csv/csvFile';
+import {
+  readRows,
+  type CsvFile,
+  type InvalidRow,
+  type ValidRow,
+} from './csv/csvFile';
 import type { ImportRequest } from './ImportRequest';
 
 const BATCH_ROW_COUNT = 1000;
@@ -80,7 +86,12 @@ export class ImportReport {
     const { rowCount } = this.file;
     let batch: ValidRow<Fields>[] = [];
     let readCount = 0;
-    for await (const row of readRows(this.file, rowSchema)) {
+    // A Readable reads ahead, so the next batch is parsed while PostgreSQL works on this one.
+    const rows: AsyncIterable<ValidRow<Fields> | InvalidRow> = Readable.from(
+      readRows(this.file, rowSchema),
+      { highWaterMark: BATCH_ROW_COUNT },
+    );
+    for await (const row of rows) {
       if ('fields' in row) {
         batch.push(row);
       } else {

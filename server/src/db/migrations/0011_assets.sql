@@ -111,7 +111,10 @@ CREATE INDEX devices_by_name ON devices (org_id, name COLLATE natural_order, id)
 CREATE INDEX devices_by_status ON devices (org_id, status) WHERE status <> 'enrolled';
 CREATE INDEX members_deactivated ON members (user_id) WHERE NOT is_active;
 
+-- Devices and members are never deleted, and checking both keys doubles the cost of a fleet-wide insert.
 ALTER TABLE device_events
+  DROP CONSTRAINT device_events_device_id_fkey,
+  DROP CONSTRAINT device_events_actor_user_id_fkey,
   DROP CONSTRAINT device_events_type_check,
   ADD CONSTRAINT device_events_type_check CHECK (type IN (
     'enrolled', 'asset_linked', 'field_changed', 'policy_assigned', 'policy_unassigned', 'payload_installed', 'payload_failed'

@@ -40,6 +40,10 @@ function listMonthNames(locale: string): [string, string][] {
 
 const MONTH_NUMBERS = new Map(MONTH_NAME_LOCALES.flatMap(listMonthNames));
 
+function isName(part: string): boolean {
+  return /\D/.test(part);
+}
+
 /** Returns undefined for a day that does not exist. A year of two digits is in this century. */
 function formatIsoDate(
   year: string,
@@ -47,19 +51,26 @@ function formatIsoDate(
   day: string,
 ): string | undefined {
   const fullYear = year.length === 2 ? `20${year}` : year;
-  const monthNumber = MONTH_NUMBERS.get(normalizeKeyword(month)) ?? month;
+  const monthNumber = isName(month)
+    ? (MONTH_NUMBERS.get(normalizeKeyword(month)) ?? '')
+    : month;
   const isoDate = `${fullYear}-${monthNumber.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return z.regexes.date.test(isoDate) ? isoDate : undefined;
 }
 
-/** `order` matters only where day and month are both numbers, before the year. */
-function parseDate(cell: string, order: DateOrder): string | undefined {
+type DateReadings = Record<DateOrder, string | undefined>;
+
+function createSingleReading(date: string | undefined): DateReadings {
+  return { day_first: date, month_first: date };
+}
+
+/** The readings differ only where day and month are both numbers, before the year. */
+function parseDate(cell: string): DateReadings {
   if (DAY_NUMBER_PATTERN.test(cell)) {
-    return addMilliseconds(SPREADSHEET_EPOCH, Number(cell) * DAY_MS)
-      .toISOString()
-      .slice(0, 10);
+    const time = addMilliseconds(SPREADSHEET_EPOCH, Number(cell) * DAY_MS);
+    return createSingleReading(time.toISOString().slice(0, 10));
   }
-  const [first = '', second = '', third = '', ...extraParts] =
+  const [first = '', second = '', third = '', extraPart] =
     cell
       .normalize('NFKC')
       .replace(TIME_PATTERN, '')
@@ -67,27 +78,27 @@ function parseDate(cell: string, order: DateOrder): string | undefined {
       .replace(ORDINAL_SUFFIX_PATTERN, '')
       .replace(COMPACT_DATE_PATTERN, '$1-$2-$3')
       .match(/\d+|\p{L}+/gu) ?? [];
-  if (extraParts.length > 0) {
-    return undefined;
+  if (extraPart) {
+    return createSingleReading(undefined);
   }
   if (/^\d{4}$/.test(first)) {
-    return formatIsoDate(first, second, third);
+    return createSingleReading(formatIsoDate(first, second, third));
   }
-  const dayFirstDate = formatIsoDate(third, second, first);
-  const monthFirstDate = formatIsoDate(third, first, second);
-  if (/\D/.test(first + second)) {
-    return dayFirstDate ?? monthFirstDate;
+  const day_first = formatIsoDate(third, second, first);
+  const month_first = formatIsoDate(third, first, second);
+  if (isName(first) || isName(second)) {
+    return createSingleReading(day_first ?? month_first);
   }
-  return order === 'day_first' || DOTTED_DATE_PATTERN.test(cell)
-    ? dayFirstDate
-    : monthFirstDate;
+  return {
+    day_first,
+    month_first: DOTTED_DATE_PATTERN.test(cell) ? undefined : month_first,
+  };
 }
 
 /** The order of a date that can be read in only one. */
 export function findDateOrder(cell: string): DateOrder | undefined {
-  const orders = dateOrderSchema.options.filter(order =>
-    parseDate(cell, order),
-  );
+  const readings = parseDate(cell);
+  const orders = dateOrderSchema.options.filter(order => readings[order]);
   return orders.length === 1 ? orders[0] : undefined;
 }
 
@@ -98,8 +109,7 @@ export function buildDateSchema(
   return z
     .string()
     .transform((cell, context) => {
-      const day_first = parseDate(cell, 'day_first');
-      const month_first = parseDate(cell, 'month_first');
+      const { day_first, month_first } = parseDate(cell);
       if (!day_first || !month_first || day_first === month_first) {
         return day_first ?? month_first ?? cell;
       }

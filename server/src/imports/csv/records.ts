@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { setImmediate } from 'node:timers/promises';
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { CsvError, parse, type Options } from 'csv-parse';
@@ -36,13 +36,6 @@ export function decodeText(bytes: Uint8Array): string {
   return text;
 }
 
-async function* splitIntoChunks(text: string): AsyncGenerator<string> {
-  for (const [chunk] of text.matchAll(CHUNK_PATTERN)) {
-    yield chunk;
-    await setImmediate();
-  }
-}
-
 function cleanCell(cell: string): string {
   return cell.trim().replace(TEXT_MARKER_PATTERN, '$1');
 }
@@ -52,35 +45,35 @@ export async function* parseRecords(
   text: string,
   options: Pick<Options, 'delimiter' | 'skip_records_with_error'>,
 ): AsyncGenerator<CsvRecord> {
-  // The parser runs ahead of the reader, and an error discards the records between them.
-  const pendingLineNumbers: number[] = [];
-  let nextLineNumber = 1;
   const parser = parse({
     ...options,
     record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
     relax_quotes: true,
     relax_column_count: true,
-    // csv-parse's own count takes a CRLF inside a quoted cell for two lines.
-    on_record: cells => {
-      pendingLineNumbers.push(nextLineNumber);
-      nextLineNumber += cells.join().split(LINE_BREAK_PATTERN).length;
-      return cells;
-    },
   });
-  Readable.from(splitIntoChunks(text), { highWaterMark: 1 }).pipe(parser);
-  try {
-    for await (const cells of parser) {
-      yield {
-        lineNumber: pendingLineNumbers.shift() ?? 0,
-        cells: cells.map(cleanCell),
-      };
-    }
-  } catch (error) {
+  const pendingError = finished(parser).catch((error: Error) => error);
+  const records: CsvRecord[] = [];
+  // csv-parse's own count takes a CRLF inside a quoted cell for two lines.
+  let lineNumber = 1;
+  parser.on('data', (cells: string[]) => {
+    records.push({ lineNumber, cells: cells.map(cleanCell) });
+    lineNumber += 1 + (cells.join().match(LINE_BREAK_PATTERN)?.length ?? 0);
+  });
+
+  for (const [chunk] of text.matchAll(CHUNK_PATTERN)) {
+    parser.write(chunk);
+    await setImmediate();
+    yield* records.splice(0);
+  }
+  parser.end();
+  const error = await pendingError;
+  if (error) {
     throw error instanceof CsvError
       ? createFileError(
-          `Line ${nextLineNumber}: a quotation mark is misplaced or not closed`,
+          `Line ${lineNumber}: a quotation mark is misplaced or not closed`,
         )
       : error;
   }
+  yield* records;
 }
