@@ -19,8 +19,10 @@ export type DecimalSeparator = z.infer<typeof decimalSeparatorSchema>;
 
 export const importFileSchema = z.object({
   kind: importKindSchema,
+  // z.base64() would decode a copy of the whole file.
   content_base64: z
-    .base64('The file must be sent as base64')
+    .string('The file must be sent as base64')
+    .regex(/^[A-Za-z0-9+/]*={0,2}$/, 'The file must be sent as base64')
     .max((MAX_IMPORT_FILE_BYTES / 3) * 4, IMPORT_FILE_TOO_LARGE_MESSAGE),
   date_order: dateOrderSchema
     .optional()

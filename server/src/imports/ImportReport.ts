@@ -19,7 +19,8 @@ import {
 } from './csv/csvFile';
 import type { ImportRequest } from './ImportRequest';
 
-const BATCH_ROW_COUNT = 1000;
+/** Larger batches save little time, and raise the peak memory by tens of megabytes. */
+const BATCH_ROW_COUNT = 250;
 
 export function describeChange(
   label: string,
