@@ -13,7 +13,7 @@ import { memberReferenceSchema } from './members';
 import { pageQuerySchema } from './pagination';
 
 export const WARRANTY_WARNING_DAYS = 60;
-export const MAX_ASSET_TAG_LENGTH = 60;
+const MAX_ASSET_TAG_LENGTH = 60;
 
 const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[\s()./-]*\d){5,20}$/;
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { countSchema, requestIdSchema } from './common';
 
 export const MAX_IMPORT_FILE_BYTES = 15_000_000;
-export const IMPORT_FILE_TOO_LARGE_MESSAGE =
+const IMPORT_FILE_TOO_LARGE_MESSAGE =
   'The file is larger than 15 MB. Remove the columns that are not imported, or split it.';
 
 /** A preview lists this many rows of each outcome. Its counts cover the whole file. */

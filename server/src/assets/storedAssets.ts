@@ -12,7 +12,7 @@ export const ASSET_FIELDS = assetFieldsSchema.keyof().options;
 
 /** No two assets of an organisation share a value of these, whatever its case. */
 export const UNIQUE_FIELDS = ['asset_tag', 'hardware_serial'] as const;
-export type UniqueField = (typeof UNIQUE_FIELDS)[number];
+type UniqueField = (typeof UNIQUE_FIELDS)[number];
 
 export interface StoredAsset extends AssetFields {
   id: string;

@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { updateMember } from '../members/saveMember';
 import { OperatorError } from '../OperatorError';
 import { createOrganisation } from '../organisations/createOrganisation';
-import { resolveTimeZone } from '../organisations/resolveTimeZone';
+import { resolveTimeZone } from '../organisations/lookups';
 import { createRequiredOption, organisationNameSchema } from './options';
 import { readNewPassword } from './readPassword';
 import { runWithContext } from './runWithContext';

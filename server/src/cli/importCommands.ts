@@ -14,7 +14,7 @@ import type { ServerContext } from '../context';
 import { RefusedRowsError } from '../imports/ImportReport';
 import { runImport } from '../imports/runImport';
 import { OperatorError } from '../OperatorError';
-import { getOrganisationByName } from '../organisations/getOrganisationByName';
+import { getOrganisationByName } from '../organisations/lookups';
 import { readUserFile, resolveUserPath } from './files';
 import {
   createProgressPrinter,

@@ -1,6 +1,6 @@
 import { closeAlerts, createAlerts } from '../alerts/alerts';
 import { runAdminWrite } from '../audit/adminWrite';
-import { getAccount } from '../auth/getAccount';
+import { getAccount } from '../auth/account';
 import type { AgentSession, Session } from '../auth/Session';
 import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
 import type { ServerContext } from '../context';

@@ -47,7 +47,8 @@ function selectDistribution<Rows>(
 ): RawBuilder<Rows> {
   return sql`(
     SELECT coalesce(json_agg(totals ORDER BY count DESC, ${columns}), '[]') FROM (
-      SELECT ${columns}, sum(count) AS count FROM device_groups WHERE (${columns}) IS NOT NULL GROUP BY ${columns}
+      SELECT ${columns}, sum(count) AS count FROM device_groups
+      WHERE status <> 'retired' AND (${columns}) IS NOT NULL GROUP BY ${columns}
     ) AS totals
   )`;
 }

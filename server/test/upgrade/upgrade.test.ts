@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { listAssets } from '../assets/assetRequests';
 import { listAlerts } from '../support/consoleQueries';
 import { editPolicy } from '../support/policies';
 import { getData, TestClient } from '../support/TestClient';
@@ -66,6 +67,22 @@ describe('stored records', () => {
       compliance_details: [{ code: 'action_pending' }],
       compliance_reasons: ['Location is not turned on yet'],
     });
+  });
+
+  it('gives each asset tag an asset in the register', async () => {
+    const { adminClient } = await createUpgradedServer();
+
+    const assets = await listAssets(adminClient);
+
+    expect(assets.filter(asset => asset.asset_tag)).toMatchObject([
+      { asset_tag: 'Étage 5', device: { id: tablets.handed_over.device_id } },
+      { asset_tag: 'TAB-0001', device: { id: tablets.compliant.device_id } },
+      {
+        asset_tag: 'tab-0002',
+        device: { id: tablets.partly_set_up.device_id },
+      },
+      { asset_tag: 'TAB-0006', device: { id: tablets.retired.device_id } },
+    ]);
   });
 
   it('finds a retired device by its asset tag', async () => {

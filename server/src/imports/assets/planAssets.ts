@@ -25,7 +25,7 @@ import { describeChange } from '../ImportReport';
 import { isSpellingOf } from '../phoneNumbers';
 import type { MatchedRow } from './matchAssets';
 
-export type RowPlan = { details: string[] } & (
+type RowPlan = { details: string[] } & (
   | { outcome: 'added'; fields: AssetFields }
   | { outcome: 'changed'; change: AssetChange }
   | { outcome: 'unchanged' | 'refused' }

@@ -1,8 +1,6 @@
 import { usedMegabytesSchema, type DecimalSeparator } from '@tabard/contract';
 import * as z from 'zod';
 
-const UNIT_PATTERN = /\s*MB$/i;
-
 // Each pattern captures the integer part, with any thousands separators, and the fraction.
 const NUMBER_PATTERNS: Record<DecimalSeparator, RegExp> = {
   point: /^(?!$)(\d*|[1-9]\d{0,2}(?:[,'’\s]\d{3})+)(?:\.(\d+))?$/,
@@ -22,7 +20,7 @@ function parseAmount(
   cell: string,
   separator: DecimalSeparator,
 ): number | undefined {
-  const text = cell.normalize('NFKC').replace(UNIT_PATTERN, '');
+  const text = cell.normalize('NFKC').replace(/MB$/i, '').trimEnd();
   if (isExactScientificNotation(text)) {
     return Number(text.replace(',', '.'));
   }

@@ -4,6 +4,7 @@ import { runAdminWrite, type AdminWrite } from '../../audit/adminWrite';
 import { revokeMemberSessions } from '../../auth/sessions';
 import type { ServerContext } from '../../context';
 import { insertRows, updateRows } from '../../db/bulkWrites';
+import type { DatabaseTransaction } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import { matchAnyId } from '../../db/expressions';
 import { lockDevices } from '../../deviceState/locks';
@@ -45,6 +46,28 @@ async function insertMembers(
   });
 }
 
+/** Renaming locks each member's devices in turn. Locking them all in id order first prevents a deadlock. */
+async function lockRenamedMembersDevices(
+  transaction: DatabaseTransaction,
+  changes: readonly MemberChange[],
+): Promise<void> {
+  const userIds = changes
+    .filter(
+      ({ oldMember, newMember }) =>
+        oldMember.display_name !== newMember.display_name,
+    )
+    .map(change => change.oldMember.user_id);
+  const devices = await transaction
+    .selectFrom('devices')
+    .select('id')
+    .where(matchAnyId('user_id', userIds))
+    .execute();
+  await lockDevices(
+    transaction,
+    devices.map(device => device.id),
+  );
+}
+
 async function updateMembers(
   { transaction, now }: AdminWrite,
   changes: readonly MemberChange[],
@@ -68,16 +91,7 @@ async function updateMembers(
   ) {
     throw createConcurrentChangeError();
   }
-  // Renaming locks each member's devices in turn. Locking them all in id order first prevents a deadlock.
-  const devices = await transaction
-    .selectFrom('devices')
-    .select('id')
-    .where(matchAnyId('user_id', userIds))
-    .execute();
-  await lockDevices(
-    transaction,
-    devices.map(device => device.id),
-  );
+  await lockRenamedMembersDevices(transaction, changes);
   await updateRows(
     transaction,
     'members',

@@ -139,8 +139,8 @@ type MemberCells = z.infer<typeof cellsSchema>;
 
 /** Whether every word of `part` is a word of `name`. */
 function includesWords(name: string, part: string): boolean {
-  const words = name.split(' ').map(normalizeKeyword);
-  return part.split(' ').every(word => words.includes(normalizeKeyword(word)));
+  const words = new Set(name.split(' ').map(normalizeKeyword));
+  return part.split(' ').every(word => words.has(normalizeKeyword(word)));
 }
 
 /** Beside a column for only one part of the name, "Name" holds either the other part or the whole. */

@@ -12,7 +12,7 @@ import { createFileError } from '../csv/records';
 
 // Cisco IoT Control Center, which many carriers resell, always writes this column with three decimals.
 const THREE_DECIMALS_HEADING = 'Cycle to Date Usage (MB)';
-const ROAMING_AMOUNT_PATTERN = /roaming($|.*([KMG]i?B|bytes|data|usage))/i;
+const ROAMING_AMOUNT_PATTERN = /roaming($|.{0,30}([KMG]i?B|bytes|data|usage))/i;
 const UNIT_HINT =
   'The unit must be MB: convert any other unit, then name the column';
 const AMOUNT_HEADINGS = [
