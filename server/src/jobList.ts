@@ -1,4 +1,4 @@
-import { AUTH_JOBS } from './auth/jobs';
+import { SESSION_RETENTION_JOB } from './auth/sessions';
 import { CERTIFICATE_ALERT_JOB } from './certificates/jobs';
 import { COMMAND_CLEANUP_JOB } from './commands/undeliverableCommands';
 import { RECONCILIATION_JOB } from './deviceState/reconciliationQueue';
@@ -8,7 +8,7 @@ import type { ScheduledJob } from './jobs/startJobs';
 import { LOCATION_RETENTION_JOB } from './locations/locations';
 
 export const SCHEDULED_JOBS: readonly ScheduledJob[] = [
-  ...AUTH_JOBS,
+  SESSION_RETENTION_JOB,
   COMMAND_CLEANUP_JOB,
   RECONCILIATION_JOB,
   CERTIFICATE_ALERT_JOB,

@@ -3,7 +3,7 @@ import type { DownloadUrl } from '@tabard/contract';
 import * as z from 'zod';
 import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
-import { deriveKey } from '../encryption/deriveKey';
+import { deriveKey } from '../encryption/keys';
 import { ApiError } from '../http/ApiError';
 import { addMilliseconds, MINUTE_MS } from '../time';
 import {

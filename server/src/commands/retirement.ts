@@ -1,6 +1,7 @@
 import type {
   CommandCreation,
   DeviceTarget,
+  PayloadType,
   RetirementPreview,
 } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
@@ -90,14 +91,21 @@ export function listDownloadedCredentials(
   db: Database,
   deviceIds: readonly string[],
 ): Promise<RetirementPreview['downloaded_credentials']> {
-  return db
+  const downloads = db
     .selectFrom('action_items')
     .innerJoin('payloads', 'payloads.id', 'action_items.payload_id')
-    .select(['type', 'subject'])
-    .distinct()
     .where(matchAnyId('device_id', deviceIds))
-    .where('downloaded_at', 'is not', null)
+    .where('downloaded_at', 'is not', null);
+  const embeddedIdentities = downloads
+    .select([
+      sql.lit<PayloadType>('pkcs12').as('type'),
+      sql<string>`embedded_identity_name`.as('subject'),
+    ])
+    .where('embedded_identity_name', 'is not', null);
+  return downloads
+    .select(['type', 'subject'])
     .where('type', 'not in', ['passcode', 'mail'])
+    .union(embeddedIdentities)
     .orderBy('type')
     .orderBy('subject')
     .execute();

@@ -1,1 +1,0 @@
-export { deriveKey } from './keys';
