@@ -120,6 +120,8 @@ function createStyles(palette: Palette) {
       columnGap: spacing.sm,
       paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderColor: palette.border,
     },
     scaleBar: {
       height: 6,

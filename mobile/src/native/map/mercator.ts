@@ -1,4 +1,4 @@
-export const TILE_SIZE_POINTS = 256;
+const TILE_SIZE_POINTS = 256;
 
 const EQUATOR_METERS = 40_075_017;
 // Web Mercator is square at this latitude and undefined at the poles.
@@ -15,7 +15,7 @@ export interface WorldPosition {
   y: number;
 }
 
-export interface Viewport extends Coordinates {
+interface Viewport extends Coordinates {
   zoom: number;
   width: number;
   height: number;

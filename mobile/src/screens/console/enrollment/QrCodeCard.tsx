@@ -38,6 +38,7 @@ export function QrCodeCard({ code }: { code: EnrollmentCode }): ReactNode {
         </AppText>
         <AppText
           variant="display"
+          maxFontSizeMultiplier={1.3}
           align="center"
           selectable
           style={styles.code}

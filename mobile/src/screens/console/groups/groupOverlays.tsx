@@ -114,7 +114,7 @@ export function DeleteGroupDialog({
       title={`Delete ${group.name}?`}
       message={
         hasDevices
-          ? 'Move its devices to another group, or to none, first.'
+          ? 'It still has devices. Move them out of the group first.'
           : 'Its policies are kept.'
       }
       isConfirmDisabled={hasDevices}
