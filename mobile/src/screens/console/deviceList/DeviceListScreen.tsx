@@ -63,6 +63,7 @@ export function DeviceListScreen({
   const canMatchRetiredDevices =
     filter.status === undefined &&
     (filter.search !== undefined || filter.asset_state !== undefined);
+  const emptyState = <EmptyDeviceList filters={filters} isScoped={isScoped} />;
   const listHeader = (
     <>
       {isSummaryVisible && (
@@ -89,7 +90,7 @@ export function DeviceListScreen({
           onExport={() => setSheetContent('export')}
         />
       )}
-      {canMatchRetiredDevices && list.isComplete && (
+      {canMatchRetiredDevices && list.isComplete && list.items.length > 0 && (
         <RetiredMatchesBanner filter={filter} />
       )}
     </>
@@ -131,7 +132,13 @@ export function DeviceListScreen({
             onToggle={selection.toggleDevice}
           />
         )}
-        emptyState={<EmptyDeviceList filters={filters} isScoped={isScoped} />}
+        emptyState={
+          canMatchRetiredDevices ? (
+            <RetiredMatchesBanner filter={filter} fallback={emptyState} />
+          ) : (
+            emptyState
+          )
+        }
         onRefreshHeader={() =>
           Promise.all([refetchCount(), summaryQuery.refetch()])
         }

@@ -5,18 +5,23 @@ import { useDeviceList } from '../../../queries/devices';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { formatCount } from '../../../utils/formatNumber';
 
+interface RetiredMatchesBannerProps {
+  filter: DeviceFilter;
+  /** Shown when no retired device matches. */
+  fallback?: ReactNode;
+}
+
 /** Leads to the retired devices that `filter` would match, which its list leaves out. */
 export function RetiredMatchesBanner({
   filter,
-}: {
-  filter: DeviceFilter;
-}): ReactNode {
+  fallback,
+}: RetiredMatchesBannerProps): ReactNode {
   const navigation = useAppNavigation();
   const retiredFilter: DeviceFilter = { ...filter, status: 'retired' };
-  const { items, isComplete } = useDeviceList(retiredFilter);
+  const { items, isLoading, isComplete } = useDeviceList(retiredFilter);
   const [firstDevice] = items;
   if (!firstDevice) {
-    return null;
+    return !isLoading && fallback;
   }
   const countText = formatCount(
     items.length,

@@ -106,6 +106,16 @@ describe('a term that matches retired devices', () => {
     );
   });
 
+  it('does not report "No matches"', async () => {
+    const { server } = await renderDevicesTab();
+    setMatches(server, [], [retiredDevice]);
+
+    await searchDevices('AS-1013');
+
+    expect(screen.getByText('1 retired device matches')).toBeOnTheScreen();
+    expect(screen.queryByText('No matches')).toBeNull();
+  });
+
   it('lists several', async () => {
     const { server } = await renderDevicesTab();
     setMatches(

@@ -87,6 +87,6 @@ export function KeyValues({
 }
 
 const styles = StyleSheet.create({
-  cell: { minHeight: sizes.touchTarget },
+  cell: { minHeight: sizes.touchTarget, paddingRight: spacing.xs },
   labelLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xxs },
 });
