@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Database } from '../db/database';
 import { OperatorError } from '../OperatorError';
 
-export type Organisation = Account['organisation'];
+type Organisation = Account['organisation'];
 
 export function getOrganisationByName(
   db: Database,

@@ -101,7 +101,7 @@ it.each([
 
   expect(page.items).toEqual([]);
   expect(csvText.trim().split('\n')).toHaveLength(1);
-  expect(creation).toEqual({ created_count: 0 });
+  expect(creation).toEqual({ created_count: 0, retired_count: 0 });
 });
 
 it.each([

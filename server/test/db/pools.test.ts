@@ -5,7 +5,6 @@ import { DatabaseUnavailableError } from '../../src/db/errors';
 import {
   createPool,
   describeConnectionError,
-  POOL_OPTIONS,
   verifyConnection,
 } from '../../src/db/pools';
 import { createTestServer } from '../support/createTestServer';

@@ -1,8 +1,7 @@
 import { expect, it } from 'vitest';
 import { recordDeviceEvents } from '../../src/deviceState/deviceEvents';
 import { lockDevices } from '../../src/deviceState/locks';
-import { importMembers } from '../../src/imports/importMembers';
-import { createImportRequest } from '../imports/createImportRequest';
+import { applyImport } from '../imports/importRequests';
 import { generateCredentials } from '../support/accounts';
 import {
   createEnrolledDevice,
@@ -44,18 +43,18 @@ it('imports new names while a bulk action is locking their devices', async () =>
     Array.from({ length: 10 }, () => createEnrolledDevice(adminClient)),
   );
   const [firstId, ...remainingIds] = devices.map(device => device.id).sort();
-  const request = createImportRequest(adminClient, [
+  const lines = [
     'email,display_name',
     ...devices.map(device => `${device.client.account.email},New Name`),
-  ]);
-  let pendingPlan;
+  ];
+  let pendingResult;
 
   await context.db.transaction().execute(async transaction => {
     await lockDevices(transaction, [firstId]);
-    pendingPlan = importMembers(context, request);
+    pendingResult = applyImport(adminClient, 'members', lines);
     await waitForBlockedQueries(context, 1);
     await lockDevices(transaction, remainingIds);
   });
 
-  expect((await pendingPlan).updates).toHaveLength(10);
+  expect((await pendingResult).counts.changed).toBe(10);
 });

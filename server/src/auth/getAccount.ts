@@ -1,1 +1,0 @@
-export { getAccount } from './account';
