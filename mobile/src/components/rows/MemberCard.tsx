@@ -1,5 +1,6 @@
 import type { Member } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { formatCode } from '../../utils/formatCode';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { Avatar } from '../icons/Avatar';
 import { ListRow } from './ListRow';
@@ -21,7 +22,10 @@ export function MemberCard({ member, children }: MemberCardProps): ReactNode {
         subtitle={member.email}
         isEmphasized
       />
-      <ValueRow label="Role" value={ROLE_LABELS[member.role]} />
+      <ValueRow
+        label="Role"
+        value={ROLE_LABELS[member.role] ?? formatCode(member.role)}
+      />
       {children}
     </RowGroup>
   );

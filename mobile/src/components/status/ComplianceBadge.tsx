@@ -1,6 +1,7 @@
 import { COMPLIANCE_LABELS, type Compliance } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import type { Tone } from '../../theme';
+import { formatCode } from '../../utils/formatCode';
 import { StatusBadge } from './StatusBadge';
 
 export const COMPLIANCE_TONES: Record<Compliance, Tone> = {
@@ -20,8 +21,8 @@ export function ComplianceBadge({
 }: ComplianceBadgeProps): ReactNode {
   return (
     <StatusBadge
-      label={COMPLIANCE_LABELS[compliance]}
-      tone={COMPLIANCE_TONES[compliance]}
+      label={COMPLIANCE_LABELS[compliance] ?? formatCode(compliance)}
+      tone={COMPLIANCE_TONES[compliance] ?? 'neutral'}
       isLarge={isLarge}
     />
   );
