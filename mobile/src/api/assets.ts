@@ -10,7 +10,7 @@ import {
   type Page,
 } from '@tabard/contract';
 import type { ApiClient } from './client';
-import { parseBody } from './responses';
+import { assertNoContent, parseBody } from './responses';
 
 export async function listAssets(
   api: ApiClient,
@@ -43,5 +43,6 @@ export async function deleteAsset(
   api: ApiClient,
   assetId: string,
 ): Promise<void> {
-  await api.delete(`/assets/${assetId}`);
+  const response = await api.delete(`/assets/${assetId}`);
+  assertNoContent(response);
 }

@@ -26,7 +26,7 @@ import {
   type UsageTotals,
 } from '@tabard/contract';
 import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
-import { parseBody } from './responses';
+import { assertNoContent, parseBody } from './responses';
 
 export async function listDevices(
   api: ApiClient,
@@ -119,7 +119,8 @@ export async function declineUnenrollment(
   deviceId: string,
   requestId: string,
 ): Promise<void> {
-  await api.delete(`/devices/${deviceId}/unenroll-request`, {
+  const response = await api.delete(`/devices/${deviceId}/unenroll-request`, {
     data: { request_id: requestId },
   });
+  assertNoContent(response);
 }
