@@ -41,7 +41,7 @@ export function AssetStateSheet({
 }: AssetStateSheetProps): ReactNode {
   const [selectedState, setSelectedState] = useState(currentState);
   const { submitInput, isPending, refusalMessage } = useConfirmation(
-    onSave,
+    () => selectedState && onSave(selectedState),
     onClose,
   );
   return (
@@ -58,7 +58,7 @@ export function AssetStateSheet({
             label="Save"
             isLoading={isPending}
             isDisabled={selectedState === undefined}
-            onPress={() => selectedState && submitInput(selectedState)}
+            onPress={submitInput}
           />
         </>
       }

@@ -33,6 +33,18 @@ it('sends the chosen state with the target', async () => {
   });
 });
 
+it('saves the state that is checked when Retry is pressed', async () => {
+  const { server } = await renderDeviceAction(BulkAssetStateSheet);
+  server.setFault(ROUTE, 'timeout');
+  await pressControl('radio', /Lost/);
+  await pressButton('Save');
+  await pressControl('radio', /In repair/);
+
+  await pressButton('Retry');
+
+  expect(server.getLastBody(ROUTE)).toMatchObject({ asset_state: 'in_repair' });
+});
+
 it.each([
   [5, '5 devices marked as in repair'],
   [0, 'Nothing needed to change'],
