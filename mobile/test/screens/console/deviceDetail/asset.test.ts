@@ -1,5 +1,6 @@
 import type { Asset } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { buildErrorResponse } from '../../../fakes/standIn/http';
 import { actAndFlush } from '../../../support/actAndFlush';
 import {
   buildAsset,
@@ -25,6 +26,23 @@ it('changes the asset state from the one that the admin saw', async () => {
     asset_state: 'in_repair',
     expected_values: { asset_state: 'in_use' },
   });
+});
+
+it("replaces another admin's asset state at the second save", async () => {
+  const { server } = await openDeviceDetail();
+  server.setFault(
+    UPDATE_ROUTE,
+    buildErrorResponse(409, 'version_conflict', 'Changed meanwhile', {
+      asset_state: 'Another administrator changed this to "lost".',
+    }),
+  );
+  await pressButton('Asset state: In use');
+  await pressControl('radio', /In repair/);
+  await pressButton('Save');
+
+  await pressButton('Save');
+
+  expect(server.getLastBody(UPDATE_ROUTE).expected_values).toEqual({});
 });
 
 describe('a lost asset', () => {
@@ -125,7 +143,7 @@ describe('a tag that did not link at enrollment', () => {
     ['Use this tag', 'AS-1017'],
     ['Ignore', null],
   ])(
-    'is settled with "%s" when no asset has it',
+    'is resolved with "%s" when no asset has it',
     async (label, expectedTag) => {
       const { server } = await openClaim([]);
 
@@ -136,6 +154,16 @@ describe('a tag that did not link at enrollment', () => {
       });
     },
   );
+
+  it("is ignored only while the device's tag is the one that the admin saw", async () => {
+    const { server } = await openClaim([asset]);
+
+    await pressButton('Ignore');
+
+    expect(server.getLastBody(UPDATE_ROUTE).expected_values).toEqual({
+      asset_tag: null,
+    });
+  });
 });
 
 it('links an asset that is chosen from the menu', async () => {
@@ -153,6 +181,25 @@ it('links an asset that is chosen from the menu', async () => {
     request_id: expect.any(String),
   });
 });
+
+it.each([
+  ['in_use', true],
+  ['lost', false],
+] as const)(
+  'says whether linking a device that is %s marks a lost asset as found',
+  async (deviceState, isMarkedAsFound) => {
+    const { server } = await openDeviceDetail({ asset_state: deviceState });
+    const lostAsset = buildAsset({ asset_state: 'lost' });
+    server.setResponse('GET /assets', buildPage([lostAsset]));
+    await pressButton('Device actions');
+    await pressButton(/Link to an asset/);
+
+    await pressControl('radio', /AS-1017/);
+
+    const notice = screen.queryByText('Linking marks it as found.');
+    expect(notice !== null).toBe(isMarkedAsFound);
+  },
+);
 
 it('leads from a retired device to the one that replaced it', async () => {
   const successor = buildAssetDevice({ name: 'Van 3' });

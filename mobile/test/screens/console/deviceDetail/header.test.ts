@@ -93,6 +93,16 @@ it('retries a failed check-in request from its toast', async () => {
   expect(screen.getByText('Check-in requested')).toBeOnTheScreen();
 });
 
+it('reports no check-in request for a device that was retired meanwhile', async () => {
+  const { server } = await openDeviceDetail();
+  server.setResponse('POST /commands', { created_count: 0 });
+  await pressButton('Device actions');
+
+  await pressButton(/Request check-in/);
+
+  expect(screen.getByText('This device is retired')).toBeOnTheScreen();
+});
+
 it('asks to retire the device when an unenroll request is approved', async () => {
   await openDeviceDetail({ status: 'retire_requested' });
 

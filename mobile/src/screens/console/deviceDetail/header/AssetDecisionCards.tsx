@@ -43,9 +43,9 @@ function explainUnlinkedTag(asset: Asset | null): string {
   if (asset === null) {
     return 'No asset has this tag.';
   }
-  const holder = getActiveDevice(asset);
-  if (holder) {
-    return `${holder.name} has it. If this is the same tablet after a reset, link it.`;
+  const activeDevice = getActiveDevice(asset);
+  if (activeDevice) {
+    return `${activeDevice.name} has it. If this is the same tablet after a reset, link it.`;
   }
   return asset.asset_state === 'lost'
     ? 'That asset is marked as lost.'
@@ -64,7 +64,10 @@ export function ClaimedTagCard({
   // Saving any tag, also the current one, ends the claim.
   const { submitInput: saveTag, isPending } = useSubmission(
     async (tag: string | null) => {
-      await updateDevice({ asset_tag: tag });
+      await updateDevice({
+        asset_tag: tag,
+        expected_values: { asset_tag: device.asset_tag },
+      });
       showToast({
         message: tag === assetTag ? 'Asset tag saved' : 'Tag ignored',
         tone: 'success',

@@ -35,8 +35,12 @@ export function DeviceOverlay({
   const checkinRequest = useSubmission(
     () => createCommands({ ...target, type: 'checkin' }),
     {
-      onSuccess: () =>
-        showToast({ message: 'Check-in requested', tone: 'success' }),
+      onSuccess: ({ created_count }) =>
+        showToast(
+          created_count > 0
+            ? { message: 'Check-in requested', tone: 'success' }
+            : { message: 'This device is retired', tone: 'info' },
+        ),
     },
   );
   const sheetProps = { device, onClose };

@@ -2,10 +2,12 @@ import {
   ASSET_STATE_LABELS,
   type AssetState,
   type DeviceDetail,
+  type DeviceUpdate,
 } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ConfirmDialog } from '../../../../components/overlays/ConfirmDialog';
 import { useToast } from '../../../../context/ToastContext';
+import { useRecordEdit } from '../../../../forms/useRecordEdit';
 import { useUpdateDevice } from '../../../../queries/devices';
 import { AssetStateSheet } from '../../deviceActions/AssetStateSheet';
 import type { DeviceSheetProps } from './DeviceSectionProps';
@@ -16,13 +18,9 @@ function useSaveAssetState(
 ): (state: AssetState) => Promise<void> {
   const { showToast } = useToast();
   const updateDevice = useUpdateDevice(device.id);
-  // A refetched `device` can hold a state that the admin has not seen.
-  const [initialState] = useState(device.asset_state);
+  const saveChanges = useRecordEdit<DeviceUpdate>(device, updateDevice);
   return async state => {
-    await updateDevice({
-      asset_state: state,
-      expected_values: { asset_state: initialState },
-    });
+    await saveChanges({ asset_state: state });
     showToast({
       message: `Marked as ${ASSET_STATE_LABELS[state].toLowerCase()}`,
       tone: 'success',

@@ -22,6 +22,9 @@ export function LinkAssetDialog({
   const { showToast } = useToast();
   const linkAsset = useLinkAsset(device.id);
   const replacedDevice = getActiveDevice(asset);
+  // The asset takes the device's state.
+  const isMarkedAsFound =
+    asset.asset_state === 'lost' && device.asset_state !== 'lost';
 
   async function saveLink(): Promise<void> {
     await linkAsset({
@@ -35,7 +38,7 @@ export function LinkAssetDialog({
   return (
     <ConfirmDialog
       title={`Link ${device.name} to ${asset.name}?`}
-      message="It takes that asset's tag and details. Its group and policies stay as they are."
+      message="It takes that asset's tag and details. Its group, policies and asset state stay as they are."
       confirmLabel={replacedDevice ? 'Link and retire' : 'Link'}
       isDestructive={replacedDevice !== null}
       onConfirm={saveLink}
@@ -49,7 +52,7 @@ export function LinkAssetDialog({
           message={`It is this asset's enrolled device, used by ${replacedDevice.assigned_user.display_name}.`}
         />
       )}
-      {asset.asset_state === 'lost' && (
+      {isMarkedAsFound && (
         <Banner
           tone="warning"
           title={`${asset.name} is marked as lost`}
