@@ -1,5 +1,5 @@
 import type { GeneratedPassword, ImportResult } from '@tabard/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { LeaveGuard } from '../../../components/overlays/LeaveGuard';
@@ -14,10 +14,11 @@ import { useSubmission } from '../../../hooks/useSubmission';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { formatImportResult } from './importOutcomes';
 
+// Shown after sharing too, because a dismissed share sheet resolves like a completed one.
 const PASSWORDS_WARNING = {
-  title: 'Leave without the passwords?',
+  title: 'Have you saved the passwords?',
   message:
-    'They cannot be shown again. You would have to reset each one in Members.',
+    'They cannot be shown again. Without them, you have to reset each one in Members.',
   confirmLabel: 'Leave',
   cancelLabel: 'Stay',
 };
@@ -50,14 +51,11 @@ export function ResultStep({
 }): ReactNode {
   const navigation = useAppNavigation();
   const { shareSheet } = useServices();
-  const [hasSharedPasswords, setHasSharedPasswords] = useState(false);
-  const sharing = useSubmission(
-    () =>
-      shareSheet.shareText({
-        title: 'Tabard passwords',
-        text: formatPasswords(passwords),
-      }),
-    { onSuccess: () => setHasSharedPasswords(true) },
+  const sharing = useSubmission(() =>
+    shareSheet.shareText({
+      title: 'Tabard passwords',
+      text: formatPasswords(passwords),
+    }),
   );
   const hasPasswords = passwords.length > 0;
   const summary = (
@@ -107,9 +105,7 @@ export function ResultStep({
         }
         emptyState={summary}
       />
-      <LeaveGuard
-        warning={hasPasswords && !hasSharedPasswords ? PASSWORDS_WARNING : null}
-      />
+      <LeaveGuard warning={hasPasswords ? PASSWORDS_WARNING : null} />
     </Screen>
   );
 }

@@ -228,11 +228,12 @@ describe("new members' passwords", () => {
     ]);
   });
 
-  it('are not lost without a question', async () => {
+  it('are not left without a confirmation, also after the share sheet has closed', async () => {
     await importNewMember();
+    await pressButton('Share passwords');
 
     await pressButton('Done');
 
-    expect(screen.getByText('Leave without the passwords?')).toBeOnTheScreen();
+    expect(screen.getByText('Have you saved the passwords?')).toBeOnTheScreen();
   });
 });
