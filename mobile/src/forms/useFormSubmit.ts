@@ -15,7 +15,7 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
   saveOutput: (output: Output) => Result | Promise<Result>,
   onSaved?: (result: Result) => void,
 ): () => Promise<void> {
-  const [refusalCount, countRefusal] = useReducer(
+  const [refusalCount, incrementRefusalCount] = useReducer(
     (count: number) => count + 1,
     0,
   );
@@ -38,10 +38,10 @@ export function useFormSubmit<Values extends FieldValues, Output, Result>(
 
   const { submitInput } = useSubmission(validateAndSave, {
     onSuccess: outcome =>
-      outcome ? onSaved?.(outcome.result) : countRefusal(),
+      outcome ? onSaved?.(outcome.result) : incrementRefusalCount(),
     onRefusal(error) {
       applyServerErrors(form, error);
-      countRefusal();
+      incrementRefusalCount();
     },
   });
   return () => submitInput();

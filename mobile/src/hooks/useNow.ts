@@ -6,10 +6,13 @@ const REFRESH_INTERVAL_MS = 30_000;
 /** The server's time in milliseconds. Re-renders the caller so that relative times stay current. */
 export function useNow(): number {
   const getServerTimeMs = useServerClock();
-  const [, countTick] = useReducer((tickCount: number) => tickCount + 1, 0);
+  const [, incrementTickCount] = useReducer(
+    (tickCount: number) => tickCount + 1,
+    0,
+  );
 
   useEffect(() => {
-    const timer = setInterval(countTick, REFRESH_INTERVAL_MS);
+    const timer = setInterval(incrementTickCount, REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

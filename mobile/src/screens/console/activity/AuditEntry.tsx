@@ -43,7 +43,7 @@ function EventDetails({
 }: {
   event: AuditEvent;
 }): ReactNode {
-  // A chip that hid one change would take as much room as the change.
+  // A chip that hid one change would be as high as the change.
   const [isExpanded, setIsExpanded] = useState(
     changes.length <= COLLAPSED_CHANGE_COUNT + 1,
   );

@@ -17,7 +17,7 @@ interface MessageForm extends MessageFormProps {
   dialogProps: SendDialogProps | null;
 }
 
-interface AddressedMessage {
+interface ResolvedMessage {
   message: NewMessage;
   recipients: TargetPreview;
 }
@@ -29,7 +29,9 @@ export function useMessageForm(
   const { showToast } = useToast();
   const fetchRecipients = useFetchRecipients();
   const sendMessage = useSendMessage();
-  const [unconfirmed, setUnconfirmed] = useState<AddressedMessage | null>(null);
+  const [pendingMessage, setPendingMessage] = useState<ResolvedMessage | null>(
+    null,
+  );
   const form = useSchemaForm(messageFormSchema, {
     targetType: target.filter ? 'filter' : 'selection',
     device_ids: target.device_ids ?? [],
@@ -43,9 +45,9 @@ export function useMessageForm(
     priority: 'normal',
   });
 
-  async function addressMessage(
+  async function resolveRecipients(
     message: NewMessage,
-  ): Promise<AddressedMessage> {
+  ): Promise<ResolvedMessage> {
     const { device_ids, filter, excluded_device_ids } = message;
     const recipients = await fetchRecipients({
       device_ids,
@@ -61,7 +63,7 @@ export function useMessageForm(
   async function sendToRecipients({
     message,
     recipients,
-  }: AddressedMessage): Promise<void> {
+  }: ResolvedMessage): Promise<void> {
     const { recipient_count } = await sendMessage({
       ...message,
       expected_device_count: recipients.device_count,
@@ -75,31 +77,31 @@ export function useMessageForm(
   /** Resolves to the message when it needs confirmation, and to null once it is sent. */
   async function sendUnlessConfirmationIsNeeded(
     message: NewMessage,
-  ): Promise<AddressedMessage | null> {
-    const addressed = await addressMessage(message);
-    const { device_count, retired_devices } = addressed.recipients;
+  ): Promise<ResolvedMessage | null> {
+    const resolvedMessage = await resolveRecipients(message);
+    const { device_count, retired_devices } = resolvedMessage.recipients;
     if (device_count > 1 || retired_devices.length > 0) {
-      return addressed;
+      return resolvedMessage;
     }
-    await sendToRecipients(addressed);
+    await sendToRecipients(resolvedMessage);
     return null;
   }
 
   async function sendConfirmedMessage(
-    addressed: AddressedMessage,
+    resolvedMessage: ResolvedMessage,
   ): Promise<void> {
     try {
-      await sendToRecipients(addressed);
+      await sendToRecipients(resolvedMessage);
     } catch (error) {
       if (hasErrorCode(error, 'target_changed')) {
-        setUnconfirmed(await addressMessage(addressed.message));
+        setPendingMessage(await resolveRecipients(resolvedMessage.message));
       }
       throw error;
     }
   }
 
   function finishSending(): void {
-    setUnconfirmed(null);
+    setPendingMessage(null);
     form.reset();
     onSent();
   }
@@ -107,15 +109,16 @@ export function useMessageForm(
   const submitForm = useFormSubmit(
     form,
     sendUnlessConfirmationIsNeeded,
-    addressed => (addressed ? setUnconfirmed(addressed) : finishSending()),
+    resolvedMessage =>
+      resolvedMessage ? setPendingMessage(resolvedMessage) : finishSending(),
   );
 
-  const dialogProps = unconfirmed && {
-    title: unconfirmed.message.title,
-    recipients: unconfirmed.recipients,
-    onConfirm: () => sendConfirmedMessage(unconfirmed),
+  const dialogProps = pendingMessage && {
+    title: pendingMessage.message.title,
+    recipients: pendingMessage.recipients,
+    onConfirm: () => sendConfirmedMessage(pendingMessage),
     onSuccess: finishSending,
-    onClose: () => setUnconfirmed(null),
+    onClose: () => setPendingMessage(null),
   };
   return { form, submitForm, dialogProps };
 }

@@ -54,7 +54,7 @@ export function RetireDialog({
   const preview = previewQuery.data;
   const activeCount = preview?.device_count ?? deviceCount;
   const signedOutCount = preview?.signed_out_count ?? 0;
-  const canWait = signedOutCount < activeCount;
+  const canQueueRetirement = signedOutCount < activeCount;
 
   async function retireDevices(): Promise<void> {
     const result = await createCommands({
@@ -74,7 +74,7 @@ export function RetireDialog({
     <ConfirmDialog
       title={`Retire ${deviceName ?? formatCount(activeCount, 'device')}?`}
       message={`${describeTiming(activeCount, signedOutCount, isForced)} Installed profiles stay on ${activeCount === 1 ? 'it' : 'them'}.`}
-      confirmLabel={canWait && !isForced ? 'Retire' : 'Retire now'}
+      confirmLabel={canQueueRetirement && !isForced ? 'Retire' : 'Retire now'}
       isDestructive
       isConfirmDisabled={preview === undefined || activeCount === 0}
       onConfirm={retireDevices}
@@ -95,7 +95,7 @@ export function RetireDialog({
           isOn={isLost}
           onChange={setIsLost}
         />
-        {canWait && !isLost && (
+        {canQueueRetirement && !isLost && (
           <SwitchRow
             title="Do not wait"
             subtitle="For a broken or erased tablet"

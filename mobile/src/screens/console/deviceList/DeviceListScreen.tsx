@@ -57,7 +57,7 @@ export function DeviceListScreen({
     summary?.total === 0 &&
     summary.by_status.retired === 0 &&
     list.items.length === 0;
-  // Search results need the room above the keyboard.
+  // Search results need the height above the keyboard.
   const isSummaryVisible =
     !isScoped && !list.error && search.term === undefined;
   const canMatchRetiredDevices =

@@ -38,7 +38,7 @@ export function MemberActions({
 
   const { action, member } = step;
   const overlayProps = { member, onClose };
-  const leavesTablets =
+  const shouldOfferRetirement =
     member.is_active && member.device_count > 0 && !isCurrentUser;
   switch (action) {
     case 'edit':
@@ -58,7 +58,7 @@ export function MemberActions({
           {...overlayProps}
           change={describeActivationChange(member, isCurrentUser)}
           onChanged={
-            leavesTablets
+            shouldOfferRetirement
               ? () => setStep({ action: 'offerRetirement', member })
               : onClose
           }

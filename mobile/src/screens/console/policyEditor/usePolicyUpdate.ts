@@ -21,7 +21,7 @@ interface PolicyUpdateForm {
   /** The version that the form's edits apply to. */
   basePolicy: Policy;
   submitForm(): Promise<void>;
-  /** A save met a newer version, which the form now holds beneath the admin's edits. */
+  /** A save got `version_conflict`, so the form holds the latest version merged with the admin's edits. */
   hasConflict: boolean;
   /** Set while a save waits for the admin to choose what is sent again. */
   requeueDialogProps: RequeueDialogProps | null;
@@ -101,7 +101,7 @@ export function usePolicyUpdate(
   }
 
   const submitForm = useFormSubmit(form, async input => {
-    // The newer version can be this edit, saved without a response. Only saving again tells.
+    // The newer version can be this edit, saved without a response. Repeating its `request_id` then succeeds.
     const preview =
       policy.device_count > 0 &&
       (await catchVersionConflict(previewEdit({ ...input, version, requeue })));

@@ -30,7 +30,7 @@ interface KeyValue {
   overlayName?: OverlayName;
 }
 
-/** The values that an admin looks up most often. A phone has room for the editable ones. */
+/** The values that an admin looks up most often. A phone shows only the editable ones. */
 export function KeyValues({
   device,
   onOpenOverlay,

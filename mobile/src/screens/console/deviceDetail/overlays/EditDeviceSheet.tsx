@@ -56,7 +56,7 @@ export function EditDeviceSheet({
   }
 
   /** Linking saves the tag alone, so the form stays open if it holds other edits. */
-  function settleLinkedTag(): void {
+  function markTagAsSaved(): void {
     if (Object.keys(dirtyFields).every(field => field === 'asset_tag')) {
       onClose();
     } else {
@@ -100,7 +100,7 @@ export function EditDeviceSheet({
         <LinkAssetDialog
           device={device}
           asset={assetToLink}
-          onLinked={settleLinkedTag}
+          onLinked={markTagAsSaved}
           onClose={() => setAssetToLink(null)}
         />
       )}

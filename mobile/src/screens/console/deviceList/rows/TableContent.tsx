@@ -11,7 +11,7 @@ import { spacing } from '../../../../theme';
 import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
 import { LastSeenText } from './LastSeenText';
 
-/** Hidden from screen readers, which read each row as one button. `leadingWidth` is the room that checkboxes take. */
+/** Hidden from screen readers, which read each row as one button. `leadingWidth` is the width of the checkbox column. */
 export function TableHeading({
   leadingWidth,
 }: {
