@@ -34,6 +34,8 @@ import { registerUsageRoutes } from './usage/routes';
 const MAX_BODY_BYTES = 1024 * 1024;
 // A smaller response fits in one packet anyway.
 const MIN_COMPRESSED_BYTES = 1024;
+// Up to this size, compressing takes less time than setting up a stream for it.
+const MAX_INLINE_COMPRESSED_BYTES = 32 * 1024;
 const REQUEST_RECEIVE_TIMEOUT_MS = MINUTE_MS;
 // A socket is also idle while its handler runs, so this exceeds the slowest bulk action.
 const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
@@ -104,6 +106,7 @@ export async function createApp(
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: MIN_COMPRESSED_BYTES,
+    syncThreshold: MAX_INLINE_COMPRESSED_BYTES,
     globalDecompression: false,
   });
   await registerPlugins?.(app);

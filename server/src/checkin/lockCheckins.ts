@@ -22,6 +22,8 @@ const DEVICE_COLUMNS = [
   'usage_period_start',
   'home_mb',
   'roaming_mb',
+  'usage_source',
+  'usage_recorded_at',
   'home_limit_mb',
   'roaming_limit_mb',
 ] as const;

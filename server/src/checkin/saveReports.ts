@@ -36,39 +36,25 @@ export function isFactChanged(checkin: LockedCheckin): boolean {
   );
 }
 
-async function saveVolatileColumns(
-  transaction: DatabaseTransaction,
-  checkins: LockedCheckin[],
+/** The columns that every check-in writes. */
+function getReportedColumns(
+  checkin: LockedCheckin,
   isoNow: string,
-): Promise<void> {
-  const rowsWithUsage: Partial<DeviceRow>[] = [];
-  const rowsWithoutUsage: Partial<DeviceRow>[] = [];
-  for (const checkin of checkins) {
-    const { device, report } = checkin;
-    const row: Partial<DeviceRow> = {
-      id: device.id,
-      last_checkin: isoNow,
-      location_permission:
-        report.location_permission ?? device.location_permission,
-      passcode_confirmation: device.passcode_confirmation && 'before_checkin',
-      ...getVolatileColumns(report.inventory),
-    };
-    const usage = getCurrentUsage(checkin);
-    if (usage) {
-      const { home_mb, roaming_mb } = usage;
-      rowsWithUsage.push({
-        home_mb,
-        roaming_mb,
-        usage_source: 'device',
-        usage_recorded_at: isoNow,
-        ...row,
-      });
-    } else {
-      rowsWithoutUsage.push(row);
-    }
-  }
-  await updateRows(transaction, 'devices', ['id'], rowsWithUsage);
-  await updateRows(transaction, 'devices', ['id'], rowsWithoutUsage);
+): Partial<DeviceRow> {
+  const { device, report } = checkin;
+  const usage = getCurrentUsage(checkin);
+  return {
+    id: device.id,
+    last_checkin: isoNow,
+    location_permission:
+      report.location_permission ?? device.location_permission,
+    passcode_confirmation: device.passcode_confirmation && 'before_checkin',
+    home_mb: (usage ?? device).home_mb,
+    roaming_mb: (usage ?? device).roaming_mb,
+    usage_source: usage ? 'device' : device.usage_source,
+    usage_recorded_at: usage ? isoNow : device.usage_recorded_at,
+    ...getVolatileColumns(report.inventory),
+  };
 }
 
 function listCommandOutcomes({
@@ -103,7 +89,13 @@ export async function saveReports(
     .map(({ device, report }) => [device.id, report.inventory] as const);
   await collectInventoryChanges(transaction, new Map(requestedInventories));
   await finishCommands(transaction, checkins.flatMap(listCommandOutcomes), now);
-  await saveVolatileColumns(transaction, checkins, now.toISOString());
+  const isoNow = now.toISOString();
+  await updateRows(
+    transaction,
+    'devices',
+    ['id'],
+    checkins.map(checkin => getReportedColumns(checkin, isoNow)),
+  );
   await saveTrackedInventory(
     transaction,
     checkins.map(({ device, report }) => ({

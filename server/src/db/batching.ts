@@ -1,18 +1,36 @@
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 const MAX_BATCH_SIZE = 100;
+/** How long a batch waits for the previous one, so that a stalled connection delays no other batch. */
+const MAX_WAIT_MS = 15;
 
 /**
- * Returns a function whose calls in one event loop iteration share one call of `runBatch`.
+ * Returns a function whose concurrent calls share one call of `runBatch`. A batch collects calls
+ * until the previous batch and the event loop iteration have ended, so batches grow with the load.
  * `runBatch` returns one result per input, in order. An `Error` result rejects only its own call.
  */
 export function createBatcher<Input, Result>(
   runBatch: (inputs: readonly Input[]) => Promise<(Result | Error)[]>,
 ): (input: Input) => Promise<Result> {
-  const loader = new DataLoader(runBatch, {
+  let previousBatch: Promise<unknown> = Promise.resolve();
+
+  function startBatch(inputs: readonly Input[]): Promise<(Result | Error)[]> {
+    const batch = runBatch(inputs);
+    previousBatch = Promise.allSettled([batch]);
+    return batch;
+  }
+
+  async function scheduleBatch(dispatchBatch: () => void): Promise<void> {
+    await Promise.race([previousBatch, setTimeout(MAX_WAIT_MS)]);
+    await setImmediate();
+    dispatchBatch();
+  }
+
+  const loader = new DataLoader(startBatch, {
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
-    batchScheduleFn: setImmediate,
+    batchScheduleFn: scheduleBatch,
   });
   return input => loader.load(input);
 }

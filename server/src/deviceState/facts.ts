@@ -13,6 +13,9 @@ import type { Database, Tables } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { selectJsonArray } from '../db/jsonSelections';
 
+/** Without a limit, a period is a calendar month. */
+export const DEFAULT_PERIOD_START_DAY = 1;
+
 export type DeviceRow = Selectable<Tables['devices']>;
 
 export type UsageColumns = Pick<
@@ -172,15 +175,27 @@ async function loadPolicies(
   return new Map(rows.map(policy => [policy.id, policy]));
 }
 
+export function getStoredStartDay({ usage_period_start }: DeviceFacts): number {
+  return usage_period_start === null
+    ? DEFAULT_PERIOD_START_DAY
+    : new Date(usage_period_start).getUTCDate();
+}
+
 async function loadUsagePeriods(
   db: Database,
   devices: DeviceFacts[],
+  policies: PolicyFacts[],
   now: Date,
 ): Promise<SharedFacts['getUsagePeriod']> {
+  const startDays = new Set([
+    DEFAULT_PERIOD_START_DAY,
+    ...devices.map(getStoredStartDay),
+    ...policies.map(policy => policy.period_start_day),
+  ]);
   const orgIds = new Set(devices.map(device => device.org_id));
   const { rows } = await sql<UsagePeriod & { key: string }>`
     SELECT id || ':' || start_day AS key, start_date, (start_date + interval '1 month') AT TIME ZONE time_zone AS ends_at
-    FROM organisations, generate_series(1, 28) AS start_day, get_usage_period_start(${now}, time_zone, start_day) AS start_date
+    FROM organisations, unnest(${[...startDays]}::integer[]) AS start_day, get_usage_period_start(${now}, time_zone, start_day) AS start_date
     WHERE ${matchAnyId('id', [...orgIds])}
   `.execute(db);
   const periodsByKey = new Map(rows.map(period => [period.key, period]));
@@ -200,6 +215,11 @@ export async function loadFacts(
     ${SELECT_DEVICE_FACTS} WHERE ${matchAnyId('id', deviceIds)} ORDER BY id
   `.execute(db);
   const policiesById = await loadPolicies(db, devices);
-  const getUsagePeriod = await loadUsagePeriods(db, devices, now);
+  const getUsagePeriod = await loadUsagePeriods(
+    db,
+    devices,
+    [...policiesById.values()],
+    now,
+  );
   return { devices, sharedFacts: { now, policiesById, getUsagePeriod } };
 }

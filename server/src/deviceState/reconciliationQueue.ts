@@ -14,9 +14,9 @@ const JOB_NAME = 'reconcile-devices';
 /** A change to at most this many devices is applied before its response. */
 const MAX_IMMEDIATE_DEVICE_COUNT = 1000;
 /** A check-in waits for at most one batch that holds its device. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 const CONCURRENT_BATCH_COUNT = 2;
-const PAGE_SIZE = 25 * BATCH_SIZE;
+const PAGE_SIZE = 50 * BATCH_SIZE;
 /** A run that takes longer hands the rest to the next one, before its job expires. */
 const MAX_RUN_MS = 50_000;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
@@ -121,11 +121,9 @@ export async function queueReconciliation(
 /** The active devices that have the policy or should have it. Stable under `lockAssignments`. */
 export function selectPolicyDeviceIds(policyId: string): RawBuilder<unknown> {
   return sql`
-    SELECT id FROM devices WHERE status <> 'retired' AND id IN (
-      SELECT device_id FROM intended_policies WHERE policy_id = ${policyId}
-      UNION ALL
-      SELECT device_id FROM device_policies WHERE policy_id = ${policyId}
-    )
+    SELECT device_id FROM intended_policies WHERE policy_id = ${policyId}
+    UNION ALL SELECT device_id FROM device_policies WHERE policy_id = ${policyId}
+    EXCEPT SELECT id FROM devices WHERE status = 'retired'
   `;
 }
 

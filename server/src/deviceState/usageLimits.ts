@@ -3,16 +3,16 @@ import {
   type DeviceWarning,
   type EffectiveSettings,
 } from '@tabard/contract';
-import type {
-  DeviceFacts,
-  DeviceRow,
-  SharedFacts,
-  UsageColumns,
-  UsagePeriod,
+import {
+  DEFAULT_PERIOD_START_DAY,
+  getStoredStartDay,
+  type DeviceFacts,
+  type DeviceRow,
+  type SharedFacts,
+  type UsageColumns,
+  type UsagePeriod,
 } from './facts';
 
-/** Without a limit, a period is a calendar month. */
-const DEFAULT_PERIOD_START_DAY = 1;
 const NUMBER_FORMAT = new Intl.NumberFormat('en-US');
 
 const NO_USAGE: UsageColumns = {
@@ -69,14 +69,16 @@ export function isThresholdCrossed(
 
 /** A policy with another start day moves the period, but does not end it: the totals are kept. */
 function hasStoredPeriodEnded(
-  { org_id, usage_period_start }: DeviceFacts,
+  device: DeviceFacts,
   { getUsagePeriod }: SharedFacts,
 ): boolean {
-  if (usage_period_start === null) {
-    return false;
-  }
-  const startDay = new Date(usage_period_start).getUTCDate();
-  return getUsagePeriod(org_id, startDay).start_date > usage_period_start;
+  const { start_date } = getUsagePeriod(
+    device.org_id,
+    getStoredStartDay(device),
+  );
+  return (
+    device.usage_period_start !== null && device.usage_period_start < start_date
+  );
 }
 
 export function getUsageState(
