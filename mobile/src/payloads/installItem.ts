@@ -78,12 +78,12 @@ async function deliverPayload(
   }
   try {
     const result = await handOffPayload(context, payload, content);
-    const isInstalled = await verifyInstallation(
+    const verification = await verifyInstallation(
       payloadInstaller,
       payload,
       policies,
     );
-    return isInstalled ? 'installed' : result;
+    return verification === 'installed' ? 'installed' : result;
   } catch (error) {
     logError(error);
     return 'failed';

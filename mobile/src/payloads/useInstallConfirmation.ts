@@ -7,12 +7,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '../context/ServicesContext';
 import { useAgentActions } from '../hooks/agentHooks';
-import { isVerifiable, verifyInstallation } from './verification';
-import { logError } from '../utils/logError';
+import { verifyInstallation, type Verification } from './verification';
 
 /**
  * Returns the handler of "I installed it", which resolves to false when the system contradicts the
- * user. A verifiable item is also confirmed when the user returns from Settings.
+ * user. An item that the system reports as installed is also confirmed when the user returns from Settings.
  */
 export function useInstallConfirmation(
   item: ActionItem,
@@ -21,21 +20,19 @@ export function useInstallConfirmation(
   const { haptics, payloadInstaller } = useServices();
   const { setActionState } = useAgentActions();
 
+  function verifyItem(): Promise<Verification> {
+    return verifyInstallation(payloadInstaller, item.payload, policies);
+  }
+
   async function saveConfirmation(source: ConfirmationSource): Promise<void> {
     await setActionState(item.id, { state: 'installed', confirmed_by: source });
     haptics.triggerFeedback('success');
   }
 
-  async function confirmBySystem(): Promise<boolean> {
-    const isInstalled = await verifyInstallation(
-      payloadInstaller,
-      item.payload,
-      policies,
-    ).catch(logError);
-    if (isInstalled) {
+  async function confirmBySystem(): Promise<void> {
+    if ((await verifyItem()) === 'installed') {
       await saveConfirmation('system');
     }
-    return isInstalled === true;
   }
 
   const handleAppStateChange = useEffectEvent((appState: string) => {
@@ -52,10 +49,11 @@ export function useInstallConfirmation(
   }, []);
 
   return async () => {
-    if (isVerifiable(item.payload)) {
-      return confirmBySystem();
+    const verification = await verifyItem();
+    if (verification === 'missing') {
+      return false;
     }
-    await saveConfirmation('user');
+    await saveConfirmation(verification === 'installed' ? 'system' : 'user');
     return true;
   };
 }

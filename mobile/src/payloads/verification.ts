@@ -7,8 +7,14 @@ import type {
   PasscodeComplexity,
   PayloadInstaller,
 } from '../services/PayloadInstaller';
+import { logError } from '../utils/logError';
 
 const SYSTEM_MIN_PASSCODE_LENGTH = 4;
+// Android's highest complexity accepts a PIN of 8 or a password of 6 characters.
+const MAX_PROVABLE_PASSCODE_LENGTH = 6;
+
+/** `unknown`: the system neither confirms nor contradicts the installation. */
+export type Verification = 'installed' | 'missing' | 'unknown';
 
 /** A tablet has one passcode, which must satisfy the strictest of its policies. */
 export function getMinPasscodeLength(policies: AssignedPolicy[]): number {
@@ -18,34 +24,53 @@ export function getMinPasscodeLength(policies: AssignedPolicy[]): number {
   );
 }
 
-/**
- * The lowest Android complexity that covers `minLength`. `low` allows a pattern, so it covers no
- * length. `high`, the maximum, enforces only a PIN of 8 or a password of 6 characters.
- */
+/** The Android complexity to require for `minLength`. `low` allows a pattern, so it covers no length. */
 export function getPasscodeComplexity(minLength: number): PasscodeComplexity {
   return minLength <= SYSTEM_MIN_PASSCODE_LENGTH ? 'medium' : 'high';
 }
 
-/** The user installs these in Android's settings, and the app can read the outcome. */
-export function isVerifiable({ platform, type }: Payload): boolean {
-  return (
-    platform === 'android' && (type === 'passcode' || type === 'ca_certificate')
-  );
+async function verifyPasscode(
+  installer: PayloadInstaller,
+  minLength: number,
+): Promise<Verification> {
+  const complexity = getPasscodeComplexity(minLength);
+  if (!(await installer.hasPasscodeComplexity(complexity))) {
+    return 'missing';
+  }
+  return minLength <= MAX_PROVABLE_PASSCODE_LENGTH ? 'installed' : 'unknown';
 }
 
-/** Whether the system confirms that `payload` is installed. False if it is not verifiable. */
+async function verifyOnAndroid(
+  installer: PayloadInstaller,
+  { type, sha256 }: Payload,
+  policies: AssignedPolicy[],
+): Promise<Verification> {
+  switch (type) {
+    case 'passcode':
+      return verifyPasscode(installer, getMinPasscodeLength(policies));
+    case 'ca_certificate':
+      // Android receives a CA certificate as DER, so the file's hash is the certificate's.
+      return (await installer.hasCaCertificate(sha256))
+        ? 'installed'
+        : 'missing';
+    default:
+      return 'unknown';
+  }
+}
+
+/** Never rejects: a check that fails proves nothing. iPadOS offers no check. */
 export async function verifyInstallation(
   installer: PayloadInstaller,
   payload: Payload,
   policies: AssignedPolicy[],
-): Promise<boolean> {
-  if (!isVerifiable(payload)) {
-    return false;
+): Promise<Verification> {
+  if (payload.platform === 'ios') {
+    return 'unknown';
   }
-  // Android receives a CA certificate as DER, so the file's hash is the certificate's.
-  return payload.type === 'ca_certificate'
-    ? installer.hasCaCertificate(payload.sha256)
-    : installer.hasPasscodeComplexity(
-        getPasscodeComplexity(getMinPasscodeLength(policies)),
-      );
+  try {
+    return await verifyOnAndroid(installer, payload, policies);
+  } catch (error) {
+    logError(error);
+    return 'unknown';
+  }
 }

@@ -9,6 +9,7 @@ import {
 } from '../support/installSteps';
 import { pressButton, pressControl } from '../support/interactions';
 import { returnToApp } from '../support/returnToApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 jest.useFakeTimers();
 
@@ -70,6 +71,37 @@ describe('passcode', () => {
     await returnToApp();
 
     expect(item).toMatchObject({ state: 'installed', confirmed_by: 'system' });
+  });
+
+  it('awaits confirmation of a length that Android cannot prove', async () => {
+    const { item } = await openPasscode(7, 'high');
+
+    await returnToApp();
+
+    expect(item.state).toBe('awaiting_confirmation');
+  });
+
+  it('is confirmed by the user for a length that Android cannot prove', async () => {
+    const { item } = await openPasscode(7, 'high');
+
+    await pressButton('I installed it');
+
+    expect(item).toMatchObject({ state: 'installed', confirmed_by: 'user' });
+  });
+
+  describe('whose check fails', () => {
+    silenceWarnings();
+
+    it('is confirmed by the user', async () => {
+      const { item, services } = await openPasscode(6);
+      jest
+        .spyOn(services.payloadInstaller, 'hasPasscodeComplexity')
+        .mockRejectedValue(new Error('SecurityException'));
+
+      await pressButton('I installed it');
+
+      expect(item).toMatchObject({ state: 'installed', confirmed_by: 'user' });
+    });
   });
 });
 
