@@ -9,7 +9,11 @@ import type { LocationReporter } from '../location/locationReporter';
 import type { ReadonlyStore } from '../utils/ReadonlyStore';
 import type { DeviceCache } from './deviceCache';
 import type { DeviceReadings } from './deviceReadings';
-import { applyEntry, applyLocationPermission } from './localChanges';
+import {
+  applyEntry,
+  applyLocationPermission,
+  applyPasscodeReading,
+} from './localChanges';
 import { isStandaloneEntry, type Outbox } from './outbox';
 
 /** An item of a newer server that this version of the app cannot install. */
@@ -33,8 +37,9 @@ export interface ViewSources {
   locationReporter: LocationReporter;
 }
 
-function isSupportedItem(item: ActionItem): boolean {
-  return actionItemSchema.safeParse(item).success;
+/** `parseServerData` can return `item` unparsed. Null when it has a value that this version cannot handle. */
+function parseItem(item: ActionItem): ActionItem | null {
+  return actionItemSchema.safeParse(item).data ?? null;
 }
 
 function buildAgentView({
@@ -47,19 +52,17 @@ function buildAgentView({
   if (serverView === null) {
     return null;
   }
-  const { device, action_items: items, usage } = serverView;
-  const { is_passcode_set } = readings.inventory.getState() ?? device;
+  const { action_items: items, usage } = serverView;
   const entries = outbox.getState().entries.filter(isStandaloneEntry);
   const view = entries.reduce(applyEntry, {
-    ...serverView,
-    device: { ...device, is_passcode_set },
-    action_items: items.filter(isSupportedItem),
+    ...applyPasscodeReading(serverView, readings.inventory.getState()),
+    action_items: items.flatMap(item => parseItem(item) ?? []),
     usage: { ...usage, ...readings.usage.getState() },
   });
   return {
     ...applyLocationPermission(view, locationReporter.getPermission()),
     unsupportedItems: items
-      .filter(item => !isSupportedItem(item) && item.state !== 'installed')
+      .filter(item => parseItem(item) === null && item.state !== 'installed')
       .map(({ id, payload }) => ({ id, name: payload.name })),
     hasUnsentChanges: entries.length > 0,
   };

@@ -3,6 +3,7 @@ import {
   timestampSchema,
   type DeviceView,
   type InboxMessage,
+  type Inventory,
 } from '@tabard/contract';
 import * as z from 'zod';
 import { createStore } from 'zustand';
@@ -10,7 +11,7 @@ import type { CheckinResult } from '../api/checkin';
 import { parseServerData } from '../api/parseServerData';
 import type { ScopedStorage } from '../storage/createStorage';
 import type { ReadonlyStore } from '../utils/ReadonlyStore';
-import { applyEntry } from './localChanges';
+import { applyEntry, applyPasscodeReading } from './localChanges';
 import type { StandaloneEntry } from './outbox';
 
 const MAX_INBOX_SIZE = 1000;
@@ -47,7 +48,10 @@ export interface DeviceCache {
   /** The server's clock minus the tablet's. */
   getClockOffsetMs(): number;
   saveResponse(response: CheckinResult): Promise<void>;
-  saveSentEntry(entry: StandaloneEntry): Promise<void>;
+  saveSentEntry(
+    entry: StandaloneEntry,
+    inventory: Inventory | null,
+  ): Promise<void>;
 }
 
 /** Both lists and the result are newest first. A known message keeps its read mark. */
@@ -129,14 +133,15 @@ export async function loadDeviceCache(
       await storage.writeRecord('lastCheckin', { serverTime, clockOffsetMs });
     },
 
-    async saveSentEntry(entry) {
+    async saveSentEntry(entry, inventory) {
       const currentView = view.getState();
       if (currentView) {
-        // The edited view matches no `syncVersion`, so the next check-in must return a view.
-        await saveView(applyEntry(currentView, entry), {
-          ...revision,
-          syncVersion: null,
-        });
+        const editedView = applyEntry(
+          applyPasscodeReading(currentView, inventory),
+          entry,
+        );
+        // `editedView` matches no `syncVersion`, so the next check-in must return a view.
+        await saveView(editedView, { ...revision, syncVersion: null });
       }
     },
   };

@@ -10,6 +10,7 @@ import {
   type Device,
   type DeviceView,
   type FailureReason,
+  type Inventory,
   type LocationPermission,
 } from '@tabard/contract';
 import type { StandaloneEntry } from './outbox';
@@ -139,6 +140,15 @@ function applyStateUpdate(
         predictStateReason(newItem),
     ),
   };
+}
+
+/** Call it before `applyEntry`: the server's `is_passcode_set` predates a passcode that was just set. */
+export function applyPasscodeReading(
+  view: DeviceView,
+  inventory: Inventory | null,
+): DeviceView {
+  const { is_passcode_set } = inventory ?? view.device;
+  return { ...view, device: { ...view.device, is_passcode_set } };
 }
 
 export function applyEntry(

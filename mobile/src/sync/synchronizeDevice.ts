@@ -30,9 +30,10 @@ interface SyncContext extends SyncOptions, ViewSources {
 
 /** Rejects, leaving `entry` in the outbox, unless the server accepts it or refuses it permanently. */
 async function sendStandaloneEntry(
-  { api, cache, outbox, showError }: SyncContext,
+  { api, cache, outbox, readings, showError }: SyncContext,
   entry: StandaloneEntry,
 ): Promise<void> {
+  const inventory = readings.inventory.getState();
   try {
     if (entry.type === 'action_state') {
       await updateActionState(api, entry.itemId, entry.update);
@@ -40,7 +41,7 @@ async function sendStandaloneEntry(
       await sendReadReceipt(api, entry.messageId);
     }
     // The cache is updated before `entry` is removed, or the view would briefly revert.
-    await cache.saveSentEntry(entry);
+    await cache.saveSentEntry(entry, inventory);
   } catch (error) {
     if (!isPermanentFailure(error)) {
       throw error;
@@ -49,7 +50,7 @@ async function sendStandaloneEntry(
       showError(error);
     } else {
       // A message that the server has lost stays in the inbox, and was read all the same.
-      await cache.saveSentEntry(entry);
+      await cache.saveSentEntry(entry, inventory);
     }
   }
   await outbox.removeEntries([entry]);

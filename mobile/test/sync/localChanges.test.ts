@@ -5,6 +5,7 @@ import {
   buildDevice,
   buildPayload,
 } from '../support/builders';
+import { createTablet } from '../support/createTablet';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
 
 async function launchAndDisconnect(view) {
@@ -83,6 +84,29 @@ describe("an item's unsent state", () => {
       expect(getStatus(app)).toEqual(expectedStatus);
     },
   );
+});
+
+it('does not call a new passcode missing when the check-in after its confirmation fails', async () => {
+  const item = buildActionItem({
+    state: 'awaiting_confirmation',
+    payload: buildPayload({ type: 'passcode' }),
+  });
+  const tablet = await createTablet({
+    view: {
+      device: buildDevice({ is_passcode_set: false }),
+      action_items: [item],
+    },
+  });
+  const { inventory } = tablet.services.inventoryCollector;
+  inventory.is_passcode_set = false;
+  const app = await launchHeadlessApp(tablet);
+  inventory.is_passcode_set = true;
+  app.server.setFault('POST /checkin', 'timeout');
+
+  await app.getAgent().actions.setActionState(item.id, { state: 'installed' });
+  await app.checkIn();
+
+  expect(getStatus(app)).toEqual(['compliant']);
 });
 
 describe('a location request', () => {

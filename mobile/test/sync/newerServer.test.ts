@@ -47,6 +47,21 @@ it.each([
   },
 );
 
+it('drops an unknown prompt from a view that also has an unknown reason', async () => {
+  const reason = buildComplianceReason({ code: 'storage_unencrypted' });
+  const item = buildActionItem();
+  item.payload.prompts = ['one_time_code'];
+
+  const app = await launchHeadlessApp({
+    view: {
+      device: buildDevice({ compliance_details: [reason] }),
+      action_items: [item],
+    },
+  });
+
+  expect(app.getView().action_items[0].payload.prompts).toEqual([]);
+});
+
 it('fails a command of an unknown type with a reason', async () => {
   const app = await launchHeadlessApp();
   const command = buildAgentCommand({ type: 'play_sound' });
