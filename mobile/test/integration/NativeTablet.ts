@@ -88,11 +88,15 @@ export class NativeTablet {
     return formatEnrollmentLink({ serverUrl: this.server.url, code });
   }
 
-  /** Launches the app with an enrollment link, signs in and accepts. */
-  async enrollMember(role = 'employee') {
+  /** Launches the app with an enrollment link and signs in. */
+  async openConsent(role: string) {
     this.system.launchUrl = this.createEnrollmentLink();
     await this.launchApp();
     await submitSignIn(this.server.state.addMember({ role }));
+  }
+
+  async enrollMember(role = 'employee') {
+    await this.openConsent(role);
     await pressButton('Accept');
   }
 }

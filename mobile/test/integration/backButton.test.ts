@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
+import { getHeading } from '../screens/onboarding/steps';
 import { actAndFlush } from '../support/actAndFlush';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import { offerPayload } from '../support/payloads';
 import { returnToApp } from '../support/returnToApp';
-import { enrollTablet } from './NativeTablet';
+import { enrollTablet, NativeTablet } from './NativeTablet';
 
 jest.useFakeTimers();
 
@@ -27,7 +28,7 @@ it("closes the install steps and deletes the identity's file", async () => {
 
   await pressBackButton();
 
-  expect(screen.getByRole('heading', { name: 'Actions' })).toBeOnTheScreen();
+  expect(getHeading('Actions')).toBeOnTheScreen();
   expect(system.files.has(system.openedPaths[0])).toBe(false);
 });
 
@@ -49,4 +50,28 @@ it('leaves the app from Home, and does not return to Consent', async () => {
   await pressBackButton();
 
   expect(system.hasAppExited).toBe(true);
+});
+
+describe('on Consent', () => {
+  async function openConsent(role: string) {
+    const tablet = new NativeTablet('android');
+    await tablet.openConsent(role);
+    return tablet;
+  }
+
+  it('returns an admin to the console', async () => {
+    await openConsent('admin');
+
+    await pressBackButton();
+
+    expect(getHeading('Devices')).toBeOnTheScreen();
+  });
+
+  it('leaves the app for an employee', async () => {
+    const { system } = await openConsent('employee');
+
+    await pressBackButton();
+
+    expect(system.hasAppExited).toBe(true);
+  });
 });
