@@ -1,20 +1,19 @@
 import { MIN_PASSWORD_LENGTH, passwordChangeSchema } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { changePassword } from '../../api/auth';
 import { AppText } from '../../components/text/AppText';
-import { useApi } from '../../context/SessionContext';
 import { useToast } from '../../context/ToastContext';
 import { FormSheet } from '../../forms/FormSheet';
 import { PasswordField } from '../../forms/PasswordField';
 import { useFormSubmit } from '../../forms/useFormSubmit';
 import { useSchemaForm } from '../../forms/useSchemaForm';
+import { useChangePassword } from '../../queries/account';
 
 export function ChangePasswordSheet({
   onClose,
 }: {
   onClose: () => void;
 }): ReactNode {
-  const api = useApi();
+  const changePassword = useChangePassword();
   const { showToast } = useToast();
   const form = useSchemaForm(passwordChangeSchema, {
     current_password: '',
@@ -23,7 +22,7 @@ export function ChangePasswordSheet({
   const submitForm = useFormSubmit(
     form,
     async change => {
-      await changePassword(api, change);
+      await changePassword(change);
       showToast({ message: 'Password changed', tone: 'success' });
     },
     onClose,

@@ -1,22 +1,22 @@
 import { DEVICE_STATUS_LABELS, type Device } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { requestUnenrollment } from '../../../api/enrollment';
 import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { ValueRow } from '../../../components/rows/ValueRow';
-import { useApi, useSignedInSession } from '../../../context/SessionContext';
+import { useSignedInSession } from '../../../context/SessionContext';
 import { useAgentActions } from '../../../hooks/agentHooks';
+import { useRequestUnenrollment } from '../../../queries/account';
 import { formatDate } from '../../../utils/formatTime';
 
 export function EnrollmentGroup({ device }: { device: Device }): ReactNode {
-  const api = useApi();
+  const requestUnenrollment = useRequestUnenrollment();
   const { account } = useSignedInSession();
   const { checkIn } = useAgentActions();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function sendRequest(): Promise<void> {
-    await requestUnenrollment(api);
+    await requestUnenrollment();
     await checkIn();
   }
 
