@@ -68,7 +68,8 @@ export function ActionItemRow({
       )}
       {hasConfirmationSource && item.confirmed_by && (
         <AppText variant="caption" color="muted">
-          {CONFIRMATION_LABELS[item.confirmed_by]}
+          {CONFIRMATION_LABELS[item.confirmed_by] ??
+            formatCode(item.confirmed_by)}
         </AppText>
       )}
     </RowMetadata>

@@ -2,6 +2,7 @@ import type { Usage, UsageSource } from '@tabard/contract';
 import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
+import { formatCode } from '../../utils/formatCode';
 import { formatCount } from '../../utils/formatNumber';
 import { formatDate, formatRelativeTime } from '../../utils/formatTime';
 import { RowGroup } from '../rows/RowGroup';
@@ -50,7 +51,10 @@ export function UsagePeriodGroup({
         }
       />
       {usage.source && (
-        <ValueRow label="Source" value={SOURCE_LABELS[usage.source]} />
+        <ValueRow
+          label="Source"
+          value={SOURCE_LABELS[usage.source] ?? formatCode(usage.source)}
+        />
       )}
       {usage.recorded_at !== null && (
         <ValueRow

@@ -57,7 +57,6 @@ export function ReasonRow({ reason, view }: ReasonRowProps): ReactNode {
       return (
         <ListRow
           {...content}
-
           subtitle={platform ? OS_UPDATE_STEPS[platform] : reason.remediation}
         />
       );

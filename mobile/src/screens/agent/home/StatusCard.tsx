@@ -61,17 +61,17 @@ function StatusSummary({ view }: { view: AgentView }): ReactNode {
   );
 }
 
-/** The status, its problems and the next step. It takes the height that the other cards leave. */
+/** The status, its violations and the next step. It takes the height that the other cards leave. */
 export function StatusCard({ view }: { view: AgentView }): ReactNode {
   const styles = useStyles(createStyles);
-  const problems = view.device.compliance_details.filter(
+  const violations = view.device.compliance_details.filter(
     ({ code }) => code !== 'action_pending',
   );
   return (
     <View style={styles.card}>
       <StatusSummary view={view} />
-      {problems.map(reason => (
-        <Fragment key={reason.action_item_id ?? reason.message}>
+      {violations.map(reason => (
+        <Fragment key={`${reason.action_item_id} ${reason.message}`}>
           <Divider />
           <ReasonRow reason={reason} view={view} />
         </Fragment>

@@ -84,10 +84,13 @@ it('shows the days until the period ends', async () => {
   expect(screen.getByText('12 days')).toBeOnTheScreen();
 });
 
-it('names the source of the figures', async () => {
-  await openDataUse({ home_mb: 1, roaming_mb: 0, source: 'admin' });
+it.each([
+  ['admin', 'Entered by an administrator'],
+  ['carrier_feed', 'Carrier feed'],
+])('names the source %s as "%s"', async (source, expectedLabel) => {
+  await openDataUse({ home_mb: 1, roaming_mb: 0, source });
 
-  expect(screen.getByText('Entered by an administrator')).toBeOnTheScreen();
+  expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
 });
 
 describe('without usage access on Android', () => {

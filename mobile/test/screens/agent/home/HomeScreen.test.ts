@@ -40,6 +40,7 @@ it.each([
   ['compliant', 'Compliant'],
   ['pending', 'Pending'],
   ['noncompliant', 'Non-compliant'],
+  ['in_grace_period', 'In grace period'],
 ] as const)(
   'shows the compliance %s as "%s"',
   async (compliance, expectedLabel) => {
