@@ -32,7 +32,6 @@ const failedCommandSchema = z.object({
   id: idSchema,
   reason: buildTextSchema(MAX_COMMAND_FAILURE_LENGTH),
 });
-export type FailedCommand = z.infer<typeof failedCommandSchema>;
 
 export const checkinRequestSchema = z.object({
   inventory: inventorySchema,

@@ -47,6 +47,7 @@ export const sentMessageSchema = messageSchema.extend({
 export type SentMessage = z.infer<typeof sentMessageSchema>;
 
 export const messageRecipientSchema = z.object({
+  id: idSchema.describe('Equal to device_id'),
   device_id: idSchema,
   name: z.string(),
   status: deviceStatusSchema,

@@ -17,7 +17,7 @@ export function renderWorldMap(sizePixels: number): string {
   ).digits(1);
   const { countries } = atlas.objects;
   const landPaths = feature(atlas, countries)
-    .features// Rounding reversed a ring of the Maldives, which d3 then reads as covering the sphere.
+    .features // Rounding reversed a ring of the Maldives, which d3 then reads as covering the sphere.
     .filter(country => geoArea(country) < 2 * Math.PI)
     .map(country => `<path d="${path(country)}"/>`);
   const borders = mesh(atlas, countries, (first, second) => first !== second);

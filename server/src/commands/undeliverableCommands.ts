@@ -4,7 +4,7 @@ import type { ScheduledJob } from '../jobs/startJobs';
 import { matchSignedOut } from './retirement';
 
 /** Ends the open commands that no check-in will ever receive. */
-export async function settleUndeliverableCommands({
+export async function closeUndeliverableCommands({
   db,
   clock,
 }: ServerContext): Promise<void> {
@@ -27,7 +27,7 @@ export async function settleUndeliverableCommands({
 }
 
 export const COMMAND_CLEANUP_JOB: ScheduledJob = {
-  name: 'settle-undeliverable-commands',
+  name: 'close-undeliverable-commands',
   cron: '* * * * *',
-  run: settleUndeliverableCommands,
+  run: closeUndeliverableCommands,
 };

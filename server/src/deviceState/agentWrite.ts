@@ -3,13 +3,13 @@ import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import type { DeviceRow } from './facts';
-import { lockDevice } from './locks';
+import { lockDevice, lockDevices } from './locks';
 import { reconcileDevices } from './reconcileDevices';
 import { listStaleDeviceIds } from './reconciliationQueue';
 
 interface AgentWrite {
   transaction: DatabaseTransaction;
-  /** As it was when it was locked. */
+
   device: DeviceRow;
   now: Date;
 }
@@ -24,13 +24,15 @@ export function runAgentWrite<Result>(
   applyWrite: (write: AgentWrite) => Promise<Result>,
 ): Promise<Result> {
   return agentDb.transaction().execute(async transaction => {
+    await lockDevices(transaction, [deviceId]);
+    const now = clock.now();
+    const staleIds = await listStaleDeviceIds(transaction, [deviceId], now);
+    await reconcileDevices(transaction, staleIds, now);
+    // Read after reconciliation, which can complete a forced retirement.
     const device = await lockDevice(transaction, orgId, deviceId);
     if (device.enrollment_id !== enrollmentId) {
       throw createEnrollmentClosedError();
     }
-    const now = clock.now();
-    const staleIds = await listStaleDeviceIds(transaction, [deviceId], now);
-    await reconcileDevices(transaction, staleIds, now);
     return applyWrite({ transaction, device, now });
   });
 }

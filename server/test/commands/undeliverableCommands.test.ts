@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { runAdminWrite } from '../../src/audit/adminWrite';
 import { queueCommands } from '../../src/commands/commandQueue';
-import { settleUndeliverableCommands } from '../../src/commands/undeliverableCommands';
+import { closeUndeliverableCommands } from '../../src/commands/undeliverableCommands';
 import { listCommands, sendCommand } from '../support/commands';
 import { getDeviceDetail } from '../support/consoleQueries';
 import {
@@ -48,7 +48,7 @@ describe('a retire command that commits after its tablet was enrolled again', ()
   it('is cancelled by the job', async () => {
     const { adminClient, context, device } = await queueDuringEnrollment();
 
-    await settleUndeliverableCommands(context);
+    await closeUndeliverableCommands(context);
 
     expect(await listCommands(adminClient, device)).toMatchObject([
       { state: 'cancelled', cancellation_reason: 'The enrollment had ended' },
@@ -60,7 +60,7 @@ it.each([
   ['has signed out', true, 'retired'],
   ['is still signed in', false, 'enrolled'],
 ])(
-  'settles the queued retirement of a tablet that %s',
+  'handles the queued retirement of a tablet that %s',
   async (_title, isSignedOut, expectedStatus) => {
     const { adminClient, context, device } = await createServerWithDevice();
     await sendCommand(adminClient, device, 'retire');
@@ -68,7 +68,7 @@ it.each([
       await device.client.post('/auth/logout');
     }
 
-    await settleUndeliverableCommands(context);
+    await closeUndeliverableCommands(context);
 
     expect((await getDeviceDetail(adminClient, device.id)).status).toBe(
       expectedStatus,

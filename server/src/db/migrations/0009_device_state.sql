@@ -212,7 +212,9 @@ CREATE UNIQUE INDEX commands_open_singleton_key ON commands (enrollment_id, type
 -- Messages can commit out of order, so an inbox cursor follows the order of delivery instead.
 CREATE SEQUENCE message_delivery_numbers;
 ALTER TABLE message_recipients ADD delivery_number bigint;
-UPDATE message_recipients SET delivery_number = nextval('message_delivery_numbers') WHERE delivered_at IS NOT NULL;
+UPDATE message_recipients SET delivery_number = messages.sequence_number
+FROM messages WHERE messages.id = message_id AND delivered_at IS NOT NULL;
+SELECT setval('message_delivery_numbers', max(sequence_number)) FROM messages;
 CREATE INDEX message_recipients_by_message ON message_recipients (message_id);
 -- audit_events holds the request ids of all admin writes.
 ALTER TABLE messages DROP request_id;

@@ -13,14 +13,12 @@ export function MessageBody({ text }: { text: string }): ReactNode {
   const { showToast } = useToast();
 
   function openUrl(url: string): void {
-    urlOpener
-      .openUrl(url)
-      .catch(() =>
-        showToast({
-          message: 'No app on this tablet can open that link.',
-          tone: 'error',
-        }),
-      );
+    urlOpener.openUrl(url).catch(() =>
+      showToast({
+        message: 'No app on this tablet can open that link.',
+        tone: 'error',
+      }),
+    );
   }
 
   return (

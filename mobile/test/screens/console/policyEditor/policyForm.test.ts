@@ -169,7 +169,9 @@ it('replaces a stored secret with the typed one', () => {
 });
 
 it('removes the IKEv2 shared secret when users sign in instead', () => {
-  const { data } = parseEdits(FULL_POLICY, { 'vpn.ikev2Authentication': 'login' });
+  const { data } = parseEdits(FULL_POLICY, {
+    'vpn.ikev2Authentication': 'login',
+  });
 
   expect(data?.vpn?.shared_secret).toBeNull();
 });
