@@ -45,6 +45,8 @@ export type FieldChange = z.infer<typeof fieldChangeSchema>;
  * | policy_assigned, policy_unassigned | policy name  |                      |
  * | payload_installed                  | payload name | ConfirmationSource   |
  * | payload_failed                     | payload name | FailureReason        |
+ *
+ * The subject of a change of `group` is the old group's id, because a group can be renamed.
  */
 export const deviceEventSchema = fieldChangeSchema.extend({
   id: z.int(),

@@ -45,8 +45,8 @@ export async function setDeviceGroup(
   groupId: string | null,
 ): Promise<GroupChange[]> {
   const { rows: changes } = await sql<GroupChange>`
-    INSERT INTO device_events (device_id, type, field, old_value, new_value, actor_user_id, created_at)
-    SELECT device_id, 'field_changed', 'group', groups.name,
+    INSERT INTO device_events (device_id, type, field, subject, old_value, new_value, actor_user_id, created_at)
+    SELECT device_id, 'field_changed', 'group', group_id, groups.name,
       (SELECT name FROM groups WHERE id = ${groupId}), ${userId}, ${now}
     FROM unnest(${deviceIds}::uuid[]) AS target (device_id)
     LEFT JOIN group_assignments USING (device_id)

@@ -32,20 +32,22 @@ function getCurrentSource(
   };
 }
 
-/** A filter that reads no replayed column, such as `search` or `group_id`, selects by current values. */
+/** A filter that reads no replayed column, such as `search` or `policy_id`, selects by current values. */
 function getHistoricalSource(
   { orgId }: Session,
-  { asset_state, ...filter }: DeviceFilter,
+  { asset_state, group_id, ...filter }: DeviceFilter,
   cutoff: string,
   now: Date,
 ): ExportSource {
-  const condition = matchDeviceFilter(orgId, filter, now);
+  const conditions = [
+    matchDeviceFilter(orgId, filter, now),
+    asset_state && sql`asset_state = ${asset_state}`,
+    group_id && sql`group_id = ${group_id}`,
+  ];
   return {
     columns: HISTORICAL_COLUMNS,
     devices: selectDevicesBefore(orgId, cutoff),
-    condition: asset_state
-      ? sql`${condition} AND asset_state = ${asset_state}`
-      : condition,
+    condition: sql`${sql.join(conditions.filter(Boolean), sql` AND `)}`,
   };
 }
 

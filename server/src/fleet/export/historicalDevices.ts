@@ -16,9 +16,9 @@ const REPLAYED_FIELDS: readonly TrackedField[] = [
   'model',
 ];
 
-/** `devices`, with the fields of each one's asset and the name of its group. */
+/** `devices`, with the fields of each one's asset and its group's id and name. */
 export const CURRENT_DEVICES = sql`(
-  SELECT devices.*, groups.name AS "group",
+  SELECT devices.*, group_id, groups.name AS "group",
     asset_tag, hardware_serial, purchase_date, warranty_end_date, cost_centre, phone_number, asset_state
   FROM devices
   JOIN device_assets ON device_assets.device_id = devices.id AND device_assets.org_id = devices.org_id
@@ -48,7 +48,8 @@ export function selectDevicesBefore(
       ORDER BY device_id, sequence_number DESC
     ), later_changes AS (
       -- jsonb keeps the last value of a repeated key, which in this order is the earliest change's.
-      SELECT device_id, jsonb_object_agg(field, old_value ORDER BY id DESC) AS old_values
+      SELECT device_id, jsonb_object_agg(field, old_value ORDER BY id DESC) AS old_values,
+        (array_agg(subject ORDER BY id) FILTER (WHERE field = 'group'))[1]::uuid AS old_group_id
       FROM device_events
       WHERE ${isInOrganisation} AND field = ANY(${REPLAYED_FIELDS}) AND created_at >= ${cutoff}
       GROUP BY device_id
@@ -66,6 +67,7 @@ export function selectDevicesBefore(
       id, org_id, serial, name, storage_total_mb, storage_free_mb, last_checkin, warning_codes, enrollment_id,
       past_enrollments.user_id,
       ${sql.join(REPLAYED_FIELDS.map(selectPastValue))},
+      CASE WHEN old_values ? 'group' THEN old_group_id ELSE group_id END AS group_id,
       coalesce(past_reasons.compliance, 'compliant') AS compliance,
       past_reasons.reason_codes, reason_messages
     FROM past_enrollments

@@ -264,3 +264,24 @@ it('gives the group of that day, and the current one today', async () => {
   ]);
   expect(await exportRecords(adminClient)).toMatchObject([{ Group: 'Lyon' }]);
 });
+
+it('filters by the group of that day, also after it was renamed', async () => {
+  const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
+  const group = await createGroup(adminClient, 'Leeds');
+  const addedDevice = await createNamedDevice(adminClient, 'Added');
+  const removedDevice = await createNamedDevice(adminClient, 'Removed');
+  const unchangedDevice = await createNamedDevice(adminClient, 'Unchanged');
+  await assignGroup(adminClient, group.id, removedDevice.id);
+  await assignGroup(adminClient, group.id, unchangedDevice.id);
+  await setTime(adminClient, APRIL_TIME);
+  await assignGroup(adminClient, group.id, addedDevice.id);
+  await assignGroup(adminClient, null, removedDevice.id);
+  await adminClient.patch(`/groups/${group.id}`, { name: 'Leeds North' });
+
+  const records = await exportEndOfMarch(adminClient, { group_id: group.id });
+
+  expect(records.map(record => record['Current name'])).toEqual([
+    'Removed',
+    'Unchanged',
+  ]);
+});
