@@ -1,5 +1,7 @@
 import {
   assetStateSchema,
+  idSchema,
+  rawTextSchema,
   type Asset,
   type AssetDevice,
   type AssetFilter,
@@ -8,15 +10,23 @@ import {
   type Page,
 } from '@tabard/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Database, Tables } from '../db/database';
 import { selectMemberReference } from '../db/expressions';
 import { selectIsoTime } from '../db/jsonSelections';
 import { listPageByName } from '../db/listPage';
-import { matchLiteralTerm, matchSearchText } from '../deviceFilter/search';
+import {
+  matchExactText,
+  matchLiteralTerm,
+  matchSearchText,
+} from '../deviceFilter/search';
 import { matchExpiringWarranty } from '../deviceFilter/warnings';
 import { createNotFoundError } from '../http/ApiError';
+import { createPage, decodeCursor } from '../http/pagination';
 import { ASSET_FIELDS } from './storedAssets';
+
+const searchCursorSchema = z.tuple([z.boolean(), rawTextSchema, idSchema]);
 
 const ASSET_DEVICE = sql<AssetDevice>`json_build_object(
   'id', devices.id, 'name', devices.name, 'status', status, 'enrolled_at', ${selectIsoTime('enrolled_at')},
@@ -75,15 +85,37 @@ function matchAssetFilter(
   return sql`(${sql.join(conditions, sql` AND `)})`;
 }
 
-export function listAssets(
+/** By name, after the assets whose whole tag or hardware serial is `query.search`. */
+export async function listAssets(
   { db, clock }: ServerContext,
   orgId: string,
   query: AssetListQuery,
 ): Promise<Page<Asset>> {
-  return listPageByName(
-    selectAssets(db).where(matchAssetFilter(orgId, query, clock.now())),
-    query,
+  const { search, cursor, limit } = query;
+  const assets = selectAssets(db).where(
+    matchAssetFilter(orgId, query, clock.now()),
   );
+  if (!search) {
+    return listPageByName(assets, query);
+  }
+
+  const isPartial = sql<boolean>`NOT ${matchExactText(search)}`;
+  const sortKey = sql`${isPartial}, name COLLATE natural_order, id`;
+  let pageQuery = assets
+    .select(isPartial.as('isPartial'))
+    .orderBy(sortKey)
+    .limit(limit + 1);
+  if (cursor !== undefined) {
+    const lastKey = decodeCursor(cursor, searchCursorSchema);
+    pageQuery = pageQuery.where(
+      sql<boolean>`(${sortKey}) > (${sql.join(lastKey)})`,
+    );
+  }
+  return createPage(await pageQuery.execute(), limit, row => [
+    row.isPartial,
+    row.name,
+    row.id,
+  ]);
 }
 
 export function getAsset(

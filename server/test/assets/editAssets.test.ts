@@ -233,3 +233,21 @@ describe('listing', () => {
     });
   });
 });
+
+it('pages through a search with the exact match first', async () => {
+  for (const asset_tag of ['A-TAB-7', 'TAB-7', 'TAB-70']) {
+    await createAsset(adminClient, { asset_tag });
+  }
+
+  const firstPage = await getData(
+    adminClient.get('/assets', { search: 'tab-7', limit: 1 }),
+  );
+  const laterAssets = await listAssets(adminClient, {
+    search: 'tab-7',
+    cursor: firstPage.next_cursor,
+  });
+
+  expect([...firstPage.items, ...laterAssets].map(asset => asset.name)).toEqual(
+    ['TAB-7', 'A-TAB-7', 'TAB-70'],
+  );
+});
