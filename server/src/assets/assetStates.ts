@@ -59,13 +59,12 @@ export function changeAssetStates(
         target,
         write.now,
       );
+      const changedCount = await setAssetStates(write, deviceIds, asset_state);
       return {
-        result: {
-          device_count: deviceIds.length,
-          changed_count: await setAssetStates(write, deviceIds, asset_state),
-        },
+        result: { device_count: deviceIds.length, changed_count: changedCount },
         subject: await getDevicesSubject(write.transaction, deviceIds),
         changes: listChanges(null, { asset_state }),
+        isUnchanged: changedCount === 0,
       };
     },
   );

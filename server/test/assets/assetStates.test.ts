@@ -3,6 +3,7 @@ import { advanceDays, listDeviceNames } from '../fleet/fixtures';
 import {
   getDeviceDetail,
   listAlerts,
+  listAuditEvents,
   listEvents,
 } from '../support/consoleQueries';
 import { createServerWithDevice } from '../support/devices';
@@ -178,4 +179,12 @@ describe('a lost tablet', () => {
 
     expect(response.data.field_errors).toHaveProperty('is_lost');
   });
+});
+
+it('lists no Activity for a state that every asset already had', async () => {
+  const { adminClient } = await createServerWithDevice();
+
+  await changeStates(adminClient, 'in_use');
+
+  expect(await listAuditEvents(adminClient, { kind: 'asset' })).toEqual([]);
 });
