@@ -5,9 +5,12 @@ import { updateMember } from '../members/saveMember';
 import { OperatorError } from '../OperatorError';
 import { createOrganisation } from '../organisations/createOrganisation';
 import { resolveTimeZone } from '../organisations/lookups';
-import { createRequiredOption, organisationNameSchema } from './options';
-import { readNewPassword } from './readPassword';
-import { runWithContext } from './runWithContext';
+import {
+  createRequiredOption,
+  organisationNameSchema,
+  runWithContext,
+} from './commandSetup';
+import { readNewPassword } from './userInput';
 
 interface OrganisationOptions {
   name: string;

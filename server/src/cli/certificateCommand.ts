@@ -5,10 +5,8 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import { parseInput } from '../http/validation';
 import { getOrganisationByName } from '../organisations/lookups';
-import { readUserFile } from './files';
-import { createOrganisationOption } from './options';
-import { readPassword } from './readPassword';
-import { runWithContext } from './runWithContext';
+import { createOrganisationOption, runWithContext } from './commandSetup';
+import { readPassword, readUserFile } from './userInput';
 
 interface CertificateOptions {
   organisation: string;

@@ -15,14 +15,13 @@ import { RefusedRowsError } from '../imports/ImportReport';
 import { runImport } from '../imports/runImport';
 import { OperatorError } from '../OperatorError';
 import { getOrganisationByName } from '../organisations/lookups';
-import { readUserFile, resolveUserPath } from './files';
+import { createOrganisationOption, runWithContext } from './commandSetup';
 import {
   createProgressPrinter,
   describeRefusal,
   printImport,
 } from './importOutput';
-import { createOrganisationOption } from './options';
-import { runWithContext } from './runWithContext';
+import { readUserFile, resolveUserPath } from './userInput';
 
 interface ImportOptions {
   organisation: string;

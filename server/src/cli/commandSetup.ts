@@ -1,6 +1,10 @@
 import { buildTextSchema } from '@tabard/contract';
 import { InvalidArgumentError, Option } from 'commander';
 import type { ZodType } from 'zod';
+import { loadConfig } from '../config';
+import { openContext, type ServerContext } from '../context';
+import { createLogger } from '../logger';
+import { systemClock } from '../time';
 
 export const organisationNameSchema = buildTextSchema(100).min(
   1,
@@ -31,4 +35,17 @@ export function createOrganisationOption(): Option {
     "the organisation's name",
     organisationNameSchema,
   );
+}
+
+export async function runWithContext(
+  action: (context: ServerContext) => Promise<void>,
+): Promise<void> {
+  const config = loadConfig(process.env);
+  const logger = createLogger(config.logLevel, process.stderr);
+  const context = await openContext(config, systemClock, logger);
+  try {
+    await action(context);
+  } finally {
+    await context.close();
+  }
 }
