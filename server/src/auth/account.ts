@@ -51,7 +51,7 @@ async function findHashToReplace(
   if (!isAccepted) {
     await failureLimiter.recordFailure(limits);
   }
-  // Concurrent guesses all pass the first check.
+  // Concurrent attempts all pass the first check.
   await failureLimiter.assertBelowLimits(limits);
   if (!isAccepted) {
     throw createInvalidInputError({

@@ -52,7 +52,7 @@ async function verifyCredentials(
     await limitSignInRate(agentDb, owner, clock.now());
   }
   const isPasswordCorrect = await verifyPassword(passwordHash, password);
-  // Concurrent guesses all pass the first check, so the limit is checked again before answering.
+  // Concurrent attempts all pass the first check, so the limit is checked again before answering.
   await failureLimiter.assertBelowLimits(limits);
   if (!member || !isPasswordCorrect) {
     await failureLimiter.recordFailure(limits);

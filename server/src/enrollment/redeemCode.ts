@@ -11,7 +11,7 @@ import { setDeviceGroup } from '../groups/groupAssignments';
 import { ApiError } from '../http/ApiError';
 import { selectCodeState } from './codes';
 
-const MAX_CODE_GUESSES = 20;
+const MAX_FAILED_CODE_ATTEMPTS = 20;
 
 type EnteredCode = Pick<CodeValidation, 'organisation_name'> &
   Pick<EnrollmentCode, 'state'>;
@@ -21,7 +21,7 @@ function createInvalidCodeError(): ApiError {
 }
 
 /**
- * Only a code that does not exist in the organisation counts as a guess, so that tablets that
+ * Only a code that does not exist in the organisation counts as a failure, so that tablets that
  * share an account are not locked out when their code is used up.
  */
 export async function getEnteredCode(
@@ -40,9 +40,12 @@ export async function getEnteredCode(
     .where('code', '=', code)
     .executeTakeFirst();
   const limits = [
-    { key: `enrollment-code:${session.userId}`, maxFailures: MAX_CODE_GUESSES },
+    {
+      key: `enrollment-code:${session.userId}`,
+      maxFailures: MAX_FAILED_CODE_ATTEMPTS,
+    },
   ];
-  // A guess is counted before the limit is checked, so that concurrent guesses cannot all pass.
+  // A failure is counted before the limit is checked, so that concurrent attempts cannot all pass.
   if (!enteredCode) {
     await failureLimiter.recordFailure(limits);
   }

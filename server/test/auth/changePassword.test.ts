@@ -69,7 +69,7 @@ it('does not overwrite a password reset that commits during the change', async (
   expect((await pendingResponse).status).toBe(422);
 });
 
-it('applies the failure limit to concurrent guesses', async () => {
+it('applies the failure limit to concurrent attempts', async () => {
   const { adminClient } = await createTestServer();
   const body = { current_password: 'wrong', new_password: randomUUID() };
 

@@ -231,7 +231,7 @@ describe.each(['/enrollment-codes/validate', '/enroll'])('POST %s', path => {
     expect(response).toMatchObject(INVALID_CODE_RESPONSE);
   });
 
-  it('refuses even a valid code after 20 guesses', async () => {
+  it('refuses even a valid code after 20 failed attempts', async () => {
     const { adminClient } = await createTestServer();
     const { code } = await createEnrollmentCode(adminClient);
     await submitCodeRepeatedly(adminClient, 'ABCD2345');
@@ -241,7 +241,7 @@ describe.each(['/enrollment-codes/validate', '/enroll'])('POST %s', path => {
     expect(response.status).toBe(429);
   });
 
-  it("does not count one member's guesses against another", async () => {
+  it("does not count one member's failures against another", async () => {
     const { adminClient } = await createTestServer();
     const { code } = await createEnrollmentCode(adminClient);
     await submitCodeRepeatedly(
@@ -254,7 +254,7 @@ describe.each(['/enrollment-codes/validate', '/enroll'])('POST %s', path => {
     expect(response.status).toBe(200);
   });
 
-  it('does not count a revoked code as a guess', async () => {
+  it('does not count a revoked code as a failure', async () => {
     const { adminClient } = await createTestServer();
     const { code: revokedCode } = await createEnrollmentCode(adminClient);
     await adminClient.post(`/enrollment-codes/${revokedCode}/revoke`);

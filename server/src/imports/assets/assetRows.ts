@@ -10,7 +10,7 @@ import * as z from 'zod';
 import {
   buildKeywordSchema,
   createKeywordParser,
-  findSettledFormat,
+  inferFormat,
   identifierCellSchema,
   isMostlyUnknown,
   valueCellSchema,
@@ -178,8 +178,7 @@ export function buildAssetRowSchema(
   const purchase = columns.get('purchase_date');
   const warranty = columns.get('warranty_end_date');
   const orders = dateOrderSchema.options;
-  const fileOrder =
-    chosenOrder ?? findSettledFormat(orders, [purchase, warranty]);
+  const fileOrder = chosenOrder ?? inferFormat(orders, [purchase, warranty]);
   const { shape } = assetInputSchema;
   return z.object({
     asset_tag: buildFieldSchema(identifierCellSchema, shape.asset_tag),
@@ -191,11 +190,11 @@ export function buildAssetRowSchema(
     model: buildFieldSchema(valueCellSchema, shape.model),
     purchase_date: buildFieldSchema(
       valueCellSchema,
-      buildDateSchema(findSettledFormat(orders, [purchase]) ?? fileOrder),
+      buildDateSchema(inferFormat(orders, [purchase]) ?? fileOrder),
     ),
     warranty_end_date: buildFieldSchema(
       valueCellSchema,
-      buildDateSchema(findSettledFormat(orders, [warranty]) ?? fileOrder),
+      buildDateSchema(inferFormat(orders, [warranty]) ?? fileOrder),
     ),
     cost_centre: buildFieldSchema(valueCellSchema, shape.cost_centre),
     phone_number: buildFieldSchema(identifierCellSchema, shape.phone_number),

@@ -52,7 +52,7 @@ export function isMostlyUnknown(column: UsedColumn | undefined): boolean {
 }
 
 /** The one of `formats` that cells of `columns` show, unless they show none or several. */
-export function findSettledFormat<Format extends string>(
+export function inferFormat<Format extends string>(
   formats: readonly Format[],
   columns: readonly (UsedColumn | undefined)[],
 ): Format | undefined {

@@ -5,7 +5,7 @@ import {
 import * as z from 'zod';
 import { ASSET_COLUMNS } from '../assets/assetRows';
 import { buildMegabytesSchema, findDecimalSeparator } from '../csv/amounts';
-import { findSettledFormat, identifierCellSchema } from '../csv/cells';
+import { inferFormat, identifierCellSchema } from '../csv/cells';
 import { openCsvFile, type CsvFile } from '../csv/csvFile';
 import type { CsvColumn, CsvHeader, CsvLayout } from '../csv/header';
 import { createFileError } from '../csv/records';
@@ -101,7 +101,7 @@ export function buildUsageRowSchema(
     home?.heading === THREE_DECIMALS_HEADING && delimiter === ',';
   const fileSeparator =
     chosenSeparator ??
-    findSettledFormat(separators, [home, roaming]) ??
+    inferFormat(separators, [home, roaming]) ??
     (hasThreeDecimals ? 'point' : undefined);
   return z.object({
     serial: identifierCellSchema.optional(),
@@ -109,7 +109,7 @@ export function buildUsageRowSchema(
     asset_tag: identifierCellSchema.optional(),
     phone_number: identifierCellSchema.optional(),
     home_mb: buildMegabytesSchema(
-      findSettledFormat(separators, [home]) ?? fileSeparator,
+      inferFormat(separators, [home]) ?? fileSeparator,
     ),
     roaming_mb: z
       .string()
@@ -117,7 +117,7 @@ export function buildUsageRowSchema(
       .overwrite(cell => (/^[-–—]*$/.test(cell) ? '0' : cell))
       .pipe(
         buildMegabytesSchema(
-          findSettledFormat(separators, [roaming]) ?? fileSeparator,
+          inferFormat(separators, [roaming]) ?? fileSeparator,
         ),
       )
       .optional(),
