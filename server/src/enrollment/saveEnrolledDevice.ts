@@ -95,6 +95,10 @@ async function resetDevice(
       serial_source,
       location_permission: 'undetermined',
       last_checkin: now,
+      // Without an inventory, the new user would see the previous user's network.
+      connection_type: null,
+      wifi_ssid: null,
+      ip: null,
       ...(inventory && getVolatileColumns(inventory)),
     })
     .where('id', '=', id)

@@ -219,7 +219,7 @@ export async function linkAsset(
             new_value: device.name,
           },
         ],
-        relatedIds: deviceIds,
+        relatedIds: [deviceId, target.device?.id ?? deviceId],
         isUnchanged: source.id === target.id,
       };
     },

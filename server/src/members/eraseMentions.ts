@@ -9,8 +9,17 @@ import { matchAnyId } from '../db/expressions';
 
 export const ERASED_NAME = 'Erased member';
 
-/** The fields of a recorded change that can name a person. */
-const TEXT_FIELDS = ['display_name', 'email', 'name', 'notes', 'title', 'body'];
+/** The fields of a recorded change that can name a person. `device` and `recipients` hold a device's name. */
+const TEXT_FIELDS = [
+  'display_name',
+  'email',
+  'name',
+  'notes',
+  'title',
+  'body',
+  'device',
+  'recipients',
+];
 
 /** In a `device_events` row, the member who had the device before that event. */
 const PREVIOUS_USER_ID = sql`(
@@ -27,10 +36,11 @@ function buildAlternation(texts: readonly string[]): string {
 
 /**
  * A regular expression for every name and address that the member has had, as whole words. It
- * does not match the start or end of a longer name that another user of `deviceIds` has.
+ * does not match the start or end of another member's longer name.
  */
 async function buildNamePattern(
   transaction: DatabaseTransaction,
+  orgId: string,
   userId: string,
   deviceIds: readonly string[],
 ): Promise<string> {
@@ -39,6 +49,8 @@ async function buildNamePattern(
     SELECT name, bool_or(user_id = ${userId}) AS is_own
     FROM (
       SELECT unnest(former_names || display_name || email) AS name, user_id FROM members WHERE user_id = ${userId}
+      UNION
+      SELECT display_name, user_id FROM members WHERE org_id = ${orgId}
       UNION
       SELECT subject, actor_user_id FROM device_events WHERE ${deviceCondition} AND type = 'enrolled'
       UNION
@@ -75,10 +87,8 @@ function buildStatements(
     FROM jsonb_array_elements(${sql.raw(changes)}) AS change
   ))`;
   const deviceCondition = matchAnyId('device_id', deviceIds);
-  const messageIds = sql`
-    SELECT message_id FROM message_recipients
-    WHERE enrollment_id IN (SELECT id FROM enrollments WHERE user_id = ${userId})
-  `;
+  // A cancelled message keeps its command, but not its recipient row.
+  const messageIds = sql`SELECT message_id FROM commands WHERE ${deviceCondition} AND type = 'message'`;
   return [
     sql`
       UPDATE devices SET
@@ -112,10 +122,10 @@ function buildStatements(
       UPDATE commands SET cancellation_reason = ${replaceNames('cancellation_reason')}
       WHERE ${deviceCondition} AND cancellation_reason IS NOT NULL
     `,
-    // A refused enrollment names a member who never had the device.
+    // These two types can name a member, or a member's device, on a device that they never had.
     sql`
       UPDATE alerts SET body = ${replaceNames('body')}
-      WHERE org_id = ${orgId} AND (${deviceCondition} OR type = 'lost_device_enrollment')
+      WHERE org_id = ${orgId} AND (${deviceCondition} OR type IN ('lost_device_enrollment', 'asset_tag_unlinked'))
     `,
     sql`
       UPDATE messages SET
@@ -141,7 +151,7 @@ export async function eraseMentions(
   userId: string,
   deviceIds: readonly string[],
 ): Promise<void> {
-  const pattern = await buildNamePattern(transaction, userId, deviceIds);
+  const pattern = await buildNamePattern(transaction, orgId, userId, deviceIds);
   for (const statement of buildStatements(orgId, userId, deviceIds, pattern)) {
     await statement.execute(transaction);
   }

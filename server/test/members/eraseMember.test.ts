@@ -1,6 +1,11 @@
 import { expect, it } from 'vitest';
+import { editDevice, enrollTablet } from '../assets/assetRequests';
 import { createMemberClient } from '../support/accounts';
-import { deliverCommand, forceRetireDevice } from '../support/commands';
+import {
+  deliverCommand,
+  forceRetireDevice,
+  listCommands,
+} from '../support/commands';
 import {
   getDeviceDetail,
   listAlerts,
@@ -116,6 +121,90 @@ it.each([
     expect(await findPersonalData()).toBeNull();
   },
 );
+
+it.each([
+  [
+    'a message to it',
+    ({ adminClient, device }) =>
+      sendMessage(adminClient, { device_ids: [device.id] }),
+  ],
+  [
+    'a cancelled message',
+    async ({ adminClient, device }) => {
+      await sendMessage(adminClient, {
+        device_ids: [device.id],
+        title: 'For Zoë Müller',
+      });
+      const [command] = await listCommands(adminClient, device);
+      await getData(adminClient.post(`/commands/${command.id}/cancel`));
+    },
+  ],
+  [
+    "another device's claim to its tag",
+    ({ adminClient }) => enrollTablet(adminClient, { asset_tag: 'TAB-7' }),
+  ],
+  [
+    "another device's link to its asset",
+    async ({ adminClient, device }) => {
+      await forceRetireDevice(adminClient, device.id);
+      const { asset_id } = await getDeviceDetail(adminClient, device.id);
+      const { id } = await enrollTablet(adminClient);
+      await getData(
+        adminClient.post(`/devices/${id}/asset-link`, { asset_id }),
+      );
+    },
+  ],
+])(
+  'leaves no name in Activity, alerts or messages when the tablet had the name, after %s',
+  async (_title, recordName) => {
+    const server = await createServerWithMember();
+    const { adminClient, device } = server;
+    await editDevice(adminClient, device, {
+      name: "Zoë Müller's iPad",
+      asset_tag: 'TAB-7',
+    });
+    await recordName(server);
+    await forceRetireDevice(adminClient, device.id);
+
+    await eraseMember(server);
+
+    const pages = await Promise.all(
+      ['/audit-events', '/alerts', '/messages'].map(path =>
+        getData(adminClient.get(path)),
+      ),
+    );
+    expect(JSON.stringify(pages)).not.toContain('Müller');
+  },
+);
+
+it("keeps another member's longer name in the alert of another device", async () => {
+  const server = await createServerWithMember('Test');
+  const { adminClient, device } = server;
+  await enrollTablet(adminClient, { asset_tag: 'TAB-7' });
+  await forceRetireDevice(adminClient, device.id);
+
+  await eraseMember(server);
+
+  expect(await listAlerts(adminClient)).toMatchObject([
+    { body: expect.stringMatching(/^Test Employee enrolled/) },
+  ]);
+});
+
+it('leaves no network details after a hand-over without an inventory', async () => {
+  const server = await createServerWithMember();
+  const { adminClient, device } = server;
+  await enrollTablet(adminClient, {
+    serial: device.serial,
+    inventory: undefined,
+  });
+
+  await eraseMember(server);
+
+  expect(await getDeviceDetail(adminClient, device.id)).toMatchObject({
+    ip: null,
+    wifi_ssid: null,
+  });
+});
 
 it.each(['Sam Lee', 'Sam'])(
   "keeps the tablet's history of its next user, %s, when Sam is erased",
