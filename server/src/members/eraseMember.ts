@@ -10,7 +10,7 @@ import type { DatabaseTransaction } from '../db/database';
 import { lockDevices } from '../deviceState/locks';
 import { queueReconciliation } from '../deviceState/reconciliationQueue';
 import { ApiError } from '../http/ApiError';
-import { ERASED_NAME, eraseMentions } from './eraseMentions';
+import { ERASED_NAME, eraseMentions, getErasureScope } from './eraseMentions';
 import { lockMembership } from './lastAdmin';
 import { getMember, lockMember } from './readMembers';
 
@@ -24,19 +24,6 @@ function assertErasable(member: Member): void {
       "Retire this member's devices or hand them over first.",
     );
   }
-}
-
-async function listEnrolledDeviceIds(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<string[]> {
-  const enrollments = await transaction
-    .selectFrom('enrollments')
-    .select('device_id')
-    .distinct()
-    .where('user_id', '=', userId)
-    .execute();
-  return enrollments.map(enrollment => enrollment.device_id);
 }
 
 async function deleteLocationsAndNetworkDetails(
@@ -68,9 +55,9 @@ async function erasePersonalData(
   userId: string,
 ): Promise<void> {
   const { transaction } = write;
-  const deviceIds = await listEnrolledDeviceIds(transaction, userId);
-  await lockDevices(transaction, deviceIds);
-  await eraseMentions(write, userId, deviceIds);
+  const scope = await getErasureScope(write, userId);
+  await lockDevices(transaction, scope.deviceIds);
+  await eraseMentions(write, userId, scope);
   await deleteLocationsAndNetworkDetails(transaction, userId);
   await transaction
     .updateTable('members')
@@ -83,8 +70,8 @@ async function erasePersonalData(
     })
     .where('user_id', '=', userId)
     .execute();
-  // A device that was handed over may have been renamed.
-  await queueReconciliation(write, deviceIds);
+  // An active device may have been renamed.
+  await queueReconciliation(write, scope.deviceIds);
 }
 
 /** Keeps the member's row, so that history still refers to one former member. Repeating it does nothing. */

@@ -28,10 +28,55 @@ const PREVIOUS_USER_ID = sql`(
   ORDER BY earlier.id DESC LIMIT 1
 )`;
 
+/** The records whose text an erasure rewrites, with their history and Activity. */
+interface ErasureScope {
+  deviceIds: string[];
+  messageIds: string[];
+}
+
 function buildAlternation(texts: readonly string[]): string {
   return texts
     .map(text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'))
     .join('|');
+}
+
+/** The member's addresses, and their names of several words that no other member has. */
+async function listUniqueNames(
+  transaction: DatabaseTransaction,
+  userId: string,
+): Promise<string[]> {
+  const { rows } = await sql<{ name: string }>`
+    SELECT name FROM members AS erased, unnest(former_names || display_name || email) AS name
+    WHERE user_id = ${userId} AND name ~ '[ @]' AND NOT EXISTS (
+      SELECT FROM members WHERE org_id = erased.org_id AND user_id <> erased.user_id AND name IN (display_name, email)
+    )
+  `.execute(transaction);
+  return rows.map(row => row.name);
+}
+
+/** The devices that the member enrolled and their messages, and any other that holds one of `listUniqueNames`. */
+export async function getErasureScope(
+  { transaction, orgId }: AdminWrite,
+  userId: string,
+): Promise<ErasureScope> {
+  const pattern = buildAlternation(await listUniqueNames(transaction, userId));
+  const { rows: devices } = await sql<{ id: string }>`
+    SELECT device_id AS id FROM enrollments WHERE user_id = ${userId}
+    UNION
+    SELECT id FROM devices WHERE org_id = ${orgId} AND concat(reported_name, custom_name, notes) ~* ${pattern}
+    UNION
+    SELECT device_id FROM device_events JOIN devices ON devices.id = device_id
+    WHERE org_id = ${orgId} AND field IN ('name', 'notes') AND old_value ~* ${pattern}
+  `.execute(transaction);
+  const deviceIds = devices.map(device => device.id);
+
+  // A cancelled message keeps its command, but not its recipient row.
+  const { rows: messages } = await sql<{ id: string }>`
+    SELECT message_id AS id FROM commands WHERE ${matchAnyId('device_id', deviceIds)} AND type = 'message'
+    UNION
+    SELECT id FROM messages WHERE org_id = ${orgId} AND concat(title, body) ~* ${pattern}
+  `.execute(transaction);
+  return { deviceIds, messageIds: messages.map(message => message.id) };
 }
 
 /**
@@ -72,7 +117,7 @@ async function buildNamePattern(
 function buildStatements(
   orgId: string,
   userId: string,
-  deviceIds: readonly string[],
+  { deviceIds, messageIds }: ErasureScope,
   pattern: string,
 ): RawBuilder<unknown>[] {
   const replaceNames = (text: string): RawBuilder<string> =>
@@ -87,8 +132,6 @@ function buildStatements(
     FROM jsonb_array_elements(${sql.raw(changes)}) AS change
   ))`;
   const deviceCondition = matchAnyId('device_id', deviceIds);
-  // A cancelled message keeps its command, but not its recipient row.
-  const messageIds = sql`SELECT message_id FROM commands WHERE ${deviceCondition} AND type = 'message'`;
   return [
     sql`
       UPDATE devices SET
@@ -131,7 +174,7 @@ function buildStatements(
       UPDATE messages SET
         title = left(${replaceNames('title')}, ${MAX_MESSAGE_TITLE_LENGTH}),
         body = left(${replaceNames('body')}, ${MAX_MESSAGE_BODY_LENGTH})
-      WHERE id IN (${messageIds})
+      WHERE ${matchAnyId('id', messageIds)}
     `,
     sql`
       UPDATE audit_events SET
@@ -139,20 +182,25 @@ function buildStatements(
         changes = ${replaceInChanges('changes')}
       WHERE id IN (
         SELECT audit_event_id FROM audit_event_subjects
-        WHERE subject_id = ANY(${[userId, ...deviceIds]}::text[] || ARRAY(${messageIds})::text[])
+        WHERE subject_id = ANY(${[userId, ...deviceIds, ...messageIds]}::text[])
       )
     `,
   ];
 }
 
-/** Replaces the member's names and addresses in all that concerns them or `deviceIds`, which must be locked. */
+/** Replaces the member's names and addresses in all that concerns them or `scope`, whose devices must be locked. */
 export async function eraseMentions(
   { transaction, orgId }: AdminWrite,
   userId: string,
-  deviceIds: readonly string[],
+  scope: ErasureScope,
 ): Promise<void> {
-  const pattern = await buildNamePattern(transaction, orgId, userId, deviceIds);
-  for (const statement of buildStatements(orgId, userId, deviceIds, pattern)) {
+  const pattern = await buildNamePattern(
+    transaction,
+    orgId,
+    userId,
+    scope.deviceIds,
+  );
+  for (const statement of buildStatements(orgId, userId, scope, pattern)) {
     await statement.execute(transaction);
   }
 }

@@ -177,6 +177,47 @@ it.each([
   },
 );
 
+it('replaces the name and address in the history and messages of a tablet that the member never had', async () => {
+  const server = await createServerWithMember();
+  const { adminClient, memberClient, device } = server;
+  const otherDevice = await enrollTablet(adminClient);
+  await editDevice(adminClient, otherDevice, { notes: 'Spare for Zoë Müller' });
+  await editDevice(adminClient, otherDevice, { notes: null });
+  await sendMessage(adminClient, {
+    device_ids: [(await enrollTablet(adminClient)).id],
+    body: `Ask ${memberClient.account.email}`,
+  });
+  await forceRetireDevice(adminClient, device.id);
+
+  await eraseMember(server);
+
+  const pages = await Promise.all(
+    ['/audit-events', '/messages', `/devices/${otherDevice.id}/events`].map(
+      path => getData(adminClient.get(path)),
+    ),
+  );
+  expect(JSON.stringify(pages)).not.toMatch(
+    new RegExp(`Müller|${memberClient.account.email}`),
+  );
+});
+
+it.each([
+  ['is a single word', 'Van', 'Van 7'],
+  ['another member has', 'Test Employee', "Test Employee's iPad"],
+])(
+  "keeps a name that %s on another member's tablet",
+  async (_title, erasedName, name) => {
+    const server = await createServerWithMember(erasedName);
+    const { adminClient, device } = server;
+    const { id } = await enrollTablet(adminClient, { name });
+    await forceRetireDevice(adminClient, device.id);
+
+    await eraseMember(server);
+
+    expect(await getDeviceDetail(adminClient, id)).toMatchObject({ name });
+  },
+);
+
 it("keeps another member's longer name in the alert of another device", async () => {
   const server = await createServerWithMember('Test');
   const { adminClient, device } = server;
