@@ -55,34 +55,39 @@ test('Whose warranty ends soon?', async ({
   ]);
 });
 
-test('What is lost or in repair?', async ({
-  page,
-  tablet,
-  organisation,
-  adminClient,
-}) => {
-  await adminClient.post('/assets', { asset_tag: 'AS-1' });
-  await adminClient.post('/assets', {
-    asset_tag: 'AS-2',
-    asset_state: 'in_repair',
-  });
-  await adminClient.post('/assets', { asset_tag: 'AS-3' });
-  const { id } = await organisation.createEnrolledDevice({ assetTag: 'AS-1' });
-  await adminClient.post('/commands', {
-    type: 'retire',
-    force: true,
-    is_lost: true,
-    device_ids: [id],
-  });
-  await signInAsAdmin(tablet, organisation.admin);
-  await getButton(page, 'Assets').click();
+for (const [state, chipName, expectedRow] of [
+  ['lost', 'Lost · 1', /AS-1.*Test Employee.*Lost/],
+  ['in repair', 'In repair · 1', /AS-2.*In repair/],
+] as const) {
+  test(`What is ${state}?`, async ({
+    page,
+    tablet,
+    organisation,
+    adminClient,
+  }) => {
+    await adminClient.post('/assets', { asset_tag: 'AS-1' });
+    await adminClient.post('/assets', {
+      asset_tag: 'AS-2',
+      asset_state: 'in_repair',
+    });
+    await adminClient.post('/assets', { asset_tag: 'AS-3' });
+    const { id } = await organisation.createEnrolledDevice({
+      assetTag: 'AS-1',
+    });
+    await adminClient.post('/commands', {
+      type: 'retire',
+      force: true,
+      is_lost: true,
+      device_ids: [id],
+    });
+    await signInAsAdmin(tablet, organisation.admin);
+    await getButton(page, 'Assets').click();
 
-  await page.getByRole('radio', { name: 'Lost · 1' }).click();
-  await expect(getRows(page)).toHaveText([/AS-1.*Test Employee.*Lost/]);
+    await page.getByRole('radio', { name: chipName }).click();
 
-  await page.getByRole('radio', { name: 'In repair · 1' }).click();
-  await expect(getRows(page)).toHaveText([/AS-2.*In repair/]);
-});
+    await expect(getRows(page)).toHaveText([expectedRow]);
+  });
+}
 
 test('Which tablets do leavers still hold?', async ({
   page,

@@ -2,7 +2,7 @@ import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { enrollTablet, signInAsAdmin } from '../e2e/support/flows';
+import { enrollTablet, openTab, signInAsAdmin } from '../e2e/support/flows';
 import type { Tablet } from '../e2e/support/Tablet';
 import { TEST_ADMIN, TEST_EMPLOYEE } from '../seed/members';
 
@@ -34,6 +34,14 @@ export async function captureConsoleScreens(tablet: Tablet): Promise<void> {
   await saveScreenshot(tablet, 'fleet-overview');
 
   await backButton.click();
+  await openTab(tablet, 'Policies');
+  await page
+    .getByRole('button', { name: /Installed/ })
+    .first()
+    .waitFor();
+  await saveScreenshot(tablet, 'policies');
+
+  await openTab(tablet, 'Devices');
   await page.emulateMedia({ colorScheme: 'dark' });
   await page.getByRole('searchbox', { name: 'Search devices' }).fill('Van 03');
   await page.getByRole('button', { name: /^Van 03/ }).click();
@@ -46,6 +54,10 @@ export async function captureAgentScreens(
   enrollmentCode: string,
 ): Promise<void> {
   await enrollTablet(tablet, TEST_EMPLOYEE, enrollmentCode);
-  await tablet.page.getByText('Pending', { exact: true }).waitFor();
+  await tablet.page.getByRole('button', { name: 'Start setup' }).waitFor();
   await saveScreenshot(tablet, 'home');
+
+  await tablet.page.getByRole('button', { name: 'Start setup' }).click();
+  await tablet.page.getByText('Read the steps first').waitFor();
+  await saveScreenshot(tablet, 'setup');
 }

@@ -1,4 +1,4 @@
-import { downloadDeviceExport } from '../../src/api/devices';
+import { downloadFile } from '../../src/api/downloadFile';
 import { downloadPayloadFile } from '../../src/api/payloads';
 import { buildHtmlResponse, StandInResponse } from '../fakes/standIn/http';
 import { flushPromises } from '../support/flushPromises';
@@ -107,12 +107,11 @@ it('sends the export filter in the query string', async () => {
   );
   const query = { search: 'R&D Köln', as_of: '2026-03-31' };
 
-  await downloadDeviceExport(
-    getApi(),
-    services.fileDownloader,
-    query,
-    'devices.csv',
-  );
+  await downloadFile(getApi(), services.fileDownloader, {
+    url: '/devices/export',
+    params: query,
+    fileName: 'devices.csv',
+  });
 
   expect(server.getRequests('GET /devices/export')).toMatchObject([{ query }]);
 });

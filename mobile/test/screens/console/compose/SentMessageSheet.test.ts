@@ -14,8 +14,10 @@ import { setRecipients } from './composeSupport';
 jest.useFakeTimers();
 
 function buildRecipient(deviceName: string, readAt: string | null) {
+  const id = generateId();
   return {
-    device_id: generateId(),
+    id,
+    device_id: id,
     name: deviceName,
     status: 'enrolled',
     member: { user_id: generateId(), display_name: 'Li Wei' },
