@@ -228,7 +228,8 @@ const REQUEST_BUILDERS = {
 
   'GET /assets': () => ({
     query: {
-      ...NAME_PAGE,
+      limit: 10,
+      cursor: encodeCursor([false, '', randomUUID()]),
       search: 'tab',
       asset_tag: 'TAB-7',
       is_enrolled: false,
