@@ -29,14 +29,14 @@ async function copyToCache(uri: string): Promise<string> {
 }
 
 async function pickAndReadFile(maxBytes: number): Promise<PickedFile> {
-  const [document] = await pick();
-  const name = document.name ?? 'The file';
-  if (document.size !== null) {
-    assertFileSize(name, document.size, maxBytes);
+  const [pickedFile] = await pick();
+  const name = pickedFile.name ?? 'The file';
+  if (pickedFile.size !== null) {
+    assertFileSize(name, pickedFile.size, maxBytes);
   }
-  const copyUri = await copyToCache(document.uri);
+  const copyUri = await copyToCache(pickedFile.uri);
   try {
-    // An Android document provider can omit `size`.
+    // An Android pickedFile provider can omit `size`.
     const { size: sizeBytes } = await RNFS.stat(copyUri);
     assertFileSize(name, sizeBytes, maxBytes);
     const contentBase64 = await RNFS.readFile(copyUri, 'base64');

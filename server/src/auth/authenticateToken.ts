@@ -63,7 +63,7 @@ function getSessionOrError(row: TokenRow): Session | ApiError {
   return row;
 }
 
-/** The tokens of one event loop iteration are looked up by one statement. */
+/** The tokens of concurrent requests are looked up by one statement. */
 export function createTokenAuthenticator(
   db: Database,
   clock: Clock,

@@ -34,7 +34,7 @@ async function handleBatch(
   }
 }
 
-/** The check-ins of one event loop iteration form a batch. One whose device is busy joins a later batch. */
+/** Concurrent check-ins form a batch. One whose device is busy joins a later batch. */
 export function createCheckinBatcher(
   context: ServerContext,
 ): (checkin: Checkin) => Promise<CheckinResponse> {
