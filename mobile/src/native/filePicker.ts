@@ -36,7 +36,7 @@ async function pickAndReadFile(maxBytes: number): Promise<PickedFile> {
   }
   const copyUri = await copyToCache(pickedFile.uri);
   try {
-    // An Android pickedFile provider can omit `size`.
+    // An Android document provider can omit `size`.
     const { size: sizeBytes } = await RNFS.stat(copyUri);
     assertFileSize(name, sizeBytes, maxBytes);
     const contentBase64 = await RNFS.readFile(copyUri, 'base64');
