@@ -2,8 +2,8 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 import DataLoader from 'dataloader';
 
 const MAX_BATCH_SIZE = 100;
-/** How long a batch waits for the previous one, so that a stalled connection delays no other batch. */
-const MAX_WAIT_MS = 15;
+/** How long a batch waits for the previous one, so that a slow or stalled one overlaps the next. */
+const MAX_WAIT_MS = 2;
 
 /**
  * Returns a function whose concurrent calls share one call of `runBatch`. A batch collects calls
