@@ -39,9 +39,15 @@ it.each([
   expect(isTransitionAllowed(state, nextState)).toBe(true);
 });
 
-it.each(['installed', 'cancelled'])('allows no transition from %s', state => {
+it('lets an installed item be started again', () => {
   expect(
-    STATES.filter(nextState => isTransitionAllowed(state, nextState)),
+    STATES.filter(nextState => isTransitionAllowed('installed', nextState)),
+  ).toEqual(['pending', 'downloaded', 'awaiting_confirmation']);
+});
+
+it('allows no transition from cancelled', () => {
+  expect(
+    STATES.filter(nextState => isTransitionAllowed('cancelled', nextState)),
   ).toEqual([]);
 });
 
