@@ -3,7 +3,7 @@ import type { CheckinResponse } from '@tabard/contract';
 import type { ServerContext } from '../context';
 import { createBatcher } from '../db/batching';
 import { DatabaseUnavailableError } from '../db/errors';
-import { ApiError } from '../http/ApiError';
+import { createUnavailableError } from '../http/pendingRequests';
 import { handleCheckins, type CheckinResult } from './handleCheckins';
 import type { Checkin } from './lockCheckins';
 
@@ -58,6 +58,6 @@ export function createCheckinBatcher(
       { deviceId: checkin.session.deviceId },
       'Check-in timed out waiting for the device lock',
     );
-    throw new ApiError('unavailable', 'The server is busy. Try again.');
+    throw createUnavailableError();
   };
 }

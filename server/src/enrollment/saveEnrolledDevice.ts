@@ -2,8 +2,8 @@ import type { EnrollRequest } from '@tabard/contract';
 import { sql } from 'kysely';
 import { createAlerts } from '../alerts/alerts';
 import type { Session } from '../auth/Session';
-import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
 import type { DatabaseTransaction } from '../db/database';
+import { matchQueuedRetirement } from '../deviceFilter/matchDeviceFilter';
 import { recordDeviceEvents } from '../deviceState/deviceEvents';
 import type { DeviceRow } from '../deviceState/facts';
 import {
@@ -69,9 +69,9 @@ async function resetDevice(
   { serial, serial_source, inventory }: EnrollRequest,
   now: Date,
 ): Promise<string> {
-  const { id, commandTypes } = await transaction
+  const { id, isRetireQueued } = await transaction
     .selectFrom('devices')
-    .select(['id', OPEN_COMMAND_TYPES.as('commandTypes')])
+    .select(['id', matchQueuedRetirement().as('isRetireQueued')])
     .where('org_id', '=', member.orgId)
     .where(sql<boolean>`upper(serial) = upper(${serial})`)
     .executeTakeFirstOrThrow();
@@ -109,7 +109,7 @@ async function resetDevice(
   if (device.user_id !== member.userId) {
     await recordAssignedUserChange(transaction, device, member, now);
   }
-  if (commandTypes.includes('retire')) {
+  if (isRetireQueued) {
     await alertCancelledRetirement(transaction, device, member, now);
   }
   return id;

@@ -2,8 +2,8 @@ import { closeAlerts, createAlerts } from '../alerts/alerts';
 import { runAdminWrite } from '../audit/adminWrite';
 import { getAccount } from '../auth/account';
 import type { AgentSession, Session } from '../auth/Session';
-import { OPEN_COMMAND_TYPES } from '../commands/commandQueue';
 import type { ServerContext } from '../context';
+import { matchQueuedRetirement } from '../deviceFilter/matchDeviceFilter';
 import { runAgentWrite } from '../deviceState/agentWrite';
 import { setDeviceStatus } from '../deviceState/lifecycle';
 import { lockDevice } from '../deviceState/locks';
@@ -66,12 +66,12 @@ export async function declineUnenroll(
       if (device.status !== 'retire_requested') {
         throw new ApiError('conflict', 'This device has no unenroll request');
       }
-      const { commandTypes } = await transaction
+      const { isRetireQueued } = await transaction
         .selectFrom('devices')
-        .select(OPEN_COMMAND_TYPES.as('commandTypes'))
+        .select(matchQueuedRetirement().as('isRetireQueued'))
         .where('id', '=', deviceId)
         .executeTakeFirstOrThrow();
-      if (commandTypes.includes('retire')) {
+      if (isRetireQueued) {
         throw new ApiError(
           'conflict',
           'This device is being retired. Cancel its retire command first.',
