@@ -13,6 +13,7 @@ import { memberReferenceSchema } from './members';
 import { pageQuerySchema } from './pagination';
 
 export const WARRANTY_WARNING_DAYS = 60;
+export const MAX_BULK_ASSET_IDS = 10_000;
 const MAX_ASSET_TAG_LENGTH = 60;
 
 const PHONE_NUMBER_PATTERN = /^\(?\+?(?:[\s()./-]*\d){5,20}$/;
@@ -115,6 +116,22 @@ export const assetUpdateSchema = assetInputSchema.extend({
   request_id: requestIdSchema,
 });
 export type AssetUpdate = z.infer<typeof assetUpdateSchema>;
+
+export const TOO_MANY_ASSETS_MESSAGE =
+  'Choose at most 10,000 assets, or import a spreadsheet with their states';
+
+export const bulkAssetUpdateSchema = z.object({
+  asset_ids: z
+    .array(idSchema)
+    .min(1, 'Choose at least one asset')
+    .max(MAX_BULK_ASSET_IDS, TOO_MANY_ASSETS_MESSAGE),
+  asset_state: assetStateSchema,
+  request_id: requestIdSchema,
+});
+export type BulkAssetUpdate = z.infer<typeof bulkAssetUpdateSchema>;
+
+export const bulkAssetResultSchema = z.object({ changed_count: countSchema });
+export type BulkAssetResult = z.infer<typeof bulkAssetResultSchema>;
 
 const assetFilterSchema = z
   .strictObject({

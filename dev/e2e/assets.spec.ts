@@ -230,3 +230,32 @@ test('an asset that is added in the app is listed as never enrolled', async ({
 
   await expect(getRows(page)).toHaveText([/AS-1.*Warranty to 31 Jan 2030/]);
 });
+
+test('An admin sends assets that never enrolled for repair together', async ({
+  page,
+  tablet,
+  organisation,
+  adminClient,
+}) => {
+  for (const asset_tag of ['AS-1', 'AS-2', 'AS-3']) {
+    await adminClient.post('/assets', { asset_tag });
+  }
+  await signInAsAdmin(tablet, organisation.admin);
+  await getButton(page, 'Assets').click();
+
+  await getButton(page, 'Select assets').click();
+  await page.getByRole('checkbox', { name: 'Select all 3' }).click();
+  await page.getByRole('checkbox', { name: /^AS-2/ }).click();
+  await getButton(page, 'Set state').click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /^In repair/ })
+    .click();
+  await getButton(page, 'Save').click();
+
+  await expect(getRows(page)).toHaveText([
+    /AS-1.*In repair/,
+    /AS-2.*In stock/,
+    /AS-3.*In repair/,
+  ]);
+});

@@ -2,14 +2,17 @@ import {
   assetSchema,
   assetSummarySchema,
   buildPageSchema,
+  bulkAssetResultSchema,
   type Asset,
   type AssetListQuery,
   type AssetSummary,
   type AssetUpdate,
+  type BulkAssetResult,
+  type BulkAssetUpdate,
   type NewAsset,
   type Page,
 } from '@tabard/contract';
-import type { ApiClient } from './client';
+import { BULK_REQUEST_TIMEOUT_MS, type ApiClient } from './client';
 import { assertNoContent, parseBody } from './responses';
 
 export async function listAssets(
@@ -37,6 +40,16 @@ export async function updateAsset(
   update: AssetUpdate,
 ): Promise<Asset> {
   return parseBody(assetSchema, await api.patch(`/assets/${assetId}`, update));
+}
+
+export async function updateAssets(
+  api: ApiClient,
+  update: BulkAssetUpdate,
+): Promise<BulkAssetResult> {
+  const response = await api.patch('/assets', update, {
+    timeout: BULK_REQUEST_TIMEOUT_MS,
+  });
+  return parseBody(bulkAssetResultSchema, response);
 }
 
 export async function deleteAsset(

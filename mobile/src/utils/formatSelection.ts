@@ -2,7 +2,15 @@ import { formatNumber } from './formatNumber';
 
 const MAX_NAME_COUNT = 3;
 
-/** "Sales, Warehouse and 2 more". `items` may lack a selected id whose page has not loaded. */
+/** "Sales, Warehouse and 2 more" */
+export function formatNames(names: string[], totalCount: number): string {
+  const unnamedCount = totalCount - names.length;
+  return unnamedCount > 0
+    ? `${names.join(', ')} and ${formatNumber(unnamedCount)} more`
+    : names.join(', ');
+}
+
+/** `items` may lack a selected id whose page has not loaded. */
 export function formatSelection(
   selectedIds: string[],
   items: { id: string; name: string }[],
@@ -11,11 +19,7 @@ export function formatSelection(
     .filter(item => selectedIds.includes(item.id))
     .slice(0, MAX_NAME_COUNT)
     .map(item => item.name);
-  const unnamedCount = selectedIds.length - names.length;
-  if (names.length === 0) {
-    return `${formatNumber(unnamedCount)} selected`;
-  }
-  return unnamedCount === 0
-    ? names.join(', ')
-    : `${names.join(', ')} and ${formatNumber(unnamedCount)} more`;
+  return names.length === 0
+    ? `${formatNumber(selectedIds.length)} selected`
+    : formatNames(names, selectedIds.length);
 }

@@ -2,6 +2,9 @@ import type {
   AssetState,
   AssetStateChange,
   AssetStateResult,
+  AuditSubject,
+  BulkAssetResult,
+  BulkAssetUpdate,
 } from '@tabard/contract';
 import { sql } from 'kysely';
 import {
@@ -14,33 +17,51 @@ import type { ServerContext } from '../context';
 import { matchAnyId } from '../db/expressions';
 import { listTargetDeviceIds } from '../deviceFilter/deviceTarget';
 import { queueReconciliation } from '../deviceState/reconciliationQueue';
+import { ApiError } from '../http/ApiError';
 import { lockRegister } from './storedAssets';
 
-/** Sets the state of the active devices' assets, in one statement. Returns the number that had another. */
+interface ChangedAsset {
+  id: string;
+  name: string;
+  device_id: string | null;
+  old_state: AssetState;
+}
+
+/** Sets the state of the assets whose `idColumn` is among `ids`, in one statement. Returns those that had another. */
+async function updateStates(
+  write: AdminWrite,
+  idColumn: 'id' | 'device_id',
+  ids: readonly string[],
+  state: AssetState,
+): Promise<ChangedAsset[]> {
+  const { rows } = await sql<ChangedAsset>`
+    WITH changed AS (
+      UPDATE assets SET asset_state = ${state}
+      FROM assets AS old
+      WHERE old.id = assets.id AND ${matchAnyId(`old.${idColumn}`, ids)} AND old.asset_state <> ${state}
+      RETURNING assets.id, assets.name, assets.device_id, old.asset_state AS old_state
+    ), events AS (
+      INSERT INTO device_events (device_id, type, field, old_value, new_value, actor_user_id, created_at)
+      SELECT device_assets.device_id, 'field_changed', 'asset_state', old_state, ${state}, ${write.userId}, ${write.now}
+      FROM changed JOIN device_assets ON asset_id = changed.id
+    )
+    SELECT * FROM changed
+  `.execute(write.transaction);
+  await queueReconciliation(
+    write,
+    rows.flatMap(row => row.device_id ?? []),
+  );
+  return rows;
+}
+
+/** Sets the state of the active devices' assets. Returns the number that had another. */
 export async function setAssetStates(
   write: AdminWrite,
   deviceIds: readonly string[],
   state: AssetState,
 ): Promise<number> {
   await lockRegister(write.transaction, write.orgId);
-  const { rows } = await sql<{ device_id: string }>`
-    WITH changed AS (
-      UPDATE assets SET asset_state = ${state}
-      FROM assets AS old
-      WHERE old.id = assets.id AND ${matchAnyId('old.device_id', deviceIds)} AND old.asset_state <> ${state}
-      RETURNING assets.id, assets.device_id, old.asset_state AS old_state
-    ), events AS (
-      INSERT INTO device_events (device_id, type, field, old_value, new_value, actor_user_id, created_at)
-      SELECT device_assets.device_id, 'field_changed', 'asset_state', old_state, ${state}, ${write.userId}, ${write.now}
-      FROM changed JOIN device_assets ON asset_id = changed.id
-    )
-    SELECT device_id FROM changed
-  `.execute(write.transaction);
-  await queueReconciliation(
-    write,
-    rows.map(row => row.device_id),
-  );
-  return rows.length;
+  return (await updateStates(write, 'device_id', deviceIds, state)).length;
 }
 
 export function changeAssetStates(
@@ -68,4 +89,65 @@ export function changeAssetStates(
       };
     },
   );
+}
+
+/** Throws 404 unless every id names an asset of the organisation. */
+async function assertAssetsExist(
+  { transaction, orgId }: AdminWrite,
+  assetIds: readonly string[],
+): Promise<void> {
+  const { assetCount } = await transaction
+    .selectFrom('assets')
+    .select(eb => eb.fn.countAll<number>().as('assetCount'))
+    .where('org_id', '=', orgId)
+    .where(matchAnyId('id', assetIds))
+    .executeTakeFirstOrThrow();
+  if (assetCount < new Set(assetIds).size) {
+    throw new ApiError(
+      'not_found',
+      'A selected asset no longer exists, so nothing was changed. Cancel the selection and choose again.',
+    );
+  }
+}
+
+/** Names a single asset, and counts several. */
+function getAssetsSubject(assets: readonly ChangedAsset[]): AuditSubject {
+  const [firstAsset] = assets;
+  if (firstAsset && assets.length === 1) {
+    return { type: 'asset', id: firstAsset.id, name: firstAsset.name };
+  }
+  const name = `${assets.length.toLocaleString('en-US')} assets`;
+  return { type: 'asset', id: null, name };
+}
+
+/** Null unless all of `assets` had the same state. */
+function getSharedOldState(assets: readonly ChangedAsset[]): AssetState | null {
+  const state = assets[0]?.old_state ?? null;
+  return assets.every(asset => asset.old_state === state) ? state : null;
+}
+
+/** Unlike a device target, `asset_ids` can name assets that never enrolled or whose device is retired. */
+export function updateAssets(
+  context: ServerContext,
+  actor: Actor,
+  { asset_ids, asset_state, request_id: requestId }: BulkAssetUpdate,
+): Promise<BulkAssetResult> {
+  const request = { action: 'asset.set_state', requestId } as const;
+  return runAdminWrite(context, actor, request, async write => {
+    await lockRegister(write.transaction, actor.orgId);
+    await assertAssetsExist(write, asset_ids);
+    const assets = await updateStates(write, 'id', asset_ids, asset_state);
+    return {
+      result: { changed_count: assets.length },
+      subject: getAssetsSubject(assets),
+      changes: listChanges(
+        { asset_state: getSharedOldState(assets) },
+        { asset_state },
+      ),
+      relatedIds: assets.flatMap(({ id, device_id }) =>
+        device_id ? [id, device_id] : [id],
+      ),
+      isUnchanged: assets.length === 0,
+    };
+  });
 }

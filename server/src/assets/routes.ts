@@ -6,6 +6,8 @@ import {
   assetSummarySchema,
   assetUpdateSchema,
   buildPageSchema,
+  bulkAssetResultSchema,
+  bulkAssetUpdateSchema,
   idParamsSchema,
   newAssetSchema,
   repeatableRequestSchema,
@@ -13,7 +15,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
-import { changeAssetStates } from './assetStates';
+import { changeAssetStates, updateAssets } from './assetStates';
 import { createAsset, deleteAsset, updateAsset } from './editAssets';
 import { getAsset, getAssetSummary, listAssets } from './listAssets';
 
@@ -60,6 +62,19 @@ export function registerAssetRoutes(
       reply.status(201);
       return createAsset(context, session, body);
     },
+  );
+
+  app.patch(
+    '/assets',
+    {
+      config: { access: 'admin' },
+      schema: {
+        summary: 'Set the state of several assets, enrolled or not',
+        body: bulkAssetUpdateSchema,
+        response: { 200: bulkAssetResultSchema },
+      },
+    },
+    ({ session, body }) => updateAssets(context, session, body),
   );
 
   app.get(

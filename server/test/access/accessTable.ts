@@ -62,6 +62,7 @@ export const ACCESS_TABLE = {
   'GET /assets': ANY_ADMIN,
   'GET /assets/summary': ANY_ADMIN,
   'POST /assets': ANY_ADMIN,
+  'PATCH /assets': OWN_ADMIN,
   'GET /assets/:id': OWN_ADMIN,
   'PATCH /assets/:id': OWN_ADMIN,
   'POST /asset-state-changes': OWN_ADMIN,

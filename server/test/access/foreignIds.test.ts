@@ -22,6 +22,7 @@ function readOrganisation({ adminClient, device }) {
   const paths = [
     `/devices/${device.id}`,
     `/devices/${device.id}/commands`,
+    '/assets',
     '/policies',
     '/enrollment-codes',
     '/messages',
@@ -35,6 +36,7 @@ it.each([
   ['POST /devices/retirement-preview', 'device_ids', 'device'],
   ['POST /devices/target-preview', 'device_ids', 'device'],
   ['POST /asset-state-changes', 'device_ids', 'device'],
+  ['PATCH /assets', 'asset_ids', 'asset'],
   ['POST /group-assignments', 'device_ids', 'device'],
   ['PUT /policies/:id/scope', 'group_ids', 'group'],
   ['POST /policy-assignments', 'device_ids', 'device'],

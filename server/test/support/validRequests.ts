@@ -236,6 +236,9 @@ const REQUEST_BUILDERS = {
     },
   }),
   'POST /assets': () => ({ body: buildAssetBody() }),
+  'PATCH /assets': ({ asset }) => ({
+    body: { asset_ids: [asset.id], asset_state: 'in_repair' },
+  }),
   'GET /assets/:id': ({ asset }) => ({ id: asset.id }),
   'PATCH /assets/:id': ({ asset }) => ({
     id: asset.id,

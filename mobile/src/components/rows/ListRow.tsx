@@ -6,6 +6,7 @@ import { RowContent, type RowContentProps } from './RowContent';
 
 interface ListRowProps extends RowContentProps {
   onPress?: () => void;
+  onLongPress?: () => void;
   /** Turn it off for a row that acts at once and opens nothing. */
   hasChevron?: boolean;
   isDisabled?: boolean;
@@ -16,6 +17,7 @@ interface ListRowProps extends RowContentProps {
 
 export function ListRow({
   onPress,
+  onLongPress,
   hasChevron = onPress !== undefined,
   isDisabled,
   isSelected,
@@ -30,6 +32,7 @@ export function ListRow({
       feedback="highlight"
       disabled={isDisabled}
       onPress={onPress}
+      onLongPress={onLongPress}
       style={isSelected && { backgroundColor: palette.pressed }}
     >
       <RowContent

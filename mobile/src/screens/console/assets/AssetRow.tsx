@@ -2,7 +2,9 @@ import type { Asset } from '@tabard/contract';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeAssetState } from '../../../components/compliance/assetStates';
+import { ChoiceRow } from '../../../components/rows/ChoiceRow';
 import { ListRow } from '../../../components/rows/ListRow';
+import type { RowContentProps } from '../../../components/rows/RowContent';
 import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
@@ -11,31 +13,17 @@ import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { formatDate } from '../../../utils/formatTime';
 import { describeAssetDevice } from './describeAsset';
 
-interface AssetRowProps {
-  asset: Asset;
-  onPress: (asset: Asset) => void;
-}
-
-export const AssetRow = memo(function AssetRowView({
-  asset,
-  onPress,
-}: AssetRowProps): ReactNode {
-  const { isWide } = useWindowLayout();
-  const hasLargeText = useHasLargeText();
+function buildContentProps(asset: Asset, isTable: boolean): RowContentProps {
   const { model, hardware_serial, purchase_date, warranty_end_date } = asset;
   const badge = <StatusBadge {...describeAssetState(asset.asset_state)} />;
   const warrantyText =
     warranty_end_date && `Warranty to ${formatDate(warranty_end_date)}`;
-  const rowProps = {
-    title: asset.name,
-    isEmphasized: true,
-    onPress: () => onPress(asset),
-  };
-  return isWide && !hasLargeText ? (
-    <ListRow
-      {...rowProps}
-      subtitle={describeAssetDevice(asset)}
-      columns={[
+  const titleProps = { title: asset.name, isEmphasized: true };
+  if (isTable) {
+    return {
+      ...titleProps,
+      subtitle: describeAssetDevice(asset),
+      columns: [
         <Captions texts={[model, hardware_serial]} />,
         <Captions
           texts={[
@@ -43,19 +31,52 @@ export const AssetRow = memo(function AssetRowView({
             warrantyText,
           ]}
         />,
-      ]}
-      trailing={<View style={styles.stateColumn}>{badge}</View>}
-    />
-  ) : (
-    <ListRow
-      {...rowProps}
-      subtitle={[describeAssetDevice(asset), model].filter(Boolean).join(' · ')}
-    >
+      ],
+      trailing: <View style={styles.stateColumn}>{badge}</View>,
+    };
+  }
+  return {
+    ...titleProps,
+    subtitle: [describeAssetDevice(asset), model].filter(Boolean).join(' · '),
+    children: (
       <RowMetadata>
         {badge}
         <Captions texts={[warrantyText]} />
       </RowMetadata>
-    </ListRow>
+    ),
+  };
+}
+
+interface AssetRowProps {
+  asset: Asset;
+  /** Undefined outside selection mode. */
+  isChecked: boolean | undefined;
+  onOpen: (asset: Asset) => void;
+  onToggle: (asset: Asset) => void;
+}
+
+export const AssetRow = memo(function AssetRowView({
+  asset,
+  isChecked,
+  onOpen,
+  onToggle,
+}: AssetRowProps): ReactNode {
+  const { isWide } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const contentProps = buildContentProps(asset, isWide && !hasLargeText);
+  return isChecked === undefined ? (
+    <ListRow
+      {...contentProps}
+      onPress={() => onOpen(asset)}
+      onLongPress={() => onToggle(asset)}
+    />
+  ) : (
+    <ChoiceRow
+      {...contentProps}
+      role="checkbox"
+      isChecked={isChecked}
+      onPress={() => onToggle(asset)}
+    />
   );
 });
 

@@ -12,10 +12,14 @@ import { useSearch } from '../../../hooks/useSearch';
 import { useAssetList, useAssetSummary } from '../../../queries/assets';
 import type { ScreenProps } from '../../../routing/routes';
 import { formatNumber } from '../../../utils/formatNumber';
+import { buildSelectionHeader } from '../selection/buildSelectionHeader';
 import { NewAssetSheet } from './AssetForm';
 import { AssetRow } from './AssetRow';
 import { AssetSheet } from './AssetSheet';
 import { ASSET_VIEW_NAMES, ASSET_VIEWS } from './assetViews';
+import { ChangeStateButton } from './ChangeStateButton';
+import { SelectAllRow } from './SelectAllRow';
+import { useAssetSelection } from './useAssetSelection';
 
 export function AssetsScreen({
   route,
@@ -30,10 +34,14 @@ export function AssetsScreen({
   const view = ASSET_VIEWS[viewName];
   const isSearching = search.term !== undefined;
   // A search covers the whole register, so that a tag is found whatever its state.
-  const list = useAssetList(
-    isSearching ? { search: search.term } : view.filter,
-  );
+  const filter = isSearching ? { search: search.term } : view.filter;
+  const list = useAssetList(filter);
   const { data: summary, refetch: refetchSummary } = useAssetSummary();
+  const selection = useAssetSelection();
+  const viewCount =
+    summary && !isSearching ? view.getCount(summary) : undefined;
+  const count = list.isComplete ? list.items.length : viewCount;
+  const hasRows = list.items.length > 0;
 
   const openAsset = useCallback(
     (asset: Asset) =>
@@ -47,6 +55,15 @@ export function AssetsScreen({
     label: 'Import a spreadsheet',
     onPress: () => navigation.push('Import', { kind: 'assets' }),
   };
+  const selectAction: IconAction = {
+    icon: 'checkbox-outline',
+    label: 'Select assets',
+    isDisabled: !hasRows,
+    onPress: selection.startSelection,
+  };
+  const headerProps = selection.isActive
+    ? buildSelectionHeader(selection.assetsById.size, selection.endSelection)
+    : { title: 'Assets', actions: [selectAction, importAction] };
   const viewOptions = ASSET_VIEW_NAMES.map(name => {
     const { label, getCount } = ASSET_VIEWS[name];
     return {
@@ -57,15 +74,18 @@ export function AssetsScreen({
 
   return (
     <Screen
-      title="Assets"
-      actions={[importAction]}
+      {...headerProps}
       floatingControls={
         <>
           <SearchPill label="Search assets" search={search} />
-          <FloatingActionButton
-            label="Add asset"
-            onPress={() => setIsAdding(true)}
-          />
+          {selection.isActive ? (
+            <ChangeStateButton selection={selection} />
+          ) : (
+            <FloatingActionButton
+              label="Add asset"
+              onPress={() => setIsAdding(true)}
+            />
+          )}
         </>
       }
     >
@@ -75,16 +95,37 @@ export function AssetsScreen({
         list={list}
         getKey={asset => asset.id}
         header={
-          !isSearching && (
-            <ChoiceChips
-              label="Show"
-              options={viewOptions}
-              value={viewName}
-              onChange={setViewName}
-            />
-          )
+          <>
+            {!isSearching && (
+              <ChoiceChips
+                label="Show"
+                options={viewOptions}
+                value={viewName}
+                onChange={setViewName}
+              />
+            )}
+            {selection.isActive && hasRows && !list.isPlaceholder && (
+              <SelectAllRow
+                // Remounting drops a response for the previous filter.
+                key={JSON.stringify(filter)}
+                matches={{ filter, list, count }}
+                selection={selection}
+              />
+            )}
+          </>
         }
-        renderItem={asset => <AssetRow asset={asset} onPress={openAsset} />}
+        renderItem={asset => (
+          <AssetRow
+            asset={asset}
+            isChecked={
+              selection.isActive
+                ? selection.assetsById.has(asset.id)
+                : undefined
+            }
+            onOpen={openAsset}
+            onToggle={selection.toggleAsset}
+          />
+        )}
         emptyState={
           isSearching ? (
             <NoMatchState onClear={() => search.setText('')} />

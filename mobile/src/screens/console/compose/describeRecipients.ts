@@ -1,16 +1,12 @@
 import type { TargetPreview } from '@tabard/contract';
-import { formatNumber } from '../../../utils/formatNumber';
+import { formatNames } from '../../../utils/formatSelection';
 
 /** "Van 1, Van 2, Van 3 and 37 more" */
 export function formatRecipientNames({
   device_names,
   device_count,
 }: TargetPreview): string {
-  const unnamedCount = device_count - device_names.length;
-  const names = device_names.join(', ');
-  return unnamedCount > 0
-    ? `${names} and ${formatNumber(unnamedCount)} more`
-    : names;
+  return formatNames(device_names, device_count);
 }
 
 export function describeRetiredRecipients(

@@ -19,7 +19,7 @@ const STATE_EFFECTS: Record<AssetState, string> = {
   in_use: 'Must check in every 7 days',
   in_stock: 'A spare, which need not check in',
   in_repair: 'Need not check in until it is back',
-  lost: 'Cannot download profiles or enroll again. It stays enrolled until you retire it',
+  lost: 'Cannot download profiles or enroll again. This does not retire it',
 };
 
 interface AssetStateSheetProps {
@@ -99,7 +99,7 @@ export function BulkAssetStateSheet({
   async function saveState(state: AssetState): Promise<void> {
     const result = await changeAssetState({ ...target, asset_state: state });
     showToast({
-      message: describeAssetStateChange(result.changed_count, state),
+      message: describeAssetStateChange(result.changed_count, state, 'device'),
       tone: 'success',
     });
     onDone?.();

@@ -2,7 +2,8 @@ import type { DeviceTarget, TargetPreview } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/status/Banner';
 import { useTargetPreview } from '../../../queries/devices';
-import { formatCount, formatNumber } from '../../../utils/formatNumber';
+import { formatCount } from '../../../utils/formatNumber';
+import { formatNames } from '../../../utils/formatSelection';
 
 interface DeviceNamesProps {
   preview: Pick<TargetPreview, 'device_names' | 'device_count'>;
@@ -10,18 +11,12 @@ interface DeviceNamesProps {
 
 /** "Van 1, Van 2, Van 3 and 9 more" */
 export function DeviceNames({ preview }: DeviceNamesProps): ReactNode {
-  const names = preview.device_names.join(', ');
-  const unnamedCount = preview.device_count - preview.device_names.length;
   return (
     preview.device_count > 0 && (
       <Banner
         tone="neutral"
         icon="tablet-portrait-outline"
-        message={
-          unnamedCount > 0
-            ? `${names} and ${formatNumber(unnamedCount)} more`
-            : names
-        }
+        message={formatNames(preview.device_names, preview.device_count)}
       />
     )
   );

@@ -54,8 +54,9 @@ export function describeGroupChange(
 export function describeAssetStateChange(
   changedCount: number,
   state: AssetState,
+  noun: 'device' | 'asset',
 ): string {
   return changedCount === 0
     ? UNCHANGED_MESSAGE
-    : `${formatCount(changedCount, 'device')} marked as ${ASSET_STATE_LABELS[state].toLowerCase()}`;
+    : `${formatCount(changedCount, noun)} marked as ${ASSET_STATE_LABELS[state].toLowerCase()}`;
 }

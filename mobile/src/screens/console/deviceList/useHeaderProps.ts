@@ -2,7 +2,7 @@ import type { IconButtonProps } from '../../../components/buttons/IconButton';
 import type { ScreenHeaderProps } from '../../../components/screen/ScreenHeader';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { useUnreadAlertCount } from '../../../queries/alerts';
-import { formatNumber } from '../../../utils/formatNumber';
+import { buildSelectionHeader } from '../selection/buildSelectionHeader';
 import type { DeviceSelection } from './selection/useDeviceSelection';
 
 /** `scopeTitle` is the title of a pushed list, and undefined on the Devices tab. */
@@ -26,14 +26,10 @@ export function useHeaderProps(
   };
 
   if (selection.isActive) {
-    return {
-      title: `${formatNumber(selection.selectedCount)} selected`,
-      leadingAction: {
-        icon: 'close',
-        label: 'Cancel selection',
-        onPress: selection.endSelection,
-      },
-    };
+    return buildSelectionHeader(
+      selection.selectedCount,
+      selection.endSelection,
+    );
   }
   return scopeTitle === undefined
     ? { title: 'Devices', actions: [selectAction, alertsAction] }

@@ -234,6 +234,22 @@ export const DEVICE_FORMS: ConsoleForm[] = [
     discardLabels: DISCARD_SHEET,
   },
   {
+    name: 'Change the state of selected assets',
+    steps: [
+      step.pressButton(/^Assets/),
+      step.pressButton('Select assets'),
+      step.checkItem(/AS-1017/),
+      step.pressButton('Set state'),
+      step.chooseOption(/until it is back/),
+    ],
+    submitLabel: 'Save',
+    route: 'PATCH /assets',
+    response: { changed_count: 1 },
+    after: { assets: [{ ...ASSET, asset_state: 'in_repair' }] },
+    successText: '1 asset marked as in repair',
+    discardLabels: ['Close'],
+  },
+  {
     name: 'Delete asset',
     steps: [
       step.pressButton(/^Assets/),

@@ -13,9 +13,9 @@ import { MoveToGroupDialog } from '../../deviceActions/MoveToGroupDialog';
 import { RequestInventoryDialog } from '../../deviceActions/RequestInventoryDialog';
 import { RetireDialog } from '../../deviceActions/RetireDialog';
 import { GroupPickerSheet } from '../../groups/GroupPickerSheet';
-import { FloatingButton } from './FloatingButton';
+import { FloatingButton } from '../../selection/FloatingButton';
+import { useHardwareBack } from '../../selection/useHardwareBack';
 import type { DeviceSelection } from './useDeviceSelection';
-import { useHardwareBack } from './useHardwareBack';
 
 type OverlayName =
   | 'menu'

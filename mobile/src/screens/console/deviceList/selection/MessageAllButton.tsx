@@ -8,7 +8,7 @@ import {
 import type { MessageDraft } from '../../../../routing/routes';
 import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { formatNumber } from '../../../../utils/formatNumber';
-import { FloatingButton } from './FloatingButton';
+import { FloatingButton } from '../../selection/FloatingButton';
 import {
   buildTarget,
   EMPTY_SELECTION,

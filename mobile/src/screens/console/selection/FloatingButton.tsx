@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../../../components/buttons/Button';
-import { getFloatingStyle, useStyles, type Palette } from '../../../../theme';
+import { Button } from '../../../components/buttons/Button';
+import { getFloatingStyle, useStyles, type Palette } from '../../../theme';
 
 /** A button beside the search pill. */
 export function FloatingButton(
