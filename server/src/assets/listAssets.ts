@@ -1,7 +1,5 @@
 import {
   assetStateSchema,
-  idSchema,
-  rawTextSchema,
   type Asset,
   type AssetDevice,
   type AssetFilter,
@@ -10,23 +8,15 @@ import {
   type Page,
 } from '@tabard/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import * as z from 'zod';
 import type { ServerContext } from '../context';
 import type { Database, Tables } from '../db/database';
-import { selectMemberReference } from '../db/expressions';
+import { matchAnyId, selectMemberReference } from '../db/expressions';
 import { selectIsoTime } from '../db/jsonSelections';
-import { listPageByName } from '../db/listPage';
-import {
-  matchExactText,
-  matchLiteralTerm,
-  matchSearchText,
-} from '../deviceFilter/search';
+import { NAME_ORDER } from '../db/listPage';
+import { listFilteredPage } from '../deviceFilter/filteredPage';
 import { matchExpiringWarranty } from '../deviceFilter/warnings';
 import { createNotFoundError } from '../http/ApiError';
-import { createPage, decodeCursor } from '../http/pagination';
 import { ASSET_FIELDS } from './storedAssets';
-
-const searchCursorSchema = z.tuple([z.boolean(), rawTextSchema, idSchema]);
 
 const ASSET_DEVICE = sql<AssetDevice>`json_build_object(
   'id', devices.id, 'name', devices.name, 'status', status, 'enrolled_at', ${selectIsoTime('enrolled_at')},
@@ -55,16 +45,10 @@ function selectAssets(
 
 function matchAssetFilter(
   orgId: string,
-  filter: AssetFilter,
+  filter: Omit<AssetFilter, 'search'>,
   now: Date,
 ): RawBuilder<boolean> {
   const conditions = [sql`org_id = ${orgId}`];
-  if (filter.search) {
-    conditions.push(
-      matchSearchText(filter.search),
-      matchLiteralTerm('assets.name', filter.search),
-    );
-  }
   if (filter.asset_tag !== undefined) {
     conditions.push(sql`upper(asset_tag) = upper(${filter.asset_tag})`);
   }
@@ -86,36 +70,23 @@ function matchAssetFilter(
 }
 
 /** By name, after the assets whose whole tag or hardware serial is `query.search`. */
-export async function listAssets(
+export function listAssets(
   { db, clock }: ServerContext,
   orgId: string,
   query: AssetListQuery,
 ): Promise<Page<Asset>> {
-  const { search, cursor, limit } = query;
-  const assets = selectAssets(db).where(
-    matchAssetFilter(orgId, query, clock.now()),
+  return listFilteredPage<Asset>(
+    db,
+    {
+      table: 'assets',
+      orgId,
+      condition: matchAssetFilter(orgId, query, clock.now()),
+      order: NAME_ORDER,
+      loadItems: assetIds =>
+        selectAssets(db).where(matchAnyId('id', assetIds)).execute(),
+    },
+    query,
   );
-  if (!search) {
-    return listPageByName(assets, query);
-  }
-
-  const isPartial = sql<boolean>`NOT ${matchExactText(search)}`;
-  const sortKey = sql`${isPartial}, name COLLATE natural_order, id`;
-  let pageQuery = assets
-    .select(isPartial.as('isPartial'))
-    .orderBy(sortKey)
-    .limit(limit + 1);
-  if (cursor !== undefined) {
-    const lastKey = decodeCursor(cursor, searchCursorSchema);
-    pageQuery = pageQuery.where(
-      sql<boolean>`(${sortKey}) > (${sql.join(lastKey)})`,
-    );
-  }
-  return createPage(await pageQuery.execute(), limit, row => [
-    row.isPartial,
-    row.name,
-    row.id,
-  ]);
 }
 
 export function getAsset(

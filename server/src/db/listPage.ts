@@ -1,5 +1,10 @@
 import type { Page, PageQuery } from '@tabard/contract';
-import { sql, type SelectQueryBuilder, type Simplify } from 'kysely';
+import {
+  sql,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  type Simplify,
+} from 'kysely';
 import {
   createPage,
   decodeCursor,
@@ -7,6 +12,23 @@ import {
   nameCursorSchema,
 } from '../http/pagination';
 import type { Tables } from './database';
+
+export interface SortOrder<Row> {
+  orderBy: RawBuilder<unknown>;
+  isIndexed: boolean;
+  getSortKey(row: Row): unknown;
+  matchRowsAfter(cursor: string): RawBuilder<boolean>;
+}
+
+export const NAME_ORDER: SortOrder<{ id: string; name: string }> = {
+  orderBy: sql`name COLLATE natural_order, id`,
+  isIndexed: true,
+  getSortKey: row => [row.name, row.id],
+  matchRowsAfter(cursor) {
+    const [name, id] = decodeCursor(cursor, nameCursorSchema);
+    return sql`(name COLLATE natural_order, id) > (${name}, ${id})`;
+  },
+};
 
 /** Returns one page of `query`, in descending order of its identity `column`. */
 export async function listPageNewestFirst<Table extends keyof Tables, Row>(
@@ -22,7 +44,7 @@ export async function listPageNewestFirst<Table extends keyof Tables, Row>(
   return createPage(rows, limit, row => row[column]);
 }
 
-/** Returns one page of `query`, ordered by name in the `natural_order` collation and then by id. */
+/** Returns one page of `query`, in `NAME_ORDER`. */
 export async function listPageByName<
   Table extends keyof Tables,
   Row extends { id: string; name: string },
@@ -30,17 +52,12 @@ export async function listPageByName<
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Simplify<Row>>> {
-  let pageQuery = query
-    .orderBy(sql`name COLLATE natural_order, id`)
-    .limit(limit + 1);
-  if (cursor !== undefined) {
-    const [name, id] = decodeCursor(cursor, nameCursorSchema);
-    pageQuery = pageQuery.where(
-      sql<boolean>`(name COLLATE natural_order, id) > (${name}, ${id})`,
-    );
-  }
-  return createPage(await pageQuery.execute(), limit, row => [
-    row.name,
-    row.id,
-  ]);
+  const { orderBy, getSortKey, matchRowsAfter } = NAME_ORDER;
+  const remainingRows =
+    cursor === undefined ? query : query.where(matchRowsAfter(cursor));
+  const rows = await remainingRows
+    .orderBy(orderBy)
+    .limit(limit + 1)
+    .execute();
+  return createPage(rows, limit, getSortKey);
 }

@@ -1,7 +1,7 @@
 import type { AssetState, DeviceFilter, LastSeen } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../time';
-import { matchDeviceSearch } from './search';
+import { matchSearch } from './search';
 import { matchWarning } from './warnings';
 
 const EQUALITY_COLUMNS = [
@@ -98,7 +98,7 @@ export function matchDeviceFilter(
     filter.asset_state && matchAssetState(orgId, filter.asset_state),
     filter.unread_message_id && matchUnreadMessage(filter.unread_message_id),
     isRetireQueued !== undefined && matchQueuedRetirement(isRetireQueued),
-    filter.search && matchDeviceSearch(filter.search),
+    filter.search && matchSearch('devices', filter.search),
   ];
   return sql`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
 }

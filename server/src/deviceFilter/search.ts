@@ -4,6 +4,8 @@ import { sql, type RawBuilder } from 'kysely';
 //   [name] user e-mail [tag] model cost-centre / [hardware-serial] phone-number [serial]
 // An asset has the part from its tag to its phone number.
 
+export type SearchableTable = 'devices' | 'assets';
+
 /** A shorter word occurs by chance in many serials and phone numbers. */
 const MIN_IDENTIFIER_PART_LENGTH = 4;
 /** The digits of a phone number that remain without its country code or trunk prefix. */
@@ -53,27 +55,22 @@ export function matchPartialText(term: string): RawBuilder<boolean> {
   return sql`${matchWords(term)} AND NOT ${matchExactText(term)}`;
 }
 
-export function matchSearchText(term: string): RawBuilder<boolean> {
+function matchSearchText(term: string): RawBuilder<boolean> {
   return isShort(term)
     ? sql`(${matchWords(term)} OR ${matchExactText(term)})`
     : matchWords(term);
 }
 
-/** A term of punctuation alone normalises to nothing and would match every row, so it must occur in the name as typed. */
-export function matchLiteralTerm(
-  nameColumn: string,
-  term: string,
-): RawBuilder<boolean> {
-  return sql`(normalize_search_text(${term}) <> '' OR strpos(${sql.ref(nameColumn)}, ${term}) > 0)`;
-}
-
-/** A condition on `devices`. `textCondition` selects among the search texts. */
-export function matchDeviceSearch(
+/** A condition on `table`. `textCondition` selects among the search texts. */
+export function matchSearch(
+  table: SearchableTable,
   term: string,
   textCondition = matchSearchText(term),
 ): RawBuilder<boolean> {
-  return sql`(
-    devices.id IN (SELECT device_id FROM device_search_texts WHERE ${textCondition})
-    AND ${matchLiteralTerm('devices.name', term)}
-  )`;
+  const hasText =
+    table === 'devices'
+      ? sql`EXISTS (SELECT FROM device_search_texts WHERE device_id = devices.id AND ${textCondition})`
+      : textCondition;
+  // A term of punctuation alone normalises to nothing and would match every row, so it must occur in the name as typed.
+  return sql`(${hasText} AND (normalize_search_text(${term}) <> '' OR strpos(${sql.table(table)}.name, ${term}) > 0))`;
 }

@@ -9,7 +9,7 @@ import {
   type Page,
   type TargetPreview,
 } from '@tabard/contract';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { Database, Tables } from '../db/database';
 import { matchAnyId } from '../db/expressions';
@@ -17,23 +17,16 @@ import {
   assertDevicesExist,
   matchDeviceTarget,
 } from '../deviceFilter/deviceTarget';
+import { listFilteredPage } from '../deviceFilter/filteredPage';
 import {
   matchDeviceFilter,
   matchQueuedRetirement,
 } from '../deviceFilter/matchDeviceFilter';
-import {
-  matchDeviceSearch,
-  matchExactText,
-  matchPartialText,
-} from '../deviceFilter/search';
 import { selectWarningCodes } from '../deviceFilter/warnings';
 import { addReasonMessages, selectDevices } from '../deviceState/deviceView';
-import { createPage } from '../http/pagination';
-import { listSortedIds, SORT_ORDERS } from './sortOrders';
+import { SORT_ORDERS } from './sortOrders';
 
 const PREVIEW_NAME_COUNT = 3;
-/** Marks a cursor that is still among the exact matches of a search. */
-const EXACT_CURSOR_PREFIX = 'exact.';
 
 // These subqueries are correlated with `devices`.
 
@@ -51,7 +44,6 @@ const ASSET = sql<
   Tables['device_assets']
 >`(SELECT to_json(device_assets) FROM device_assets WHERE device_id = devices.id)`;
 
-/** Returns the devices in the order of `deviceIds`. */
 export async function loadListItems(
   db: Database,
   orgId: string,
@@ -67,61 +59,29 @@ export async function loadListItems(
       selectWarningCodes(orgId, now).as('warning_codes'),
     ])
     .where(matchAnyId('id', deviceIds))
-    .orderBy(sql`array_position(${deviceIds}::uuid[], id)`)
     .execute();
   return rows.map(({ asset, ...row }) =>
     addReasonMessages({ ...row, ...asset }),
   );
 }
 
-/** Returns up to `limit + 1` ids of each rank. An exact match has the term as its whole name, tag or serial. */
-async function listRankedIds(
-  db: Database,
-  orgId: string,
-  { sort, cursor = '', limit, search, ...filter }: DeviceListQuery,
-  now: Date,
-): Promise<[exactIds: string[], otherIds: string[]]> {
-  const listIds = (
-    condition: RawBuilder<boolean>,
-    startCursor?: string,
-  ): Promise<string[]> =>
-    listSortedIds(
-      db,
-      orgId,
-      sql`${matchDeviceFilter(orgId, filter, now)} AND ${condition}`,
-      { sort, limit, cursor: startCursor },
-    );
-  if (!search) {
-    return [[], await listIds(sql`true`, cursor)];
-  }
-  const exactMatch = matchDeviceSearch(search, matchExactText(search));
-  const otherMatch = matchDeviceSearch(search, matchPartialText(search));
-  if (cursor !== '' && !cursor.startsWith(EXACT_CURSOR_PREFIX)) {
-    return [[], await listIds(otherMatch, cursor)];
-  }
-  return Promise.all([
-    listIds(exactMatch, cursor.slice(EXACT_CURSOR_PREFIX.length)),
-    listIds(otherMatch),
-  ]);
-}
-
-export async function listDevices(
+export function listDevices(
   { db, clock }: ServerContext,
   orgId: string,
-  query: DeviceListQuery,
+  { sort, search, cursor, limit, ...filter }: DeviceListQuery,
 ): Promise<Page<DeviceListItem>> {
-  const { sort, limit } = query;
   const now = clock.now();
-  const [exactIds, otherIds] = await listRankedIds(db, orgId, query, now);
-  const deviceIds = [...exactIds, ...otherIds].slice(0, limit + 1);
-  const page = createPage(
-    await loadListItems(db, orgId, deviceIds, now),
-    limit,
-    SORT_ORDERS[sort].getSortKey,
+  return listFilteredPage<DeviceListItem>(
+    db,
+    {
+      table: 'devices',
+      orgId,
+      condition: matchDeviceFilter(orgId, filter, now),
+      order: SORT_ORDERS[sort],
+      loadItems: deviceIds => loadListItems(db, orgId, deviceIds, now),
+    },
+    { search, cursor, limit },
   );
-  return page.next_cursor && exactIds.length >= limit
-    ? { ...page, next_cursor: EXACT_CURSOR_PREFIX + page.next_cursor }
-    : page;
 }
 
 export function countDevices(
