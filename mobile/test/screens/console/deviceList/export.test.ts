@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { StandInResponse } from '../../../fakes/standIn/http';
+import { buildGroup, buildPage } from '../../../support/consoleBuilders';
 import { fillField, pressButton } from '../../../support/interactions';
 import { silenceWarnings } from '../../../support/silenceWarnings';
 import {
@@ -128,4 +129,15 @@ it('warns when a filter has no history', async () => {
   await pressButton('Export');
 
   expect(screen.getByText(/use today's values/)).toBeOnTheScreen();
+});
+
+it('does not warn about the group filter, which has history', async () => {
+  const { server } = await renderDevicesTab();
+  server.setResponse('GET /groups', buildPage([buildGroup({ name: 'Leeds' })]));
+  await chooseFilter('Group', 'Leeds');
+
+  await pressButton('Export');
+
+  expect(screen.getByText('Another date')).toBeOnTheScreen();
+  expect(screen.queryByText(/use today's values/)).toBeNull();
 });

@@ -19,7 +19,6 @@ import { ExportDateSheet } from './ExportDateSheet';
 
 const KEYS_WITHOUT_HISTORY = [
   'search',
-  'group_id',
   'policy_id',
   'rollout_state',
   'warning_code',
@@ -113,7 +112,7 @@ export function ExportSheet({
         {KEYS_WITHOUT_HISTORY.some(key => query[key] !== undefined) && (
           <Banner
             tone="info"
-            message="Search, group, policy, warning, queued retirement and last seen filters use today's values, also for a past date."
+            message="Search, policy, warning, queued retirement and last seen filters use today's values, also for a past date."
           />
         )}
       </ScrollContent>
