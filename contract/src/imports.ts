@@ -97,7 +97,7 @@ export const importResultSchema = z.object({
 export type ImportResult = z.infer<typeof importResultSchema>;
 
 const importProgressSchema = z.object({
-  label: z.string().describe('The current step, such as Saving rows'),
+  label: z.string().describe('The current step, such as Importing rows'),
   done_count: countSchema,
   total_count: countSchema,
 });
@@ -106,6 +106,6 @@ export type ImportProgress = z.infer<typeof importProgressSchema>;
 export const importStatusSchema = z.object({
   progress: importProgressSchema
     .nullable()
-    .describe('Null unless this server process runs an import of the caller'),
+    .describe('Null unless an import or preview of this session is running'),
 });
 export type ImportStatus = z.infer<typeof importStatusSchema>;

@@ -1,11 +1,11 @@
 import type { AssetFields, AssetInput } from '@tabard/contract';
+import { sql, type RawBuilder } from 'kysely';
 import { closeAlerts } from '../alerts/alerts';
 import type { AdminWrite } from '../audit/adminWrite';
-import { insertRows, updateRows } from '../db/bulkWrites';
+import { insertRows, selectRows, updateRows } from '../db/bulkWrites';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import {
-  findFieldChanges,
   recordDeviceEvents,
   type NewDeviceEvent,
 } from '../deviceState/deviceEvents';
@@ -23,6 +23,8 @@ export interface AssetChange {
   /** For a link: the asset whose device moves to `asset`. */
   source?: StoredAsset;
 }
+
+type DeviceFields = AssetFields & { device_id: string };
 
 export const BLANK_FIELDS: AssetFields = {
   asset_tag: null,
@@ -147,69 +149,84 @@ async function saveLinks(
   );
 }
 
-function listFieldEvents(
-  device_id: string,
-  oldFields: AssetFields,
-  newFields: AssetFields,
-  actor_user_id: string | null,
-): NewDeviceEvent[] {
-  return findFieldChanges(TRACKED_FIELDS, oldFields, newFields).map(change => ({
-    device_id,
-    type: 'field_changed',
-    actor_user_id,
-    ...change,
-  }));
+function unnestTrackedValues(table: string): RawBuilder<string | null> {
+  const values = TRACKED_FIELDS.map(field => `${table}.${field}::text`);
+  return sql.raw(`unnest(ARRAY[${values.join(', ')}])`);
 }
 
-function listEvents(
-  { asset, fields, source }: AssetChange,
-  actor_user_id: string | null,
-): NewDeviceEvent[] {
-  const events = listDeviceIds(asset).flatMap(deviceId =>
-    listFieldEvents(deviceId, asset, fields, actor_user_id),
-  );
+/** Queues `devices`, and records where their fields differ from the stored ones. It must precede the update. */
+async function recordNewFields(
+  { transaction, userId, now }: AssetWrite,
+  devices: readonly DeviceFields[],
+): Promise<void> {
+  await sql`
+    WITH new_rows AS (
+      SELECT * FROM ${selectRows('device_assets', devices)}
+    ), entries AS (
+      INSERT INTO reconciliation_queue (device_id, is_search_text_stale) SELECT device_id, true FROM new_rows
+    ), comparisons (device_id, field, old_value, new_value) AS (
+      SELECT new_rows.device_id, unnest(${TRACKED_FIELDS}::text[]),
+        ${unnestTrackedValues('old_rows')}, ${unnestTrackedValues('new_rows')}
+      FROM new_rows, LATERAL (SELECT * FROM device_assets WHERE device_id = new_rows.device_id LIMIT 1) AS old_rows
+    )
+    INSERT INTO device_events (device_id, type, field, old_value, new_value, actor_user_id, created_at)
+    SELECT device_id, 'field_changed', field, old_value, new_value, ${userId}, ${now}
+    FROM comparisons WHERE old_value IS DISTINCT FROM new_value
+  `.execute(transaction);
+}
+
+/** Each device of the change's assets, with the fields that it will have. */
+function listDeviceFields({
+  asset,
+  fields,
+  source,
+}: AssetChange): DeviceFields[] {
+  const devices = listDeviceIds(asset).map(device_id => ({
+    device_id,
+    ...fields,
+  }));
   if (source) {
-    for (const device_id of listMovedDeviceIds(source, asset)) {
-      events.push(
-        { device_id, type: 'asset_linked', subject: asset.name, actor_user_id },
-        ...listFieldEvents(device_id, source, fields, actor_user_id),
-      );
+    const movedIds = listMovedDeviceIds(source, asset);
+    for (const device_id of listDeviceIds(source)) {
+      devices.push({
+        device_id,
+        ...(movedIds.includes(device_id) ? fields : source),
+      });
     }
   }
-  return events;
+  return devices;
 }
 
-function queueSearchTextRefresh(
-  transaction: DatabaseTransaction,
-  deviceIds: readonly string[],
-): Promise<void> {
-  return insertRows(
-    transaction,
-    'reconciliation_queue',
-    deviceIds.map(device_id => ({ device_id, is_asset_changed: true })),
-  );
+function listLinkEvents(
+  { asset, source }: AssetChange,
+  actor_user_id: string | null,
+): NewDeviceEvent[] {
+  const movedIds = source ? listMovedDeviceIds(source, asset) : [];
+  return movedIds.map(device_id => ({
+    device_id,
+    type: 'asset_linked',
+    subject: asset.name,
+    actor_user_id,
+  }));
 }
 
 /** Gives an earlier device of `asset` a blank asset of its own. */
 export async function detachEarlierDevice(
-  { transaction, orgId, userId, now }: AssetWrite,
+  write: AssetWrite,
   deviceId: string,
   asset: StoredAsset,
 ): Promise<void> {
+  const { transaction, orgId } = write;
+  await recordNewFields(write, [{ device_id: deviceId, ...BLANK_FIELDS }]);
   await transaction
     .deleteFrom('earlier_devices')
     .where('device_id', '=', deviceId)
+    .where('asset_id', '=', asset.id)
     .execute();
   await transaction
     .insertInto('assets')
     .values({ org_id: orgId, device_id: deviceId })
     .execute();
-  await recordDeviceEvents(
-    transaction,
-    listFieldEvents(deviceId, asset, BLANK_FIELDS, userId),
-    now,
-  );
-  await queueSearchTextRefresh(transaction, [deviceId]);
 }
 
 /** Drops the tags that were entered when the assets' devices enrolled, with their alerts. */
@@ -237,13 +254,16 @@ export async function clearClaimedTags(
 }
 
 /**
- * Saves changes to locked assets. Records each change in the history of
- * the asset's devices, and returns the ids of those devices for the caller to reconcile.
+ * Saves changes to locked assets. Records each change in the history of the asset's
+ * devices, queues those devices, and returns their ids for the caller to reconcile.
  */
 export async function saveAssetChanges(
   write: AssetWrite,
   changes: readonly AssetChange[],
 ): Promise<string[]> {
+  if (changes.length === 0) {
+    return [];
+  }
   const { transaction, userId, now } = write;
   await clearClaimedTags(
     write,
@@ -254,6 +274,13 @@ export async function saveAssetChanges(
       return fields.asset_tag === asset.asset_tag ? [] : [asset];
     }),
   );
+  await recordDeviceEvents(
+    transaction,
+    changes.flatMap(change => listLinkEvents(change, userId)),
+    now,
+  );
+  const devices = changes.flatMap(listDeviceFields);
+  await recordNewFields(write, devices);
   await saveLinks(transaction, changes);
   await updateRows(
     transaction,
@@ -261,15 +288,5 @@ export async function saveAssetChanges(
     ['id'],
     changes.map(({ asset, fields }) => ({ id: asset.id, ...fields })),
   );
-  await recordDeviceEvents(
-    transaction,
-    changes.flatMap(change => listEvents(change, userId)),
-    now,
-  );
-  const deviceIds = changes.flatMap(({ asset, source }) => [
-    ...listDeviceIds(asset),
-    ...(source ? listDeviceIds(source) : []),
-  ]);
-  await queueSearchTextRefresh(transaction, deviceIds);
-  return deviceIds;
+  return devices.map(device => device.device_id);
 }

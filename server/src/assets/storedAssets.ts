@@ -3,16 +3,15 @@ import {
   type AssetFields,
   type Device,
 } from '@tabard/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database, DatabaseTransaction } from '../db/database';
-import { matchAnyId } from '../db/expressions';
 import { createNotFoundError } from '../http/ApiError';
 
 export const ASSET_FIELDS = assetFieldsSchema.keyof().options;
 
 /** No two assets of an organisation share a value of these, whatever its case. */
 export const UNIQUE_FIELDS = ['asset_tag', 'hardware_serial'] as const;
-type UniqueField = (typeof UNIQUE_FIELDS)[number];
+export type UniqueField = (typeof UNIQUE_FIELDS)[number];
 
 export interface StoredAsset extends AssetFields {
   id: string;
@@ -61,6 +60,11 @@ export async function lockRegister(
   );
 }
 
+/** The subquery hides the number of ids. For a few hundred, the planner would scan the whole table. */
+function matchAssetIds(assetIds: readonly string[]): RawBuilder<boolean> {
+  return sql`id = ANY(ARRAY(SELECT unnest(${assetIds}::uuid[])))`;
+}
+
 export async function loadAssets(
   db: Database,
   assetIds: readonly string[],
@@ -75,7 +79,7 @@ export async function loadAssets(
         SELECT device_id FROM earlier_devices WHERE asset_id = assets.id
         ORDER BY (SELECT enrolled_at FROM devices WHERE id = device_id) DESC
       )) AS earlier_device_ids
-    FROM assets WHERE ${matchAnyId('id', assetIds)}
+    FROM assets WHERE ${matchAssetIds(assetIds)}
   `.execute(db);
   return rows;
 }
@@ -88,7 +92,7 @@ export async function lockAssets(
   await transaction
     .selectFrom('assets')
     .select('id')
-    .where(matchAnyId('id', assetIds))
+    .where(matchAssetIds(assetIds))
     .orderBy('id')
     .forUpdate()
     .execute();
@@ -133,29 +137,21 @@ export async function lockDeviceAsset(
     : lockDeviceAsset(transaction, deviceId);
 }
 
-/** Maps each of `values` to the id of the asset that has it in `field`. */
-export async function findAssetIds(
-  db: Database,
-  orgId: string,
-  field: UniqueField,
-  values: readonly string[],
-): Promise<Map<string, string>> {
-  // LIMIT keeps this an index look-up per value, also while the statistics predate a large import.
-  const { rows } = await sql<{ value: string; id: string }>`
-    SELECT value, id FROM unnest(${values}::text[]) AS value, LATERAL (
-      SELECT id FROM assets WHERE org_id = ${orgId} AND upper(${sql.ref(field)}) = upper(value) LIMIT 1
-    ) AS asset
-  `.execute(db);
-  return new Map(rows.map(row => [row.value, row.id]));
-}
-
 export async function lockAssetByValue(
   transaction: DatabaseTransaction,
   orgId: string,
   field: UniqueField,
   value: string,
 ): Promise<StoredAsset | undefined> {
-  const assetIds = await findAssetIds(transaction, orgId, field, [value]);
-  const [asset] = await lockAssets(transaction, [...assetIds.values()]);
+  const rows = await transaction
+    .selectFrom('assets')
+    .select('id')
+    .where('org_id', '=', orgId)
+    .where(sql<boolean>`upper(${sql.ref(field)}) = upper(${value})`)
+    .execute();
+  const [asset] = await lockAssets(
+    transaction,
+    rows.map(row => row.id),
+  );
   return asset;
 }

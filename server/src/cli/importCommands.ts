@@ -11,6 +11,7 @@ import {
 import { Option, type Command } from 'commander';
 import { stringify } from 'csv-stringify/sync';
 import type { ServerContext } from '../context';
+import { decodeText } from '../imports/csv/records';
 import { RefusedRowsError } from '../imports/ImportReport';
 import { runImport } from '../imports/runImport';
 import { OperatorError } from '../OperatorError';
@@ -80,7 +81,7 @@ async function runImportCommand(
     kind,
     isDryRun,
     actor: { orgId: organisation.id, userId: null },
-    csvBytes: await readUserFile(filePath),
+    csvText: decodeText(await readUserFile(filePath)),
     date_order: options.dateOrder,
     decimal_separator: options.decimalSeparator,
     skips_refused_rows: skipRefused,

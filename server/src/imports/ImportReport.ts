@@ -20,7 +20,7 @@ import {
 import type { ImportRequest } from './ImportRequest';
 
 /** Larger batches save little time, and raise the peak memory by tens of megabytes. */
-const BATCH_ROW_COUNT = 250;
+const BATCH_ROW_COUNT = 500;
 
 export function describeChange(
   label: string,

@@ -7,7 +7,7 @@ import type { Actor, AdminWrite } from '../audit/adminWrite';
 
 export interface ImportRequest extends Omit<NewImport, 'content_base64'> {
   actor: Actor;
-  csvBytes: Uint8Array;
+  csvText: string;
   isDryRun: boolean;
   /** The report lists this many rows of each outcome. */
   maxListedRows: number;

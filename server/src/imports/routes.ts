@@ -8,7 +8,6 @@ import {
   MAX_PREVIEW_ROWS,
   newImportSchema,
   type ImportPreview,
-  type ImportProgress,
   type ImportResult,
   type NewImport,
 } from '@tabard/contract';
@@ -17,8 +16,10 @@ import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
+import { decodeText } from './csv/records';
 import { listStoredPasswords, storePasswords } from './members/passwords';
 import { runImport } from './runImport';
+import { getStoredProgress, runWithStoredProgress } from './storedProgress';
 
 /** Above the base64 size of the largest file, so that a slightly larger one gets the schema's message. */
 const MAX_BODY_BYTES = 1.4 * MAX_IMPORT_FILE_BYTES;
@@ -26,16 +27,22 @@ const MAX_BODY_BYTES = 1.4 * MAX_IMPORT_FILE_BYTES;
 const MAX_RUNNING_IMPORTS = 2;
 const MAX_WAITING_IMPORTS = 2;
 
+/** Removes the file from `body`, which stays in memory until the response. */
+function takeFileText(body: NewImport): string {
+  const bytes = Buffer.from(body.content_base64, 'base64');
+  body.content_base64 = '';
+  return decodeText(bytes);
+}
+
 export function registerImportRoutes(
   app: ApiServer,
   context: ServerContext,
 ): void {
   const limit = pLimit(MAX_RUNNING_IMPORTS);
-  const progressBySessionId = new Map<string, ImportProgress>();
 
   async function runSessionImport(
     session: Session,
-    { content_base64, request_id = randomUUID(), ...options }: NewImport,
+    body: NewImport,
     isDryRun: boolean,
   ): Promise<ImportPreview & Pick<ImportResult, 'passwords'>> {
     if (limit.pendingCount >= MAX_WAITING_IMPORTS) {
@@ -44,21 +51,24 @@ export function registerImportRoutes(
         'Other imports are still running. Try again in a minute.',
       );
     }
+    const csvText = takeFileText(body);
+    const { request_id = randomUUID() } = body;
     const passwordKey = { user_id: session.userId, request_id };
     const preview = await limit(() =>
-      runImport(context, {
-        ...options,
-        request_id,
-        isDryRun,
-        actor: session,
-        csvBytes: Buffer.from(content_base64, 'base64'),
-        maxListedRows: MAX_PREVIEW_ROWS,
-        reportProgress: progress =>
-          progressBySessionId.set(session.id, progress),
-        savePasswords: (passwords, write) =>
-          storePasswords(context, write, passwordKey, passwords),
-      }),
-    ).finally(() => progressBySessionId.delete(session.id));
+      runWithStoredProgress(context, session.id, reportProgress =>
+        runImport(context, {
+          ...body,
+          request_id,
+          isDryRun,
+          actor: session,
+          csvText,
+          maxListedRows: MAX_PREVIEW_ROWS,
+          reportProgress,
+          savePasswords: (passwords, write) =>
+            storePasswords(context, write, passwordKey, passwords),
+        }),
+      ),
+    );
     return {
       ...preview,
       passwords: await listStoredPasswords(context, passwordKey),
@@ -103,7 +113,7 @@ export function registerImportRoutes(
       },
     },
     async ({ session }) => ({
-      progress: progressBySessionId.get(session.id) ?? null,
+      progress: await getStoredProgress(context, session.id),
     }),
   );
 }

@@ -1,5 +1,5 @@
 import type { Member, MemberUpdate, NewMember } from '@tabard/contract';
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import {
   runAdminWrite,
   type Actor,
@@ -12,6 +12,7 @@ import { revokeMemberSessions } from '../auth/sessions';
 import type { ServerContext } from '../context';
 import type { Database, Tables } from '../db/database';
 import { isConstraintViolation } from '../db/errors';
+import { queueReconciliation } from '../deviceState/reconciliationQueue';
 import { ApiError } from '../http/ApiError';
 import { assertExpectedValues } from '../http/expectedValues';
 import { assertActiveAdminExists, lockMembership } from './lastAdmin';
@@ -66,11 +67,12 @@ export async function createMember(
 }
 
 async function applyMemberUpdate(
-  { transaction, orgId, now }: AdminWrite,
+  write: AdminWrite,
   userId: string,
   { expected_values: expectedValues, password, ...fields }: MemberUpdate,
   passwordHash: string | undefined,
 ): Promise<WriteOutcome<null>> {
+  const { transaction, orgId, now } = write;
   await lockMembership(transaction, orgId);
   const oldMember = await lockMember(transaction, orgId, userId);
   if (oldMember.is_erased) {
@@ -89,6 +91,12 @@ async function applyMemberUpdate(
   await assertActiveAdminExists(transaction, orgId);
   if (password !== undefined || !is_active) {
     await revokeMemberSessions(transaction, userId, now);
+  }
+  if (email !== oldMember.email || display_name !== oldMember.display_name) {
+    await queueReconciliation(
+      write,
+      sql`SELECT id FROM devices WHERE user_id = ${userId}`,
+    );
   }
   const changes = listChanges(oldMember, { ...newMember, password });
   return {

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import * as z from 'zod';
 import { openCsvFile, readRows } from '../../src/imports/csv/csvFile';
+import { decodeText } from '../../src/imports/csv/records';
 
 const LAYOUT = {
   columns: {
@@ -15,7 +16,7 @@ const rowSchema = z.object({
 });
 
 async function readContent(content) {
-  const file = await openCsvFile(Buffer.from(content), LAYOUT);
+  const file = await openCsvFile(decodeText(Buffer.from(content)), LAYOUT);
   const rows = [];
   for await (const row of readRows(file, rowSchema)) {
     rows.push(row);

@@ -147,6 +147,20 @@ describe("a company's spreadsheet", () => {
     ]);
   });
 
+  it('refuses a second row about a device without a tag', async () => {
+    const { serial } = await enrollTablet(adminClient);
+
+    const preview = await previewAssets([
+      'serial,asset_tag',
+      `${serial},TAB-1`,
+      `${serial},TAB-2`,
+    ]);
+
+    expect(listRefusals(preview)).toEqual([
+      'Line 3: the tag or serial of "TAB-2" is already on line 2',
+    ]);
+  });
+
   it('writes no batch when a row of a later batch is refused', async () => {
     const tags = Array.from(
       { length: 1500 },

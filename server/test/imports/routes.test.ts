@@ -7,7 +7,7 @@ import { generateCredentials } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
 import { createEnrolledDevice } from '../support/devices';
 import { dumpDatabase } from '../support/dumpDatabase';
-import { getData } from '../support/TestClient';
+import { getData, TestClient } from '../support/TestClient';
 import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 import { applyImport, buildImportBody, previewImport } from './importRequests';
 
@@ -16,6 +16,16 @@ const PARTLY_VALID_LINES = [
   'TAB-1,2026-03-25',
   'TAB-2,soon',
 ];
+
+const BLOCKED_PROGRESS = {
+  label: 'Importing rows',
+  done_count: 1000,
+  total_count: 1001,
+};
+
+async function getProgress(client) {
+  return (await getData(client.get('/imports/status'))).progress;
+}
 
 function listTags(tagCount) {
   return Array.from({ length: tagCount }, (_value, index) => `NEW-${index}`);
@@ -164,18 +174,40 @@ it('deletes generated passwords after an hour', async () => {
   ).toEqual([]);
 });
 
-it('reports the progress of a running import', async () => {
+it('reports the progress of a running import on another server process', async () => {
   const server = await createTestServer();
-
-  const { progress } = await runDuringImport(server, [], () =>
-    getData(server.adminClient.get('/imports/status')),
+  const client = new TestClient(
+    await createTestServer(),
+    server.adminClient.tokens,
   );
 
-  expect(progress).toEqual({
-    label: 'Importing rows',
-    done_count: 1000,
-    total_count: 1001,
+  await runDuringImport(server, [], () =>
+    expect.poll(() => getProgress(client)).toEqual(BLOCKED_PROGRESS),
+  );
+});
+
+it('reports no progress once an import has failed', async () => {
+  const { adminClient } = await createTestServer();
+
+  await adminClient.post(
+    '/imports',
+    buildImportBody('assets', PARTLY_VALID_LINES),
+  );
+
+  expect(await getProgress(adminClient)).toBeNull();
+});
+
+it('reports no progress that is a minute old', async () => {
+  const server = await createTestServer();
+  const { adminClient, clock } = server;
+
+  const progress = await runDuringImport(server, [], async () => {
+    await expect.poll(() => getProgress(adminClient)).toEqual(BLOCKED_PROGRESS);
+    clock.advanceTime(MINUTE_MS);
+    return getProgress(adminClient);
   });
+
+  expect(progress).toBeNull();
 });
 
 it('lets a tablet check in with a new name while an import holds its asset', async () => {

@@ -1,3 +1,15 @@
+CREATE FUNCTION remove_accents(value text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN unaccent('unaccent', value);
+
+-- The same result in half the time: PostgreSQL cannot inline a call of unaccent, and ASCII text needs none.
+CREATE OR REPLACE FUNCTION normalize_search_text(value text) RETURNS text
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN regexp_replace(
+    lower(CASE WHEN octet_length(value) > length(value) THEN remove_accents(value) ELSE coalesce(value, '') END),
+    '[[:punct:][:space:]]', '', 'g'
+  );
+
 -- The link to a device is kept here and in earlier_devices, so that an import locks no device.
 CREATE TABLE assets (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -94,12 +106,19 @@ BEGIN
   RETURN NULL;
 END $$;
 
--- A search text is written under its device's lock. After a change to an asset, that is when
--- reconciliation takes the device's entry from the queue.
-ALTER TABLE reconciliation_queue ADD is_asset_changed boolean NOT NULL DEFAULT false;
+-- A search text is written under its device's lock. After a change to an asset or a member, that is
+-- when reconciliation takes the device's entry from the queue.
+ALTER TABLE reconciliation_queue ADD is_search_text_stale boolean NOT NULL DEFAULT false;
 CREATE TRIGGER reindex_after_delete AFTER DELETE ON reconciliation_queue
-  FOR EACH ROW WHEN (OLD.is_asset_changed)
+  FOR EACH ROW WHEN (OLD.is_search_text_stale)
   EXECUTE FUNCTION reindex_queued_device();
+
+CREATE OR REPLACE FUNCTION reindex_member_devices() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO reconciliation_queue (device_id, is_search_text_stale)
+  SELECT id, true FROM devices WHERE user_id = NEW.user_id;
+  RETURN NULL;
+END $$;
 
 DROP INDEX device_search_texts_by_trigram;
 TRUNCATE device_search_texts;
@@ -127,4 +146,11 @@ CREATE TABLE import_passwords (
   encrypted_passwords bytea NOT NULL,
   expires_at timestamptz NOT NULL,
   PRIMARY KEY (user_id, request_id)
+);
+
+-- The progress of a session's import, or NULL once it has ended. Losing it in a crash does no harm.
+CREATE UNLOGGED TABLE import_progress (
+  session_id uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
+  progress jsonb,
+  expires_at timestamptz NOT NULL
 );

@@ -1,4 +1,4 @@
-import type { AssetFields, AssetState } from '@tabard/contract';
+import type { AssetFields, AssetState, ImportProgress } from '@tabard/contract';
 import type { Generated, GeneratedAlways } from 'kysely';
 import type { Timestamp } from './columns';
 
@@ -24,6 +24,11 @@ export interface AssetTables {
     user_id: string;
     request_id: string;
     encrypted_passwords: Buffer;
+    expires_at: Timestamp;
+  };
+  import_progress: {
+    session_id: string;
+    progress: ImportProgress | null;
     expires_at: Timestamp;
   };
 }

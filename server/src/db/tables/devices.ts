@@ -52,7 +52,7 @@ export interface DeviceTables {
     device_id: string;
     policy_id: string | null;
     actor_user_id: string | null;
-    is_asset_changed: Generated<boolean>;
+    is_search_text_stale: Generated<boolean>;
     supplied_usage:
       | (UsageTotals & { usage_source: UsageSource; usage_recorded_at: string })
       | null;

@@ -138,8 +138,8 @@ export const ASSET_COLUMNS = {
 /** A field whose cell is empty is undefined. */
 export type AssetRowFields = AssetInput & { serial?: string | null };
 
-export async function openAssetFile(csvBytes: Uint8Array): Promise<CsvFile> {
-  const file = await openCsvFile(csvBytes, {
+export async function openAssetFile(csvText: string): Promise<CsvFile> {
+  const file = await openCsvFile(csvText, {
     columns: ASSET_COLUMNS,
     requiredColumns: [
       {

@@ -8,7 +8,10 @@ import {
 import { runAdminWrite } from '../../audit/adminWrite';
 import type { ServerContext } from '../../context';
 import { insertRows } from '../../db/bulkWrites';
-import { queueReconciliation } from '../../deviceState/reconciliationQueue';
+import {
+  RECONCILIATION_JOB,
+  reconcileStaleDevices,
+} from '../../deviceState/reconciliationQueue';
 import { ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
 import { buildAssetRowSchema, openAssetFile } from './assetRows';
@@ -18,6 +21,9 @@ import {
   type MatchedRow,
 } from './matchAssets';
 import { planRow } from './planAssets';
+
+/** An import that changes at most this many devices is applied to them before its response. */
+const MAX_IMMEDIATE_DEVICE_COUNT = 1000;
 
 interface BatchPlan {
   additions: AssetFields[];
@@ -60,7 +66,7 @@ export async function importAssets(
 ): Promise<ImportPreview> {
   const { db } = context;
   const { orgId } = request.actor;
-  const file = await openAssetFile(request.csvBytes);
+  const file = await openAssetFile(request.csvText);
   const rowSchema = buildAssetRowSchema(file.header, request.date_order);
   const report = new ImportReport(file, request);
   const planBatch = createBatchPlanner(report);
@@ -93,10 +99,17 @@ export async function importAssets(
           'assets',
           additions.map(fields => ({ org_id: orgId, ...fields })),
         );
-        deviceIds.push(...(await saveAssetChanges(write, changes)));
+        const queuedIds = await saveAssetChanges(write, changes);
+        if (deviceIds.length <= MAX_IMMEDIATE_DEVICE_COUNT) {
+          deviceIds.push(...queuedIds);
+        }
       }
       report.assertConfirmed();
-      await queueReconciliation(write, deviceIds);
+      write.afterCommit(() =>
+        deviceIds.length > MAX_IMMEDIATE_DEVICE_COUNT
+          ? context.requestJob(RECONCILIATION_JOB.name)
+          : reconcileStaleDevices(context, deviceIds),
+      );
       return report.getWriteOutcome('asset');
     },
   );

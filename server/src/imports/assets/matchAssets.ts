@@ -1,10 +1,10 @@
 import type { AssetInput } from '@tabard/contract';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import {
-  findAssetIds,
   UNIQUE_FIELDS,
   type StoredAsset,
+  type UniqueField,
 } from '../../assets/storedAssets';
 import type { Database } from '../../db/database';
 import type { ValidRow } from '../csv/csvFile';
@@ -19,24 +19,48 @@ export interface MatchedRow extends Omit<ValidRow<unknown>, 'fields'> {
   isEarlierDevice: boolean;
 }
 
-interface SerialMatch {
-  serial: string;
-  device_id: string;
-  asset_id: string;
+/** What each identifier of one row names. */
+interface MatchedIds {
+  device_id: string | null;
+  device_asset_id: string | null;
+  tag_asset_id: string | null;
+  serial_asset_id: string | null;
 }
 
-async function findDevicesBySerial(
+/**
+ * The subquery hides `orgId` from the planner. It would expect no rows for an organisation that
+ * the statistics predate, and might then scan all of them in each look-up.
+ */
+export function matchOrganisation(orgId: string): RawBuilder<boolean> {
+  return sql`org_id = (SELECT ${orgId}::uuid)`;
+}
+
+/** The result has the order of `rows`. */
+async function findMatchedIds(
   db: Database,
   orgId: string,
-  serials: readonly string[],
-): Promise<Map<string, SerialMatch>> {
-  const { rows } = await sql<SerialMatch>`
-    SELECT value AS serial, id AS device_id, (SELECT asset_id FROM device_assets WHERE device_id = device.id) AS asset_id
-    FROM unnest(${serials}::text[]) AS value, LATERAL (
-      SELECT id FROM devices WHERE org_id = ${orgId} AND upper(serial) = upper(value) LIMIT 1
-    ) AS device
+  rows: readonly ValidRow<AssetRowFields>[],
+): Promise<MatchedIds[]> {
+  const isInOrganisation = matchOrganisation(orgId);
+  const result = await sql<MatchedIds>`
+    SELECT device.id AS device_id,
+      (SELECT asset_id FROM device_assets WHERE device_id = device.id) AS device_asset_id,
+      (SELECT id FROM assets WHERE ${isInOrganisation} AND upper(asset_tag) = upper(keys.tag)) AS tag_asset_id,
+      (
+        SELECT id FROM assets
+        WHERE ${isInOrganisation} AND upper(hardware_serial) = upper(coalesce(keys.hardware_serial, keys.serial))
+      ) AS serial_asset_id
+    FROM unnest(
+      ${rows.map(row => row.fields.serial)}::text[],
+      ${rows.map(row => row.fields.asset_tag)}::text[],
+      ${rows.map(row => row.fields.hardware_serial)}::text[]
+    ) WITH ORDINALITY AS keys (serial, tag, hardware_serial)
+    LEFT JOIN LATERAL (
+      SELECT id FROM devices WHERE ${isInOrganisation} AND upper(serial) = upper(keys.serial) LIMIT 1
+    ) AS device ON true
+    ORDER BY ordinality
   `.execute(db);
-  return new Map(rows.map(row => [row.serial, row]));
+  return result.rows;
 }
 
 export async function matchRows(
@@ -45,77 +69,88 @@ export async function matchRows(
   rows: readonly ValidRow<AssetRowFields>[],
   loadAssets: (assetIds: string[]) => Promise<StoredAsset[]>,
 ): Promise<MatchedRow[]> {
-  const devices = await findDevicesBySerial(
-    db,
-    orgId,
-    rows.flatMap(({ fields }) => fields.serial ?? []),
+  const matches = await findMatchedIds(db, orgId, rows);
+  const assetIds = new Set(
+    matches
+      .flatMap(ids => [
+        ids.device_asset_id,
+        ids.tag_asset_id,
+        ids.serial_asset_id,
+      ])
+      .filter(id => id !== null),
   );
-  const idsByTag = await findAssetIds(
-    db,
-    orgId,
-    'asset_tag',
-    rows.flatMap(({ fields }) => fields.asset_tag ?? []),
-  );
-  const idsBySerial = await findAssetIds(
-    db,
-    orgId,
-    'hardware_serial',
-    rows.flatMap(({ fields }) => fields.hardware_serial ?? fields.serial ?? []),
-  );
-  const assets = await loadAssets([
-    ...[...devices.values()].map(device => device.asset_id),
-    ...idsByTag.values(),
-    ...idsBySerial.values(),
-  ]);
-  const assetsById = new Map<string | undefined, StoredAsset>(
+  const assets = assetIds.size > 0 ? await loadAssets([...assetIds]) : [];
+  const assetsById = new Map<string | null | undefined, StoredAsset>(
     assets.map(asset => [asset.id, asset]),
   );
 
-  return rows.map(({ lineNumber, name, fields: { serial, ...input } }) => {
-    const device = devices.get(serial ?? '');
-    let unknownSerial: string | undefined;
-    if (serial && !device) {
-      if (input.hardware_serial || z.regexes.guid.test(serial)) {
-        unknownSerial = serial;
-      } else {
-        input.hardware_serial = serial;
+  return rows.map(
+    ({ lineNumber, name, fields: { serial, ...input } }, index) => {
+      const ids = matches[index];
+      let unknownSerial: string | undefined;
+      if (serial && !ids?.device_id) {
+        if (input.hardware_serial || z.regexes.guid.test(serial)) {
+          unknownSerial = serial;
+        } else {
+          input.hardware_serial = serial;
+        }
+      }
+      const deviceAsset = assetsById.get(ids?.device_asset_id);
+      const rowAssets = new Set([
+        deviceAsset,
+        assetsById.get(ids?.tag_asset_id),
+        assetsById.get(input.hardware_serial && ids?.serial_asset_id),
+      ]);
+      return {
+        lineNumber,
+        name,
+        input,
+        assets: [...rowAssets].filter(asset => asset !== undefined),
+        unknownSerial,
+        isEarlierDevice: Boolean(
+          ids?.device_id && ids.device_id !== deviceAsset?.device?.id,
+        ),
+      };
+    },
+  );
+}
+
+type TabletKey = [field: UniqueField | 'id', value: string];
+
+/** The tags and serials of a row and its assets. An asset without either has its id instead. */
+function listKeys({ input, assets }: MatchedRow): TabletKey[] {
+  const keys = assets
+    .filter(asset => !asset.asset_tag && !asset.hardware_serial)
+    .map((asset): TabletKey => ['id', asset.id]);
+  for (const field of UNIQUE_FIELDS) {
+    for (const { [field]: value } of [input, ...assets]) {
+      if (value) {
+        keys.push([field, value.toUpperCase()]);
       }
     }
-    const assetIds = new Set([
-      device?.asset_id,
-      idsByTag.get(input.asset_tag ?? ''),
-      idsBySerial.get(input.hardware_serial ?? ''),
-    ]);
-    return {
-      lineNumber,
-      name,
-      input,
-      assets: [...assetIds].flatMap(assetId => assetsById.get(assetId) ?? []),
-      unknownSerial,
-      isEarlierDevice:
-        device !== undefined &&
-        assetsById.get(device.asset_id)?.device?.id !== device.device_id,
-    };
-  });
+  }
+  return keys;
 }
 
 /** Returns a function that finds the earlier line about the same tablet as a row, and remembers the row if there is none. */
 export function createDuplicateFinder(): (
   row: MatchedRow,
 ) => number | undefined {
-  const lineNumbersByKey = new Map<string, number>();
-  return ({ lineNumber, input, assets }) => {
-    const keys = UNIQUE_FIELDS.flatMap((field, fieldIndex) =>
-      [input, ...assets].flatMap(values =>
-        values[field] ? `${fieldIndex}${values[field]}`.toUpperCase() : [],
-      ),
-    );
-    keys.push(...assets.map(asset => asset.id));
-    const earlierKey = keys.find(key => lineNumbersByKey.has(key));
-    if (earlierKey) {
-      return lineNumbersByKey.get(earlierKey);
+  const lineNumbers = {
+    asset_tag: new Map<string, number>(),
+    hardware_serial: new Map<string, number>(),
+    id: new Map<string, number>(),
+  };
+  return row => {
+    const keys = listKeys(row);
+    const earlierLineNumber = keys
+      .map(([field, value]) => lineNumbers[field].get(value))
+      .find(Boolean);
+    if (!earlierLineNumber) {
+      for (const [field, value] of keys) {
+        lineNumbers[field].set(value, row.lineNumber);
+      }
     }
-    keys.forEach(key => lineNumbersByKey.set(key, lineNumber));
-    return undefined;
+    return earlierLineNumber;
   };
 }

@@ -1,7 +1,7 @@
 import type { ImportFormatOption } from '@tabard/contract';
-import type { ZodType } from 'zod';
+import * as z from 'zod';
 import { findHeader, type CsvHeader, type CsvLayout } from './header';
-import { decodeText, parseRecords, type CsvRecord } from './records';
+import { parseRecords, type CsvRecord } from './records';
 
 const TOTAL_LABEL_PATTERN =
   /^((grand |sub-?)?totals?|sum|summe|gesamt|totaal|totale)\s*($|[:(])/i;
@@ -33,14 +33,19 @@ export interface InvalidRow extends RowLocation {
   missingOptions: ImportFormatOption[];
 }
 
-function isTotalRow([label = '', ...values]: readonly string[]): boolean {
-  return (
+/** False for a blank row, a rule and a total. */
+function isDataRow(cells: readonly string[]): boolean {
+  const label = cells.find(cell => ALPHANUMERIC_PATTERN.test(cell));
+  if (label === undefined) {
+    return false;
+  }
+  const isTotal =
     TOTAL_LABEL_PATTERN.test(label) &&
-    values.every(value => TOTAL_VALUE_PATTERN.test(value))
-  );
+    cells.every(cell => cell === label || TOTAL_VALUE_PATTERN.test(cell));
+  return !isTotal;
 }
 
-/** Leaves out titles, the header and its repetitions, blank rows, rules and totals. */
+/** Leaves out the titles above the header, and its repetitions. */
 async function* readDataRecords(
   text: string,
   header: CsvHeader,
@@ -49,16 +54,9 @@ async function* readDataRecords(
   for await (const record of parseRecords(text, {
     delimiter: header.delimiter,
   })) {
-    const filledCells = record.cells.filter(cell =>
-      ALPHANUMERIC_PATTERN.test(cell),
-    );
     if (header.cells.every((cell, index) => cell === record.cells[index])) {
       isBelowHeader = true;
-    } else if (
-      isBelowHeader &&
-      filledCells.length > 0 &&
-      !isTotalRow(filledCells)
-    ) {
+    } else if (isBelowHeader && isDataRow(record.cells)) {
       yield record;
     }
   }
@@ -79,10 +77,9 @@ function countCellClasses(
 
 /** Makes a first pass through the file, which keeps no rows, to learn how its columns are written. */
 export async function openCsvFile(
-  bytes: Uint8Array,
+  text: string,
   layout: CsvLayout,
 ): Promise<CsvFile> {
-  const text = decodeText(bytes);
   const header = await findHeader(text, layout);
   const headingCount = header.cells.length;
   let rowCount = 0;
@@ -113,7 +110,7 @@ function findShapeError(
 function parseRow<Fields>(
   file: CsvFile,
   { lineNumber, cells }: CsvRecord,
-  rowSchema: ZodType<Fields>,
+  rowSchema: z.ZodType<Fields>,
 ): ValidRow<Fields> | InvalidRow {
   const { header } = file;
   const values: Record<string, string> = {};
@@ -148,9 +145,10 @@ function parseRow<Fields>(
 /** The keys of `rowSchema` are the layout's column names. A column that the file lacks is undefined. */
 export async function* readRows<Fields>(
   file: CsvFile,
-  rowSchema: ZodType<Fields>,
+  rowSchema: z.ZodType<Fields>,
 ): AsyncGenerator<ValidRow<Fields> | InvalidRow> {
+  const compiledSchema = z.compile(rowSchema);
   for await (const record of readDataRecords(file.text, file.header)) {
-    yield parseRow(file, record, rowSchema);
+    yield parseRow(file, record, compiledSchema);
   }
 }

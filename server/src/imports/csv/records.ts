@@ -5,7 +5,7 @@ import { CsvError, parse, type Options } from 'csv-parse';
 import { ApiError } from '../../http/ApiError';
 
 /** Other requests run between two chunks. With the `u` flag, no chunk ends inside a character. */
-const CHUNK_PATTERN = /[^]{1,16384}/gu;
+const CHUNK_PATTERN = /[^]{1,4096}/gu;
 const LINE_BREAK_PATTERN = /\r\n?|\n/g;
 
 // An export writes `'+44…` or `="0042"`, so that a spreadsheet keeps the value as text.

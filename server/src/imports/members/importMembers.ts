@@ -1,13 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportPreview } from '@tabard/contract';
+import { sql } from 'kysely';
 import { runAdminWrite, type AdminWrite } from '../../audit/adminWrite';
 import { revokeMemberSessions } from '../../auth/sessions';
 import type { ServerContext } from '../../context';
 import { insertRows, updateRows } from '../../db/bulkWrites';
-import type { DatabaseTransaction } from '../../db/database';
 import { isConstraintViolation } from '../../db/errors';
 import { matchAnyId } from '../../db/expressions';
-import { lockDevices } from '../../deviceState/locks';
+import { queueReconciliation } from '../../deviceState/reconciliationQueue';
 import { ApiError } from '../../http/ApiError';
 import {
   assertActiveAdminExists,
@@ -15,6 +15,7 @@ import {
 } from '../../members/lastAdmin';
 import { ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
+import { splitIntoBatches } from '../splitIntoBatches';
 import { openMemberFile } from './memberRows';
 import { generatePasswords, type MemberWithPassword } from './passwords';
 import {
@@ -46,9 +47,9 @@ async function insertMembers(
   });
 }
 
-/** Renaming locks each member's devices in turn. Locking them all in id order first prevents a deadlock. */
-async function lockRenamedMembersDevices(
-  transaction: DatabaseTransaction,
+/** A device's search text holds its user's name. */
+async function queueRenamedMembersDevices(
+  write: AdminWrite,
   changes: readonly MemberChange[],
 ): Promise<void> {
   const userIds = changes
@@ -57,14 +58,9 @@ async function lockRenamedMembersDevices(
         oldMember.display_name !== newMember.display_name,
     )
     .map(change => change.oldMember.user_id);
-  const devices = await transaction
-    .selectFrom('devices')
-    .select('id')
-    .where(matchAnyId('user_id', userIds))
-    .execute();
-  await lockDevices(
-    transaction,
-    devices.map(device => device.id),
+  await queueReconciliation(
+    write,
+    sql`SELECT id FROM devices WHERE ${matchAnyId('user_id', userIds)}`,
   );
 }
 
@@ -91,7 +87,6 @@ async function updateMembers(
   ) {
     throw createConcurrentChangeError();
   }
-  await lockRenamedMembersDevices(transaction, changes);
   await updateRows(
     transaction,
     'members',
@@ -112,7 +107,7 @@ export async function importMembers(
 ): Promise<ImportPreview> {
   const { actor } = request;
   const report = new ImportReport(
-    await openMemberFile(request.csvBytes),
+    await openMemberFile(request.csvText),
     request,
   );
   const { additions, changes } = await planMembers(
@@ -134,8 +129,13 @@ export async function importMembers(
     async write => {
       report.assertConfirmed();
       await lockMembership(write.transaction, actor.orgId);
-      await insertMembers(write, newMembers);
-      await updateMembers(write, changes);
+      for (const members of splitIntoBatches(newMembers)) {
+        await insertMembers(write, members);
+      }
+      for (const batch of splitIntoBatches(changes)) {
+        await updateMembers(write, batch);
+      }
+      await queueRenamedMembersDevices(write, changes);
       await assertActiveAdminExists(write.transaction, actor.orgId);
       if (newMembers.length > 0) {
         await request.savePasswords(

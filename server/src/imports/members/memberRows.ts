@@ -209,8 +209,8 @@ export const memberRowSchema = cellsSchema
   .transform(combineCells)
   .pipe(memberFieldsSchema);
 
-export async function openMemberFile(csvBytes: Uint8Array): Promise<CsvFile> {
-  const file = await openCsvFile(csvBytes, MEMBER_LAYOUT);
+export async function openMemberFile(csvText: string): Promise<CsvFile> {
+  const file = await openCsvFile(csvText, MEMBER_LAYOUT);
   const { columns } = file.header;
   // In a staff list, "Role" is the job title.
   if (isMostlyUnknown(columns.get('role'))) {

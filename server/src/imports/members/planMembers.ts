@@ -45,11 +45,14 @@ async function findStoredMembers(
   return new Map(members.map(member => [member.email, member]));
 }
 
-/** Refuses each row that repeats an earlier row's address. */
-async function readDistinctRows(report: ImportReport): Promise<MemberRow[]> {
-  const rows: MemberRow[] = [];
+/** Yields each row with the member that it names. Refuses one that repeats an earlier row's address. */
+async function* readMatchedRows(
+  db: Database,
+  report: ImportReport,
+): AsyncGenerator<{ row: MemberRow; oldMember?: StoredMember }> {
   const lineNumbersByEmail = new Map<string, number>();
   for await (const batch of report.readBatches(memberRowSchema)) {
+    const members = await findStoredMembers(db, batch);
     for (const row of batch) {
       const { email } = row.fields;
       const earlierLineNumber = email && lineNumbersByEmail.get(email);
@@ -59,11 +62,13 @@ async function readDistinctRows(report: ImportReport): Promise<MemberRow[]> {
         ]);
       } else {
         lineNumbersByEmail.set(email, row.lineNumber);
-        rows.push({ ...row, name: email || row.name });
+        yield {
+          row: { ...row, name: email || row.name },
+          oldMember: members.get(email),
+        };
       }
     }
   }
-  return rows;
 }
 
 /** A file deactivates a member but reactivates none, and half a name does not replace a whole one. */
@@ -105,16 +110,17 @@ export async function planMembers(
   orgId: string,
   report: ImportReport,
 ): Promise<MemberPlan> {
-  const rows = await readDistinctRows(report);
-  const members = await findStoredMembers(db, rows);
   const additions: MemberAddition[] = [];
   const changes: MemberChange[] = [];
-  for (const row of rows) {
+  for await (const { row, oldMember } of readMatchedRows(db, report)) {
     const { fields } = row;
-    const oldMember = members.get(fields.email);
     if (oldMember?.org_id === orgId) {
-      const newMember = applyRow(oldMember, fields);
-      changes.push({ row, oldMember, newMember });
+      const change = { row, oldMember, newMember: applyRow(oldMember, fields) };
+      if (describeChanges(change).length === 0) {
+        report.addRow(row, 'unchanged');
+      } else {
+        changes.push(change);
+      }
     } else if (fields.isDisabled) {
       report.addRow(row, 'unchanged', [
         'The account is disabled, so it is not added',
@@ -140,10 +146,7 @@ export async function planMembers(
     ));
   const acceptedChanges: MemberChange[] = [];
   for (const change of changes) {
-    const details = describeChanges(change);
-    if (details.length === 0) {
-      report.addRow(change.row, 'unchanged');
-    } else if (!keepsAdmin && isActiveAdmin(change.oldMember)) {
+    if (!keepsAdmin && isActiveAdmin(change.oldMember)) {
       const cause = change.newMember.is_active
         ? 'role "employee"'
         : 'the disabled account';
@@ -152,7 +155,7 @@ export async function planMembers(
       ]);
     } else {
       acceptedChanges.push(change);
-      report.addRow(change.row, 'changed', details);
+      report.addRow(change.row, 'changed', describeChanges(change));
     }
   }
   return { additions, changes: acceptedChanges };

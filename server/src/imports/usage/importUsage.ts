@@ -14,10 +14,12 @@ import {
   reconcileStaleDevices,
 } from '../../deviceState/reconciliationQueue';
 import { groupBy } from '../../groupBy';
+import { matchOrganisation } from '../assets/matchAssets';
 import type { ValidRow } from '../csv/csvFile';
 import { describeChange, ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
 import { isSpellingOf } from '../phoneNumbers';
+import { splitIntoBatches } from '../splitIntoBatches';
 import {
   buildUsageRowSchema,
   DEVICE_KEYS,
@@ -45,7 +47,7 @@ async function findCandidates(
     line_number: row.lineNumber,
     ...row.fields,
   }));
-  const enrolledAssets = sql`assets WHERE org_id = ${orgId} AND device_id IS NOT NULL`;
+  const enrolledAssets = sql`assets WHERE ${matchOrganisation(orgId)} AND device_id IS NOT NULL`;
   const { rows: candidates } = await sql<Candidate>`
     SELECT line_number, device_id, phone_numbers
     FROM json_to_recordset(${JSON.stringify(keys)})
@@ -59,7 +61,7 @@ async function findCandidates(
       SELECT device_id, NULL FROM ${enrolledAssets}
         AND upper(hardware_serial) = upper(coalesce(nullif(keys.hardware_serial, ''), keys.serial))
       UNION ALL
-      SELECT id, NULL FROM devices WHERE org_id = ${orgId} AND upper(serial) = upper(keys.serial)
+      SELECT id, NULL FROM devices WHERE ${matchOrganisation(orgId)} AND upper(serial) = upper(keys.serial)
     ) AS matches
   `.execute(db);
   return candidates.filter(
@@ -143,7 +145,7 @@ export async function importUsage(
   context: ServerContext,
   request: ImportRequest,
 ): Promise<ImportPreview> {
-  const file = await openUsageFile(request.csvBytes);
+  const file = await openUsageFile(request.csvText);
   const rowSchema = buildUsageRowSchema(file.header, request.decimal_separator);
   const report = new ImportReport(file, request);
   const lineNumbersById = new Map<string, number>();
@@ -182,7 +184,9 @@ export async function importUsage(
     { action: 'usage.import', requestId: request.request_id },
     async write => {
       report.assertConfirmed();
-      await queueSuppliedUsage(write, newTotals, 'import');
+      for (const totals of splitIntoBatches(newTotals)) {
+        await queueSuppliedUsage(write, totals, 'import');
+      }
       return report.getWriteOutcome('device');
     },
   );

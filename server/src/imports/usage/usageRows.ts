@@ -75,8 +75,8 @@ export interface UsageRowFields extends Partial<
   roaming_mb?: number;
 }
 
-export async function openUsageFile(csvBytes: Uint8Array): Promise<CsvFile> {
-  const file = await openCsvFile(csvBytes, USAGE_LAYOUT);
+export async function openUsageFile(csvText: string): Promise<CsvFile> {
+  const file = await openCsvFile(csvText, USAGE_LAYOUT);
   const { lineNumber, cells, columns } = file.header;
   const roamingHeading = cells.find(heading =>
     ROAMING_AMOUNT_PATTERN.test(heading),
