@@ -11,7 +11,7 @@ export interface SessionActions extends EnrollmentActions {
   signIn(request: SignInRequest): Promise<void>;
   /** Works offline: `refreshSession` tells the server. Never rejects. */
   signOut(): Promise<void>;
-  /** Deletes the enrollment and the outbox from this tablet without contacting the server. Never rejects. */
+  /** Like `signOut`, and deletes the enrollment and the outbox from this tablet. The server keeps the device. */
   resetApp(): Promise<void>;
   /**
    * Sends pending sign-outs, then detects a change of name or role, a retirement while

@@ -50,37 +50,40 @@ export interface SignedInRecord extends Pick<
   login: Login;
 }
 
-/** `enrollment_closed` and `reset` clear everything. The others keep the server address, enrollment and outbox. */
+/** `enrollment_closed` and `reset` delete the enrollment and its outbox. The others keep them. */
 export type SessionEndReason =
   'signed_out' | 'unauthorized' | 'demoted' | 'enrollment_closed' | 'reset';
 
-/** Returns null when `reason` clears everything. */
+function listPendingSignOuts(
+  { serverUrl, login, pendingSignOuts }: SessionRecord,
+  reason: SessionEndReason,
+): PendingSignOut[] {
+  const isLoginRefused =
+    reason === 'unauthorized' || reason === 'enrollment_closed';
+  return login && !isLoginRefused
+    ? [...pendingSignOuts, { serverUrl, tokens: login.tokens }]
+    : pendingSignOuts;
+}
+
+/** Returns null when `reason` deletes the enrollment and no tokens are left to revoke. */
 export function buildSignedOutRecord(
   record: SessionRecord | null,
   reason: SessionEndReason,
 ): SessionRecord | null {
-  if (!record || reason === 'enrollment_closed' || reason === 'reset') {
+  if (!record) {
     return null;
   }
-  const { serverUrl, enrollmentId, login, pendingSignOuts } = record;
-  const signedOutRecord = {
-    serverUrl,
-    enrollmentId,
-    login: null,
-    pendingSignOuts,
-  };
-  if (login === null) {
-    return signedOutRecord;
+  const { serverUrl, enrollmentId, login } = record;
+  const pendingSignOuts = listPendingSignOuts(record, reason);
+  const signedOutRecord = { serverUrl, login: null, pendingSignOuts };
+  if (reason === 'enrollment_closed' || reason === 'reset') {
+    return pendingSignOuts.length > 0
+      ? { ...signedOutRecord, enrollmentId: null }
+      : null;
   }
-  return reason === 'unauthorized'
-    ? { ...signedOutRecord, enrollmentCode: login.pendingEnrollment?.code }
-    : {
-        ...signedOutRecord,
-        pendingSignOuts: [
-          ...pendingSignOuts,
-          { serverUrl, tokens: login.tokens },
-        ],
-      };
+  const enrollmentCode =
+    reason === 'unauthorized' ? login?.pendingEnrollment?.code : undefined;
+  return { ...signedOutRecord, enrollmentId, enrollmentCode };
 }
 
 async function hasInstallationKey({

@@ -83,6 +83,16 @@ describe('after a sign-out', () => {
     expect(serverSession.isRevoked).toBe(true);
   });
 
+  it('revokes the tokens on reconnect after a reset and a restart', async () => {
+    const app = await signOut({ isOnline: false });
+    await actAndFlush(app.getResult().resetApp);
+    await app.restartApp();
+
+    await actAndFlush(() => app.services.networkMonitor.setOnline(true));
+
+    expect(app.serverSession.isRevoked).toBe(true);
+  });
+
   it('revokes tokens that expired meanwhile at the next launch', async () => {
     const app = await signOut({ fault: 500 });
     app.server.state.expireAccessTokens();
@@ -121,6 +131,15 @@ describe('after a sign-out', () => {
 
     expect(services.secureStore.secret).toBeNull();
   });
+});
+
+it('revokes the tokens of a session that a reset ends', async () => {
+  const { server, getResult } = await renderSessionHook(useSessionActions);
+
+  await actAndFlush(getResult().resetApp);
+  await actAndFlush();
+
+  expect(server.state.sessions[0].isRevoked).toBe(true);
 });
 
 describe('after the tokens were revoked', () => {
