@@ -17,7 +17,7 @@ import {
   selectLocalTime,
   selectMemberReference,
 } from '../db/expressions';
-import { streamCsv } from '../db/streamCsv';
+import { selectCells, streamCsv } from '../db/streamCsv';
 import type { ExportFile } from '../http/csvExport';
 import { createPage, decodeCursor } from '../http/pagination';
 
@@ -26,20 +26,22 @@ const cursorSchema = z.tuple([timestampInputSchema, z.int()]);
 /** Null unless the event issued commands. Nearly all end as done, so only the others are indexed and counted. */
 const COMMAND_COUNTS = sql<CommandCounts | null>`(
   SELECT json_build_object(
-    'queued', count(*) FILTER (WHERE state = 'queued'),
-    'delivered', count(*) FILTER (WHERE state = 'delivered'),
-    'done', command_count - count(*),
-    'failed', count(*) FILTER (WHERE state = 'failed'),
-    'cancelled', count(*) FILTER (WHERE state = 'cancelled')
+    'queued', coalesce(sum(count) FILTER (WHERE state = 'queued'), 0),
+    'delivered', coalesce(sum(count) FILTER (WHERE state = 'delivered'), 0),
+    'done', command_count - coalesce(sum(count), 0),
+    'failed', coalesce(sum(count) FILTER (WHERE state = 'failed'), 0),
+    'cancelled', coalesce(sum(count) FILTER (WHERE state = 'cancelled'), 0)
   )
-  FROM commands
-  WHERE audit_event_id = audit_events.id AND state <> 'done'
+  FROM (
+    SELECT state, count(*) FROM commands
+    WHERE audit_event_id = audit_events.id AND state <> 'done' GROUP BY state
+  ) AS state_counts
   HAVING command_count IS NOT NULL
 )`;
 
-const COMMAND_COUNTS_TEXT = sql`(
+const COMMAND_COUNTS_TEXT = sql`CASE WHEN command_count > 0 THEN (
   SELECT string_agg(value || ' ' || key, ', ') FROM json_each_text(${COMMAND_COUNTS}) WHERE value <> '0'
-)`;
+) END`;
 
 const CHANGES_TEXT = sql`(
   SELECT string_agg(concat(field, ': ', old_value || ' → ', coalesce(new_value, '(none)')), '; ')
@@ -122,9 +124,7 @@ export async function exportAuditEvents(
     Changes: CHANGES_TEXT,
     Commands: COMMAND_COUNTS_TEXT,
   };
-  const query = selectEvents(db, session, filter).select(
-    Object.entries(columns).map(([header, value]) => value.as(header)),
-  );
+  const query = selectEvents(db, session, filter).select(selectCells(columns));
   const { today } = await db
     .selectNoFrom(
       sql<string>`date(${clock.now()}::timestamptz AT TIME ZONE ${timeZone})`.as(

@@ -7,14 +7,14 @@ import {
 } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import { selectLabel, selectLocalTime } from '../../db/expressions';
+import type { CsvColumns } from '../../db/streamCsv';
 
-/** Maps each header to an expression on `devices` and on `members`, the assigned user. */
-export type ExportColumns = Record<string, RawBuilder<unknown>>;
+// The expressions read `devices` and `members`, the assigned user.
 
 const BOOLEAN_LABELS = { true: 'Yes', false: 'No' };
 
 /** These end both exports, so that the other columns keep their positions for scripts. */
-const REGISTER_COLUMNS: ExportColumns = {
+const REGISTER_COLUMNS: CsvColumns = {
   Group: sql`"group"`,
   [ASSET_FIELD_LABELS.asset_state]: selectLabel(
     'asset_state',
@@ -28,7 +28,7 @@ const REGISTER_COLUMNS: ExportColumns = {
 };
 
 /** The columns whose past values are known. */
-function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
+function getTrackedColumns(reasonMessages: RawBuilder<unknown>): CsvColumns {
   return {
     Serial: sql`serial`,
     'Asset tag': sql`asset_tag`,
@@ -43,19 +43,19 @@ function getTrackedColumns(reasonMessages: RawBuilder<unknown>): ExportColumns {
   };
 }
 
-export const HISTORICAL_COLUMNS: ExportColumns = {
+export const HISTORICAL_COLUMNS: CsvColumns = {
   'Current name': sql`name`,
   ...getTrackedColumns(sql`reason_messages`),
   ...REGISTER_COLUMNS,
 };
 
-export function getCurrentColumns(timeZone: string): ExportColumns {
+export function getCurrentColumns(timeZone: string): CsvColumns {
   return {
     Name: sql`name`,
-    ...getTrackedColumns(sql`(
+    ...getTrackedColumns(sql`CASE WHEN compliance <> 'compliant' THEN (
       SELECT string_agg(message, '; ' ORDER BY id) FROM compliance_reasons
       WHERE device_id = devices.id AND resolved_at IS NULL
-    )`),
+    ) END`),
     Manufacturer: sql`manufacturer`,
     'App version': sql`app_version`,
     'Storage (MB)': sql`storage_total_mb`,

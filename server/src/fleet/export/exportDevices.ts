@@ -2,20 +2,16 @@ import type { DeviceExportQuery, DeviceFilter } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { Session } from '../../auth/Session';
 import type { ServerContext } from '../../context';
-import { streamCsv, type CsvRow } from '../../db/streamCsv';
+import { selectCells, streamCsv, type CsvColumns } from '../../db/streamCsv';
 import { matchDeviceFilter } from '../../deviceFilter/matchDeviceFilter';
 import { createInvalidInputError } from '../../http/ApiError';
 import type { ExportFile } from '../../http/csvExport';
 import { SORT_ORDERS } from '../sortOrders';
-import {
-  getCurrentColumns,
-  HISTORICAL_COLUMNS,
-  type ExportColumns,
-} from './columns';
+import { getCurrentColumns, HISTORICAL_COLUMNS } from './columns';
 import { CURRENT_DEVICES, selectDevicesBefore } from './historicalDevices';
 
 interface ExportSource {
-  columns: ExportColumns;
+  columns: CsvColumns;
   devices: RawBuilder<unknown>;
   condition: RawBuilder<boolean>;
 }
@@ -71,11 +67,8 @@ export async function exportDevices(
   const { columns, devices, condition } = cutoff
     ? getHistoricalSource(session, filter, cutoff, now)
     : getCurrentSource(session, filter, now);
-  const selections = Object.entries(columns).map(([header, value]) =>
-    value.as(header),
-  );
-  const query = sql<CsvRow>`
-    SELECT ${sql.join(selections)}
+  const query = sql`
+    SELECT ${selectCells(columns)}
     FROM ${devices} AS devices
     JOIN members ON members.user_id = devices.user_id
     WHERE ${condition}

@@ -39,9 +39,11 @@ export function selectDevicesBefore(
   orgId: string,
   cutoff: string,
 ): RawBuilder<unknown> {
-  const isInOrganisation = sql`device_id IN (SELECT id FROM devices WHERE org_id = ${orgId})`;
+  const isInOrganisation = sql`device_id IN (SELECT id FROM device_ids)`;
   return sql`(
-    WITH past_enrollments AS (
+    WITH device_ids AS (
+      SELECT id FROM devices WHERE org_id = ${orgId}
+    ), past_enrollments AS (
       SELECT DISTINCT ON (device_id) device_id, user_id
       FROM enrollments
       WHERE ${isInOrganisation} AND started_at < ${cutoff}
