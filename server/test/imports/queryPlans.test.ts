@@ -1,6 +1,5 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { lockAssets } from '../../src/assets/storedAssets';
 import { matchRows } from '../../src/imports/assets/matchAssets';
 import { createAdminClient } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
@@ -34,9 +33,7 @@ it('matches a batch without scanning a register that is newer than the statistic
 
   const readCount = await db.transaction().execute(async transaction => {
     const earlierCount = await countAssetsRead(transaction);
-    await matchRows(transaction, orgId, rows, ids =>
-      lockAssets(transaction, ids),
-    );
+    await matchRows(transaction, orgId, rows);
     return (await countAssetsRead(transaction)) - earlierCount;
   });
 

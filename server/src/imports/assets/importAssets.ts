@@ -1,25 +1,24 @@
 import type { AssetFields, ImportPreview } from '@tabard/contract';
 import { saveAssetChanges, type AssetChange } from '../../assets/assetChanges';
-import {
-  loadAssets,
-  lockAssets,
-  lockRegister,
-} from '../../assets/storedAssets';
+import { lockRegister } from '../../assets/storedAssets';
 import { runAdminWrite } from '../../audit/adminWrite';
 import type { ServerContext } from '../../context';
 import { insertRows } from '../../db/bulkWrites';
+import type { Database } from '../../db/database';
 import {
   RECONCILIATION_JOB,
   reconcileStaleDevices,
 } from '../../deviceState/reconciliationQueue';
+import { readAhead } from '../batches';
+import type { ValidRow } from '../csv/csvFile';
 import { ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
-import { buildAssetRowSchema, openAssetFile } from './assetRows';
 import {
-  createDuplicateFinder,
-  matchRows,
-  type MatchedRow,
-} from './matchAssets';
+  buildAssetRowSchema,
+  openAssetFile,
+  type AssetRowFields,
+} from './assetRows';
+import { createDuplicateFinder, matchRows } from './matchAssets';
 import { planRow } from './planAssets';
 
 /** An import that changes at most this many devices is applied to them before its response. */
@@ -30,14 +29,20 @@ interface BatchPlan {
   changes: AssetChange[];
 }
 
-/** The returned function adds the rows of one batch to `report`, and returns what the accepted ones would write. */
-function createBatchPlanner(
+/** Adds each batch's rows to `report`, and yields what the accepted ones would write. No plan depends on an earlier one's writes. */
+async function* planBatches(
+  db: Database,
+  orgId: string,
   report: ImportReport,
-): (rows: MatchedRow[]) => BatchPlan {
+  batches: AsyncIterable<ValidRow<AssetRowFields>[]>,
+): AsyncGenerator<BatchPlan, void> {
   const findEarlierLine = createDuplicateFinder();
-  return rows => {
+  // The retired devices that this file's links replace, whether or not those are written yet.
+  const replacedDeviceIds = new Set<string | null>();
+  for await (const rows of batches) {
     const batchPlan: BatchPlan = { additions: [], changes: [] };
-    for (const row of rows) {
+    for (const row of await matchRows(db, orgId, rows)) {
+      row.isEarlierDevice ||= replacedDeviceIds.has(row.deviceId);
       const earlierLineNumber = row.isEarlierDevice
         ? undefined
         : findEarlierLine(row);
@@ -53,13 +58,16 @@ function createBatchPlanner(
         batchPlan.additions.push(plan.fields);
       } else if (plan.outcome === 'changed') {
         batchPlan.changes.push(plan.change);
+        if (plan.change.source && plan.change.asset.device) {
+          replacedDeviceIds.add(plan.change.asset.device.id);
+        }
       }
     }
-    return batchPlan;
-  };
+    yield batchPlan;
+  }
 }
 
-/** Adds and updates assets in one transaction, and holds one batch of rows in memory at a time. */
+/** Adds and updates assets in one transaction, a batch of rows at a time. */
 export async function importAssets(
   context: ServerContext,
   request: ImportRequest,
@@ -69,10 +77,10 @@ export async function importAssets(
   const file = await openAssetFile(request.csvText);
   const rowSchema = buildAssetRowSchema(file.header, request.date_order);
   const report = new ImportReport(file, request);
-  const planBatch = createBatchPlanner(report);
   if (request.isDryRun) {
-    for await (const rows of report.readBatches(rowSchema)) {
-      planBatch(await matchRows(db, orgId, rows, ids => loadAssets(db, ids)));
+    const plans = planBatches(db, orgId, report, report.readBatches(rowSchema));
+    while (!(await plans.next()).done) {
+      // Planning fills the report.
     }
     return report.getPreview();
   }
@@ -85,15 +93,9 @@ export async function importAssets(
       const { transaction } = write;
       const deviceIds: string[] = [];
       await lockRegister(transaction, orgId);
-      for await (const rows of report.readBatches(
-        rowSchema,
-        'Importing rows',
-      )) {
-        const { additions, changes } = planBatch(
-          await matchRows(transaction, orgId, rows, ids =>
-            lockAssets(transaction, ids),
-          ),
-        );
+      const batches = report.readBatches(rowSchema, 'Importing rows');
+      const plans = planBatches(transaction, orgId, report, batches);
+      for await (const { additions, changes } of readAhead(plans)) {
         await insertRows(
           transaction,
           'assets',

@@ -2,6 +2,7 @@ import type { AssetInput } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import {
+  loadAssets,
   UNIQUE_FIELDS,
   type StoredAsset,
   type UniqueField,
@@ -16,6 +17,8 @@ export interface MatchedRow extends Omit<ValidRow<unknown>, 'fields'> {
   assets: StoredAsset[];
   /** A serial that is neither a device's nor usable as the hardware serial. */
   unknownSerial?: string;
+  /** The device that has the row's serial. */
+  deviceId: string | null;
   isEarlierDevice: boolean;
 }
 
@@ -42,18 +45,25 @@ async function findMatchedIds(
   rows: readonly ValidRow<AssetRowFields>[],
 ): Promise<MatchedIds[]> {
   const isInOrganisation = matchOrganisation(orgId);
+  const lockClause = sql.raw(db.isTransaction ? 'FOR UPDATE' : '');
   const result = await sql<MatchedIds>`
     SELECT device.id AS device_id,
-      (SELECT asset_id FROM device_assets WHERE device_id = device.id) AS device_asset_id,
-      (SELECT id FROM assets WHERE ${isInOrganisation} AND upper(asset_tag) = upper(keys.tag)) AS tag_asset_id,
       (
         SELECT id FROM assets
-        WHERE ${isInOrganisation} AND upper(hardware_serial) = upper(coalesce(keys.hardware_serial, keys.serial))
+        WHERE id = (SELECT asset_id FROM device_assets WHERE device_id = device.id) ${lockClause}
+      ) AS device_asset_id,
+      (
+        SELECT id FROM assets
+        WHERE ${isInOrganisation} AND upper(asset_tag) = upper(keys.tag) ${lockClause}
+      ) AS tag_asset_id,
+      (
+        SELECT id FROM assets
+        WHERE ${isInOrganisation} AND upper(hardware_serial) = upper(keys.hardware_serial) ${lockClause}
       ) AS serial_asset_id
     FROM unnest(
       ${rows.map(row => row.fields.serial)}::text[],
       ${rows.map(row => row.fields.asset_tag)}::text[],
-      ${rows.map(row => row.fields.hardware_serial)}::text[]
+      ${rows.map(({ fields }) => fields.hardware_serial ?? fields.serial)}::text[]
     ) WITH ORDINALITY AS keys (serial, tag, hardware_serial)
     LEFT JOIN LATERAL (
       SELECT id FROM devices WHERE ${isInOrganisation} AND upper(serial) = upper(keys.serial) LIMIT 1
@@ -63,11 +73,11 @@ async function findMatchedIds(
   return result.rows;
 }
 
+/** In a transaction, it locks the assets that it finds. */
 export async function matchRows(
   db: Database,
   orgId: string,
   rows: readonly ValidRow<AssetRowFields>[],
-  loadAssets: (assetIds: string[]) => Promise<StoredAsset[]>,
 ): Promise<MatchedRow[]> {
   const matches = await findMatchedIds(db, orgId, rows);
   const assetIds = new Set(
@@ -79,7 +89,7 @@ export async function matchRows(
       ])
       .filter(id => id !== null),
   );
-  const assets = assetIds.size > 0 ? await loadAssets([...assetIds]) : [];
+  const assets = assetIds.size > 0 ? await loadAssets(db, [...assetIds]) : [];
   const assetsById = new Map<string | null | undefined, StoredAsset>(
     assets.map(asset => [asset.id, asset]),
   );
@@ -87,8 +97,9 @@ export async function matchRows(
   return rows.map(
     ({ lineNumber, name, fields: { serial, ...input } }, index) => {
       const ids = matches[index];
+      const deviceId = ids?.device_id ?? null;
       let unknownSerial: string | undefined;
-      if (serial && !ids?.device_id) {
+      if (serial && !deviceId) {
         if (input.hardware_serial || z.regexes.guid.test(serial)) {
           unknownSerial = serial;
         } else {
@@ -107,9 +118,9 @@ export async function matchRows(
         input,
         assets: [...rowAssets].filter(asset => asset !== undefined),
         unknownSerial,
-        isEarlierDevice: Boolean(
-          ids?.device_id && ids.device_id !== deviceAsset?.device?.id,
-        ),
+        deviceId,
+        isEarlierDevice:
+          deviceId !== null && deviceId !== deviceAsset?.device?.id,
       };
     },
   );

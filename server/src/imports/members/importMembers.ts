@@ -15,7 +15,7 @@ import {
 } from '../../members/lastAdmin';
 import { ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
-import { splitIntoBatches } from '../splitIntoBatches';
+import { splitIntoBatches } from '../batches';
 import { openMemberFile } from './memberRows';
 import { generatePasswords, type MemberWithPassword } from './passwords';
 import {

@@ -19,7 +19,7 @@ import type { ValidRow } from '../csv/csvFile';
 import { describeChange, ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
 import { isSpellingOf } from '../phoneNumbers';
-import { splitIntoBatches } from '../splitIntoBatches';
+import { splitIntoBatches } from '../batches';
 import {
   buildUsageRowSchema,
   DEVICE_KEYS,
