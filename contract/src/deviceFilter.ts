@@ -19,7 +19,7 @@ export type LastSeen = z.infer<typeof lastSeenSchema>;
 export const deviceFilterSchema = z
   .strictObject({
     search: buildTextSchema(200),
-    compliance: complianceSchema,
+    compliance: complianceSchema.describe('Lost devices are left out'),
     reason_code: reasonCodeSchema,
     warning_code: warningCodeSchema,
     status: deviceStatusSchema.describe(

@@ -13,7 +13,9 @@ import { platformSchema } from './inventory';
 /** Each count equals the length of the device list with the matching filter. */
 export const fleetSummarySchema = z.object({
   total: countSchema.describe('Devices that are not retired'),
-  by_compliance: z.record(complianceSchema, countSchema),
+  by_compliance: z
+    .record(complianceSchema, countSchema)
+    .describe('Lost devices are left out'),
   by_status: z.record(deviceStatusSchema, countSchema),
   retire_queued_count: countSchema,
   by_asset_state: z.record(assetStateSchema, countSchema),

@@ -20,6 +20,11 @@ const LAST_SEEN_RANGES = {
   over_30d: { operator: sql`<`, ageDays: 30 },
 };
 
+/** A condition on `devices`. The console shows Lost in place of such a device's compliance. */
+export const IS_LOST = sql<boolean>`(devices.id IN (
+  SELECT device_id FROM assets WHERE asset_state = 'lost' AND device_id IS NOT NULL
+))`;
+
 function matchLastSeen(lastSeen: LastSeen, now: Date): RawBuilder<boolean> {
   const { operator, ageDays } = LAST_SEEN_RANGES[lastSeen];
   return sql`devices.last_checkin ${operator} ${addMilliseconds(now, -ageDays * DAY_MS)}`;
@@ -69,8 +74,8 @@ export function matchQueuedRetirement(isQueued = true): RawBuilder<boolean> {
   )`;
 }
 
-/** The condition on `devices` that the list, counts, summary, export and bulk actions share. */
-export function matchDeviceFilter(
+/** Only what `filter` names, without the conditions that `matchDeviceFilter` implies. */
+export function matchCriteria(
   orgId: string,
   filter: DeviceFilter,
   now: Date,
@@ -80,14 +85,12 @@ export function matchDeviceFilter(
     filter.is_retire_queued ??
     (filter.status === 'retire_requested' ? false : undefined);
   const conditions = [
-    sql`devices.org_id = ${orgId}`,
+    sql`true`,
     ...EQUALITY_COLUMNS.map(
       column =>
         filter[column] !== undefined &&
         sql`devices.${sql.ref(column)} = ${filter[column]}`,
     ),
-    // A retired device has no compliance.
-    (!filter.status || filter.compliance) && sql`devices.status <> 'retired'`,
     filter.last_seen && matchLastSeen(filter.last_seen, now),
     filter.os_version_below && matchOlderOsVersion(filter.os_version_below),
     filter.reason_code &&
@@ -99,6 +102,23 @@ export function matchDeviceFilter(
     filter.unread_message_id && matchUnreadMessage(filter.unread_message_id),
     isRetireQueued !== undefined && matchQueuedRetirement(isRetireQueued),
     filter.search && matchSearch('devices', filter.search),
+  ];
+  return sql`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
+}
+
+/** The condition on `devices` that the list, counts, summary, export and bulk actions share. */
+export function matchDeviceFilter(
+  orgId: string,
+  filter: DeviceFilter,
+  now: Date,
+): RawBuilder<boolean> {
+  const { status, compliance, warning_code } = filter;
+  const conditions = [
+    sql`devices.org_id = ${orgId}`,
+    // A retired device has neither compliance nor warnings.
+    (!status || compliance || warning_code) && sql`devices.status <> 'retired'`,
+    compliance && sql`NOT ${IS_LOST}`,
+    matchCriteria(orgId, filter, now),
   ];
   return sql`(${sql.join(conditions.filter(Boolean), sql` AND `)})`;
 }

@@ -26,7 +26,8 @@ export function matchExpiringWarranty(
   return sql`(warranty_end_date BETWEEN ${today} AND ${today} + ${sql.lit(WARRANTY_WARNING_DAYS)})`;
 }
 
-function matchWarningCause(
+/** A condition on `devices` that are not retired. */
+export function matchWarning(
   orgId: string,
   code: WarningCode,
   now: Date,
@@ -45,23 +46,14 @@ function matchWarningCause(
   }
 }
 
-/** A condition on `devices`. Retired devices have no warnings. */
-export function matchWarning(
-  orgId: string,
-  code: WarningCode,
-  now: Date,
-): RawBuilder<boolean> {
-  return sql`(devices.status <> 'retired' AND ${matchWarningCause(orgId, code, now)})`;
-}
-
-/** The codes of all warnings of the enclosing query's `devices` row. */
+/** The codes of all warnings of the enclosing query's `devices` row. A retired device has none. */
 export function selectWarningCodes(
   orgId: string,
   now: Date,
 ): RawBuilder<WarningCode[]> {
   const codes = warningCodeSchema.options.map(
     code =>
-      sql`CASE WHEN ${matchWarning(orgId, code, now)} THEN ${sql.lit(code)} END`,
+      sql`CASE WHEN devices.status <> 'retired' AND ${matchWarning(orgId, code, now)} THEN ${sql.lit(code)} END`,
   );
   return sql`array_remove(ARRAY[${sql.join(codes)}], NULL)`;
 }

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
+import { IS_LOST } from '../deviceFilter/matchDeviceFilter';
 import type { ScheduledJob } from '../jobs/startJobs';
 
 const TREND_DAY_COUNT = 30;
@@ -21,7 +22,7 @@ export async function recordComplianceSnapshots({
       count(*) FILTER (WHERE compliance = 'pending'),
       count(*) FILTER (WHERE compliance = 'noncompliant')
     FROM organisations
-    LEFT JOIN devices ON org_id = organisations.id AND status <> 'retired'
+    LEFT JOIN devices ON org_id = organisations.id AND status <> 'retired' AND NOT ${IS_LOST}
     GROUP BY organisations.id
     ON CONFLICT (org_id, date) DO UPDATE
     SET compliant = excluded.compliant, pending = excluded.pending, noncompliant = excluded.noncompliant

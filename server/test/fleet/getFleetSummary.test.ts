@@ -1,4 +1,5 @@
 import { expect, it } from 'vitest';
+import { createAsset, editDevice } from '../assets/assetRequests';
 import { createAdminClient } from '../support/accounts';
 import { forceRetireDevice, sendCommand } from '../support/commands';
 import { createTestServer } from '../support/createTestServer';
@@ -104,6 +105,29 @@ it('gives each count the length of the list that it opens', async () => {
     const names = await listDeviceNames(adminClient, filter);
     expect(names, JSON.stringify(filter)).toHaveLength(count);
   }
+});
+
+it("counts the state and warranty of only an active device's asset", async () => {
+  const { adminClient } = await createTestServer({
+    startTime: '2026-03-31T12:00:00Z',
+  });
+  const fields = { asset_state: 'in_repair', warranty_end_date: '2026-04-30' };
+  await createAsset(adminClient, fields);
+  await editDevice(
+    adminClient,
+    await createNamedDevice(adminClient, 'Active'),
+    fields,
+  );
+  const retiredDevice = await createNamedDevice(adminClient, 'Retired');
+  await editDevice(adminClient, retiredDevice, fields);
+  await forceRetireDevice(adminClient, retiredDevice.id);
+
+  const { data } = await adminClient.get('/devices/summary');
+
+  expect(data).toMatchObject({
+    by_asset_state: { in_repair: 1 },
+    by_warning: { warranty_expiring: 1 },
+  });
 });
 
 it('returns zeros for an organisation without devices', async () => {

@@ -11,6 +11,8 @@ import type { CsvColumns } from '../../db/streamCsv';
 
 // The expressions read `devices` and `members`, the assigned user.
 
+export const HAS_COMPLIANCE = sql`status <> 'retired' AND asset_state <> 'lost'`;
+
 const BOOLEAN_LABELS = { true: 'Yes', false: 'No' };
 
 /** These end both exports, so that the other columns keep their positions for scripts. */
@@ -35,7 +37,7 @@ function getTrackedColumns(reasonMessages: RawBuilder<unknown>): CsvColumns {
     'Assigned user': sql`display_name`,
     'E-mail': sql`email`,
     Status: selectLabel('status', DEVICE_STATUS_LABELS),
-    Compliance: sql`CASE WHEN status <> 'retired' THEN ${selectLabel('compliance', COMPLIANCE_LABELS)} END`,
+    Compliance: sql`CASE WHEN ${HAS_COMPLIANCE} THEN ${selectLabel('compliance', COMPLIANCE_LABELS)} END`,
     'Compliance reasons': reasonMessages,
     Platform: selectLabel('platform', PLATFORM_LABELS),
     'OS version': sql`os_version`,

@@ -7,7 +7,11 @@ import { matchDeviceFilter } from '../../deviceFilter/matchDeviceFilter';
 import { createInvalidInputError } from '../../http/ApiError';
 import type { ExportFile } from '../../http/csvExport';
 import { SORT_ORDERS } from '../sortOrders';
-import { getCurrentColumns, HISTORICAL_COLUMNS } from './columns';
+import {
+  getCurrentColumns,
+  HAS_COMPLIANCE,
+  HISTORICAL_COLUMNS,
+} from './columns';
 import { CURRENT_DEVICES, selectDevicesBefore } from './historicalDevices';
 
 interface ExportSource {
@@ -31,13 +35,14 @@ function getCurrentSource(
 /** A filter that reads no replayed column, such as `search` or `policy_id`, selects by current values. */
 function getHistoricalSource(
   { orgId }: Session,
-  { asset_state, group_id, ...filter }: DeviceFilter,
+  { asset_state, compliance, group_id, ...filter }: DeviceFilter,
   cutoff: string,
   now: Date,
 ): ExportSource {
   const conditions = [
     matchDeviceFilter(orgId, filter, now),
     asset_state && sql`asset_state = ${asset_state}`,
+    compliance && sql`compliance = ${compliance} AND ${HAS_COMPLIANCE}`,
     group_id && sql`group_id = ${group_id}`,
   ];
   return {

@@ -64,15 +64,19 @@ export function SummaryCard({
       onPress: () => setOption('compliance', isSelected ? undefined : option),
     };
   });
+  // A lost device is in no segment, and is left out of the trend's share too.
+  const segmentTotal = summary.total - summary.by_asset_state.lost;
   return (
     <View style={[styles.card, isWide && styles.wideCard]}>
       <View style={!isWide && styles.titleLine}>
         <AppText role="heading" variant="cardTitle">
           {formatCount(summary.total, 'device')}
         </AppText>
-        <AppText variant="caption" color="muted">
-          {`${formatShare(summary.by_compliance.compliant, summary.total)} compliant`}
-        </AppText>
+        {segmentTotal > 0 && (
+          <AppText variant="caption" color="muted">
+            {`${formatShare(summary.by_compliance.compliant, segmentTotal)} compliant`}
+          </AppText>
+        )}
       </View>
       <View
         style={

@@ -22,6 +22,7 @@ import {
   NONCOMPLIANT_DEVICE,
   renderDevicesTab,
   setMatches,
+  SUMMARY,
 } from './renderDevicesTab';
 
 jest.useFakeTimers();
@@ -146,6 +147,18 @@ it('leads to Assets before the first tablet enrolls', async () => {
   await pressButton('Assets');
 
   expect(screen.getByRole('heading', { name: 'Assets' })).toBeOnTheScreen();
+});
+
+it('leaves lost devices out of the compliant share', async () => {
+  await renderDevicesTab(server =>
+    server.setResponse('GET /devices/summary', {
+      ...SUMMARY,
+      total: 150,
+      by_asset_state: { in_use: 120, in_stock: 0, in_repair: 0, lost: 30 },
+    }),
+  );
+
+  expect(screen.getByText('90% compliant')).toBeOnTheScreen();
 });
 
 it('shows a skeleton while the first page loads', async () => {
