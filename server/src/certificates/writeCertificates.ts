@@ -100,29 +100,29 @@ export async function addCertificates(
     { action: 'certificate.create', requestId: input.request_id },
     async write => {
       await lockAssignments(write.transaction, write.orgId);
-      const result: SavedCertificate[] = [];
+      const certificates: SavedCertificate[] = [];
       for (const parsed of parsedCertificates) {
         const name = buildCertificateName(
           parsed,
           input.name,
           parsedCertificates.length,
         );
-        result.push(
+        certificates.push(
           await saveCertificate(write, config.encryptionKey, parsed, name),
         );
       }
       return {
-        result,
+        result: certificates.map(({ id, is_new }) => ({ id, is_new })),
         subject: {
           type: 'certificate',
-          id: result[0]?.id ?? null,
-          name: result.map(({ name }) => name).join(', '),
+          id: certificates[0]?.id ?? null,
+          name: certificates.map(({ name }) => name).join(', '),
         },
         changes: parsedCertificates
-          .filter((_parsed, index) => result[index]?.is_new)
+          .filter((_parsed, index) => certificates[index]?.is_new)
           .flatMap(parsed => listChanges(null, getAuditFields(parsed))),
-        relatedIds: result.map(({ id }) => id),
-        isUnchanged: !result.some(({ is_new }) => is_new),
+        relatedIds: certificates.map(({ id }) => id),
+        isUnchanged: !certificates.some(({ is_new }) => is_new),
       };
     },
   );

@@ -10,8 +10,9 @@ import type { DatabaseTransaction } from '../db/database';
 import { lockDevices } from '../deviceState/locks';
 import { queueReconciliation } from '../deviceState/reconciliationQueue';
 import { ApiError } from '../http/ApiError';
-import { ERASED_NAME, eraseMentions, getErasureScope } from './eraseMentions';
+import { eraseMentions, getErasureScope } from './eraseMentions';
 import { lockMembership } from './lastAdmin';
+import { ERASED_NAME } from './namePatterns';
 import { getMember, lockMember } from './readMembers';
 
 function assertErasable(member: Member): void {

@@ -4,10 +4,15 @@ import {
 } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { AdminWrite } from '../audit/adminWrite';
-import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
-
-export const ERASED_NAME = 'Erased member';
+import {
+  buildAlternation,
+  buildNamePattern,
+  ERASED_NAME,
+  listAllNames,
+  listUniqueNames,
+  PREVIOUS_USER_ID,
+} from './namePatterns';
 
 /** The fields of a recorded change that can name a person. `device` and `recipients` hold a device's name. */
 const TEXT_FIELDS = [
@@ -21,37 +26,13 @@ const TEXT_FIELDS = [
   'recipients',
 ];
 
-/** In a `device_events` row, the member who had the device before that event. */
-const PREVIOUS_USER_ID = sql`(
-  SELECT actor_user_id FROM device_events AS earlier
-  WHERE earlier.device_id = device_events.device_id AND earlier.id < device_events.id AND earlier.type = 'enrolled'
-  ORDER BY earlier.id DESC LIMIT 1
-)`;
-
 /** The records whose text an erasure rewrites, with their history and Activity. */
 interface ErasureScope {
   deviceIds: string[];
   messageIds: string[];
-}
-
-function buildAlternation(texts: readonly string[]): string {
-  return texts
-    .map(text => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&'))
-    .join('|');
-}
-
-/** The member's addresses, and their names of several words that no other member has. */
-async function listUniqueNames(
-  transaction: DatabaseTransaction,
-  userId: string,
-): Promise<string[]> {
-  const { rows } = await sql<{ name: string }>`
-    SELECT name FROM members AS erased, unnest(former_names || display_name || email) AS name
-    WHERE user_id = ${userId} AND name ~ '[ @]' AND NOT EXISTS (
-      SELECT FROM members WHERE org_id = erased.org_id AND user_id <> erased.user_id AND name IN (display_name, email)
-    )
-  `.execute(transaction);
-  return rows.map(row => row.name);
+  uniqueNames: string[];
+  /** The events, about any record but a member, that hold one of `uniqueNames`. */
+  auditEventIds: number[];
 }
 
 /** The devices that the member enrolled and their messages, and any other that holds one of `listUniqueNames`. */
@@ -59,7 +40,8 @@ export async function getErasureScope(
   { transaction, orgId }: AdminWrite,
   userId: string,
 ): Promise<ErasureScope> {
-  const pattern = buildAlternation(await listUniqueNames(transaction, userId));
+  const uniqueNames = await listUniqueNames(transaction, userId);
+  const pattern = buildAlternation(uniqueNames);
   const { rows: devices } = await sql<{ id: string }>`
     SELECT device_id AS id FROM enrollments WHERE user_id = ${userId}
     UNION
@@ -76,61 +58,50 @@ export async function getErasureScope(
     UNION
     SELECT id FROM messages WHERE org_id = ${orgId} AND concat(title, body) ~* ${pattern}
   `.execute(transaction);
-  return { deviceIds, messageIds: messages.map(message => message.id) };
-}
 
-/**
- * A regular expression for every name and address that the member has had, as whole words. It
- * does not match the start or end of another member's longer name.
- */
-async function buildNamePattern(
-  transaction: DatabaseTransaction,
-  orgId: string,
-  userId: string,
-  deviceIds: readonly string[],
-): Promise<string> {
-  const deviceCondition = matchAnyId('device_id', deviceIds);
-  const { rows } = await sql<{ name: string; is_own: boolean }>`
-    SELECT name, bool_or(user_id = ${userId}) AS is_own
-    FROM (
-      SELECT unnest(former_names || display_name || email) AS name, user_id FROM members WHERE user_id = ${userId}
-      UNION
-      SELECT display_name, user_id FROM members WHERE org_id = ${orgId}
-      UNION
-      SELECT subject, actor_user_id FROM device_events WHERE ${deviceCondition} AND type = 'enrolled'
-      UNION
-      SELECT old_value, ${PREVIOUS_USER_ID} FROM device_events WHERE ${deviceCondition} AND field = 'assigned_user'
-    ) AS names
-    GROUP BY name
+  const jsonPattern = buildAlternation(
+    uniqueNames.map(name => JSON.stringify(name).slice(1, -1)),
+  );
+  const { rows: auditEvents } = await sql<{ id: number }>`
+    SELECT id FROM audit_events
+    WHERE org_id = ${orgId} AND kind <> 'member' AND concat(subject -> 'name', changes) ~* ${jsonPattern}
   `.execute(transaction);
-  const ownNames = rows.filter(row => row.is_own).map(row => row.name);
-  const longerNames = rows
-    .filter(
-      row => !row.is_own && ownNames.some(name => row.name.includes(name)),
-    )
-    .map(row => row.name);
-  const keptNames = buildAlternation([ERASED_NAME, ...longerNames]);
-  return String.raw`(?<!\w)(?!(?:${keptNames})\M)(?:${buildAlternation(ownNames)})(?<!\m(?:${keptNames}))(?!\w)`;
+  return {
+    deviceIds,
+    messageIds: messages.map(message => message.id),
+    uniqueNames,
+    auditEventIds: auditEvents.map(event => event.id),
+  };
 }
 
-/** Each statement replaces the member's names in one table. */
-function buildStatements(
+function selectErasedText(text: string, pattern: string): RawBuilder<string> {
+  return sql`regexp_replace(${sql.raw(text)}, ${pattern}, ${ERASED_NAME}, 'gi')`;
+}
+
+/** `condition` selects each `change` of the JSON array `changes` whose values are rewritten. */
+function selectErasedChanges(
+  changes: string,
+  pattern: string,
+  condition = sql`change ->> 'field' = ANY(${TEXT_FIELDS})`,
+): RawBuilder<unknown> {
+  return sql`to_jsonb(ARRAY(
+    SELECT CASE WHEN ${condition} THEN change || jsonb_build_object(
+      'old_value', ${selectErasedText("change ->> 'old_value'", pattern)},
+      'new_value', ${selectErasedText("change ->> 'new_value'", pattern)}
+    ) ELSE change END
+    FROM jsonb_array_elements(${sql.raw(changes)}) AS change
+  ))`;
+}
+
+/** For the text that is likely to name the member, so `pattern` has all their names. */
+function buildPersonalTextStatements(
   orgId: string,
   userId: string,
   { deviceIds, messageIds }: ErasureScope,
   pattern: string,
 ): RawBuilder<unknown>[] {
   const replaceNames = (text: string): RawBuilder<string> =>
-    sql`regexp_replace(${sql.raw(text)}, ${pattern}, ${ERASED_NAME}, 'gi')`;
-  const replaceInChanges = (
-    changes: string,
-  ): RawBuilder<unknown> => sql`to_jsonb(ARRAY(
-    SELECT CASE WHEN change ->> 'field' = ANY(${TEXT_FIELDS}) THEN change || jsonb_build_object(
-      'old_value', ${replaceNames("change ->> 'old_value'")},
-      'new_value', ${replaceNames("change ->> 'new_value'")}
-    ) ELSE change END
-    FROM jsonb_array_elements(${sql.raw(changes)}) AS change
-  ))`;
+    selectErasedText(text, pattern);
   const deviceCondition = matchAnyId('device_id', deviceIds);
   return [
     sql`
@@ -158,17 +129,16 @@ function buildStatements(
       WHERE ${deviceCondition} AND type IN ('enrolled', 'field_changed')
     `,
     sql`
-      UPDATE commands SET result = jsonb_set(result, '{changes}', ${replaceInChanges("result -> 'changes'")})
+      UPDATE commands SET result = jsonb_set(result, '{changes}', ${selectErasedChanges("result -> 'changes'", pattern)})
       WHERE ${deviceCondition} AND result ? 'changes'
-    `,
-    sql`
-      UPDATE commands SET cancellation_reason = ${replaceNames('cancellation_reason')}
-      WHERE ${deviceCondition} AND cancellation_reason IS NOT NULL
     `,
     // These two types can name a member, or a member's device, on a device that they never had.
     sql`
       UPDATE alerts SET body = ${replaceNames('body')}
-      WHERE org_id = ${orgId} AND (${deviceCondition} OR type IN ('lost_device_enrollment', 'asset_tag_unlinked'))
+      WHERE org_id = ${orgId} AND (
+        ${deviceCondition} OR type = 'asset_tag_unlinked'
+        OR (type = 'lost_device_enrollment' AND strpos(deduplication_key, ${userId}) > 0)
+      )
     `,
     sql`
       UPDATE messages SET
@@ -179,7 +149,7 @@ function buildStatements(
     sql`
       UPDATE audit_events SET
         subject = subject || jsonb_build_object('name', ${replaceNames("subject ->> 'name'")}),
-        changes = ${replaceInChanges('changes')}
+        changes = ${selectErasedChanges('changes', pattern)}
       WHERE id IN (
         SELECT audit_event_id FROM audit_event_subjects
         WHERE subject_id = ANY(${[userId, ...deviceIds, ...messageIds]}::text[])
@@ -188,19 +158,67 @@ function buildStatements(
   ];
 }
 
+/** For the history of a certificate, policy, group or asset that was named after the member. `pattern` has their unique names. */
+function buildHistoryStatements(
+  orgId: string,
+  { deviceIds, auditEventIds }: ErasureScope,
+  pattern: string,
+): RawBuilder<unknown>[] {
+  const replaceNames = (text: string): RawBuilder<string> =>
+    selectErasedText(text, pattern);
+  const deviceCondition = matchAnyId('device_id', deviceIds);
+  return [
+    sql`
+      UPDATE device_events SET
+        subject = ${replaceNames('subject')},
+        old_value = ${replaceNames('old_value')},
+        new_value = ${replaceNames('new_value')}
+      WHERE ${deviceCondition} AND type <> 'enrolled' AND field IS DISTINCT FROM 'assigned_user'
+    `,
+    sql`
+      UPDATE compliance_reasons SET message = ${replaceNames('message')}
+      WHERE ${deviceCondition} AND resolved_at IS NOT NULL
+    `,
+    // A payload outlives its file, whose name is derived from its subject.
+    sql`
+      UPDATE payloads SET
+        name = ${replaceNames('name')},
+        subject = ${replaceNames('subject')},
+        embedded_identity_name = ${replaceNames('embedded_identity_name')},
+        file_name = type
+      WHERE org_id = ${orgId} AND file_path IS NULL AND concat_ws(' ', name, embedded_identity_name) ~* ${pattern}
+    `,
+    sql`
+      UPDATE audit_events SET
+        subject = subject || jsonb_build_object('name', ${replaceNames("subject ->> 'name'")}),
+        changes = ${selectErasedChanges('changes', pattern, sql`true`)}
+      WHERE id = ANY(${auditEventIds})
+    `,
+  ];
+}
+
 /** Replaces the member's names and addresses in all that concerns them or `scope`, whose devices must be locked. */
 export async function eraseMentions(
-  { transaction, orgId }: AdminWrite,
+  write: AdminWrite,
   userId: string,
   scope: ErasureScope,
 ): Promise<void> {
-  const pattern = await buildNamePattern(
-    transaction,
-    orgId,
-    userId,
-    scope.deviceIds,
-  );
-  for (const statement of buildStatements(orgId, userId, scope, pattern)) {
+  const { transaction, orgId } = write;
+  const allNames = await listAllNames(transaction, userId, scope.deviceIds);
+  const statements = [
+    ...buildPersonalTextStatements(
+      orgId,
+      userId,
+      scope,
+      await buildNamePattern(write, allNames),
+    ),
+    ...buildHistoryStatements(
+      orgId,
+      scope,
+      await buildNamePattern(write, scope.uniqueNames),
+    ),
+  ];
+  for (const statement of statements) {
     await statement.execute(transaction);
   }
 }

@@ -1,58 +1,15 @@
 import { expect, it } from 'vitest';
-import { editDevice, enrollTablet } from '../assets/assetRequests';
-import { createMemberClient } from '../support/accounts';
-import {
-  deliverCommand,
-  forceRetireDevice,
-  listCommands,
-} from '../support/commands';
-import {
-  getDeviceDetail,
-  listAlerts,
-  listAuditEvents,
-  listEventsOfType,
-} from '../support/consoleQueries';
-import { createTestServer } from '../support/createTestServer';
-import { createEnrolledDevice } from '../support/devices';
+import { enrollTablet } from '../assets/assetRequests';
+import { deliverCommand, forceRetireDevice } from '../support/commands';
+import { getDeviceDetail, listAuditEvents } from '../support/consoleQueries';
 import { dumpDatabase } from '../support/dumpDatabase';
 import { sendMessage } from '../support/messages';
-import { createPolicy } from '../support/policies';
 import { getData } from '../support/TestClient';
-
-/** The member has a tablet that reports its location. */
-async function createServerWithMember(displayName = 'Zoë Müller') {
-  const server = await createTestServer();
-  const { adminClient } = server;
-  const memberClient = await createMemberClient(adminClient, {
-    display_name: displayName,
-  });
-  const policy = await createPolicy(adminClient, { location_interval_min: 30 });
-  const device = await createEnrolledDevice(adminClient, {
-    memberClient,
-    policyIds: [policy.id],
-  });
-  return {
-    ...server,
-    memberClient,
-    device,
-    memberPath: `/members/${memberClient.account.user_id}`,
-  };
-}
-
-async function handOverDevice({ adminClient, device }, displayName) {
-  const memberClient = await createMemberClient(adminClient, {
-    display_name: displayName,
-  });
-  return createEnrolledDevice(adminClient, {
-    memberClient,
-    serial: device.serial,
-  });
-}
-
-async function eraseMember({ adminClient, memberPath }) {
-  await getData(adminClient.patch(memberPath, { is_active: false }));
-  return getData(adminClient.post(`${memberPath}/erase`));
-}
+import {
+  createServerWithMember,
+  eraseMember,
+  handOverDevice,
+} from './erasureScenario';
 
 async function createServerWithErasedMember() {
   const server = await createServerWithMember();
@@ -122,115 +79,6 @@ it.each([
   },
 );
 
-it.each([
-  [
-    'a message to it',
-    ({ adminClient, device }) =>
-      sendMessage(adminClient, { device_ids: [device.id] }),
-  ],
-  [
-    'a cancelled message',
-    async ({ adminClient, device }) => {
-      await sendMessage(adminClient, {
-        device_ids: [device.id],
-        title: 'For Zoë Müller',
-      });
-      const [command] = await listCommands(adminClient, device);
-      await getData(adminClient.post(`/commands/${command.id}/cancel`));
-    },
-  ],
-  [
-    "another device's claim to its tag",
-    ({ adminClient }) => enrollTablet(adminClient, { asset_tag: 'TAB-7' }),
-  ],
-  [
-    "another device's link to its asset",
-    async ({ adminClient, device }) => {
-      await forceRetireDevice(adminClient, device.id);
-      const { asset_id } = await getDeviceDetail(adminClient, device.id);
-      const { id } = await enrollTablet(adminClient);
-      await getData(
-        adminClient.post(`/devices/${id}/asset-link`, { asset_id }),
-      );
-    },
-  ],
-])(
-  'leaves no name in Activity, alerts or messages when the tablet had the name, after %s',
-  async (_title, recordName) => {
-    const server = await createServerWithMember();
-    const { adminClient, device } = server;
-    await editDevice(adminClient, device, {
-      name: "Zoë Müller's iPad",
-      asset_tag: 'TAB-7',
-    });
-    await recordName(server);
-    await forceRetireDevice(adminClient, device.id);
-
-    await eraseMember(server);
-
-    const pages = await Promise.all(
-      ['/audit-events', '/alerts', '/messages'].map(path =>
-        getData(adminClient.get(path)),
-      ),
-    );
-    expect(JSON.stringify(pages)).not.toContain('Müller');
-  },
-);
-
-it('replaces the name and address in the history and messages of a tablet that the member never had', async () => {
-  const server = await createServerWithMember();
-  const { adminClient, memberClient, device } = server;
-  const otherDevice = await enrollTablet(adminClient);
-  await editDevice(adminClient, otherDevice, { notes: 'Spare for Zoë Müller' });
-  await editDevice(adminClient, otherDevice, { notes: null });
-  await sendMessage(adminClient, {
-    device_ids: [(await enrollTablet(adminClient)).id],
-    body: `Ask ${memberClient.account.email}`,
-  });
-  await forceRetireDevice(adminClient, device.id);
-
-  await eraseMember(server);
-
-  const pages = await Promise.all(
-    ['/audit-events', '/messages', `/devices/${otherDevice.id}/events`].map(
-      path => getData(adminClient.get(path)),
-    ),
-  );
-  expect(JSON.stringify(pages)).not.toMatch(
-    new RegExp(`Müller|${memberClient.account.email}`),
-  );
-});
-
-it.each([
-  ['is a single word', 'Van', 'Van 7'],
-  ['another member has', 'Test Employee', "Test Employee's iPad"],
-])(
-  "keeps a name that %s on another member's tablet",
-  async (_title, erasedName, name) => {
-    const server = await createServerWithMember(erasedName);
-    const { adminClient, device } = server;
-    const { id } = await enrollTablet(adminClient, { name });
-    await forceRetireDevice(adminClient, device.id);
-
-    await eraseMember(server);
-
-    expect(await getDeviceDetail(adminClient, id)).toMatchObject({ name });
-  },
-);
-
-it("keeps another member's longer name in the alert of another device", async () => {
-  const server = await createServerWithMember('Test');
-  const { adminClient, device } = server;
-  await enrollTablet(adminClient, { asset_tag: 'TAB-7' });
-  await forceRetireDevice(adminClient, device.id);
-
-  await eraseMember(server);
-
-  expect(await listAlerts(adminClient)).toMatchObject([
-    { body: expect.stringMatching(/^Test Employee enrolled/) },
-  ]);
-});
-
 it('leaves no network details after a hand-over without an inventory', async () => {
   const server = await createServerWithMember();
   const { adminClient, device } = server;
@@ -245,38 +93,6 @@ it('leaves no network details after a hand-over without an inventory', async () 
     ip: null,
     wifi_ssid: null,
   });
-});
-
-it.each(['Sam Lee', 'Sam'])(
-  "keeps the tablet's history of its next user, %s, when Sam is erased",
-  async nextName => {
-    const server = await createServerWithMember('Sam');
-    await handOverDevice(server, nextName);
-
-    await eraseMember(server);
-
-    expect(
-      await listEventsOfType(server.adminClient, server.device.id, 'enrolled'),
-    ).toMatchObject([{ subject: nextName }, { subject: 'Erased member' }]);
-  },
-);
-
-it.each([
-  ['Sam', 'Sam Lee'],
-  ['Lee', 'Sam Lee'],
-  ['Sam Lee', 'Sam'],
-  ['Ed', 'Eddie'],
-])('replaces %s but not %s in an alert', async (erasedName, nextName) => {
-  const server = await createServerWithMember(erasedName);
-  await handOverDevice(server, nextName);
-
-  await eraseMember(server);
-
-  expect(await listAlerts(server.adminClient)).toMatchObject([
-    {
-      body: `${nextName} enrolled Test tablet, which was assigned to Erased member.`,
-    },
-  ]);
 });
 
 it("keeps the network details of the tablet's next user", async () => {
