@@ -21,7 +21,7 @@ export const STORED_MEMBER_COLUMNS = [
 type StoredMember = Pick<Member, (typeof STORED_MEMBER_COLUMNS)[number]>;
 
 export interface MemberChange {
-  row: MemberRow;
+  lineNumber: number;
   oldMember: StoredMember;
   newMember: StoredMember;
 }
@@ -115,7 +115,11 @@ export async function planMembers(
   for await (const { row, oldMember } of readMatchedRows(db, report)) {
     const { fields } = row;
     if (oldMember?.org_id === orgId) {
-      const change = { row, oldMember, newMember: applyRow(oldMember, fields) };
+      const change = {
+        lineNumber: row.lineNumber,
+        oldMember,
+        newMember: applyRow(oldMember, fields),
+      };
       if (describeChanges(change).length === 0) {
         report.addRow(row, 'unchanged');
       } else {
@@ -142,20 +146,24 @@ export async function planMembers(
     (await hasRemainingAdmin(
       db,
       orgId,
-      changes.map(change => change.newMember.email),
+      changes
+        .map(change => change.oldMember)
+        .filter(isActiveAdmin)
+        .map(admin => admin.email),
     ));
   const acceptedChanges: MemberChange[] = [];
   for (const change of changes) {
+    const row = { lineNumber: change.lineNumber, name: change.oldMember.email };
     if (!keepsAdmin && isActiveAdmin(change.oldMember)) {
       const cause = change.newMember.is_active
         ? 'role "employee"'
         : 'the disabled account';
-      report.addRow(change.row, 'refused', [
+      report.addRow(row, 'refused', [
         `${cause} would leave no active administrator`,
       ]);
     } else {
       acceptedChanges.push(change);
-      report.addRow(change.row, 'changed', describeChanges(change));
+      report.addRow(row, 'changed', describeChanges(change));
     }
   }
   return { additions, changes: acceptedChanges };
