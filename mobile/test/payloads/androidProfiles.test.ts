@@ -7,7 +7,12 @@ import {
   openAndroidProfile,
   openItem,
 } from '../support/installSteps';
-import { pressButton, pressControl } from '../support/interactions';
+import {
+  LANDSCAPE_TABLET_WINDOW,
+  pressButton,
+  pressControl,
+  resizeWindow,
+} from '../support/interactions';
 import { returnToApp } from '../support/returnToApp';
 import { silenceWarnings } from '../support/silenceWarnings';
 
@@ -57,6 +62,16 @@ describe('passcode', () => {
       expect(screen.getByText(/missing or too weak/)).toBeOnTheScreen();
     },
   );
+
+  it('keeps the refusal when the tablet is rotated', async () => {
+    await resizeWindow(LANDSCAPE_TABLET_WINDOW);
+    await openPasscode(6);
+    await pressButton('I installed it');
+
+    await resizeWindow({ width: 820, height: 1180 });
+
+    expect(screen.getByText(/missing or too weak/)).toBeOnTheScreen();
+  });
 
   it('is confirmed at once when the screen lock already suffices', async () => {
     const { item } = await openPasscode(6, 'high');

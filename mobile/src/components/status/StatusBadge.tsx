@@ -44,7 +44,7 @@ export function StatusBadge({
 
 const styles = StyleSheet.create({
   // Keeps the badge as wide as its label in a column, without overriding a row's alignment.
-  container: { flexDirection: 'row' },
+  container: { flexDirection: 'row', maxWidth: '100%' },
   badge: {
     flexShrink: 1,
     flexDirection: 'row',

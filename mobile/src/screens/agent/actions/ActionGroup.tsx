@@ -1,16 +1,16 @@
 import type { ActionItem } from '@tabard/contract';
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { ActionItemRow } from '../../../components/device/ActionItemRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { ScrollToViewContext } from '../../../components/screen/ScrollContent';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { needsDownload } from '../../../payloads/useInstallation';
-
-/** Of the list beside the steps, in a landscape window. */
-export const LIST_PANE_WIDTH = 300;
 
 interface ActionGroupProps {
   title?: string;
   items: ActionItem[];
+  /** Its row is highlighted and scrolled into view. */
   selectedId?: string;
   onOpen(itemId: string): void;
 }
@@ -22,18 +22,31 @@ export function ActionGroup({
   onOpen,
 }: ActionGroupProps): ReactNode {
   const isOnline = useIsOnline();
+  const scrollToView = useContext(ScrollToViewContext);
+  const selectedRowRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (selectedRowRef.current) {
+      scrollToView?.(selectedRowRef.current);
+    }
+  }, [scrollToView, selectedId]);
+
   return (
     items.length > 0 && (
       <RowGroup title={title}>
-        {items.map(item => (
-          <ActionItemRow
-            key={item.id}
-            item={item}
-            isSelected={item.id === selectedId}
-            isDisabled={!isOnline && needsDownload(item)}
-            onPress={() => onOpen(item.id)}
-          />
-        ))}
+        {items.map(item => {
+          const isSelected = item.id === selectedId;
+          return (
+            <View key={item.id} ref={isSelected ? selectedRowRef : null}>
+              <ActionItemRow
+                item={item}
+                isSelected={isSelected}
+                isDisabled={!isSelected && !isOnline && needsDownload(item)}
+                onPress={() => onOpen(item.id)}
+              />
+            </View>
+          );
+        })}
       </RowGroup>
     )
   );

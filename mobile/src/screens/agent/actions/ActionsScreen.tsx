@@ -1,12 +1,11 @@
 import { PAYLOAD_TYPE_LABELS } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
-import { Card } from '../../../components/cards/Card';
 import { UnsupportedItemRow } from '../../../components/device/UnsupportedItemRow';
+import { IconTile } from '../../../components/icons/IconTile';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
-import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { FirstCheckinState } from '../../../components/states/FirstCheckinState';
 import { ProgressBar } from '../../../components/status/ProgressBar';
 import { useAgentActions, useDeviceView } from '../../../hooks/agentHooks';
@@ -16,8 +15,10 @@ import { buildInstallGuide } from '../../../payloads/buildInstallGuide';
 import { listOpenItems, sortInSetupOrder } from '../../../payloads/setupOrder';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import type { AgentView } from '../../../sync/agentView';
+import { ButtonCard } from '../ButtonCard';
 import { SyncNotice } from '../SyncNotice';
-import { ActionGroup, LIST_PANE_WIDTH } from './ActionGroup';
+import { ActionGroup } from './ActionGroup';
+import { ActionPanes } from './ActionPanes';
 import { CompletionCard } from './CompletionCard';
 import { StepList } from './StepList';
 
@@ -37,36 +38,47 @@ export function ActionsScreen(): ReactNode {
   );
 }
 
-function ActionsContent({ view }: { view: AgentView }): ReactNode {
-  const { checkIn } = useAgentActions();
-  const { isWide, hasSidebar } = useWindowLayout();
-  const [nextItem] = listOpenItems(view.action_items);
-  const emptyState = !nextItem && view.unsupportedItems.length === 0 && (
+function NoOpenItemsCard({ view }: { view: AgentView }): ReactNode {
+  return view.unsupportedItems.length > 0 ? (
+    <CompletionCard
+      title="Tabard needs an update"
+      description="Your company sent something that this version cannot install. Ask your IT administrator how to get the latest one."
+      illustration={
+        <IconTile icon="arrow-up-circle" tone="warning" size={72} />
+      }
+    />
+  ) : (
     <CompletionCard
       title="Nothing to install."
       description="New profiles and certificates from your company appear here."
     />
   );
+}
+
+function ActionsContent({ view }: { view: AgentView }): ReactNode {
+  const { checkIn } = useAgentActions();
+  const { isWide, hasSidebar } = useWindowLayout();
+  const [nextItem] = listOpenItems(view.action_items);
+  const emptyState = !nextItem && <NoOpenItemsCard view={view} />;
   const nextSteps = nextItem && isWide && (
     <StepList
       title={`Up next: ${PAYLOAD_TYPE_LABELS[nextItem.payload.type]}`}
       guide={buildInstallGuide(nextItem.payload, view.policies)}
     />
   );
-  const detail = nextSteps || emptyState;
 
-  if (hasSidebar && detail && view.action_items.length > 0) {
+  if (hasSidebar && view.action_items.length > 0) {
     return (
-      <SplitPanes
-        leftWidth={LIST_PANE_WIDTH}
-        left={
+      <ActionPanes
+        list={
           <ScrollContent onRefresh={checkIn}>
             <SyncNotice />
             <ActionLists view={view} />
           </ScrollContent>
         }
-        right={<ScrollContent>{detail}</ScrollContent>}
-      />
+      >
+        <ScrollContent>{nextSteps || emptyState}</ScrollContent>
+      </ActionPanes>
     );
   }
   return (
@@ -99,12 +111,19 @@ function ActionLists({ view, children }: ActionListsProps): ReactNode {
   return (
     <>
       {nextItem && (
-        <Card
+        <ButtonCard
           title={`${installedItems.length} of ${items.length} installed`}
           subtitle={
             isOnline
               ? 'Setup leads you through each item.'
               : 'Downloads are off until you are back online.'
+          }
+          buttons={
+            <Button
+              label="Start setup"
+              isDisabled={!isOnline}
+              onPress={() => openSteps(nextItem.id)}
+            />
           }
         >
           <ProgressBar
@@ -112,12 +131,7 @@ function ActionLists({ view, children }: ActionListsProps): ReactNode {
             tone="success"
             percent={(installedItems.length / items.length) * 100}
           />
-          <Button
-            label="Start setup"
-            isDisabled={!isOnline}
-            onPress={() => openSteps(nextItem.id)}
-          />
-        </Card>
+        </ButtonCard>
       )}
       <ActionGroup items={openItems} onOpen={openSteps} />
       {view.unsupportedItems.length > 0 && (

@@ -2,12 +2,15 @@ import { PAYLOAD_TYPE_LABELS, type ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
+import { useIsDoubleTapGuarded } from '../../../components/buttons/doubleTapGuard';
 import { IconTile } from '../../../components/icons/IconTile';
 import { AppText } from '../../../components/text/AppText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { listOpenItems } from '../../../payloads/setupOrder';
 import type { Installation } from '../../../payloads/useInstallation';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
 import { isProvisionedVpn } from '../../../sync/provisionedVpn';
+import { ActionGroup } from './ActionGroup';
 import { CompletionCard } from './CompletionCard';
 import type { Setup } from './useSetup';
 
@@ -53,6 +56,27 @@ export function InstallOutcome({
         onPress={() => installation.startAttempt()}
       />
     </CompletionCard>
+  );
+}
+
+interface RemainingItemsProps {
+  items: ActionItem[];
+  setup: Setup;
+}
+
+/** Its rows appear where "I installed it" was, so they ignore the second half of a double tap. */
+export function RemainingItems({
+  items,
+  setup,
+}: RemainingItemsProps): ReactNode {
+  const title = 'Still to install';
+  const isGuarded = useIsDoubleTapGuarded(title);
+  return (
+    <ActionGroup
+      title={title}
+      items={listOpenItems(items)}
+      onOpen={itemId => !isGuarded && setup.openItem(itemId)}
+    />
   );
 }
 

@@ -3,7 +3,11 @@ import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useDeviceView } from '../../../hooks/agentHooks';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { sortInSetupOrder } from '../../../payloads/setupOrder';
 import type { ScreenProps } from '../../../routing/routes';
+import { ActionGroup } from './ActionGroup';
+import { ActionPanes } from './ActionPanes';
 import { ItemInstallation } from './ItemInstallation';
 import { useSetup } from './useSetup';
 
@@ -12,13 +16,32 @@ export function InstallStepsScreen({
   navigation,
 }: ScreenProps<'InstallSteps'>): ReactNode {
   const view = useDeviceView();
+  const { hasSidebar } = useWindowLayout();
   const items = view?.action_items ?? [];
   const { actionItemId } = route.params;
   const setup = useSetup(items, actionItemId);
   const item = items.find(({ id }) => id === actionItemId);
   if (view && item) {
+    const list = hasSidebar && (
+      <ScrollContent>
+        <ActionGroup
+          items={sortInSetupOrder(items)}
+          selectedId={item.id}
+          onOpen={setup.openItem}
+        />
+      </ScrollContent>
+    );
     return (
-      <ItemInstallation key={item.id} item={item} view={view} setup={setup} />
+      <Screen title="Setup" width={hasSidebar ? 'wide' : 'text'}>
+        <ActionPanes list={list}>
+          <ItemInstallation
+            key={item.id}
+            item={item}
+            view={view}
+            setup={setup}
+          />
+        </ActionPanes>
+      </Screen>
     );
   }
   // The view omits cancelled and expired items.

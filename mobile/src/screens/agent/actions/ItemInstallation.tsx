@@ -2,6 +2,7 @@ import type { ActionItem } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Banner } from '../../../components/status/Banner';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { buildInstallGuide } from '../../../payloads/buildInstallGuide';
 import { hasManualSettings } from '../../../payloads/manualSettings';
 import { useInstallation } from '../../../payloads/useInstallation';
@@ -9,7 +10,11 @@ import type { AgentView } from '../../../sync/agentView';
 import { CredentialsForm } from './CredentialsForm';
 import { describeInstallStatus } from './describeInstallStatus';
 import { InstallButtons } from './InstallButtons';
-import { InstallOutcome, NextItemButtons } from './InstallOutcome';
+import {
+  InstallOutcome,
+  NextItemButtons,
+  RemainingItems,
+} from './InstallOutcome';
 import { ManualSettingsGroup } from './ManualSettingsGroup';
 import { SetupLayout } from './SetupLayout';
 import { StepList } from './StepList';
@@ -27,6 +32,7 @@ export function ItemInstallation({
   setup,
 }: ItemInstallationProps): ReactNode {
   const { payload } = item;
+  const { isWide } = useWindowLayout();
   const installation = useInstallation(item, view);
   const status = describeInstallStatus(item, installation, useIsOnline());
   const hasForm = installation.credentialRequest !== null;
@@ -40,7 +46,6 @@ export function ItemInstallation({
   return (
     <SetupLayout
       item={item}
-      allItems={view.action_items}
       setup={setup}
       buttons={
         isFinished ? (
@@ -78,6 +83,9 @@ export function ItemInstallation({
       {hasManualSettings(item) &&
         !isSetupComplete &&
         !installation.isPending && <ManualSettingsGroup payload={payload} />}
+      {isFinished && isWide && (
+        <RemainingItems items={view.action_items} setup={setup} />
+      )}
     </SetupLayout>
   );
 }

@@ -4,71 +4,49 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ActionItemRow } from '../../../components/device/ActionItemRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
-import { Screen } from '../../../components/screen/Screen';
+import {
+  ContentLayoutContext,
+  useContentLayout,
+} from '../../../components/screen/ContentLayoutContext';
+import { EdgeFade } from '../../../components/screen/EdgeFade';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
-import { SplitPanes } from '../../../components/screen/SplitPanes';
 import { ProgressBar } from '../../../components/status/ProgressBar';
 import { AppText } from '../../../components/text/AppText';
+import { useBottomInset } from '../../../hooks/useBottomInset';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
-import { sortInSetupOrder } from '../../../payloads/setupOrder';
 import { sizes, spacing } from '../../../theme';
-import { ActionGroup, LIST_PANE_WIDTH } from './ActionGroup';
 import type { Setup } from './useSetup';
 
 interface SetupLayoutProps {
   item: ActionItem;
-  allItems: ActionItem[];
   setup: Setup;
   buttons: ReactNode;
   children: ReactNode;
 }
 
-/**
- * A landscape tablet lists the items beside `children`. A portrait tablet has room for every step,
- * so its `buttons` follow them. Elsewhere they stay at the bottom edge.
- */
+/** `buttons` stay in view while `children` scroll. On a tablet they follow the steps, not the bottom edge. */
 export function SetupLayout({
   item,
-  allItems,
   setup,
   buttons,
   children,
 }: SetupLayoutProps): ReactNode {
   const { isWide, hasSidebar } = useWindowLayout();
-  const hasInlineButtons = isWide && !hasSidebar;
+  const paddingBottom = useBottomInset();
+  const hasButtons = Boolean(buttons);
+  const contentStyle = [
+    useContentLayout().contentStyle,
+    hasButtons && styles.contentAboveButtons,
+  ];
+  const isInstalled = item.state === 'installed';
+  const isStretched = isInstalled || !(isWide || hasSidebar);
   return (
-    <Screen
-      title="Setup"
-      width={hasSidebar ? 'wide' : 'text'}
-      footer={
-        !hasInlineButtons &&
-        buttons && (
-          <View style={[styles.footer, hasSidebar && styles.besideList]}>
-            {buttons}
-          </View>
-        )
-      }
-    >
-      <SplitPanes
-        leftWidth={LIST_PANE_WIDTH}
-        left={
-          hasSidebar && (
-            <ScrollContent>
-              <ActionGroup
-                items={sortInSetupOrder(allItems)}
-                selectedId={item.id}
-                onOpen={setup.openItem}
-              />
-            </ScrollContent>
-          )
-        }
-        right={
+    <>
+      <View style={[styles.body, isStretched && styles.stretched]}>
+        <ContentLayoutContext value={{ heading: null, contentStyle }}>
           <ScrollContent>
             {setup.itemNumber > 0 && setup.itemCount > 1 && (
-              <SetupProgress
-                setup={setup}
-                canSkip={item.state !== 'installed'}
-              />
+              <SetupProgress setup={setup} canSkip={!isInstalled} />
             )}
             {!hasSidebar && (
               <RowGroup>
@@ -76,11 +54,14 @@ export function SetupLayout({
               </RowGroup>
             )}
             {children}
-            {hasInlineButtons && buttons}
           </ScrollContent>
-        }
-      />
-    </Screen>
+        </ContentLayoutContext>
+        <EdgeFade edge="bottom" height={spacing.md} />
+      </View>
+      {hasButtons && (
+        <View style={[styles.buttons, { paddingBottom }]}>{buttons}</View>
+      )}
+    </>
   );
 }
 
@@ -117,8 +98,10 @@ function SetupProgress({
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm },
-  besideList: { marginLeft: LIST_PANE_WIDTH + spacing.cardGap },
+  body: { flexShrink: 1 },
+  stretched: { flexGrow: 1 },
+  contentAboveButtons: { paddingBottom: spacing.md },
+  buttons: { gap: spacing.sm, paddingTop: spacing.xs },
   progress: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

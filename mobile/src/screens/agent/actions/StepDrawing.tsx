@@ -10,9 +10,9 @@ const TARGET_HEIGHT = 24;
 interface SceneShapes {
   /** The dialog, sheet or pane that holds the target. */
   panel: { x: number; y: number; width: number; height: number };
-  /** SVG path of thin strokes that stand for text. */
+  /** SVG path of thin strokes that represent text. */
   textPath: string;
-  /** SVG path of thick strokes that stand for other controls. */
+  /** SVG path of thick strokes that represent other controls. */
   controlPath: string;
   target: { x: number; y: number; width: number };
 }

@@ -4,18 +4,22 @@ import { Button } from '../../../components/buttons/Button';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { AppText } from '../../../components/text/AppText';
 import { useServices } from '../../../context/ServicesContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { InstallGuide } from '../../../payloads/InstallGuide';
 import { spacing } from '../../../theme';
 import { useSettingsLauncher } from '../useSettingsLauncher';
 import { StepDrawing } from './StepDrawing';
 
-const DRAWING_WIDTHS = {
-  phone: 132,
-  landscapeTablet: 140,
-  portraitTablet: 186,
+const PHONE_DRAWING_WIDTH = 132;
+const MAX_PHONE_DRAWING_WIDTH = 240;
+/** On a tablet, the steps share the height, so a short guide has larger drawings. */
+const TABLET_DRAWING_WIDTHS = {
+  landscape: { shortGuide: 200, longGuide: 140 },
+  portrait: { shortGuide: 320, longGuide: 186 },
 };
-/** At the default text size. With less room, the text moves below its drawing. */
+const MAX_SHORT_GUIDE_STEP_COUNT = 3;
+/** At the default text size. Below this width, the text moves below its drawing. */
 const MIN_TEXT_WIDTH = 140;
 
 interface StepListProps {
@@ -25,18 +29,24 @@ interface StepListProps {
   hasLinks?: boolean;
 }
 
-function useDrawingWidth(): number {
+function useDrawingWidth({ steps }: InstallGuide): number {
   const { isWide, hasSidebar } = useWindowLayout();
-  if (hasSidebar) {
-    return DRAWING_WIDTHS.landscapeTablet;
+  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
+  const hasPhoneWidth = hasSidebar ? hasLargeText : !isWide;
+  if (hasPhoneWidth) {
+    return Math.min(PHONE_DRAWING_WIDTH * fontScale, MAX_PHONE_DRAWING_WIDTH);
   }
-  return isWide ? DRAWING_WIDTHS.portraitTablet : DRAWING_WIDTHS.phone;
+  const widths = TABLET_DRAWING_WIDTHS[hasSidebar ? 'landscape' : 'portrait'];
+  return steps.length <= MAX_SHORT_GUIDE_STEP_COUNT
+    ? widths.shortGuide
+    : widths.longGuide;
 }
 
 export function StepList({ title, guide, hasLinks }: StepListProps): ReactNode {
   const { payloadInstaller } = useServices();
   const launchSettings = useSettingsLauncher();
-  const drawingWidth = useDrawingWidth();
+  const drawingWidth = useDrawingWidth(guide);
   const { fontScale } = useWindowDimensions();
   return (
     <RowGroup title={title} footnote={guide.note}>

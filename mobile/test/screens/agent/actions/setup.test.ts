@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { DOUBLE_TAP_WINDOW_MS } from '../../../../src/components/buttons/doubleTapGuard';
 import { actAndFlush } from '../../../support/actAndFlush';
 import { createTablet } from '../../../support/createTablet';
 import {
@@ -123,6 +124,35 @@ it('opens an item from the list beside the steps on a landscape tablet', async (
   await pressButton(/^mail/);
 
   expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+});
+
+describe('the remaining items on a portrait tablet', () => {
+  beforeEach(async () => {
+    await resizeWindow({ width: 820, height: 1180 });
+    await startSetup(await createIpad(['wifi', 'vpn', 'mail']));
+    await pressButton('Open in browser');
+  });
+
+  it('can be opened after an installation', async () => {
+    await pressButton('I installed it');
+
+    await pressButton(/^mail/);
+
+    expect(screen.getByText('3 of 3')).toBeOnTheScreen();
+  });
+
+  it('ignore a double tap of "I installed it"', async () => {
+    fireEvent(
+      screen.getByRole('button', { name: 'I installed it' }),
+      'pressIn',
+    );
+    await pressButton('I installed it');
+
+    await pressButton(/^mail/);
+    await actAndFlush(() => jest.advanceTimersByTime(DOUBLE_TAP_WINDOW_MS));
+
+    expect(screen.getByText('1 of 3')).toBeOnTheScreen();
+  });
 });
 
 it('does not confirm the next item on a double tap of "Install next"', async () => {
