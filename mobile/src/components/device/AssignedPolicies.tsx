@@ -68,7 +68,7 @@ export function AssignedPolicies({
         >
           {effectiveRequirements.map(({ label, value, policyName }) => (
             <ValueRow key={label} label={label} value={value}>
-              <AppText variant="caption" color="muted" align="right">
+              <AppText variant="caption" color="muted">
                 From {policyName}
               </AppText>
             </ValueRow>

@@ -46,18 +46,27 @@ function UsageSections({
       />
     </Section>
   );
+  const rules = hasLimit && <LimitRulesGroup />;
   return (
     <>
       {usageAccess === 'denied' && <UsageAccessCard />}
       {hasSidebar ? (
-        <CardColumns left={figures} right={period} />
+        <CardColumns
+          left={
+            <>
+              {figures}
+              {rules}
+            </>
+          }
+          right={period}
+        />
       ) : (
         <>
           {figures}
           {period}
+          {rules}
         </>
       )}
-      {hasLimit && <LimitRulesGroup />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/text/AppText';
@@ -16,6 +17,13 @@ interface PeriodCalendarProps {
   daySize: number;
 }
 
+/** "19 Dec – 18 Jan" */
+function formatPeriod(periodStart: string): string {
+  const firstDay = dayjs(periodStart);
+  const lastDay = firstDay.add(1, 'month').subtract(1, 'day');
+  return `${firstDay.format('D MMM')} – ${lastDay.format('D MMM')}`;
+}
+
 /** Fills the elapsed days. It is hidden from screen readers, which get the same facts from the rows below. */
 export function PeriodCalendar({
   periodStart,
@@ -25,6 +33,7 @@ export function PeriodCalendar({
   const nowMs = useNow();
   return (
     <View aria-hidden style={styles.calendar}>
+      <AppText variant="cardTitle">{formatPeriod(periodStart)}</AppText>
       <View style={styles.week}>
         {WEEKDAY_LABELS.map(label => (
           <AppText

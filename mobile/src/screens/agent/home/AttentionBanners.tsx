@@ -59,10 +59,14 @@ export function UrgentBanners({
   );
 }
 
-/** One banner for each data limit that is near or reached. */
+/** One banner for each data limit that is near or reached, the most used first. */
 export function LimitBanners({ usage }: { usage: Usage }): ReactNode {
   const navigation = useAppNavigation();
-  return listNetworkUsage(usage).map(
+  const networks = listNetworkUsage(usage).sort(
+    (first, second) =>
+      (second.summary?.percent ?? 0) - (first.summary?.percent ?? 0),
+  );
+  return networks.map(
     ({ title, summary }) =>
       summary?.badge && (
         <Banner

@@ -19,7 +19,11 @@ function NetworkMeter({ title, limitMb, summary }: NetworkUsage): ReactNode {
     <View style={styles.meter}>
       <View style={styles.line}>
         <AppText variant="row">{title}</AppText>
-        {summary && <AppText variant="title">{summary.headline}</AppText>}
+        {summary ? (
+          <AppText variant="title">{summary.headline}</AppText>
+        ) : (
+          <AppText color="muted">{formatLimit(limitMb)}</AppText>
+        )}
       </View>
       {summary && summary.percent !== null && (
         <ProgressBar

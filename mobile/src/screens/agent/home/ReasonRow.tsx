@@ -38,6 +38,7 @@ export function ReasonRow({ reason, view }: ReasonRowProps): ReactNode {
       <ListRow
         {...content}
         icon={PAYLOAD_ICONS[item.payload.type]}
+        subtitle="Tap to set it up again."
         onPress={() =>
           navigation.navigate('InstallSteps', { actionItemId: item.id })
         }

@@ -1,6 +1,6 @@
 import type { DeviceView } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ButtonRow } from '../../../components/buttons/ButtonRow';
 import { Banner } from '../../../components/status/Banner';
@@ -15,6 +15,9 @@ import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 import { formatDuration, formatRelativeTime } from '../../../utils/formatTime';
 
+/** At the default text size. It fits beside the texts on a tablet, and below them on a phone. */
+const BUTTONS_WIDTH = 300;
+
 /** The count of pending actions and the last check-in, with the button for each. */
 export function StatusActions({ view }: { view: DeviceView }): ReactNode {
   const navigation = useAppNavigation();
@@ -23,17 +26,18 @@ export function StatusActions({ view }: { view: DeviceView }): ReactNode {
   const { openActionCount } = useAgentCounts();
   const isOnline = useIsOnline();
   const nowMs = useNow();
+  const { fontScale } = useWindowDimensions();
   const [nextItem] = listOpenItems(view.action_items);
-  // A tablet without open items is still Pending while it waits for location.
-  const noActionsLabel =
-    view.device.compliance === 'pending'
-      ? 'Nothing left to install'
-      : 'No pending actions';
+  // A tablet without open items is still Pending while it waits for location or an update.
+  const isPending = view.device.compliance === 'pending';
+  const noActionsLabel = isPending
+    ? 'Nothing left to install'
+    : 'No pending actions';
   const reconnectHint = isOnline ? '' : ', or as soon as you reconnect';
   return (
     <View style={styles.footer}>
       <View style={styles.line}>
-        <View style={styles.cell}>
+        <View style={styles.texts}>
           <AppText variant="button">
             {openActionCount > 0
               ? formatCount(openActionCount, 'pending action')
@@ -45,7 +49,9 @@ export function StatusActions({ view }: { view: DeviceView }): ReactNode {
               : `Last check-in ${formatRelativeTime(lastSyncedAt, nowMs)}`}
           </AppText>
         </View>
-        <View style={styles.cell}>
+        <View
+          style={[styles.buttons, { flexBasis: BUTTONS_WIDTH * fontScale }]}
+        >
           <ButtonRow>
             {nextItem && (
               <Button
@@ -59,7 +65,7 @@ export function StatusActions({ view }: { view: DeviceView }): ReactNode {
             )}
             <Button
               label="Check in now"
-              variant={nextItem ? 'secondary' : 'primary'}
+              variant={nextItem || isPending ? 'secondary' : 'primary'}
               isLoading={isSyncing}
               onPress={checkIn}
             />
@@ -86,6 +92,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  // Two cells fit across a tablet, and one across a phone.
-  cell: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+  buttons: { flexGrow: 1, flexShrink: 1 },
 });

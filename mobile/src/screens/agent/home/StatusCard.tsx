@@ -7,6 +7,7 @@ import {
 } from '../../../components/status/ComplianceBadge';
 import { AppText } from '../../../components/text/AppText';
 import { useSignedInSession } from '../../../context/SessionContext';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import type { AgentView } from '../../../sync/agentView';
 import { getCardStyle, spacing, useStyles, type Palette } from '../../../theme';
@@ -27,12 +28,13 @@ function StatusSummary({ view }: { view: AgentView }): ReactNode {
   const styles = useStyles(createStyles);
   const { account } = useSignedInSession();
   const { isWide, hasSidebar } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   const { icon, headline, description } = describeStatus(
     view,
     account.organisation.name,
   );
   const { compliance } = view.device;
-  const isStacked = isWide && !hasSidebar;
+  const isStacked = !hasSidebar && (isWide || hasLargeText);
   const align = isStacked ? 'center' : undefined;
   return (
     <View

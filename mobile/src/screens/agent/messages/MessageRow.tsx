@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/rows/ListRow';
 import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { Dot } from '../../../components/status/Dot';
 import { AppText } from '../../../components/text/AppText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/formatNumber';
 
@@ -22,6 +23,7 @@ interface MessageRowProps {
 
 export const MessageRow = memo(
   ({ message, isSelected, onOpen }: MessageRowProps): ReactNode => {
+    const hasLargeText = useHasLargeText();
     const isUnread = message.read_at === null;
     return (
       <ListRow
@@ -31,7 +33,7 @@ export const MessageRow = memo(
           </View>
         }
         title={message.title}
-        numberOfLines={2}
+        numberOfLines={hasLargeText ? undefined : 2}
         isEmphasized={isUnread}
         isSelected={isSelected}
         onPress={() => onOpen(message.id)}

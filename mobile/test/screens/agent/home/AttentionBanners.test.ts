@@ -32,6 +32,19 @@ describe('data use', () => {
     expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   });
 
+  it('has a reached limit above a near one', async () => {
+    const usage = buildUsage({
+      home_mb: 90,
+      home_limit_mb: 100,
+      roaming_mb: 100,
+      roaming_limit_mb: 100,
+    });
+
+    await renderApp({ view: { usage } });
+
+    expect(screen.getAllByText(/ data · /)[0]).toHaveTextContent(/reached/);
+  });
+
   it('at its limit is not called "all set"', async () => {
     await renderWithRoamingUse(100);
 
