@@ -37,7 +37,7 @@ function listSettingsAscending(
     .sort((first, second) => first.value - second.value);
 }
 
-/** The strictest number wins. `policies` must be in assignment order, oldest first. */
+/** Selects the strictest value of each setting. `policies` must be in assignment order, oldest first. */
 export function getEffectiveSettings(
   policies: readonly PolicyLimits[],
 ): EffectiveSettings {

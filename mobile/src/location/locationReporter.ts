@@ -31,7 +31,7 @@ export interface LocationReporter {
   status: ReadonlyStore<LocationStatus>;
   /** What a check-in reports. Location that is switched off counts as denied, as it does on iPadOS. */
   getPermission(): LocationPermission;
-  /** Picks up a change made in system settings. Never prompts and never rejects. */
+  /** Detects a change made in system settings. Never prompts and never rejects. */
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<void>;
 }

@@ -33,7 +33,7 @@ export const CONFIRMATION_LABELS: Record<ConfirmationSource, string> = {
 
 interface ActionItemRowProps {
   item: ActionItem;
-  /** One of two columns has no room for the state beside the title. */
+  /** One of two columns is too narrow for the state beside the title. */
   isHalfWidth?: boolean;
   /** Says who confirmed the installation, in words that address an admin. */
   hasConfirmationSource?: boolean;

@@ -13,7 +13,7 @@ interface UsageCardsProps {
   policies: AssignedPolicy[];
 }
 
-/** The home and roaming cards, side by side where there is room. */
+/** The home and roaming cards, side by side where the width allows. */
 export function UsageCards({ usage, policies }: UsageCardsProps): ReactNode {
   const { homeLimitMb, roamingLimitMb } = getEffectiveSettings(policies);
   const [home, roaming] = listNetworkUsage(usage);

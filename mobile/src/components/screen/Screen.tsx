@@ -136,7 +136,7 @@ export function Screen({
 function createStyles(palette: Palette) {
   return StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.canvas },
-    // The buttons' shadows fall over the body.
+    // The buttons' shadows overlap the body.
     header: { zIndex: 1 },
     body: { flex: 1 },
     column: { width: '100%', alignSelf: 'center' },
