@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../components/icons/Icon';
+import { FirstLineIcon } from '../components/icons/FirstLineIcon';
 import { AppText } from '../components/text/AppText';
 import { spacing } from '../theme';
 import { useErrorScrollTarget } from './errorScrolling';
@@ -36,7 +36,12 @@ export function FieldFrame({
       {children}
       {errorMessage !== undefined && (
         <View style={styles.line}>
-          <Icon name="alert-circle" size={16} color="danger" />
+          <FirstLineIcon
+            textVariant="caption"
+            name="alert-circle"
+            size={16}
+            color="danger"
+          />
           <AppText
             role="alert"
             aria-live="polite"

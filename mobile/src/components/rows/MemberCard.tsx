@@ -1,5 +1,6 @@
 import type { Member } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { formatCode } from '../../utils/formatCode';
 import { ROLE_LABELS } from '../../utils/roleLabels';
 import { Avatar } from '../icons/Avatar';
@@ -14,10 +15,13 @@ interface MemberCardProps {
 }
 
 export function MemberCard({ member, children }: MemberCardProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <RowGroup>
       <ListRow
-        leading={<Avatar name={member.display_name} size={56} />}
+        leading={
+          !hasLargeText && <Avatar name={member.display_name} size={56} />
+        }
         title={member.display_name}
         subtitle={member.email}
         isEmphasized

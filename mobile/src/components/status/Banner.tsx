@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, usePalette, type Tone } from '../../theme';
 import { Touchable } from '../buttons/Touchable';
+import { FirstLineIcon } from '../icons/FirstLineIcon';
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
 import { TONE_ICONS } from './toneIcons';
@@ -30,9 +31,7 @@ export function Banner({
       onPress={onPress}
       style={[styles.banner, { backgroundColor }]}
     >
-      <View style={styles.icon}>
-        <Icon name={icon} color={tone} />
-      </View>
+      <FirstLineIcon name={icon} color={tone} textVariant="section" />
       <View style={styles.texts}>
         {title !== undefined && (
           <AppText variant="section" color={tone}>
@@ -56,6 +55,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.input,
   },
-  icon: { alignSelf: 'flex-start' },
   texts: { flex: 1, gap: spacing.xxs },
 });

@@ -24,6 +24,9 @@ import {
 } from '../../theme';
 import { useTabItems, type TabItem } from './useTabItems';
 
+/** On a phone, five larger labels would touch each other. */
+const PHONE_LABEL_PROPS = { ...FITTED_TEXT_PROPS, maxFontSizeMultiplier: 1.1 };
+
 /** The current section's tabs. Hidden while a screen is pushed or the keyboard is open. */
 export function CapsuleTabBar(props: BottomTabBarProps): ReactNode {
   const styles = useStyles(createStyles);
@@ -60,6 +63,7 @@ function CapsuleTab({
   onPress,
 }: TabItem): ReactNode {
   const styles = useStyles(createStyles);
+  const { isWide } = useWindowLayout();
   const opacity = useAnimatedNumber(isSelected ? 1 : 0);
   const color = isSelected ? 'default' : 'muted';
   return (
@@ -79,7 +83,11 @@ function CapsuleTab({
           <CountBadge count={count} />
         </View>
       </View>
-      <AppText {...FITTED_TEXT_PROPS} variant="badge" color={color}>
+      <AppText
+        {...(isWide ? FITTED_TEXT_PROPS : PHONE_LABEL_PROPS)}
+        variant="badge"
+        color={color}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -7,6 +7,7 @@ import { Avatar } from '../../components/icons/Avatar';
 import { Icon } from '../../components/icons/Icon';
 import { RowContent } from '../../components/rows/RowContent';
 import { useSignedInSession } from '../../context/SessionContext';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { sizes, spacing, useStyles, type Palette } from '../../theme';
 import { TAB_SECTIONS } from '../../routing/tabSections';
 import { SidebarGroup } from './SidebarGroup';
@@ -17,6 +18,7 @@ export function Sidebar(props: BottomTabBarProps): ReactNode {
   const styles = useStyles(createStyles);
   const items = useTabItems(props);
   const { account } = useSignedInSession();
+  const hasLargeText = useHasLargeText();
 
   function openAccount(): void {
     const selectedTab = items.find(item => item.isSelected);
@@ -56,7 +58,9 @@ export function Sidebar(props: BottomTabBarProps): ReactNode {
       >
         <RowContent
           leading={
-            <Avatar name={account.display_name} size={sizes.touchTarget} />
+            !hasLargeText && (
+              <Avatar name={account.display_name} size={sizes.touchTarget} />
+            )
           }
           title={account.display_name}
           subtitle={account.organisation.name}

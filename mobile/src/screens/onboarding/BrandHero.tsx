@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Wordmark } from '../../components/brand/Wordmark';
 import { AppText } from '../../components/text/AppText';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../hooks/useWindowLayout';
 import { maxWidths, spacing } from '../../theme';
 import { SetupIllustration } from './SetupIllustration';
@@ -10,10 +11,13 @@ const ILLUSTRATION_WIDTHS = { phone: 320, tablet: 480 };
 
 export function BrandHero(): ReactNode {
   const { isNarrow, isWide, hasSidebar } = useWindowLayout();
+  // Above the form, large text needs the illustration's height.
+  const hasLargeText = useHasLargeText();
+  const hasIllustration = hasSidebar || !(isNarrow || hasLargeText);
   return (
     <View style={[styles.hero, isWide && styles.wideHero]}>
       <Wordmark />
-      {!isNarrow && (
+      {hasIllustration && (
         <SetupIllustration
           width={ILLUSTRATION_WIDTHS[isWide ? 'tablet' : 'phone']}
         />

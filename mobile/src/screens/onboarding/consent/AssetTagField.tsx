@@ -1,13 +1,11 @@
 import { parseEnrollmentLink } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/buttons/IconButton';
 import { ModalLayer } from '../../../components/overlays/ModalHost';
 import { useServices } from '../../../context/ServicesContext';
 import { TextField } from '../../../forms/TextField';
 import type { Form } from '../../../forms/useSchemaForm';
 import type { ScannerFailure } from '../../../services/CodeScanner';
-import { maxWidths } from '../../../theme';
 import { ScannerView } from '../scanner/ScannerView';
 import { SCANNER_FAILURE_MESSAGES } from '../useCodeParams';
 
@@ -57,7 +55,7 @@ function AssetTagScanner({
 export function AssetTagField({ form }: AssetTagFieldProps): ReactNode {
   const [isScanning, setIsScanning] = useState(false);
   return (
-    <View style={styles.field}>
+    <>
       <TextField
         form={form}
         name="asset_tag"
@@ -77,10 +75,6 @@ export function AssetTagField({ form }: AssetTagFieldProps): ReactNode {
       {isScanning && (
         <AssetTagScanner form={form} onClose={() => setIsScanning(false)} />
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  field: { width: '100%', maxWidth: maxWidths.form, alignSelf: 'center' },
-});

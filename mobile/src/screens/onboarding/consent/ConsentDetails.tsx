@@ -4,6 +4,8 @@ import { Icon } from '../../../components/icons/Icon';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { Banner } from '../../../components/status/Banner';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
+import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { BATTERY_WARNING } from '../../../location/locationReporter';
 import { listCollectedCategories, NEVER_COLLECTED } from './dataCategories';
 
@@ -16,6 +18,10 @@ export function ConsentDetails({
   isLocationEnabled,
   assetTagField,
 }: ConsentDetailsProps): ReactNode {
+  const { isWide } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  // The field is optional, so it is only filled in where it shows without scrolling.
+  const isFieldAboveLists = !isWide || hasLargeText;
   return (
     <>
       {/* First on the screen, because Accept leads straight to the permission request. */}
@@ -27,7 +33,7 @@ export function ConsentDetails({
           message={`${BATTERY_WARNING} After you accept, the tablet asks you to allow location.`}
         />
       )}
-      {assetTagField}
+      {isFieldAboveLists && assetTagField}
       <CardColumns
         left={
           <RowGroup title="What is collected">
@@ -55,6 +61,7 @@ export function ConsentDetails({
                 message={`It is off for now, and Tabard asks you first. ${BATTERY_WARNING}`}
               />
             )}
+            {!isFieldAboveLists && assetTagField}
           </>
         }
       />

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/buttons/Button';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { RowMetadata } from '../../../components/rows/RowMetadata';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { getServerHost } from '../../../session/serverUrl';
-
-const MAX_FONT_SCALE_WITH_ICON = 1.2;
 
 interface ServerCardProps {
   serverUrl: string;
@@ -19,25 +18,20 @@ export function ServerCard({
   onChange,
 }: ServerCardProps): ReactNode {
   const { isNarrow } = useWindowLayout();
-  const { fontScale } = useWindowDimensions();
-  const hasIcon = !isNarrow && fontScale <= MAX_FONT_SCALE_WITH_ICON;
+  const hasLargeText = useHasLargeText();
+  const changeButton = onChange && (
+    <Button label="Change" variant="secondary" isCompact onPress={onChange} />
+  );
   return (
     <RowGroup>
       <ListRow
-        icon={hasIcon ? 'server-outline' : undefined}
+        icon={isNarrow || hasLargeText ? undefined : 'server-outline'}
         title={getServerHost(serverUrl)}
         subtitle="Company server"
-        trailing={
-          onChange && (
-            <Button
-              label="Change"
-              variant="secondary"
-              isCompact
-              onPress={onChange}
-            />
-          )
-        }
-      />
+        trailing={!hasLargeText && changeButton}
+      >
+        {hasLargeText && <RowMetadata>{changeButton}</RowMetadata>}
+      </ListRow>
     </RowGroup>
   );
 }
