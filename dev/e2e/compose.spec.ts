@@ -1,41 +1,54 @@
+import type { Locator } from '@playwright/test';
 import type { Group, SentMessage } from '@tabard/contract';
 import { expect, test } from './support/fixtures';
 import { enrollTablet, openTab, signInAsAdmin } from './support/flows';
+import type { Tablet } from './support/Tablet';
 
-test('Send an urgent message', async ({
-  page,
-  tablet,
-  openTablet,
-  organisation,
-  adminClient,
-}) => {
-  const { code } = await organisation.createEnrollmentCode();
-  const employeeTablet = await openTablet();
-  const employeePage = employeeTablet.page;
-  await enrollTablet(employeeTablet, await organisation.createMember(), code);
-  await signInAsAdmin(tablet, organisation.admin);
-  await openTab(tablet, 'Compose');
+test.describe('Send an urgent message', () => {
+  let employeeTablet: Tablet;
+  let messageButton: Locator;
 
-  await page.getByRole('button', { name: 'Choose devices' }).click();
-  await page.getByRole('checkbox').click();
-  await page.getByRole('button', { name: 'Done' }).click();
-  await page.getByLabel('Title').fill('Gate 4 is closed');
-  await page.getByLabel('Message', { exact: true }).fill('Use gate 2.');
-  await page.getByRole('radio', { name: 'Urgent' }).click();
-  await page.getByRole('button', { name: 'Send message' }).click();
-  await page.getByText('Sent to 1 device').waitFor();
-  await employeePage.getByRole('button', { name: 'Check in now' }).click();
+  test.beforeEach(async ({ page, tablet, openTablet, organisation }) => {
+    const { code } = await organisation.createEnrollmentCode();
+    employeeTablet = await openTablet();
+    const employeePage = employeeTablet.page;
+    await enrollTablet(employeeTablet, await organisation.createMember(), code);
+    await signInAsAdmin(tablet, organisation.admin);
+    await openTab(tablet, 'Compose');
 
-  const message = employeePage.getByRole('button', {
-    name: 'Gate 4 is closed',
+    await page.getByRole('button', { name: 'Choose devices' }).click();
+    await page.getByRole('checkbox').click();
+    await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByLabel('Title').fill('Gate 4 is closed');
+    await page.getByLabel('Message', { exact: true }).fill('Use gate 2.');
+    await page.getByRole('radio', { name: 'Urgent' }).click();
+    await page.getByRole('button', { name: 'Send message' }).click();
+    await page.getByText('Sent to 1 device').waitFor();
+    await employeePage.getByRole('button', { name: 'Check in now' }).click();
+    messageButton = employeePage.getByRole('button', {
+      name: 'Gate 4 is closed',
+    });
   });
-  await expect(message).toContainText('Urgent message');
-  await openTab(employeeTablet, 'Messages');
-  await expect(message.getByLabel('Unread')).toBeVisible();
-  await message.click();
-  await expect
-    .poll(() => adminClient.get('/messages'))
-    .toMatchObject({ items: [{ read_count: 1 }] });
+
+  test('shows a banner on Home', async () => {
+    await expect(messageButton).toContainText('Urgent message');
+  });
+
+  test('shows an unread dot in Messages', async () => {
+    await openTab(employeeTablet, 'Messages');
+
+    await expect(messageButton.getByLabel('Unread')).toBeVisible();
+  });
+
+  test('counts as read once it is opened', async ({ adminClient }) => {
+    await openTab(employeeTablet, 'Messages');
+
+    await messageButton.click();
+
+    await expect
+      .poll(() => adminClient.get('/messages'))
+      .toMatchObject({ items: [{ read_count: 1 }] });
+  });
 });
 
 test('sends a reminder to those who have not read a message', async ({

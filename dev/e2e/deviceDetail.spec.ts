@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import type { DeviceListItem, Group, Page as ApiPage } from '@tabard/contract';
+import type { Group } from '@tabard/contract';
 import { expect, test } from './support/fixtures';
 import { enrollTablet, signInAsAdmin } from './support/flows';
 
@@ -9,32 +9,31 @@ async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-test('Retire a device', async ({
-  tablet,
-  openTablet,
-  organisation,
-  adminClient,
-}) => {
-  const { code } = await organisation.createEnrollmentCode();
-  await enrollTablet(tablet, await organisation.createMember(), code);
-  const adminTablet = await openTablet();
-  await signInAsAdmin(adminTablet, organisation.admin);
+test.describe('Retire a device', () => {
+  test.beforeEach(async ({ page, tablet, openTablet, organisation }) => {
+    const { code } = await organisation.createEnrollmentCode();
+    await enrollTablet(tablet, await organisation.createMember(), code);
+    const adminTablet = await openTablet();
+    await signInAsAdmin(adminTablet, organisation.admin);
 
-  await pressButton(adminTablet.page, /Test Employee/);
-  await pressButton(adminTablet.page, 'Retire device');
-  await pressButton(adminTablet.page, 'Retire');
-  await expect(
-    adminTablet.page.getByText('Retirement is queued'),
-  ).toBeVisible();
-  await pressButton(tablet.page, 'Check in now');
+    await pressButton(adminTablet.page, /Test Employee/);
+    await pressButton(adminTablet.page, 'Retire device');
+    await pressButton(adminTablet.page, 'Retire');
+    await adminTablet.page.getByText('Retirement is queued').waitFor();
+    await pressButton(page, 'Check in now');
+  });
 
-  await expect(
-    tablet.page.getByRole('button', { name: 'Scan enrollment code' }),
-  ).toBeVisible();
-  const retiredDevices = await adminClient.get<ApiPage<DeviceListItem>>(
-    '/devices?status=retired',
-  );
-  expect(retiredDevices.items).toHaveLength(1);
+  test('returns the tablet to Welcome', async ({ page }) => {
+    await expect(
+      page.getByRole('button', { name: 'Scan enrollment code' }),
+    ).toBeVisible();
+  });
+
+  test('lists the device as retired', async ({ adminClient }) => {
+    await expect
+      .poll(() => adminClient.get('/devices?status=retired'))
+      .toMatchObject({ items: [{ status: 'retired' }] });
+  });
 });
 
 test('the retire dialog names the credentials to rotate', async ({

@@ -1,3 +1,4 @@
+import type { Locator, Page } from '@playwright/test';
 import type { Certificate, DeviceDetail } from '@tabard/contract';
 import { generateCertificatePem } from '@tabard/server/test/support/generateCertificatePem';
 import { completeSetup } from './support/completeSetup';
@@ -7,68 +8,93 @@ import { enrollTablet, openTab, signInAsAdmin } from './support/flows';
 
 const PROFILE_NAME = "Wi-Fi profile 'Warehouse'";
 
-test('Deliver a Wi-Fi profile', async ({
-  page,
-  tablet,
-  openTablet,
-  organisation,
-}) => {
-  await organisation.createPolicy();
-  const { code } = await organisation.createEnrollmentCode();
-  await enrollTablet(tablet, await organisation.createMember(), code);
-  const adminTablet = await openTablet();
-  const adminPage = adminTablet.page;
-  await signInAsAdmin(adminTablet, organisation.admin);
+function getProfileRow(page: Page): Locator {
+  return page.getByRole('button', { name: PROFILE_NAME });
+}
 
-  await adminPage.getByRole('button', { name: 'Test Employee' }).click();
-  await adminPage
-    .getByRole('button', { name: 'Assign policy', exact: true })
-    .click();
-  await adminPage.getByRole('checkbox', { name: 'Warehouse' }).click();
-  await adminPage.getByRole('button', { name: 'Save' }).click();
-  await expect(adminPage.getByRole('dialog')).toHaveCount(0);
-  await page.getByRole('button', { name: 'Check in now' }).click();
+test.describe('Deliver a Wi-Fi profile', () => {
+  test.beforeEach(async ({ page, tablet, openTablet, organisation }) => {
+    await organisation.createPolicy();
+    const { code } = await organisation.createEnrollmentCode();
+    await enrollTablet(tablet, await organisation.createMember(), code);
+    const adminTablet = await openTablet();
+    const adminPage = adminTablet.page;
+    await signInAsAdmin(adminTablet, organisation.admin);
 
-  await expect(page.getByText('Pending', { exact: true })).toBeVisible();
-  await openTab(tablet, 'Actions');
-  await expect(page.getByText('0 of 1 installed')).toBeVisible();
-  await expect(page.getByRole('button', { name: PROFILE_NAME })).toBeVisible();
+    await adminPage.getByRole('button', { name: 'Test Employee' }).click();
+    await adminPage
+      .getByRole('button', { name: 'Assign policy', exact: true })
+      .click();
+    await adminPage.getByRole('checkbox', { name: 'Warehouse' }).click();
+    await adminPage.getByRole('button', { name: 'Save' }).click();
+    await expect(adminPage.getByRole('dialog')).toHaveCount(0);
+    await page.getByRole('button', { name: 'Check in now' }).click();
+  });
+
+  test('makes the tablet Pending', async ({ page }) => {
+    await expect(page.getByText('Pending', { exact: true })).toBeVisible();
+  });
+
+  test('lists the profile in Actions', async ({ page, tablet }) => {
+    await openTab(tablet, 'Actions');
+
+    await expect(page.getByText('0 of 1 installed')).toBeVisible();
+    await expect(getProfileRow(page)).toBeVisible();
+  });
 });
 
-test('Reject a damaged file', async ({ page, tablet, organisation }) => {
-  await enrollWithPolicy(tablet, organisation);
-  await tablet.updateSettings({ isDownloadCorrupted: true });
-  await openTab(tablet, 'Actions');
+test.describe('Reject a damaged file', () => {
+  test.beforeEach(async ({ page, tablet, organisation }) => {
+    await enrollWithPolicy(tablet, organisation);
+    await tablet.updateSettings({ isDownloadCorrupted: true });
+    await openTab(tablet, 'Actions');
 
-  await page.getByRole('button', { name: PROFILE_NAME }).click();
+    await getProfileRow(page).click();
+    await page.getByText('This did not work').waitFor();
+    await page.getByRole('button', { name: 'Back' }).click();
+  });
 
-  await expect(page.getByText('This did not work')).toBeVisible();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await expect(page.getByRole('button', { name: PROFILE_NAME })).toContainText(
-    'Failed',
-  );
-  await openTab(tablet, 'Home');
-  await expect(page.getByText('Non-compliant')).toBeVisible();
-  await expect(
-    page.getByText(`${PROFILE_NAME} failed: File damaged, retry`),
-  ).toBeVisible();
-  expect(await tablet.listHandOffs()).toEqual([]);
+  test('marks the item as failed', async ({ page }) => {
+    await expect(getProfileRow(page)).toContainText('Failed');
+  });
+
+  test('makes the tablet Non-compliant, with the reason', async ({
+    page,
+    tablet,
+  }) => {
+    await openTab(tablet, 'Home');
+
+    await expect(page.getByText('Non-compliant')).toBeVisible();
+    await expect(
+      page.getByText(`${PROFILE_NAME} failed: File damaged, retry`),
+    ).toBeVisible();
+  });
+
+  test('passes nothing to the system', async ({ tablet }) => {
+    expect(await tablet.listHandOffs()).toEqual([]);
+  });
 });
 
-test('Confirm an installed profile', async ({ page, tablet, organisation }) => {
-  await enrollWithPolicy(tablet, organisation);
-  await openTab(tablet, 'Actions');
-  await page.getByRole('button', { name: PROFILE_NAME }).click();
-  await page.getByRole('button', { name: 'Open in browser' }).click();
+test.describe('Confirm an installed profile', () => {
+  test.beforeEach(async ({ page, tablet, organisation }) => {
+    await enrollWithPolicy(tablet, organisation);
+    await openTab(tablet, 'Actions');
+    await getProfileRow(page).click();
+    await page.getByRole('button', { name: 'Open in browser' }).click();
 
-  await page.getByRole('button', { name: 'I installed it' }).click();
-  await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByRole('button', { name: 'I installed it' }).click();
+    await page.getByRole('button', { name: 'Done' }).click();
+  });
 
-  await expect(page.getByRole('button', { name: PROFILE_NAME })).toContainText(
-    'Installed',
-  );
-  await openTab(tablet, 'Home');
-  await expect(page.getByText('Compliant', { exact: true })).toBeVisible();
+  test('marks the item as installed', async ({ page }) => {
+    await expect(getProfileRow(page)).toContainText('Installed');
+  });
+
+  test('makes the tablet Compliant', async ({ page, tablet }) => {
+    await openTab(tablet, 'Home');
+
+    await expect(page.getByText('Compliant', { exact: true })).toBeVisible();
+  });
 });
 
 test('an iPad opens a URL that serves the profile without a token', async ({
@@ -117,25 +143,30 @@ for (const platform of ['ios', 'android'] as const) {
 test.describe('on Android', () => {
   test.use({ tabletSettings: { platform: 'android' } });
 
-  test("the system's dialog confirms a Wi-Fi profile", async ({
-    page,
-    tablet,
-    organisation,
-    adminClient,
-  }) => {
-    const deviceId = await enrollWithPolicy(tablet, organisation);
+  test.describe('a Wi-Fi profile', () => {
+    let deviceId: string;
 
-    await page.getByRole('button', { name: PROFILE_NAME }).click();
-    await page.getByRole('button', { name: 'Done' }).click();
+    test.beforeEach(async ({ page, tablet, organisation }) => {
+      deviceId = await enrollWithPolicy(tablet, organisation);
 
-    await expect(page.getByText('Compliant', { exact: true })).toBeVisible();
-    expect(await tablet.listHandOffs()).toEqual([
-      { title: 'Add Wi-Fi network', detail: 'Warehouse' },
-    ]);
-    const device = await adminClient.get<DeviceDetail>(`/devices/${deviceId}`);
-    expect(device.action_items).toMatchObject([
-      { state: 'installed', confirmed_by: 'system' },
-    ]);
+      await getProfileRow(page).click();
+      await page.getByRole('button', { name: 'Done' }).click();
+      await page.getByText('Compliant', { exact: true }).waitFor();
+    });
+
+    test("is passed to the system's dialog", async ({ tablet }) => {
+      expect(await tablet.listHandOffs()).toEqual([
+        { title: 'Add Wi-Fi network', detail: 'Warehouse' },
+      ]);
+    });
+
+    test('is confirmed by the system', async ({ adminClient }) => {
+      await expect
+        .poll(() => adminClient.get<DeviceDetail>(`/devices/${deviceId}`))
+        .toMatchObject({
+          action_items: [{ state: 'installed', confirmed_by: 'system' }],
+        });
+    });
   });
 
   test('retirement deletes the VPN', async ({
