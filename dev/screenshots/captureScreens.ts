@@ -1,12 +1,25 @@
 import { mkdir } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { expect } from '@playwright/test';
+import type { DeviceListItem, Page } from '@tabard/contract';
 import sharp from 'sharp';
 import { enrollTablet, openTab, signInAsAdmin } from '../e2e/support/flows';
 import type { Tablet } from '../e2e/support/Tablet';
 import { TEST_ADMIN, TEST_EMPLOYEE } from '../seed/members';
+import type { ApiClient } from '../simulation/ApiClient';
 
 const OUTPUT_DIRECTORY = new URL('../../docs/images/', import.meta.url);
+
+const HOME_MESSAGES = [
+  {
+    title: 'Please install system updates this month',
+    body: 'Leave your tablet charging on Wi-Fi.',
+  },
+  {
+    title: 'Welcome to Alderway, and to your new work tablet',
+    body: 'Setup takes about ten minutes.',
+  },
+];
 
 async function saveScreenshot({ page }: Tablet, name: string): Promise<void> {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(
@@ -49,12 +62,32 @@ export async function captureConsoleScreens(tablet: Tablet): Promise<void> {
   await saveScreenshot(tablet, 'device-detail');
 }
 
+/** A tablet that has just enrolled has no messages or usage, which Home summarises. */
+async function addHomeContent(adminClient: ApiClient): Promise<void> {
+  const filter = { search: TEST_EMPLOYEE.display_name };
+  const { items } = await adminClient.get<Page<DeviceListItem>>(
+    `/devices?${new URLSearchParams(filter)}`,
+  );
+  for (const { id } of items) {
+    await adminClient.put(`/devices/${id}/usage`, {
+      home_mb: 1800,
+      roaming_mb: 60,
+    });
+  }
+  for (const message of HOME_MESSAGES) {
+    await adminClient.post('/messages', { ...message, filter });
+  }
+}
+
 export async function captureAgentScreens(
   tablet: Tablet,
   enrollmentCode: string,
+  adminClient: ApiClient,
 ): Promise<void> {
   await enrollTablet(tablet, TEST_EMPLOYEE, enrollmentCode);
-  await tablet.page.getByRole('button', { name: 'Start setup' }).waitFor();
+  await addHomeContent(adminClient);
+  await tablet.page.reload();
+  await tablet.page.getByText('2 unread messages').waitFor();
   await saveScreenshot(tablet, 'home');
 
   await tablet.page.getByRole('button', { name: 'Start setup' }).click();

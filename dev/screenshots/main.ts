@@ -4,7 +4,9 @@ import { getChromiumLaunchOptions } from '../e2e/support/chromium';
 import { startTestServer } from '../e2e/support/startTestServer';
 import { Tablet } from '../e2e/support/Tablet';
 import { getDemoEnrollmentCode } from '../seed/getDemoEnrollmentCode';
+import { TEST_ADMIN } from '../seed/members';
 import { seedCompany } from '../seed/seedCompany';
+import { ApiClient } from '../simulation/ApiClient';
 import { servePreviewBuild } from '../stack/servePreviewBuild';
 import { captureAgentScreens, captureConsoleScreens } from './captureScreens';
 
@@ -30,5 +32,6 @@ await runWithCleanup(async () => {
   }
 
   await captureConsoleScreens(await openTablet());
-  await captureAgentScreens(await openTablet(), enrollmentCode);
+  const adminClient = await ApiClient.logIn(server, TEST_ADMIN);
+  await captureAgentScreens(await openTablet(), enrollmentCode, adminClient);
 });
