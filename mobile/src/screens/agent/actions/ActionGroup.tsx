@@ -24,12 +24,20 @@ export function ActionGroup({
   const isOnline = useIsOnline();
   const scrollToView = useContext(ScrollToViewContext);
   const selectedRowRef = useRef<View>(null);
+  const pressedIdRef = useRef<string>(null);
 
   useEffect(() => {
-    if (selectedRowRef.current) {
+    // A pressed row is already in view, and must not move between the taps of a double tap.
+    if (selectedRowRef.current && selectedId !== pressedIdRef.current) {
       scrollToView?.(selectedRowRef.current);
     }
+    pressedIdRef.current = null;
   }, [scrollToView, selectedId]);
+
+  function handleRowPress(itemId: string): void {
+    pressedIdRef.current = itemId;
+    onOpen(itemId);
+  }
 
   return (
     items.length > 0 && (
@@ -42,7 +50,7 @@ export function ActionGroup({
                 item={item}
                 isSelected={isSelected}
                 isDisabled={!isSelected && !isOnline && needsDownload(item)}
-                onPress={() => onOpen(item.id)}
+                onPress={() => handleRowPress(item.id)}
               />
             </View>
           );

@@ -66,8 +66,8 @@ export function ConsentScreen(): ReactNode {
               message="You accepted, but no answer came. Tabard has to reach the server to find out."
             />
           )}
+          {consentExit.isOutcomeUnknown && <ResetAppButton />}
           <ButtonRow>
-            {consentExit.isOutcomeUnknown && <ResetAppButton />}
             <Button
               label="Decline"
               variant="secondary"
