@@ -12,7 +12,7 @@ import { ApiClient, type InProcessServer } from '../simulation/ApiClient';
 import { ApiDevice } from '../simulation/ApiDevice';
 import type { TabletProfile } from './buildTabletProfile';
 import { DemoTablet } from './DemoTablet';
-import { buildMember } from './members';
+import { buildMember, SECOND_ADMIN } from './members';
 
 const WARRANTY_DAYS = 730;
 
@@ -71,6 +71,10 @@ export class DemoCompany {
       throw new Error(`No group named "${name}" exists yet`);
     }
     return groupId;
+  }
+
+  logInSecondAdmin(): Promise<ApiClient> {
+    return ApiClient.logIn(this.server, SECOND_ADMIN);
   }
 
   async createGroup(name: string, policyNames: string[]): Promise<void> {
@@ -168,7 +172,7 @@ export class DemoCompany {
     });
   }
 
-  private formatRelativeDate(dayOffset: number): string {
+  formatRelativeDate(dayOffset: number): string {
     const date = addMilliseconds(
       this.server.context.clock.now(),
       dayOffset * DAY_MS,

@@ -8,12 +8,18 @@ import { TEST_PASSWORD } from './members';
 import type { Timeline } from './Timeline';
 
 interface DemoCertificate extends Pick<Certificate, 'type'> {
+  issuerName?: string;
   startsInDays?: number;
   expiresInDays: number;
 }
 
 const CERTIFICATES = {
   'Alderway Root CA': { type: 'ca_certificate', expiresInDays: 1460 },
+  'Alderway Issuing CA': {
+    type: 'ca_certificate',
+    issuerName: 'Alderway Root CA',
+    expiresInDays: 730,
+  },
   'Tablet VPN identity': { type: 'pkcs12', expiresInDays: 240 },
   'Ordering portal': { type: 'leaf_certificate', expiresInDays: 24 },
   'Ordering portal (renewed)': { type: 'leaf_certificate', expiresInDays: 389 },
@@ -29,11 +35,12 @@ export type CertificateIds = Record<keyof typeof CERTIFICATES, string>;
 
 function generateFileBase64(
   name: string,
-  { type, startsInDays = -365, expiresInDays }: DemoCertificate,
+  { type, issuerName, startsInDays = -365, expiresInDays }: DemoCertificate,
   timeline: Timeline,
 ): string {
   const options = {
     commonName: name,
+    issuerName,
     validFrom: timeline.getRelativeDate(startsInDays),
     expiresAt: timeline.getRelativeDate(expiresInDays),
   };
@@ -47,7 +54,7 @@ function generateFileBase64(
       );
 }
 
-/** Generates self-signed certificates and uploads them. */
+/** Generates the certificates and uploads them. */
 export async function addCertificates(
   adminClient: ApiClient,
   timeline: Timeline,

@@ -28,6 +28,8 @@ export const TEST_ADMIN: NewMember = {
   email: 'admin@example.com',
 };
 
+export const SECOND_ADMIN = buildMember('Martín Ibáñez', 'admin');
+
 export const TEST_EMPLOYEE: NewMember = {
   ...buildMember('Sam Whitlock'),
   email: 'employee@example.com',

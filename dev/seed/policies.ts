@@ -73,6 +73,20 @@ function listPolicyRequests(certificateIds: CertificateIds): PolicyRequest[] {
       cert_ids: [certificateIds['Label print server CA']],
     },
     {
+      name: 'Wi-Fi certificate pilot',
+      wifi: {
+        ssid: 'Alderway Secure',
+        security: 'WPA3',
+        eap: {
+          method: 'tls',
+          ca_cert_id: rootCaId,
+          server_names: ['radius.example.com'],
+          identity_cert_id: certificateIds['Tablet VPN identity'],
+        },
+      },
+      cert_ids: [certificateIds['Alderway Issuing CA']],
+    },
+    {
       name: 'Trade show stand',
       passcode_required: true,
       min_passcode_len: 8,

@@ -12,8 +12,8 @@ import { MESSAGE_EVENTS } from './events/messageEvents';
 import { POLICY_EVENTS } from './events/policyEvents';
 import { USAGE_EVENTS } from './events/usageEvents';
 import {
-  buildMember,
   COMPANY_NAME,
+  SECOND_ADMIN,
   TEST_ADMIN,
   TEST_EMPLOYEE,
 } from './members';
@@ -48,7 +48,7 @@ async function replayHistory(
   });
   const adminClient = await ApiClient.logIn(server, TEST_ADMIN);
   await adminClient.post('/members', TEST_EMPLOYEE);
-  await adminClient.post('/members', buildMember('Martín Ibáñez', 'admin'));
+  await adminClient.post('/members', SECOND_ADMIN);
   const policies = await createPolicies(adminClient, timeline);
   const company = new DemoCompany(server, adminClient, policies);
 

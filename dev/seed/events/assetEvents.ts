@@ -2,6 +2,7 @@ import assert from 'node:assert';
 import type { AssetState } from '@tabard/contract';
 import { TABLET_MODELS } from '../../simulation/tabletModels';
 import type { DemoCompany } from '../DemoCompany';
+import { getRandomInteger } from '../random';
 import type { DemoEvent } from './DemoEvent';
 
 const SPARE_TABLET_COUNT = 4;
@@ -26,6 +27,16 @@ async function addSpareTablets(company: DemoCompany): Promise<void> {
       ageDays: 2,
       hasSim: false,
     });
+  }
+}
+
+function installSecurityPatches(company: DemoCompany): void {
+  for (const { profile, device } of company.listTablets()) {
+    if (profile.inventory.platform === 'android') {
+      const ageDays = getRandomInteger(`${profile.name} patch`, 10, 120);
+      const month = company.formatRelativeDate(-ageDays).slice(0, 7);
+      device.updateInventory({ security_patch_date: `${month}-01` });
+    }
   }
 }
 
@@ -65,6 +76,7 @@ async function enrollResetTablet(company: DemoCompany): Promise<void> {
 export const ASSET_EVENTS: DemoEvent[] = [
   setAssetState(40, 'Trade Counter 09', 'in_stock'),
   setAssetState(12, 'Van 06', 'in_repair'),
+  { daysAgo: 8, run: installSecurityPatches },
   { daysAgo: 6, run: enrollStolenTablet },
   { daysAgo: 5, run: addSpareTablets },
   { daysAgo: 3, run: company => company.deactivateUser('Sales 09') },

@@ -12,8 +12,9 @@ function editPolicy(
     daysAgo,
     async run(company) {
       const url = `/policies/${company.getPolicyId(policyName)}`;
-      const policy = await company.adminClient.get<Policy>(url);
-      await company.adminClient.put(url, {
+      const client = await company.logInSecondAdmin();
+      const policy = await client.get<Policy>(url);
+      await client.put(url, {
         ...policy,
         ...buildChanges(policy),
         requeue: 'changed',

@@ -16,19 +16,22 @@ function increaseUsage(company: DemoCompany): void {
   }
 }
 
-/** iPadOS cannot measure data use, so the admin enters the carrier's figures. */
-async function enterIpadUsage(company: DemoCompany): Promise<void> {
+/** iPadOS cannot measure data use, so the admin imports the carrier's figures. */
+async function importIpadUsage(company: DemoCompany): Promise<void> {
+  const lines = ['asset_tag,home_mb,roaming_mb'];
   for (const { profile, isOnline } of company.listTablets()) {
-    if (isOnline && profile.usage && profile.inventory.platform === 'ios') {
-      await company.adminClient.put(
-        `${company.getDeviceUrl(profile.name)}/usage`,
-        profile.usage,
-      );
+    const { assetTag, usage, inventory } = profile;
+    if (isOnline && usage && inventory.platform === 'ios') {
+      lines.push(`${assetTag},${usage.home_mb},${usage.roaming_mb}`);
     }
   }
+  await company.adminClient.post('/imports', {
+    kind: 'usage',
+    content_base64: btoa(lines.join('\n')),
+  });
 }
 
 export const USAGE_EVENTS: DemoEvent[] = [
   { daysAgo: 14, run: increaseUsage },
-  { daysAgo: 1, run: enterIpadUsage },
+  { daysAgo: 1, run: importIpadUsage },
 ];

@@ -5,6 +5,8 @@ interface CertificateOptions {
   expiresAt: Date | string;
   validFrom?: Date | string;
   commonName?: string;
+  /** The common name of another generated certificate. The default is `commonName`. */
+  issuerName?: string;
   dnsName?: string;
   isCa?: boolean;
 }
@@ -21,24 +23,24 @@ function getPrivateKey(): forge.pki.rsa.PrivateKey {
   return forge.pki.privateKeyFromPem(sharedKeyPem);
 }
 
-/** Self-signed, with a random serial number, so that no two are duplicates. */
+/** It has a random serial number, so that no two are duplicates. */
 function generateCertificate({
   expiresAt,
   validFrom = '2000-01-01T00:00:00Z',
   commonName = 'Example Root CA',
+  issuerName = commonName,
   dnsName,
   isCa = true,
 }: CertificateOptions): forge.pki.Certificate {
   const privateKey = getPrivateKey();
-  const name = [{ name: 'commonName', value: commonName }];
   const altNames = [{ type: DNS_NAME_TYPE, value: dnsName }];
   const certificate = forge.pki.createCertificate();
   certificate.publicKey = forge.pki.setRsaPublicKey(privateKey.n, privateKey.e);
   certificate.serialNumber = `01${randomBytes(8).toString('hex')}`;
   certificate.validity.notBefore = new Date(validFrom);
   certificate.validity.notAfter = new Date(expiresAt);
-  certificate.setSubject(name);
-  certificate.setIssuer(name);
+  certificate.setSubject([{ name: 'commonName', value: commonName }]);
+  certificate.setIssuer([{ name: 'commonName', value: issuerName }]);
   certificate.setExtensions([
     { name: 'basicConstraints', cA: isCa },
     ...(dnsName ? [{ name: 'subjectAltName', altNames }] : []),
