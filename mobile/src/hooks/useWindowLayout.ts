@@ -14,16 +14,19 @@ interface WindowLayout {
   isNarrow: boolean;
   /** Wide enough for two columns. */
   isWide: boolean;
+  /** Unlike `isWide`, also true inside a pane. */
+  isWindowWide: boolean;
   hasSidebar: boolean;
 }
 
 export function useWindowLayout(): WindowLayout {
   const { width, height } = useWindowDimensions();
   const isInPane = useContext(IsInPaneContext);
-  const isWide = width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT;
+  const isWindowWide = width >= MIN_WIDE_WIDTH && height >= MIN_WIDE_HEIGHT;
   return {
     isNarrow: width < MIN_REGULAR_WIDTH,
-    isWide: isWide && !isInPane,
-    hasSidebar: isWide && width >= MIN_SIDEBAR_WIDTH && width > height,
+    isWide: isWindowWide && !isInPane,
+    isWindowWide,
+    hasSidebar: isWindowWide && width >= MIN_SIDEBAR_WIDTH && width > height,
   };
 }

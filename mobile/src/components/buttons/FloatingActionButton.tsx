@@ -13,14 +13,21 @@ import {
 import { Icon } from '../icons/Icon';
 import { AppText } from '../text/AppText';
 import type { Action } from './Action';
+import { useIsDoubleTapGuarded } from './doubleTapGuard';
 import { Touchable } from './Touchable';
 
 /** A screen's "create" action. It shows its label in a wide window. */
 export function FloatingActionButton({ label, onPress }: Action): ReactNode {
   const styles = useStyles(createStyles);
   const { isWide } = useWindowLayout();
+  const isGuarded = useIsDoubleTapGuarded(label);
   return (
-    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={label}
+      isInert={isGuarded}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name="add" size={26} color="inverse" />
       {isWide && (
         <AppText

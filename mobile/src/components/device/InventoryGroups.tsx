@@ -15,29 +15,48 @@ interface DeviceProps {
   device: Device;
 }
 
-export function InventoryGroups({ device }: DeviceProps): ReactNode {
+interface InventoryGroupsProps extends DeviceProps {
+  /** Further groups, which open the left and the right column. */
+  leftGroups?: ReactNode;
+  rightGroups?: ReactNode;
+}
+
+export function InventoryGroups({
+  device,
+  leftGroups,
+  rightGroups,
+}: InventoryGroupsProps): ReactNode {
   return (
     <CardColumns
       left={
-        <RowGroup title="Hardware">
-          <FieldRow device={device} field="manufacturer" />
-          <FieldRow device={device} field="model" />
-          <ValueRow
-            label={device.serial_source === 'hardware' ? 'Serial' : 'Device ID'}
-            value={device.serial}
-          />
-          <FieldRow device={device} field="memory_total_mb" />
-          <StorageRow device={device} />
-          <FieldRow device={device} field="battery_pct">
-            {device.battery_pct !== null && (
-              <ProgressBar label="Battery level" percent={device.battery_pct} />
-            )}
-          </FieldRow>
-          <FieldRow device={device} field="is_charging" />
-        </RowGroup>
+        <>
+          {leftGroups}
+          <RowGroup title="Hardware">
+            <FieldRow device={device} field="manufacturer" />
+            <FieldRow device={device} field="model" />
+            <ValueRow
+              label={
+                device.serial_source === 'hardware' ? 'Serial' : 'Device ID'
+              }
+              value={device.serial}
+            />
+            <FieldRow device={device} field="memory_total_mb" />
+            <StorageRow device={device} />
+            <FieldRow device={device} field="battery_pct">
+              {device.battery_pct !== null && (
+                <ProgressBar
+                  label="Battery level"
+                  percent={device.battery_pct}
+                />
+              )}
+            </FieldRow>
+            <FieldRow device={device} field="is_charging" />
+          </RowGroup>
+        </>
       }
       right={
         <>
+          {rightGroups}
           <RowGroup title="Software">
             <FieldRow device={device} field="platform" />
             <FieldRow device={device} field="os_version" />

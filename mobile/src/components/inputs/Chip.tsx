@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, sizes, spacing, useStyles, type Palette } from '../../theme';
 import type { Action } from '../buttons/Action';
 import { Touchable } from '../buttons/Touchable';
 import { Icon, type IconName } from '../icons/Icon';
 import { AppText } from '../text/AppText';
+
+/** At the default text size. */
+const MAX_CHIP_WIDTH = 260;
 
 interface ChipProps extends Action {
   role?: 'button' | 'radio' | 'checkbox';
@@ -23,6 +26,7 @@ export function Chip({
   trailingIcon,
 }: ChipProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const color = isSelected ? 'inverse' : 'secondary';
   return (
     <Touchable
@@ -31,7 +35,13 @@ export function Chip({
       onPress={onPress}
       style={styles.touchTarget}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          isSelected && styles.selectedChip,
+          { maxWidth: MAX_CHIP_WIDTH * fontScale },
+        ]}
+      >
         {icon && <Icon name={icon} size={15} color={color} />}
         <AppText
           variant="label"
@@ -52,7 +62,7 @@ function createStyles(palette: Palette) {
     touchTarget: {
       minHeight: sizes.touchTarget,
       minWidth: sizes.touchTarget,
-      maxWidth: 260,
+      flexShrink: 1,
       paddingVertical: spacing.xs,
       justifyContent: 'center',
     },

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Search } from '../../hooks/useSearch';
 import {
   getFloatingStyle,
@@ -17,7 +18,7 @@ import { ThemedInput } from './ThemedInput';
 const MAX_SEARCH_LENGTH = 200;
 
 interface SearchPillProps {
-  /** Also the placeholder. */
+  /** Also the placeholder, unless the text is too large for it. */
   label: string;
   search: Search;
 }
@@ -25,12 +26,13 @@ interface SearchPillProps {
 /** Fills the row that contains it. */
 export function SearchPill({ label, search }: SearchPillProps): ReactNode {
   const styles = useStyles(createStyles);
+  const hasLargeText = useHasLargeText();
   return (
     <View style={styles.pill}>
       <ThemedInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={hasLargeText ? 'Search' : label}
         value={search.text}
         onChangeText={search.setText}
         maxLength={MAX_SEARCH_LENGTH}

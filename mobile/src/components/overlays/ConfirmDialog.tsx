@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Animated,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import {
@@ -47,6 +53,8 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles(createStyles);
+  const maxWidth =
+    maxWidths.dialog * Math.max(useWindowDimensions().fontScale, 1);
   const opacity = useAnimatedNumber(1, { initialValue: 0 });
   const scale = useAnimatedNumber(1, { initialValue: 0.94 });
   const { submitInput, isPending, refusalMessage } = useConfirmation(
@@ -62,7 +70,7 @@ export function ConfirmDialog({
       <Animated.View
         role="alertdialog"
         aria-label={title}
-        style={[styles.dialog, { transform: [{ scale }] }]}
+        style={[styles.dialog, { maxWidth, transform: [{ scale }] }]}
       >
         <ScrollView
           alwaysBounceVertical={false}
@@ -106,11 +114,14 @@ function createStyles(palette: Palette) {
       ...getCardStyle(palette),
       flexShrink: 1,
       width: '100%',
-      maxWidth: maxWidths.dialog,
       borderRadius: radii.dialog,
       boxShadow: shadows.overlay,
     },
-    content: { gap: spacing.sm, padding: spacing.xl },
-    footer: { gap: spacing.md, padding: spacing.xl, paddingTop: 0 },
+    content: {
+      gap: spacing.sm,
+      padding: spacing.xl,
+      paddingBottom: spacing.sm,
+    },
+    footer: { gap: spacing.md, padding: spacing.xl, paddingTop: spacing.md },
   });
 }

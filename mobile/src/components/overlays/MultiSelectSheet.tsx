@@ -14,16 +14,20 @@ import { Sheet, type SheetProps } from './Sheet';
 interface MultiSelectSheetProps<Item>
   extends PickerSource<Item>, Pick<SheetProps, 'title' | 'onClose'> {
   initialIds: string[];
+  /** Names an action, which is disabled while there is nothing to apply it to. The default is "Done". */
   confirmLabel?: string;
   /** Awaited, then the sheet closes. If it rejects, the sheet stays open with the error. */
   onConfirm: (selectedIds: string[]) => unknown;
+  /** Called after `onConfirm` succeeds, unless the sheet was left meanwhile. */
+  onDone?: () => void;
 }
 
 export function MultiSelectSheet<Item extends PickerItem>({
   title,
   initialIds,
-  confirmLabel = 'Done',
+  confirmLabel,
   onConfirm,
+  onDone,
   onClose,
   ...source
 }: MultiSelectSheetProps<Item>): ReactNode {
@@ -32,7 +36,10 @@ export function MultiSelectSheet<Item extends PickerItem>({
   const [openingIds] = useState(initialIds);
   const { submitInput, isPending, refusalMessage } = useConfirmation(
     () => onConfirm(selectedIds),
-    () => onClose(),
+    () => {
+      onDone?.();
+      onClose();
+    },
   );
   const isChanged =
     selectedIds.length !== openingIds.length ||
@@ -64,7 +71,12 @@ export function MultiSelectSheet<Item extends PickerItem>({
             </AppText>
             <View style={styles.half}>
               <Button
-                label={confirmLabel}
+                label={confirmLabel ?? 'Done'}
+                isDisabled={
+                  confirmLabel !== undefined &&
+                  selectedIds.length === 0 &&
+                  !isChanged
+                }
                 isLoading={isPending}
                 onPress={isChanged ? submitInput : onClose}
               />

@@ -23,7 +23,9 @@ import { getLeaveWarning, type SaveState } from './leaveWarnings';
 import { Overlay } from './Overlay';
 import { useSwipeDown } from './useSwipeDown';
 
-const MAX_SHEET_HEIGHT = 760;
+const FULL_SHEET_HEIGHT = 760;
+/** The share of a tall window that long content can take. */
+const MAX_HEIGHT_RATIO = 0.88;
 
 const CONTENT_LAYOUT: ContentLayout = {
   heading: null,
@@ -53,7 +55,7 @@ export function Sheet({
 }: SheetProps): ReactNode {
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
-  const { isWide } = useWindowLayout();
+  const { isWindowWide } = useWindowLayout();
   const bottomInset = useBottomInset();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [isClosing, setIsClosing] = useState(false);
@@ -84,18 +86,19 @@ export function Sheet({
   });
   return (
     <Overlay
-      isCentered={isWide}
+      isCentered={isWindowWide}
       backdropOpacity={progress}
       onRequestClose={requestClose}
     >
       <Animated.View
         style={[
           styles.panel,
-          !isWide && styles.dockedPanel,
+          !isWindowWide && styles.dockedPanel,
           isFullHeight && styles.fullHeightPanel,
           {
+            maxHeight: Math.max(FULL_SHEET_HEIGHT, height * MAX_HEIGHT_RATIO),
             paddingBottom:
-              isWide || isKeyboardVisible ? spacing.lg : bottomInset,
+              isWindowWide || isKeyboardVisible ? spacing.lg : bottomInset,
             transform: [
               { translateY: slideOffset },
               { translateY: dragOffset },
@@ -104,12 +107,13 @@ export function Sheet({
         ]}
       >
         <View {...responderHandlers} style={styles.header}>
-          {!isWide && <View style={styles.handle} />}
+          {!isWindowWide && <View style={styles.handle} />}
           <View style={styles.titleLine}>
             <AppText
               role="heading"
               variant="header"
-              numberOfLines={2}
+              numberOfLines={4}
+              maxFontSizeMultiplier={1.5}
               style={styles.title}
             >
               {title}
@@ -141,7 +145,7 @@ function createStyles(palette: Palette) {
       flexShrink: 1,
       width: '100%',
       maxWidth: maxWidths.sheet,
-      maxHeight: MAX_SHEET_HEIGHT,
+
       borderRadius: radii.sheet,
       backgroundColor: palette.canvas,
     },
@@ -150,7 +154,7 @@ function createStyles(palette: Palette) {
       borderBottomLeftRadius: 0,
       borderBottomRightRadius: 0,
     },
-    fullHeightPanel: { height: MAX_SHEET_HEIGHT },
+    fullHeightPanel: { height: FULL_SHEET_HEIGHT },
     header: {
       padding: spacing.sm,
       paddingLeft: spacing.xl,

@@ -43,7 +43,8 @@ export function ScreenHeader({
     <AppText
       role="heading"
       variant={isBesideSidebar ? 'display' : 'header'}
-      numberOfLines={1}
+      align={isBesideSidebar ? undefined : 'center'}
+      numberOfLines={2}
       maxFontSizeMultiplier={1.5}
     >
       {title}
@@ -79,7 +80,8 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    height: sizes.header,
+    minHeight: sizes.header,
+    paddingVertical: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -16,6 +16,8 @@ export interface EntrySummary {
 }
 
 interface TimelineEntryProps extends EntrySummary {
+  /** Emphasized after the title. */
+  subject?: string;
   caption: string;
   badge?: StatusBadgeProps;
   /** Below the summary, or beside it in a wide window. */
@@ -26,6 +28,7 @@ export function TimelineEntry({
   icon,
   tone,
   title,
+  subject,
   caption,
   badge,
   children,
@@ -36,7 +39,12 @@ export function TimelineEntry({
       <IconTile icon={icon} tone={tone} size={MARKER_SIZE} />
       <View style={[styles.content, isWide && styles.columns]}>
         <View style={isWide && styles.column}>
-          <AppText variant="row">{title}</AppText>
+          <AppText variant="row">
+            {title}
+            {subject !== undefined && (
+              <AppText variant="button">{` ${subject}`}</AppText>
+            )}
+          </AppText>
           <View style={styles.captionLine}>
             {badge && <StatusBadge {...badge} />}
             <AppText variant="caption" color="muted" style={styles.caption}>

@@ -31,7 +31,11 @@ export function ValueChange({
       }
       style={styles.change}
     >
-      {hasLabel && <AppText variant="caption">{label}</AppText>}
+      {hasLabel && (
+        <AppText variant="caption" style={styles.value}>
+          {label}
+        </AppText>
+      )}
       {oldText !== undefined && (
         <>
           <AppText variant="caption" color="muted" style={styles.value}>

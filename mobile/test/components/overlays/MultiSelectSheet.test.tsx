@@ -27,6 +27,7 @@ const SECOND_PAGE = {
 function PolicySheet({
   onConfirm = jest.fn(),
   getFirstPage = () => FIRST_PAGE,
+  ...sheetProps
 }) {
   const list = usePagedList(['policies'], async cursor =>
     cursor ? SECOND_PAGE : getFirstPage(),
@@ -41,6 +42,7 @@ function PolicySheet({
       initialIds={['baseline']}
       onConfirm={onConfirm}
       onClose={jest.fn()}
+      {...sheetProps}
     />
   );
 }
@@ -118,4 +120,18 @@ describe('when a selected item is deleted', () => {
 
     expect(onConfirm).toHaveBeenCalledWith(['drivers']);
   });
+});
+
+it('disables its action while nothing is selected', async () => {
+  await renderComponent(<PolicySheet confirmLabel="Assign" initialIds={[]} />);
+
+  expect(screen.getByRole('button', { name: 'Assign' })).toBeDisabled();
+});
+
+it('can save a selection that was emptied', async () => {
+  await renderComponent(<PolicySheet confirmLabel="Save" />);
+
+  await pressControl('checkbox', /Baseline/);
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });
