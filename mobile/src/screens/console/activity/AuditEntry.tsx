@@ -57,11 +57,13 @@ function EventDetails({
         <ValueChange key={index} {...describeChange(change)} hasLabel />
       ))}
       {!isExpanded && (
-        <Chip
-          label={`Show ${changes.length - shownChanges.length} more`}
-          trailingIcon="chevron-down"
-          onPress={() => setIsExpanded(true)}
-        />
+        <View style={styles.ownLine}>
+          <Chip
+            label={`Show ${changes.length - shownChanges.length} more`}
+            trailingIcon="chevron-down"
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
       )}
     </View>
   );
@@ -80,7 +82,8 @@ export const AuditEntry = memo(function AuditEntryView({
   return (
     <TimelineEntry
       icon={icon}
-      title={`${actionLabel}: ${event.subject.name}`}
+      title={`${actionLabel}:`}
+      subject={event.subject.name}
       caption={`${formatEntryTime(event.created_at)} · ${event.actor?.display_name ?? 'Command line'}`}
     >
       {hasDetails && <EventDetails event={event} />}
@@ -89,5 +92,11 @@ export const AuditEntry = memo(function AuditEntryView({
 });
 
 const styles = StyleSheet.create({
-  details: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  ownLine: { width: '100%', alignItems: 'flex-start' },
 });

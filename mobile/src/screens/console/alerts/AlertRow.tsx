@@ -51,8 +51,8 @@ export const AlertRow = memo(function AlertRowView({
       isEmphasized={isUnread}
       trailing={
         <>
-          {isUnread && <Dot tone="info" label="Unread" />}
           {isWide && time}
+          {isUnread && <Dot tone="info" label="Unread" />}
         </>
       }
       hasChevron={isWide}

@@ -8,8 +8,7 @@ import type { RowContentProps } from '../../../components/rows/RowContent';
 import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { useHasTableRows } from '../../../hooks/useHasTableRows';
 import { formatDate } from '../../../utils/formatTime';
 import { describeAssetDevice } from './describeAsset';
 
@@ -61,9 +60,7 @@ export const AssetRow = memo(function AssetRowView({
   onOpen,
   onToggle,
 }: AssetRowProps): ReactNode {
-  const { isWide } = useWindowLayout();
-  const hasLargeText = useHasLargeText();
-  const contentProps = buildContentProps(asset, isWide && !hasLargeText);
+  const contentProps = buildContentProps(asset, useHasTableRows());
   return isChecked === undefined ? (
     <ListRow
       {...contentProps}

@@ -41,6 +41,7 @@ export function AssetsScreen({
   const viewCount =
     summary && !isSearching ? view.getCount(summary) : undefined;
   const count = list.isComplete ? list.items.length : viewCount;
+  const isRegisterEmpty = summary?.total === 0 && list.items.length === 0;
   const hasRows = list.items.length > 0;
 
   const openAsset = useCallback(
@@ -96,7 +97,7 @@ export function AssetsScreen({
         getKey={asset => asset.id}
         header={
           <>
-            {!isSearching && (
+            {!isSearching && !isRegisterEmpty && (
               <ChoiceChips
                 label="Show"
                 options={viewOptions}
@@ -132,7 +133,7 @@ export function AssetsScreen({
           ) : (
             <EmptyState
               icon="pricetags-outline"
-              title={view.emptyTitle}
+              title={(isRegisterEmpty ? ASSET_VIEWS.all : view).emptyTitle}
               description="The register holds every enrolled tablet, and those that you add or import."
               action={importAction}
             />

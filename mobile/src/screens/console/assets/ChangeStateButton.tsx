@@ -23,7 +23,10 @@ export function ChangeStateButton({
   const updateAssets = useUpdateAssets();
   // Copied when the sheet opens, so that a late "Select all" response cannot change what is saved.
   const [assets, setAssets] = useState<Asset[]>([]);
-  const names = assets.slice(0, MAX_NAME_COUNT).map(asset => asset.name);
+  const names = assets
+    .slice(0, MAX_NAME_COUNT)
+    .map(asset => asset.name)
+    .sort();
   useHardwareBack(endSelection);
 
   async function saveState(state: AssetState): Promise<void> {
@@ -35,7 +38,6 @@ export function ChangeStateButton({
       message: describeAssetStateChange(changed_count, state, 'asset'),
       tone: 'success',
     });
-    endSelection();
   }
 
   return (
@@ -49,6 +51,7 @@ export function ChangeStateButton({
         <AssetStateSheet
           subjectName={formatCount(assets.length, 'tablet')}
           onSave={saveState}
+          onDone={endSelection}
           onClose={() => setAssets([])}
         >
           <Banner

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { ListRow } from '../../../components/rows/ListRow';
 import { MessageMetadata } from '../../../components/rows/MessageMetadata';
 import { AppText } from '../../../components/text/AppText';
+import { useHasTableRows } from '../../../hooks/useHasTableRows';
 import { formatNumber } from '../../../utils/formatNumber';
 
 interface SentMessageRowProps {
@@ -25,18 +26,26 @@ export const SentMessageRow = memo(function SentMessageRowView({
   message,
   onPress,
 }: SentMessageRowProps): ReactNode {
-  return (
-    <ListRow
-      title={message.title}
-      subtitle={message.body}
-      numberOfLines={1}
-      isEmphasized
-      onPress={() => onPress(message.id)}
-    >
+  const isTable = useHasTableRows();
+  const status = (
+    <>
       <AppText variant="label" color="secondary">
         {describeReceipts(message)}
       </AppText>
       <MessageMetadata message={message} />
+    </>
+  );
+  return (
+    <ListRow
+      title={message.title}
+      isEmphasized
+      columns={isTable ? [status] : undefined}
+      onPress={() => onPress(message.id)}
+    >
+      <AppText variant="caption" color="muted" numberOfLines={1}>
+        {message.body}
+      </AppText>
+      {!isTable && status}
     </ListRow>
   );
 });

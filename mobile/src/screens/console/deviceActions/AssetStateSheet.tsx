@@ -27,6 +27,8 @@ interface AssetStateSheetProps {
   currentState?: AssetState;
   /** Awaited, then the sheet closes. */
   onSave: (state: AssetState) => Promise<void>;
+  /** Called before `onClose`, unless the sheet was left while it saved. */
+  onDone?: () => void;
   onClose: () => void;
   /** Above the states. */
   children?: ReactNode;
@@ -36,13 +38,17 @@ export function AssetStateSheet({
   subjectName,
   currentState,
   onSave,
+  onDone,
   onClose,
   children,
 }: AssetStateSheetProps): ReactNode {
   const [selectedState, setSelectedState] = useState(currentState);
   const { submitInput, isPending, refusalMessage } = useConfirmation(
     () => selectedState && onSave(selectedState),
-    onClose,
+    () => {
+      onDone?.();
+      onClose();
+    },
   );
   return (
     <Sheet
@@ -102,13 +108,13 @@ export function BulkAssetStateSheet({
       message: describeAssetStateChange(result.changed_count, state, 'device'),
       tone: 'success',
     });
-    onDone?.();
   }
 
   return (
     <AssetStateSheet
       subjectName={formatCount(deviceCount, 'device')}
       onSave={saveState}
+      onDone={onDone}
       onClose={onClose}
     >
       <TargetNames target={target} />

@@ -28,7 +28,6 @@ interface PolicyChangeSheetProps extends Pick<
 export function PolicyChangeSheet({
   getNote,
   buildChange,
-  onDone,
   ...sheetProps
 }: PolicyChangeSheetProps): ReactNode {
   const navigation = useAppNavigation();
@@ -42,7 +41,6 @@ export function PolicyChangeSheet({
       message: describePolicyChange(result.changed_device_count),
       tone: 'success',
     });
-    onDone?.();
   }
 
   function openPolicyEditor(): void {

@@ -5,7 +5,14 @@ import { Touchable } from '../../../components/buttons/Touchable';
 import { Icon } from '../../../components/icons/Icon';
 import { AppText } from '../../../components/text/AppText';
 import { useAppNavigation } from '../../../routing/useAppNavigation';
-import { radii, sizes, spacing, useStyles, type Palette } from '../../../theme';
+import {
+  FITTED_TEXT_PROPS,
+  radii,
+  sizes,
+  spacing,
+  useStyles,
+  type Palette,
+} from '../../../theme';
 
 interface FleetLinksProps {
   /** Puts each icon above its label. */
@@ -42,7 +49,9 @@ export function FleetLinks({ isStacked }: FleetLinksProps): ReactNode {
           style={[styles.link, isStacked && styles.stackedLink]}
         >
           <Icon name={icon} size={isStacked ? 20 : 16} />
-          <AppText variant="label">{label}</AppText>
+          <AppText {...FITTED_TEXT_PROPS} variant="label">
+            {label}
+          </AppText>
         </Touchable>
       ))}
     </View>

@@ -6,6 +6,7 @@ import { Banner } from '../../../components/status/Banner';
 import { COMPLIANCE_TONES } from '../../../components/status/ComplianceBadge';
 import { SegmentedBar } from '../../../components/status/SegmentedBar';
 import { AppText } from '../../../components/text/AppText';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import {
   getCardStyle,
@@ -39,6 +40,7 @@ export function SummaryCard({
   const styles = useStyles(createStyles);
   const { isWide } = useWindowLayout();
   const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   if (!summary) {
     return isError ? (
       <Banner
@@ -51,7 +53,7 @@ export function SummaryCard({
     );
   }
   if (summary.total === 0) {
-    return <FleetLinks />;
+    return <FleetLinks isStacked={hasLargeText} />;
   }
 
   const segments = listComplianceOptions(summary).map(option => {
@@ -85,7 +87,7 @@ export function SummaryCard({
       >
         <SegmentedBar segments={segments} />
       </View>
-      <FleetLinks isStacked={isWide} />
+      <FleetLinks isStacked={isWide || hasLargeText} />
     </View>
   );
 }

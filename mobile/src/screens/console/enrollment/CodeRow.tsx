@@ -6,6 +6,7 @@ import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { ProgressBar } from '../../../components/status/ProgressBar';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
+import { useHasTableRows } from '../../../hooks/useHasTableRows';
 import { useWindowLayout } from '../../../hooks/useWindowLayout';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/formatTime';
@@ -26,7 +27,9 @@ export const CodeRow = memo(function CodeRowView({
   code,
   onPress,
 }: CodeRowProps): ReactNode {
-  const { isWide, isNarrow } = useWindowLayout();
+  const { isNarrow } = useWindowLayout();
+  const isTable = useHasTableRows();
+  const isActive = code.state === 'active';
   const badge = <StatusBadge {...getCodeStateBadge(code)} />;
   const uses = (
     <AppText variant="caption" color="secondary">
@@ -36,7 +39,9 @@ export const CodeRow = memo(function CodeRowView({
   const usesWithBar = (
     <View style={styles.uses}>
       {uses}
-      <ProgressBar label="Uses" percent={(code.used / code.max_uses) * 100} />
+      {isActive && (
+        <ProgressBar label="Uses" percent={(code.used / code.max_uses) * 100} />
+      )}
     </View>
   );
   const expiry = (
@@ -47,14 +52,15 @@ export const CodeRow = memo(function CodeRowView({
   return (
     <ListRow
       icon={isNarrow ? undefined : 'qr-code-outline'}
+      iconTone={isActive ? 'success' : undefined}
       title={formatEnrollmentCode(code)}
       subtitle={describeCodeAssignments(code)}
       numberOfLines={2}
-      isEmphasized
-      columns={isWide ? [usesWithBar, expiry, badge] : undefined}
+      isEmphasized={isActive}
+      columns={isTable ? [usesWithBar, expiry, badge] : undefined}
       onPress={() => onPress(code)}
     >
-      {!isWide && (
+      {!isTable && (
         <>
           {expiry}
           <RowMetadata>

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ListRow } from '../../../components/rows/ListRow';
 import { PagedItemList } from '../../../components/screen/PagedItemList';
 import { EmptyState } from '../../../components/states/EmptyState';
 import { useGroupList } from '../../../queries/groups';
-import { describeGroup } from './describeGroup';
+import { GroupRow } from './GroupRow';
 import { GroupSheet } from './GroupSheet';
 
 interface GroupListProps {
@@ -28,13 +27,7 @@ export function GroupList({
         header={header}
         getKey={group => group.id}
         renderItem={group => (
-          <ListRow
-            icon="business-outline"
-            title={group.name}
-            subtitle={describeGroup(group)}
-            isEmphasized
-            onPress={() => onOpenChange(group.id)}
-          />
+          <GroupRow group={group} onPress={() => onOpenChange(group.id)} />
         )}
         emptyState={
           <EmptyState

@@ -89,7 +89,11 @@ export function GroupSheet({ group, onClose }: GroupOverlayProps): ReactNode {
       {action === 'moveDevices' && <MoveDevicesSheet {...overlayProps} />}
       {action === 'rename' && <GroupNameSheet {...overlayProps} />}
       {action === 'delete' && (
-        <DeleteGroupDialog {...overlayProps} onDeleted={onClose} />
+        <DeleteGroupDialog
+          {...overlayProps}
+          onDeleted={onClose}
+          onOpenDevices={openDevices}
+        />
       )}
     </>
   );

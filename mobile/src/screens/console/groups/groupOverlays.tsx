@@ -94,14 +94,19 @@ export function MoveDevicesSheet({
   );
 }
 
+interface DeleteGroupDialogProps extends GroupOverlayProps {
+  onDeleted: () => void;
+  onOpenDevices: () => void;
+}
+
 export function DeleteGroupDialog({
   group,
   onDeleted,
+  onOpenDevices,
   onClose,
-}: GroupOverlayProps & { onDeleted: () => void }): ReactNode {
+}: DeleteGroupDialogProps): ReactNode {
   const { showToast } = useToast();
   const deleteGroup = useDeleteGroup();
-  const hasDevices = group.device_count > 0;
 
   async function requestDeletion(): Promise<void> {
     await deleteGroup(group.id);
@@ -109,15 +114,22 @@ export function DeleteGroupDialog({
     onDeleted();
   }
 
+  if (group.device_count > 0) {
+    return (
+      <ConfirmDialog
+        title="Group in use"
+        message={`${group.name} still has ${formatCount(group.device_count, 'device')}. Only an empty group can be deleted.`}
+        cancelLabel="Close"
+        confirmLabel="View devices"
+        onConfirm={onOpenDevices}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <ConfirmDialog
       title={`Delete ${group.name}?`}
-      message={
-        hasDevices
-          ? 'It still has devices. Move them out of the group first.'
-          : 'Its policies are kept.'
-      }
-      isConfirmDisabled={hasDevices}
+      message="Its policies are kept."
       confirmLabel="Delete"
       isDestructive
       onConfirm={requestDeletion}

@@ -3,7 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/cards/Card';
+import { CardColumns } from '../../../components/cards/CardColumns';
+import { Section } from '../../../components/cards/Section';
 import { LeaveGuard } from '../../../components/overlays/LeaveGuard';
+import { FooterAction } from '../../../components/screen/FooterAction';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { Banner } from '../../../components/status/Banner';
@@ -95,7 +98,7 @@ export function PreviewStep({
         />
       )}
       <Button
-        label={formatImportAction(counts)}
+        label={formatImportAction(preview)}
         isDisabled={counts.added + counts.changed === 0}
         onPress={importing.submitInput}
       />
@@ -103,7 +106,6 @@ export function PreviewStep({
   );
   const summaryCard = (
     <Card
-      icon="document-text-outline"
       title={name}
       subtitle={formatCount(rowCount, 'row')}
       trailing={
@@ -128,18 +130,27 @@ export function PreviewStep({
     </Card>
   );
   return (
-    <Screen title={IMPORT_GUIDES[file.kind].title} width="text" footer={footer}>
+    <Screen
+      title={IMPORT_GUIDES[file.kind].title}
+      footer={<FooterAction>{footer}</FooterAction>}
+    >
       <ScrollContent>
-        {summaryCard}
-        {!importing.isPending && (
-          <FormatQuestions
-            file={file}
-            preview={preview}
-            onChange={previewing.submitInput}
-          />
-        )}
-        <ColumnGroup preview={preview} />
-        <OutcomeRowGroup preview={preview} outcome={shownOutcome} />
+        <CardColumns
+          left={
+            <>
+              <Section title="File">{summaryCard}</Section>
+              {!importing.isPending && (
+                <FormatQuestions
+                  file={file}
+                  preview={preview}
+                  onChange={previewing.submitInput}
+                />
+              )}
+              <ColumnGroup preview={preview} />
+            </>
+          }
+          right={<OutcomeRowGroup preview={preview} outcome={shownOutcome} />}
+        />
       </ScrollContent>
       <LeaveGuard warning={importing.isPending ? IMPORTING_WARNING : null} />
     </Screen>

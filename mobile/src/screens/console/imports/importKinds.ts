@@ -8,6 +8,8 @@ interface ImportGuide {
   description: string;
   requiredColumns: string;
   optionalColumns: string;
+  /** The header row first. */
+  exampleRows: string[][];
 }
 
 export const IMPORT_KIND_OPTIONS: Option<ImportKind>[] = [
@@ -25,6 +27,11 @@ export const IMPORT_GUIDES: Record<ImportKind, ImportGuide> = {
     requiredColumns: 'Asset tag or hardware serial',
     optionalColumns:
       'Model, purchase date, warranty end, cost centre, phone number, state',
+    exampleRows: [
+      ['Asset tag', 'Hardware serial', 'Model', 'Warranty end', 'State'],
+      ['TAB-001', 'R52T40ABC1D', 'Galaxy Tab S9', '2029-03-31', 'In use'],
+      ['TAB-002', 'DMPX70EFG2H', 'iPad Air', '2029-06-30', 'In stock'],
+    ],
   },
   members: {
     icon: 'people-outline',
@@ -33,6 +40,11 @@ export const IMPORT_GUIDES: Record<ImportKind, ImportGuide> = {
       'An export from Microsoft 365, Google Workspace or Active Directory, or your own list.',
     requiredColumns: 'E-mail, and name or first and last name',
     optionalColumns: 'Role, and whether the account is enabled',
+    exampleRows: [
+      ['Name', 'E-mail', 'Role'],
+      ['Ana Silva', 'ana.silva@example.com', 'Employee'],
+      ['Joe Carter', 'joe.carter@example.com', 'Admin'],
+    ],
   },
   usage: {
     icon: 'cellular-outline',
@@ -41,5 +53,10 @@ export const IMPORT_GUIDES: Record<ImportKind, ImportGuide> = {
       "Your carrier's report for the current period. iPads cannot measure it themselves.",
     requiredColumns: 'Phone number, asset tag or serial, and home data',
     optionalColumns: 'Roaming data',
+    exampleRows: [
+      ['Phone number', 'Home data (MB)', 'Roaming data (MB)'],
+      ['+44 7700 900123', '2310', '215'],
+      ['+44 7700 900124', '870', '0'],
+    ],
   },
 };

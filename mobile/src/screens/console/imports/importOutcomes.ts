@@ -1,4 +1,4 @@
-import type { ImportCounts } from '@tabard/contract';
+import type { ImportCounts, ImportPreview } from '@tabard/contract';
 import type { IconName } from '../../../components/icons/Icon';
 import type { Tone } from '../../../theme';
 import { formatCount, formatNumber } from '../../../utils/formatNumber';
@@ -40,12 +40,13 @@ export function getMostUrgentOutcome(counts: ImportCounts): Outcome {
 
 /** "Import 598 rows, skip 2" */
 export function formatImportAction({
-  added,
-  changed,
-  refused,
-}: ImportCounts): string {
+  counts: { added, changed, refused },
+  missing_options,
+}: ImportPreview): string {
   if (added + changed === 0) {
-    return 'Nothing to import';
+    return missing_options.length > 0
+      ? 'Answer to continue'
+      : 'Nothing to import';
   }
   const action = `Import ${formatCount(added + changed, 'row')}`;
   return refused > 0 ? `${action}, skip ${formatNumber(refused)}` : action;

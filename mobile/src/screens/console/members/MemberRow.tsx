@@ -6,7 +6,7 @@ import { RowMetadata } from '../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
-import { useWindowLayout } from '../../../hooks/useWindowLayout';
+import { useHasTableRows } from '../../../hooks/useHasTableRows';
 import { formatCount } from '../../../utils/formatNumber';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
 
@@ -36,9 +36,8 @@ export const MemberRow = memo(function MemberRowView({
   isCurrentUser,
   onPress,
 }: MemberRowProps): ReactNode {
-  const { isWide } = useWindowLayout();
   const hasLargeText = useHasLargeText();
-  const hasColumns = isWide && !hasLargeText;
+  const hasColumns = useHasTableRows();
   const accessLabel = <AccessLabel member={member} />;
   const deviceCount = (
     <AppText variant="caption" color="muted">
@@ -49,7 +48,7 @@ export const MemberRow = memo(function MemberRowView({
   );
   return (
     <ListRow
-      leading={<Avatar name={member.display_name} />}
+      leading={!hasLargeText && <Avatar name={member.display_name} />}
       title={
         isCurrentUser ? `${member.display_name} (you)` : member.display_name
       }
@@ -61,6 +60,9 @@ export const MemberRow = memo(function MemberRowView({
       {!hasColumns && (
         <RowMetadata>
           {accessLabel}
+          <AppText aria-hidden variant="caption" color="muted">
+            ·
+          </AppText>
           {deviceCount}
         </RowMetadata>
       )}

@@ -1,5 +1,6 @@
 import type { Policy } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
+import { FooterAction } from '../../../components/screen/FooterAction';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { DiscardGuard } from '../../../forms/DiscardGuard';
@@ -22,7 +23,13 @@ export function NewPolicyEditor(): ReactNode {
     <Screen
       title="New policy"
       footer={
-        <SubmitButton form={form} label="Create policy" onPress={submitForm} />
+        <FooterAction>
+          <SubmitButton
+            form={form}
+            label="Create policy"
+            onPress={submitForm}
+          />
+        </FooterAction>
       }
     >
       <ScrollContent>

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { CardColumns } from '../../../components/cards/CardColumns';
 import { ListRow } from '../../../components/rows/ListRow';
 import { RowGroup } from '../../../components/rows/RowGroup';
+import { FooterAction } from '../../../components/screen/FooterAction';
 import { Screen } from '../../../components/screen/Screen';
 import { ScrollContent } from '../../../components/screen/ScrollContent';
 import { OfflineNotice } from '../../../components/states/OfflineNotice';
@@ -55,15 +56,17 @@ export function StoredPolicyEditor({
               message="The form now shows the latest version with your edits. Check it and save again."
             />
           )}
-          <SubmitButton
-            form={form}
-            label={
-              device_count > 0
-                ? `Save for ${formatCount(device_count, 'device')}`
-                : 'Save'
-            }
-            onPress={submitForm}
-          />
+          <FooterAction>
+            <SubmitButton
+              form={form}
+              label={
+                device_count > 0
+                  ? `Save for ${formatCount(device_count, 'device')}`
+                  : 'Save'
+              }
+              onPress={submitForm}
+            />
+          </FooterAction>
         </>
       }
     >

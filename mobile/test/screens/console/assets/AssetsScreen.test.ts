@@ -29,7 +29,7 @@ async function openAssets(assets: Asset[] = [SPARE_ASSET]) {
     server.setResponse('GET /assets', buildPage(assets));
     server.setResponse(
       'GET /assets/summary',
-      buildAssetSummary({ never_enrolled: 4 }),
+      buildAssetSummary({ total: 4, never_enrolled: 4 }),
     );
   });
   await pressButton('Assets');
@@ -150,4 +150,13 @@ it('reports a deletion on Retry after its response was lost', async () => {
   await pressButton('Retry');
 
   expect(screen.getByText('AS-1017 deleted')).toBeOnTheScreen();
+});
+
+it('says that an empty register has no assets', async () => {
+  const { server } = await openAssets([]);
+  server.setResponse('GET /assets/summary', buildAssetSummary({ total: 0 }));
+
+  await advanceLiveInterval();
+
+  expect(screen.getByText('No assets yet')).toBeOnTheScreen();
 });

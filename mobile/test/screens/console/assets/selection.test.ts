@@ -126,3 +126,18 @@ describe('"Select all"', () => {
     expect(screen.getByText(TOO_MANY_ASSETS_MESSAGE)).toBeOnTheScreen();
   });
 });
+
+it('keeps a new selection when a save ends after its sheet was left', async () => {
+  const server = await startSelection();
+  const releaseResponses = server.holdResponses('PATCH /assets');
+  await pressControl('checkbox', /AS-2/);
+  await markInRepair();
+  for (const label of ['Close', 'Leave', 'Cancel selection', 'Select assets']) {
+    await pressButton(label);
+  }
+  await pressControl('checkbox', /AS-1/);
+
+  await actAndFlush(releaseResponses);
+
+  expect(screen.getByRole('checkbox', { name: /AS-1/ })).toBeChecked();
+});

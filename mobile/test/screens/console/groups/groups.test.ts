@@ -114,7 +114,18 @@ it('does not delete a group that has devices', async () => {
 
   await pressButton('Delete group');
 
-  expect(screen.getByRole('button', { name: 'Delete' })).toBeDisabled();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+it('leads from a refused deletion to the devices of the group', async () => {
+  const { server } = await openGroup();
+  await pressButton('Delete group');
+
+  await pressButton('View devices');
+
+  expect(server.getRequests('GET /devices').at(-1)?.query).toMatchObject({
+    group_id: GROUP.id,
+  });
 });
 
 it("shows the server's reason for refusing a deletion", async () => {

@@ -122,6 +122,17 @@ describe('the preview', () => {
     ).toBeDisabled();
   });
 
+  it('asks for the answer that every row depends on', async () => {
+    await renderPreview({
+      counts: { added: 0, changed: 0, unchanged: 0, refused: 1 },
+      missing_options: ['date_order'],
+    });
+
+    expect(
+      screen.getByRole('button', { name: 'Answer to continue' }),
+    ).toBeDisabled();
+  });
+
   it.each([
     ['date_order', '1 February', 'day_first'],
     ['decimal_separator', /A comma/, 'comma'],

@@ -1,6 +1,6 @@
 import type { DeviceDetail } from '@tabard/contract';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../../components/cards/Card';
 import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
 import { formatOperatingSystem } from '../../../../components/device/formatOperatingSystem';
@@ -14,8 +14,8 @@ import { spacing } from '../../../../theme';
 import type { DeviceSectionProps } from '../overlays/DeviceSectionProps';
 import { KeyValues } from './KeyValues';
 
-// The screen's title truncates a longer name, which the card then shows in full.
-const MAX_TITLE_LENGTHS = { phone: 22, tablet: 44 };
+// The screen's title truncates a longer name, which the card then shows in full. At the default text size.
+const MAX_TITLE_LENGTHS = { phone: 36, tablet: 72 };
 const NO_BREAK_SPACE = '\u00a0';
 
 /** "iPad Air · iPadOS 18.2", without the parts that the tablet did not report. */
@@ -30,11 +30,12 @@ export function DeviceSummary({
   device,
   onOpenOverlay,
 }: DeviceSectionProps): ReactNode {
-  const { isWide, hasSidebar } = useWindowLayout();
+  const { isWide, isWindowWide } = useWindowLayout();
+  const { fontScale } = useWindowDimensions();
   const hasLargeText = useHasLargeText();
   const isNameTruncated =
-    device.name.length >
-    MAX_TITLE_LENGTHS[isWide || hasSidebar ? 'tablet' : 'phone'];
+    device.name.length * fontScale >
+    MAX_TITLE_LENGTHS[isWindowWide ? 'tablet' : 'phone'];
   const status = (
     <View style={isWide ? styles.statusColumn : styles.statusRow}>
       <DeviceBadge device={device} isLarge />

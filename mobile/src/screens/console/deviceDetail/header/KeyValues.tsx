@@ -10,6 +10,7 @@ import {
 } from '../../../../components/device/inventoryFields';
 import { Icon } from '../../../../components/icons/Icon';
 import { AppText } from '../../../../components/text/AppText';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { sizes, spacing } from '../../../../theme';
 import type {
@@ -30,13 +31,15 @@ interface KeyValue {
   overlayName?: OverlayName;
 }
 
-/** The values that an admin looks up most often. A phone shows only the editable ones. */
+/** The values that an admin looks up most often. A phone, or large text, has room only for the editable ones. */
 export function KeyValues({
   device,
   onOpenOverlay,
 }: DeviceSectionProps): ReactNode {
-  const { isWide, hasSidebar } = useWindowLayout();
-  const inventoryFields = isWide || hasSidebar ? KEY_INVENTORY_FIELDS : [];
+  const { isWindowWide } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
+  const inventoryFields =
+    isWindowWide && !hasLargeText ? KEY_INVENTORY_FIELDS : [];
   const cells: KeyValue[] = [
     {
       label: 'Asset tag',

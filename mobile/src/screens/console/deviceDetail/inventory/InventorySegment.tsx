@@ -1,7 +1,6 @@
 import { DEVICE_STATUS_LABELS } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
-import { CardColumns } from '../../../../components/cards/CardColumns';
 import { describeDeviceStatus } from '../../../../components/compliance/DeviceBadge';
 import { InventoryGroups } from '../../../../components/device/InventoryGroups';
 import { ListRow } from '../../../../components/rows/ListRow';
@@ -18,70 +17,68 @@ export function InventorySegment({
 }: DeviceSectionProps): ReactNode {
   const navigation = useAppNavigation();
   return (
-    <>
-      <CardColumns
-        left={
-          <RowGroup title="Asset">
-            <ValueRow label="Name" value={device.name} />
-            {listAssetValues(device).map(row => (
-              <ValueRow key={row.label} {...row} placeholder="None" />
-            ))}
-            <ValueRow label="Notes" value={device.notes} placeholder="None" />
-            <Button
-              label="Edit asset details"
-              variant="plain"
-              icon="create-outline"
-              onPress={() => onOpenOverlay({ name: 'editAsset' })}
+    <InventoryGroups
+      device={device}
+      leftGroups={
+        <RowGroup title="Asset">
+          <ValueRow label="Name" value={device.name} />
+          {listAssetValues(device).map(row => (
+            <ValueRow key={row.label} {...row} placeholder="None" />
+          ))}
+          <ValueRow label="Notes" value={device.notes} placeholder="None" />
+          <Button
+            label="Edit asset details"
+            variant="plain"
+            icon="create-outline"
+            onPress={() => onOpenOverlay({ name: 'editAsset' })}
+          />
+        </RowGroup>
+      }
+      rightGroups={
+        <>
+          <RowGroup title="Enrollment">
+            <ValueRow label="Status" value={describeDeviceStatus(device)} />
+            <ValueRow label="User" value={device.assigned_user.email} />
+            <ValueRow
+              label="Group"
+              value={device.group?.name}
+              placeholder="None"
+            />
+            <ValueRow
+              label="Enrolled on"
+              value={formatDateTime(device.enrolled_at)}
+            />
+            <ValueRow
+              label="Last check-in"
+              value={formatDateTime(device.last_checkin)}
             />
           </RowGroup>
-        }
-        right={
-          <>
-            <RowGroup title="Enrollment">
-              <ValueRow label="Status" value={describeDeviceStatus(device)} />
-              <ValueRow label="User" value={device.assigned_user.email} />
-              <ValueRow
-                label="Group"
-                value={device.group?.name}
-                placeholder="None"
-              />
-              <ValueRow
-                label="Enrolled on"
-                value={formatDateTime(device.enrolled_at)}
-              />
-              <ValueRow
-                label="Last check-in"
-                value={formatDateTime(device.last_checkin)}
-              />
+          {device.asset_devices.length > 0 && (
+            <RowGroup
+              title={
+                device.status === 'retired'
+                  ? "This asset's other devices"
+                  : "This asset's earlier devices"
+              }
+              footnote="After a factory reset, a tablet enrolls as a new device."
+            >
+              {device.asset_devices.map(
+                ({ id, name, status, assigned_user, enrolled_at }) => (
+                  <ListRow
+                    key={id}
+                    icon="tablet-portrait-outline"
+                    title={name}
+                    subtitle={`${assigned_user.display_name} · from ${formatDate(enrolled_at)} · ${DEVICE_STATUS_LABELS[status]}`}
+                    onPress={() =>
+                      navigation.push('DeviceDetail', { deviceId: id })
+                    }
+                  />
+                ),
+              )}
             </RowGroup>
-            {device.asset_devices.length > 0 && (
-              <RowGroup
-                title={
-                  device.status === 'retired'
-                    ? "This asset's other devices"
-                    : "This asset's earlier devices"
-                }
-                footnote="After a factory reset, a tablet enrolls as a new device."
-              >
-                {device.asset_devices.map(
-                  ({ id, name, status, assigned_user, enrolled_at }) => (
-                    <ListRow
-                      key={id}
-                      icon="tablet-portrait-outline"
-                      title={name}
-                      subtitle={`${assigned_user.display_name} · from ${formatDate(enrolled_at)} · ${DEVICE_STATUS_LABELS[status]}`}
-                      onPress={() =>
-                        navigation.push('DeviceDetail', { deviceId: id })
-                      }
-                    />
-                  ),
-                )}
-              </RowGroup>
-            )}
-          </>
-        }
-      />
-      <InventoryGroups device={device} />
-    </>
+          )}
+        </>
+      }
+    />
   );
 }

@@ -35,6 +35,21 @@ export function OverviewSegment({
       onPolicyPress={policyId => navigation.push('PolicyEditor', { policyId })}
     />
   );
+  const dataUse = (
+    <Section title="Data use">
+      <UsageCards usage={device.usage} policies={device.policies} />
+      <UsagePeriodGroup usage={device.usage} />
+      {isManaged && (
+        <Button
+          label="Enter data use"
+          variant="secondary"
+          icon="create-outline"
+          onPress={() => onOpenOverlay({ name: 'enterUsage' })}
+        />
+      )}
+    </Section>
+  );
+
   return (
     <CardColumns
       left={
@@ -48,25 +63,14 @@ export function OverviewSegment({
           {device.action_items.length > 0 && (
             <ProfileGroup items={device.action_items} />
           )}
-          {isWide && policies}
+          {isWide && dataUse}
         </>
       }
       right={
         <>
           <LocationSection device={device} />
-          <Section title="Data use">
-            <UsageCards usage={device.usage} policies={device.policies} />
-            <UsagePeriodGroup usage={device.usage} />
-            {isManaged && (
-              <Button
-                label="Enter data use"
-                variant="secondary"
-                icon="create-outline"
-                onPress={() => onOpenOverlay({ name: 'enterUsage' })}
-              />
-            )}
-          </Section>
-          {!isWide && policies}
+          {!isWide && dataUse}
+          {policies}
         </>
       }
     />

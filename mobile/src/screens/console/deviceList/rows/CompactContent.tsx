@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeviceBadge } from '../../../../components/compliance/DeviceBadge';
 import { AppText } from '../../../../components/text/AppText';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { spacing } from '../../../../theme';
 import { DeviceNotes, type DeviceContentProps } from './DeviceNotes';
 import { LastSeenText } from './LastSeenText';
@@ -11,10 +12,12 @@ export function CompactContent({
   device,
   filter,
 }: DeviceContentProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const textStyle = hasLargeText ? styles.largeText : styles.fill;
   return (
     <View style={styles.content}>
       <View style={styles.line}>
-        <AppText variant="button" numberOfLines={2} style={styles.fill}>
+        <AppText variant="button" numberOfLines={2} style={textStyle}>
           {device.name}
         </AppText>
         <DeviceBadge device={device} />
@@ -23,8 +26,8 @@ export function CompactContent({
         <AppText
           variant="caption"
           color="muted"
-          numberOfLines={1}
-          style={styles.fill}
+          numberOfLines={hasLargeText ? undefined : 1}
+          style={textStyle}
         >
           {[
             device.assigned_user.display_name,
@@ -48,6 +51,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  // In a narrow row or with large text, the badge and the time wrap instead of squeezing the name.
+  // In a narrow row, the badge and the time wrap instead of squeezing the name.
   fill: { flexGrow: 1, flexBasis: '54%' },
+  largeText: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,8 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Touchable } from '../../../../components/buttons/Touchable';
 import { Icon } from '../../../../components/icons/Icon';
-import { useHasLargeText } from '../../../../hooks/useHasLargeText';
-import { useWindowLayout } from '../../../../hooks/useWindowLayout';
+import { useHasTableRows } from '../../../../hooks/useHasTableRows';
 import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { spacing } from '../../../../theme';
 import { CompactContent } from './CompactContent';
@@ -27,9 +26,7 @@ export const DeviceRow = memo(function DeviceRowView({
   onToggle,
 }: DeviceRowProps): ReactNode {
   const navigation = useAppNavigation();
-  const { isWide } = useWindowLayout();
-  const hasLargeText = useHasLargeText();
-  const isTable = isWide && !hasLargeText;
+  const isTable = useHasTableRows();
   const Content = isTable ? TableContent : CompactContent;
   const isSelectable = device.status !== 'retired';
   const hasCheckbox = isSelectable && isChecked !== undefined;

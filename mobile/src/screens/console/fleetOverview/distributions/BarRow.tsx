@@ -6,6 +6,7 @@ import { Icon } from '../../../../components/icons/Icon';
 import { IconTile } from '../../../../components/icons/IconTile';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
+import { useHasLargeText } from '../../../../hooks/useHasLargeText';
 import { useWindowLayout } from '../../../../hooks/useWindowLayout';
 import { useAppNavigation } from '../../../../routing/useAppNavigation';
 import { sizes, spacing, usePalette, type Tone } from '../../../../theme';
@@ -18,8 +19,8 @@ const MIN_BAR_PERCENT = 2;
 
 interface BarRowProps {
   bar: Bar;
-  /** The count that fills the row. */
-  maxCount: number;
+  /** The count that fills the row. Without it, no bar is drawn. */
+  maxCount?: number;
   fleetSize: number;
 }
 
@@ -27,6 +28,7 @@ interface BarRowProps {
 export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { isNarrow } = useWindowLayout();
+  const hasLargeText = useHasLargeText();
   const { label, filter, count, icon, tone, badgeLabel, remediation } = bar;
   const share = formatShare(count, fleetSize);
   if (count === 0) {
@@ -70,7 +72,7 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
               <StatusBadge label={badgeLabel} tone={tone} />
             )}
           </View>
-          {!isNarrow && (
+          {!isNarrow && !hasLargeText && (
             <AppText variant="caption" color="muted">
               {share}
             </AppText>
@@ -80,7 +82,9 @@ export function BarRow({ bar, maxCount, fleetSize }: BarRowProps): ReactNode {
           </AppText>
           <Icon name="chevron-forward" size={16} color="muted" />
         </View>
-        <BarShape percent={(count / maxCount) * 100} tone={tone} />
+        {maxCount !== undefined && (
+          <BarShape percent={(count / maxCount) * 100} tone={tone} />
+        )}
         {remediation !== undefined && (
           <AppText variant="caption" color="muted">
             {remediation}

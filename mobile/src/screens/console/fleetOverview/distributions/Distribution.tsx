@@ -36,7 +36,9 @@ export function Distribution({
   }
   const visibleBars = isExpanded ? bars : bars.slice(0, COLLAPSED_BAR_COUNT);
   const hiddenCount = bars.length - visibleBars.length;
-  const maxCount = Math.max(...bars.map(bar => bar.count));
+  // A single bar would fill its row, whatever its count.
+  const maxCount =
+    bars.length > 1 ? Math.max(...bars.map(bar => bar.count)) : undefined;
   return (
     <RowGroup title={title}>
       {visibleBars.map(bar => (

@@ -5,7 +5,7 @@ import { ListRow } from '../../../../components/rows/ListRow';
 import { RowMetadata } from '../../../../components/rows/RowMetadata';
 import { StatusBadge } from '../../../../components/status/StatusBadge';
 import { AppText } from '../../../../components/text/AppText';
-import { useWindowLayout } from '../../../../hooks/useWindowLayout';
+import { useHasTableRows } from '../../../../hooks/useHasTableRows';
 import {
   describeCertificateType,
   describeValidityPeriod,
@@ -22,7 +22,7 @@ export const CertificateRow = memo(function CertificateRowView({
   certificate,
   onPress,
 }: CertificateRowProps): ReactNode {
-  const { isWide } = useWindowLayout();
+  const isTable = useHasTableRows();
   const badge = <StatusBadge {...getValidityBadge(certificate.validity)} />;
   const expiry = (
     <AppText variant="caption" color="muted">
@@ -40,10 +40,10 @@ export const CertificateRow = memo(function CertificateRowView({
       title={certificate.name}
       subtitle={describeCertificateType(certificate)}
       isEmphasized
-      columns={isWide ? [policyCount, expiry, badge] : undefined}
+      columns={isTable ? [policyCount, expiry, badge] : undefined}
       onPress={() => onPress(certificate.id)}
     >
-      {!isWide && (
+      {!isTable && (
         <RowMetadata>
           {badge}
           {expiry}
