@@ -88,9 +88,9 @@ function countInOneScan(
       countRows({ last_seen }).as(last_seen),
     ),
     countRows({ warning_code: 'storage_low' }).as('storage_low'),
-    countRows({ status: 'enrolled' }).as('enrolled'),
-    sql`count(*) FILTER (WHERE NOT ${IS_LOST})`.as('not_lost'),
+    sql`count(*) FILTER (WHERE ${IS_LOST})`.as('lost'),
   ];
+  const unenrollRequestCount = sql`(SELECT count(*) FROM devices WHERE org_id = ${orgId} AND status = 'retire_requested')`;
   return db
     .with(
       'device_groups',
@@ -102,10 +102,14 @@ function countInOneScan(
     .selectFrom('device_groups as devices')
     .select([
       sumGroups('count').as('total'),
-      sumGroups('enrolled').as('enrolled'),
+      sql<number>`${sumGroups('count')} - ${unenrollRequestCount}`.as(
+        'enrolled',
+      ),
       sumGroups('storage_low').as('storage_low'),
-      selectCounts(complianceSchema.options, compliance =>
-        sumGroups('not_lost', { compliance }),
+      selectCounts(
+        complianceSchema.options,
+        compliance =>
+          sql`${sumGroups('count', { compliance })} - ${sumGroups('lost', { compliance })}`,
       ).as('by_compliance'),
       selectCounts(reasonCodeSchema.options, reason_code =>
         sumGroups('count', { reason_code }),
