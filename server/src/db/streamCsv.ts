@@ -5,7 +5,8 @@ import { stringify } from 'csv-stringify/sync';
 import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
 import type { Database, DatabaseTransaction } from './database';
 
-const BATCH_ROW_COUNT = 500;
+// Each step of a check-in can wait for one batch to be formatted.
+const BATCH_ROW_COUNT = 200;
 
 /** Maps each header to the expression for its cells. */
 export type CsvColumns = Record<string, RawBuilder<unknown>>;
