@@ -81,7 +81,7 @@ const SERVER_MODULES = [
   ['payloads', 'alerts', 'audit', 'auth'],
   // Infrastructure
   ['jobs', 'encryption', 'db', 'http', 'config'],
-  ['logger', 'OperatorError', 'groupBy', 'time'],
+  ['logger', 'OperatorError', 'sourceDirectory', 'groupBy', 'time'],
 ].flat();
 
 /** The same order for mobile/src. */

@@ -1,19 +1,24 @@
+import { execFileSync } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { DAY_MS } from '../src/time';
 import { createTestServer } from './support/createTestServer';
 import { createEnrolledDevice } from './support/devices';
-import { startProcess } from './support/startProcess';
+import { REPOSITORY_ROOT, startProcess } from './support/startProcess';
 import { createTemporaryDatabase } from './support/temporaryDatabase';
 import { waitForBlockedQueries } from './support/waitForBlockedQueries';
 
 const POLL_OPTIONS = { timeout: 50_000, interval: 100 };
 
+beforeAll(() => {
+  execFileSync('npm', ['run', 'build'], { cwd: REPOSITORY_ROOT });
+});
+
 function startServerProcess(environment) {
-  return startProcess(['server/src/main.ts'], { PORT: '0', ...environment });
+  return startProcess(['server/dist/main.js'], { PORT: '0', ...environment });
 }
 
 function waitForAddress({ output }) {
@@ -50,6 +55,18 @@ it('migrates an empty database and serves requests', async () => {
   });
 
   expect(await response.json()).toMatchObject({ code: 'invalid_credentials' });
+});
+
+it('starts from the source files, without a build', async () => {
+  const { environment } = await createTestServer();
+  const server = startProcess(['--import', 'tsx', 'server/src/main.ts'], {
+    PORT: '0',
+    ...environment,
+  });
+
+  const response = await fetch(`${await waitForAddress(server)}/health`);
+
+  expect(response.status).toBe(200);
 });
 
 it('marks an overdue device non-compliant at start', async () => {

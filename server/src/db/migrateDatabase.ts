@@ -1,8 +1,9 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { Migrator, sql, type Migration } from 'kysely';
+import { SOURCE_DIRECTORY } from '../sourceDirectory';
 import type { Database } from './database';
 
-const MIGRATION_DIRECTORY = new URL('./migrations/', import.meta.url);
+const MIGRATION_DIRECTORY = new URL('db/migrations/', SOURCE_DIRECTORY);
 
 async function getMigrations(): Promise<Record<string, Migration>> {
   const fileNames = await readdir(MIGRATION_DIRECTORY);

@@ -3,7 +3,7 @@ import { startProcess } from '../support/startProcess';
 /** Resolves to `{exitCode, stdout, stderr}`. `input` is piped to standard input. */
 export function runCli(commandArguments, environment, input) {
   return startProcess(
-    ['server/src/cli/main.ts', ...commandArguments],
+    ['--import', 'tsx', 'server/src/cli/main.ts', ...commandArguments],
     environment,
     input,
   ).result;

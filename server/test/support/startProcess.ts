@@ -3,26 +3,24 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { onTestFinished } from 'vitest';
 
-const REPOSITORY_ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+export const REPOSITORY_ROOT = fileURLToPath(
+  new URL('../../..', import.meta.url),
+);
 
 /**
- * Starts an entry point as its npm script does, with only the variables of `environment`.
+ * Starts Node in the repository's root, with only the variables of `environment`.
  * `result` resolves to `{exitCode, stdout, stderr}`. The process is killed when the test finishes.
  */
-export function startProcess(commandArguments, environment, input = '') {
-  const child = spawn(
-    process.execPath,
-    ['--import', 'tsx', ...commandArguments],
-    {
-      cwd: REPOSITORY_ROOT,
-      env: {
-        HOME: process.env.HOME,
-        PGPASSWORD: process.env.PGPASSWORD,
-        PGPORT: process.env.PGPORT,
-        ...environment,
-      },
+export function startProcess(nodeArguments, environment, input = '') {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: REPOSITORY_ROOT,
+    env: {
+      HOME: process.env.HOME,
+      PGPASSWORD: process.env.PGPASSWORD,
+      PGPORT: process.env.PGPORT,
+      ...environment,
     },
-  );
+  });
   const output = { stdout: '', stderr: '' };
   for (const streamName of ['stdout', 'stderr']) {
     child[streamName].setEncoding('utf8').on('data', text => {

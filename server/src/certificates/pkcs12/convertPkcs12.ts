@@ -3,8 +3,11 @@ import { X509Certificate } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import pLimit from 'p-limit';
 import { createInvalidInputError } from '../../http/ApiError';
+import { SOURCE_DIRECTORY } from '../../sourceDirectory';
 
-const PROCESS_PATH = fileURLToPath(new URL('./main.ts', import.meta.url));
+const PROCESS_PATH = fileURLToPath(
+  new URL('certificates/pkcs12/main.ts', SOURCE_DIRECTORY),
+);
 const PROCESS_TIMEOUT_MS = 30_000;
 const MAX_PROCESS_COUNT = 2;
 
@@ -35,7 +38,7 @@ function runProcess(
     const child = execFile(
       process.execPath,
       ['--import', 'tsx', PROCESS_PATH],
-      { cwd: import.meta.dirname, timeout: timeoutMs, killSignal: 'SIGKILL' },
+      { cwd: SOURCE_DIRECTORY, timeout: timeoutMs, killSignal: 'SIGKILL' },
       (error, stdout) => {
         if (error?.killed) {
           resolve(TIMEOUT_RESULT);
