@@ -1,6 +1,7 @@
 import type { Command, CommandCreation, NewCommand } from '@tabard/contract';
 import { sql } from 'kysely';
 import { setAssetStates } from '../assets/assetStates';
+import { lockRegister } from '../assets/storedAssets';
 import { runAdminWrite, type Actor } from '../audit/adminWrite';
 import { getDevicesSubject, listChanges } from '../audit/describeWrite';
 import type { ServerContext } from '../context';
@@ -29,12 +30,16 @@ export function issueCommands(
         write.now,
       );
       if (is_lost) {
-        await setAssetStates(write, deviceIds, 'lost');
+        await lockRegister(write.transaction, write.orgId);
       }
       const result =
         type === 'retire'
           ? await issueRetirement(write, deviceIds, force ?? false)
           : { created_count: await queueCommands(write, deviceIds, { type }) };
+      // The lock order is the register, then devices, then their assets.
+      if (is_lost) {
+        await setAssetStates(write, deviceIds, 'lost');
+      }
       return {
         result,
         subject: await getDevicesSubject(write.transaction, deviceIds),

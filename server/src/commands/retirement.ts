@@ -9,9 +9,11 @@ import { closeAlerts } from '../alerts/alerts';
 import type { AdminWrite } from '../audit/adminWrite';
 import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
-import type { Database } from '../db/database';
+import type { Database, DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { listTargetDeviceIds } from '../deviceFilter/deviceTarget';
+import { matchQueuedRetirement } from '../deviceFilter/matchDeviceFilter';
+import { lockDevices } from '../deviceState/locks';
 import { queueReconciliation } from '../deviceState/reconciliationQueue';
 import { queueCommands } from './commandQueue';
 
@@ -40,6 +42,23 @@ async function listSignedOutIds(
     .where(matchSignedOut('devices.enrollment_id', now))
     .execute();
   return devices.map(device => device.id);
+}
+
+/** A check-in or an enrollment changes a queued retire command under its device's lock. */
+async function lockRetiringDevices(
+  transaction: DatabaseTransaction,
+  deviceIds: readonly string[],
+): Promise<void> {
+  const devices = await transaction
+    .selectFrom('devices')
+    .select('id')
+    .where(matchAnyId('id', deviceIds))
+    .where(matchQueuedRetirement())
+    .execute();
+  await lockDevices(
+    transaction,
+    devices.map(device => device.id),
+  );
 }
 
 /** Reconciliation completes a forced command. It replaces a queued one, so that the history names the admin who forced it. */
@@ -71,6 +90,7 @@ export async function issueRetirement(
   isForced: boolean,
 ): Promise<CommandCreation> {
   const { transaction, now } = write;
+  await lockRetiringDevices(transaction, deviceIds);
   await closeAlerts(transaction, 'unenroll_requested', deviceIds, now);
   if (isForced) {
     return { created_count: await forceRetirement(write, deviceIds) };

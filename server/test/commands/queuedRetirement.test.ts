@@ -1,10 +1,14 @@
 import { describe, expect, it } from 'vitest';
+import { lockDeviceAsset } from '../../src/assets/storedAssets';
+import { closeEnrollments } from '../../src/deviceState/lifecycle';
+import { lockDevices } from '../../src/deviceState/locks';
 import { listCommands, sendCommand } from '../support/commands';
 import { listAlerts } from '../support/consoleQueries';
 import {
   createEnrolledDevice,
   createServerWithDevice,
 } from '../support/devices';
+import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
 
 it("closes the alert of the employee's unenroll request", async () => {
   const { adminClient, device } = await createServerWithDevice();
@@ -26,6 +30,33 @@ it('counts the signed-out devices that it retires at once', async () => {
   });
 
   expect(response.data).toEqual({ created_count: 2, retired_count: 1 });
+});
+
+it('is forced for a lost tablet without a deadlock while that tablet enrolls again', async () => {
+  const { adminClient, context, clock, device } =
+    await createServerWithDevice();
+  await sendCommand(adminClient, device, 'retire');
+  let pendingResponse;
+
+  await context.db.transaction().execute(async transaction => {
+    await lockDevices(transaction, [device.id]);
+    await closeEnrollments(
+      transaction,
+      [device.id],
+      'Enrolled again',
+      clock.now(),
+    );
+    pendingResponse = adminClient.post('/commands', {
+      type: 'retire',
+      device_ids: [device.id],
+      force: true,
+      is_lost: true,
+    });
+    await waitForBlockedQueries(context, 1);
+    await lockDeviceAsset(transaction, device.id);
+  });
+
+  expect((await pendingResponse).data).toEqual({ created_count: 1 });
 });
 
 describe('when another employee enrolls the tablet first', () => {
