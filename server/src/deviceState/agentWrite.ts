@@ -3,13 +3,12 @@ import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import type { DeviceRow } from './facts';
-import { lockDevice, lockDevices } from './locks';
+import { lockDevice } from './locks';
 import { reconcileDevices } from './reconcileDevices';
 import { listStaleDeviceIds } from './reconciliationQueue';
 
 interface AgentWrite {
   transaction: DatabaseTransaction;
-
   device: DeviceRow;
   now: Date;
 }
@@ -24,12 +23,14 @@ export function runAgentWrite<Result>(
   applyWrite: (write: AgentWrite) => Promise<Result>,
 ): Promise<Result> {
   return agentDb.transaction().execute(async transaction => {
-    await lockDevices(transaction, [deviceId]);
+    let device = await lockDevice(transaction, orgId, deviceId);
     const now = clock.now();
     const staleIds = await listStaleDeviceIds(transaction, [deviceId], now);
-    await reconcileDevices(transaction, staleIds, now);
-    // Read after reconciliation, which can complete a forced retirement.
-    const device = await lockDevice(transaction, orgId, deviceId);
+    if (staleIds.length > 0) {
+      await reconcileDevices(transaction, staleIds, now);
+      // Reconciliation can complete a forced retirement.
+      device = await lockDevice(transaction, orgId, deviceId);
+    }
     if (device.enrollment_id !== enrollmentId) {
       throw createEnrollmentClosedError();
     }
