@@ -13,7 +13,7 @@ import type { MemberAddition } from './planMembers';
 // Letters only, so that no spreadsheet reads a password as a number, a date or a formula.
 const PASSWORD_ALPHABET = 'abcdefghjkmnpqrstuvwxyz';
 const PASSWORD_TEMPLATE = 'xxxx-xxxx-xxxx-xxxx';
-/** Leaves one of the four threads of Node's pool to sign-ins and response compression. */
+/** Keeps the queue of hashes short, because sign-ins wait in the same one. */
 const CONCURRENT_HASH_COUNT = 3;
 const RETENTION_MS = 60 * MINUTE_MS;
 
