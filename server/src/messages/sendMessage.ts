@@ -75,6 +75,7 @@ export async function sendMessage(
         });
       }
       const id = await queueMessage(write, session.userId, deviceIds, message);
+      const { recipient_count } = await getSentMessage(write.transaction, id);
       const recipients = await getDevicesSubject(write.transaction, deviceIds);
       return {
         result: id,
@@ -83,7 +84,7 @@ export async function sendMessage(
           recipients: recipients.name,
           priority: message.priority,
         }),
-        commandCount: deviceIds.length,
+        commandCount: recipient_count,
       };
     },
   );
