@@ -10,8 +10,10 @@ export interface Session {
   deviceId: string | null;
 }
 
-/** A session that is bound to an open enrollment. */
-export interface AgentSession extends Session {
+export interface EnrollmentIds {
   enrollmentId: string;
   deviceId: string;
 }
+
+/** A session that is bound to an open enrollment. */
+export type AgentSession = Session & EnrollmentIds;

@@ -3,12 +3,14 @@ import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
 import { limitPendingRequests } from '../http/pendingRequests';
-import type { AgentSession, Session } from './Session';
+import type { AgentSession, EnrollmentIds, Session } from './Session';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Defaults to `admin`. */
     access?: 'public' | 'member' | 'agent' | 'admin';
+    /** The handler enforces `access`, in a statement that it has to run anyway. */
+    isAuthenticatedByHandler?: boolean;
   }
   interface FastifyRequest {
     /** Set on `member`, `agent` and `admin` routes. */
@@ -18,7 +20,7 @@ declare module 'fastify' {
   }
 }
 
-function getBearerToken(request: FastifyRequest): string {
+export function getBearerToken(request: FastifyRequest): string {
   const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
   if (token === undefined) {
     throw new ApiError('unauthorized', 'Sign in first');
@@ -26,20 +28,23 @@ function getBearerToken(request: FastifyRequest): string {
   return token;
 }
 
-function requireEnrollment(session: Session): AgentSession {
-  const { enrollmentId, deviceId } = session;
+export function requireEnrollment({
+  enrollmentId,
+  deviceId,
+}: Pick<Session, keyof EnrollmentIds>): EnrollmentIds {
   if (enrollmentId === null || deviceId === null) {
     throw new ApiError('not_enrolled', 'Enroll this tablet first');
   }
-  return { ...session, enrollmentId, deviceId };
+  return { enrollmentId, deviceId };
 }
 
 async function checkAccess(
   context: ServerContext,
   request: FastifyRequest,
 ): Promise<void> {
-  const { access = 'admin' } = request.routeOptions.config;
-  if (request.is404 || access === 'public') {
+  const { access = 'admin', isAuthenticatedByHandler } =
+    request.routeOptions.config;
+  if (request.is404 || access === 'public' || isAuthenticatedByHandler) {
     return;
   }
   request.session = await context.authenticateToken(
@@ -53,7 +58,10 @@ async function checkAccess(
     throw new ApiError('forbidden', 'Only an administrator can do this');
   }
   if (access === 'agent') {
-    request.agentSession = requireEnrollment(request.session);
+    request.agentSession = {
+      ...request.session,
+      ...requireEnrollment(request.session),
+    };
   }
 }
 

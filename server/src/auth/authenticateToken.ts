@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { createBatcher } from '../db/batching';
 import type { Database } from '../db/database';
 import { ApiError } from '../http/ApiError';
@@ -14,8 +14,8 @@ export type TokenAuthenticator = (
   token: string,
 ) => Promise<Session>;
 
-/** Every column is null for an unknown token. */
-interface TokenRow extends Session {
+/** Both are null for an unknown token. */
+export interface TokenStatus {
   isValid: boolean | null;
   isEnrollmentClosed: boolean | null;
 }
@@ -24,16 +24,15 @@ export function createEnrollmentClosedError(): ApiError {
   return new ApiError('enrollment_closed', 'This tablet is no longer enrolled');
 }
 
-/** Returns one row per token, in order. */
-async function findTokens(
-  db: Database,
+/** One row per token, in order. */
+export function selectTokenSessions(
   tokenType: TokenType,
   tokens: readonly string[],
   now: Date,
-): Promise<TokenRow[]> {
+): RawBuilder<Session & TokenStatus> {
   // LIMIT keeps the subquery a look-up per token, whatever the table's statistics.
-  const { rows } = await sql<TokenRow>`
-    SELECT session.*
+  return sql`
+    SELECT token.index, session.*
     FROM unnest(${tokens.map(hashToken)}::bytea[]) WITH ORDINALITY AS token (hash, index)
     LEFT JOIN LATERAL (
       SELECT id, user_id AS "userId", org_id AS "orgId", role, time_zone AS "timeZone",
@@ -45,22 +44,20 @@ async function findTokens(
       LIMIT 1
     ) AS session ON true
     ORDER BY token.index
-  `.execute(db);
-  return rows;
+  `;
 }
 
-function getSessionOrError(row: TokenRow): Session | ApiError {
+export function assertTokenValid(status: TokenStatus): void {
   // 410 takes precedence over 401, so that a tablet with expired or revoked tokens still clears itself.
-  if (row.isEnrollmentClosed) {
-    return createEnrollmentClosedError();
+  if (status.isEnrollmentClosed) {
+    throw createEnrollmentClosedError();
   }
-  if (!row.isValid) {
-    return new ApiError(
+  if (!status.isValid) {
+    throw new ApiError(
       'unauthorized',
       'Your session has ended. Sign in again.',
     );
   }
-  return row;
 }
 
 /** The tokens of concurrent requests are looked up by one statement. */
@@ -70,10 +67,10 @@ export function createTokenAuthenticator(
 ): TokenAuthenticator {
   function createLoader(
     tokenType: TokenType,
-  ): (token: string) => Promise<Session> {
-    return createBatcher<string, Session>(async tokens => {
-      const rows = await findTokens(db, tokenType, tokens, clock.now());
-      return rows.map(getSessionOrError);
+  ): (token: string) => Promise<Session & TokenStatus> {
+    return createBatcher(async (tokens: readonly string[]) => {
+      const query = selectTokenSessions(tokenType, tokens, clock.now());
+      return (await query.execute(db)).rows;
     });
   }
 
@@ -81,5 +78,9 @@ export function createTokenAuthenticator(
     access: createLoader('access'),
     refresh: createLoader('refresh'),
   };
-  return (tokenType, token) => loaders[tokenType](token);
+  return async (tokenType, token) => {
+    const session = await loaders[tokenType](token);
+    assertTokenValid(session);
+    return session;
+  };
 }

@@ -5,7 +5,7 @@ import type { Session } from './Session';
 export const MAX_REQUESTS_PER_MINUTE = 300;
 
 /** Counts one request of the session's enrollment, and throws 429 past `MAX_REQUESTS_PER_MINUTE`. */
-export type RequestLimiter = (session: Session) => void;
+export type RequestLimiter = (session: Pick<Session, 'enrollmentId'>) => void;
 
 export function createTooManyRequestsError(): ApiError {
   return new ApiError(

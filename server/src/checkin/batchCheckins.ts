@@ -5,7 +5,7 @@ import { createBatcher } from '../db/batching';
 import { DatabaseUnavailableError } from '../db/errors';
 import { createUnavailableError } from '../http/pendingRequests';
 import { handleCheckins, type CheckinResult } from './handleCheckins';
-import type { Checkin } from './lockCheckins';
+import { BusyDevice, type Checkin } from './lockCheckins';
 
 const FIRST_RETRY_DELAY_MS = 10;
 const RETRY_DELAY_FACTOR = 1.25;
@@ -25,9 +25,9 @@ async function handleBatch(
     }
     const results = await Promise.all(
       checkins.map(checkin =>
-        handleCheckins(context, [checkin]).catch((ownError: Error) => [
-          ownError,
-        ]),
+        handleCheckins(context, [{ ...checkin, isRetry: true }]).catch(
+          (ownError: Error) => [ownError],
+        ),
       ),
     );
     return results.flat();
@@ -38,26 +38,25 @@ async function handleBatch(
 export function createCheckinBatcher(
   context: ServerContext,
 ): (checkin: Checkin) => Promise<CheckinResponse> {
-  const addToBatch = createBatcher<Checkin, CheckinResponse | 'busy'>(
+  const addToBatch = createBatcher<Checkin, CheckinResponse | BusyDevice>(
     checkins => handleBatch(context, checkins),
   );
 
   return async checkin => {
-    for (
-      let delayMs = FIRST_RETRY_DELAY_MS;
-      delayMs <= MAX_RETRY_DELAY_MS;
-      delayMs *= RETRY_DELAY_FACTOR
-    ) {
-      const result = await addToBatch(checkin);
-      if (result !== 'busy') {
-        return result;
+    let result = await addToBatch(checkin);
+    let delayMs = FIRST_RETRY_DELAY_MS;
+    while (result instanceof BusyDevice) {
+      if (delayMs > MAX_RETRY_DELAY_MS) {
+        context.logger.warn(
+          { deviceId: result.id },
+          'Check-in timed out waiting for the device lock',
+        );
+        throw createUnavailableError();
       }
       await setTimeout(delayMs);
+      delayMs *= RETRY_DELAY_FACTOR;
+      result = await addToBatch({ ...checkin, isRetry: true });
     }
-    context.logger.warn(
-      { deviceId: checkin.session.deviceId },
-      'Check-in timed out waiting for the device lock',
-    );
-    throw createUnavailableError();
+    return result;
   };
 }

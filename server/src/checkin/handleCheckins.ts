@@ -18,7 +18,11 @@ import {
   type LockedCheckin,
   type Refusal,
 } from './lockCheckins';
-import { isFactChanged, saveReports } from './saveReports';
+import {
+  hasUnfinishedCommand,
+  isFactChanged,
+  saveReports,
+} from './saveReports';
 
 export type CheckinResult = CheckinResponse | Refusal;
 
@@ -34,9 +38,7 @@ async function deliverWork(
 ): Promise<SavedCheckin[]> {
   const commandsByDeviceId = await deliverCommands(
     transaction,
-    checkins
-      .filter(({ device }) => device.open_command_types.length > 0)
-      .map(({ device }) => device.id),
+    checkins.filter(hasUnfinishedCommand).map(({ device }) => device.id),
     now,
   );
   const savedCheckins = checkins.map(checkin => {
@@ -53,7 +55,7 @@ async function deliverWork(
       .filter(({ commands }) =>
         commands.some(command => command.type === 'message'),
       )
-      .map(({ session }) => session.enrollmentId),
+      .map(checkin => checkin.enrollmentId),
     now,
   );
   return savedCheckins;
@@ -72,8 +74,11 @@ function isViewNeeded({
   );
 }
 
-function getInboxRequest({ session, report }: Checkin): InboxRequest {
-  return { enrollment_id: session.enrollmentId, cursor: report.inbox_cursor };
+function getInboxRequest({
+  enrollmentId,
+  report,
+}: LockedCheckin): InboxRequest {
+  return { enrollment_id: enrollmentId, cursor: report.inbox_cursor };
 }
 
 /** Returns the responses by device id. */
@@ -120,15 +125,15 @@ function buildUnchangedResponse(
   };
 }
 
-/** Handles authenticated check-ins in one transaction, and returns their results in the same order. */
+/** Handles check-ins in one transaction, and returns their results in the same order. */
 export function handleCheckins(
-  { agentDb, clock }: ServerContext,
+  context: ServerContext,
   checkins: readonly Checkin[],
 ): Promise<CheckinResult[]> {
-  return agentDb.transaction().execute(async transaction => {
-    const now = clock.now();
+  return context.agentDb.transaction().execute(async transaction => {
+    const now = context.clock.now();
     const serverTime = now.toISOString();
-    const lockResults = await lockCheckins(transaction, checkins, now);
+    const lockResults = await lockCheckins(context, transaction, checkins, now);
     const lockedCheckins = lockResults.filter(isLocked);
 
     await saveReports(transaction, lockedCheckins, now);
@@ -143,9 +148,9 @@ export function handleCheckins(
     // Follows reconciliation, because a policy that enabled location may have been removed.
     await saveLocations(
       transaction,
-      lockedCheckins.flatMap(({ session, report }) =>
+      lockedCheckins.flatMap(({ enrollmentId, report }) =>
         report.locations.map(sample => ({
-          enrollment_id: session.enrollmentId,
+          enrollment_id: enrollmentId,
           ...sample,
         })),
       ),

@@ -1,4 +1,5 @@
 import { checkinRequestSchema, checkinResponseSchema } from '@tabard/contract';
+import { getBearerToken } from '../auth/accessControl';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { createCheckinBatcher } from './batchCheckins';
@@ -12,7 +13,7 @@ export function registerCheckinRoutes(
   app.post(
     '/checkin',
     {
-      config: { access: 'agent' },
+      config: { access: 'agent', isAuthenticatedByHandler: true },
       // At `info`, a fleet's check-ins would be nearly all of the log.
       logLevel: 'warn',
       schema: {
@@ -22,6 +23,9 @@ export function registerCheckinRoutes(
       },
     },
     request =>
-      submitCheckin({ session: request.agentSession, report: request.body }),
+      submitCheckin({
+        accessToken: getBearerToken(request),
+        report: request.body,
+      }),
   );
 }

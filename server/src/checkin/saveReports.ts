@@ -78,6 +78,15 @@ function listCommandOutcomes({
   return [...acks, ...failures];
 }
 
+/** Whether a command is still open once the report is saved. */
+export function hasUnfinishedCommand(checkin: LockedCheckin): boolean {
+  const outcomes = listCommandOutcomes(checkin);
+  return checkin.device.open_commands.some(
+    ({ id, state }) =>
+      state !== 'delivered' || !outcomes.some(outcome => outcome.id === id),
+  );
+}
+
 /** Stores what the tablets uploaded, except for their locations. */
 export async function saveReports(
   transaction: DatabaseTransaction,
@@ -85,7 +94,9 @@ export async function saveReports(
   now: Date,
 ): Promise<void> {
   const requestedInventories = checkins
-    .filter(({ device }) => device.open_command_types.includes('inventory'))
+    .filter(({ device }) =>
+      device.open_commands.some(({ type }) => type === 'inventory'),
+    )
     .map(({ device, report }) => [device.id, report.inventory] as const);
   await collectInventoryChanges(transaction, new Map(requestedInventories));
   await finishCommands(transaction, checkins.flatMap(listCommandOutcomes), now);

@@ -1,5 +1,6 @@
 import type {
   AgentCommand,
+  Command,
   CommandResult,
   CommandType,
 } from '@tabard/contract';
@@ -23,16 +24,13 @@ export interface CommandOutcome {
   failure_reason: string | null;
 }
 
+export type OpenCommand = Pick<Command, 'id' | 'type' | 'state'>;
+
 /** The open commands of the enclosing query's `devices` row that are meant for its enrollment. */
-const OPEN_COMMANDS = sql`
-  SELECT id, type FROM commands
+export const OPEN_COMMANDS = sql<OpenCommand>`
+  SELECT id, type, state FROM commands
   WHERE device_id = devices.id AND enrollment_id = devices.enrollment_id AND done_at IS NULL
 `;
-
-/** A subquery that is correlated with `devices`. */
-export const OPEN_COMMAND_TYPES = sql<
-  CommandType[]
->`to_json(ARRAY(SELECT type FROM (${OPEN_COMMANDS}) AS open_commands))`;
 
 /**
  * Returns the number of commands created. A second inventory or retire command joins the open one.
