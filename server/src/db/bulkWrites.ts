@@ -14,29 +14,28 @@ export function selectRows(
   return sql`json_populate_recordset(NULL::${sql.table(table)}, ${JSON.stringify(rows)})`;
 }
 
-export async function insertRows<Table extends keyof Tables>(
-  transaction: DatabaseTransaction,
+/** Null when there is nothing to write. */
+export type Write = RawBuilder<unknown> | null;
+
+export function buildInsert<Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
-): Promise<void> {
+): Write {
   if (rows[0] === undefined) {
-    return;
+    return null;
   }
   const columns = sql.raw(Object.keys(rows[0]).join(', '));
-  await sql`
-    INSERT INTO ${sql.table(table)} (${columns}) SELECT ${columns} FROM ${selectRows(table, rows)}
-  `.execute(transaction);
+  return sql`INSERT INTO ${sql.table(table)} (${columns}) SELECT ${columns} FROM ${selectRows(table, rows)}`;
 }
 
 /** Finds each row by its `keyColumns`, and sets its other columns. */
-export async function updateRows<Table extends keyof Tables>(
-  transaction: DatabaseTransaction,
+export function buildUpdate<Table extends keyof Tables>(
   table: Table,
   keyColumns: readonly (keyof Row<Table> & string)[],
   rows: readonly Row<Table>[],
-): Promise<void> {
+): Write {
   if (rows[0] === undefined) {
-    return;
+    return null;
   }
   const assignments = Object.keys(rows[0])
     .filter(column => keyColumns.every(keyColumn => keyColumn !== column))
@@ -44,9 +43,39 @@ export async function updateRows<Table extends keyof Tables>(
   const conditions = keyColumns.map(
     column => `${table}.${column} = new_row.${column}`,
   );
-  await sql`
+  return sql`
     UPDATE ${sql.table(table)} SET ${sql.raw(assignments.join(', '))}
     FROM ${selectRows(table, rows)} AS new_row
     WHERE ${sql.raw(conditions.join(' AND '))}
-  `.execute(transaction);
+  `;
+}
+
+/** Runs `writes` as one statement, so they have no order and do not see each other's rows. */
+export async function executeWrites(
+  transaction: DatabaseTransaction,
+  writes: Write[],
+): Promise<void> {
+  const clauses = writes
+    .filter(write => write !== null)
+    .map((write, index) => sql`${sql.raw(`write_${index}`)} AS (${write})`);
+  if (clauses.length > 0) {
+    await sql`WITH ${sql.join(clauses)} SELECT`.execute(transaction);
+  }
+}
+
+export async function insertRows<Table extends keyof Tables>(
+  transaction: DatabaseTransaction,
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+): Promise<void> {
+  await buildInsert(table, rows)?.execute(transaction);
+}
+
+export async function updateRows<Table extends keyof Tables>(
+  transaction: DatabaseTransaction,
+  table: Table,
+  keyColumns: readonly (keyof Row<Table> & string)[],
+  rows: readonly Row<Table>[],
+): Promise<void> {
+  await buildUpdate(table, keyColumns, rows)?.execute(transaction);
 }

@@ -1,13 +1,20 @@
 import { randomInt } from 'node:crypto';
 import { sql } from 'kysely';
-import { insertRows, selectRows, updateRows } from '../db/bulkWrites';
+import {
+  buildInsert,
+  buildUpdate,
+  executeWrites,
+  selectRows,
+  updateRows,
+  type Write,
+} from '../db/bulkWrites';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
 import { getCompliance, getResolution } from './compliance';
 import type { DeviceState } from './deriveState';
 import type { DeviceRow, StoredPolicy } from './facts';
 
-// Each function here writes the difference between the stored and the derived rows of one table.
+// Each table gets the difference between its stored and its derived rows.
 
 /** The step is random, so that a database restored from a backup does not reissue a version that a tablet holds. */
 const MAX_SYNC_VERSION_STEP = 1_000_000;
@@ -21,10 +28,7 @@ export function listRemovedPolicies({
   );
 }
 
-async function savePolicies(
-  transaction: DatabaseTransaction,
-  states: DeviceState[],
-): Promise<void> {
+function listPolicyWrites(states: DeviceState[]): Write[] {
   const addedRows = [];
   const changedRows = [];
   for (const { device, policies } of states) {
@@ -47,43 +51,41 @@ async function savePolicies(
       }
     }
   }
-  await insertRows(transaction, 'device_policies', addedRows);
-  await updateRows(
-    transaction,
-    'device_policies',
-    ['device_id', 'policy_id'],
-    changedRows,
-  );
-
   const removedRows = states.flatMap(state =>
     listRemovedPolicies(state).map(({ policy_id }) => ({
       device_id: state.device.id,
       policy_id,
     })),
   );
-  if (removedRows.length > 0) {
-    await sql`
-      DELETE FROM device_policies WHERE (device_id, policy_id) IN (
-        SELECT device_id, policy_id FROM ${selectRows('device_policies', removedRows)}
-      )
-    `.execute(transaction);
-  }
+  const removal = sql`
+    DELETE FROM device_policies WHERE (device_id, policy_id) IN (
+      SELECT device_id, policy_id FROM ${selectRows('device_policies', removedRows)}
+    )
+  `;
+  return [
+    buildInsert('device_policies', addedRows),
+    buildUpdate('device_policies', ['device_id', 'policy_id'], changedRows),
+    removedRows.length > 0 ? removal : null,
+  ];
 }
 
-async function saveItems(
+function cancelObsoleteItems(
   transaction: DatabaseTransaction,
   states: DeviceState[],
   updated_at: string,
 ): Promise<void> {
-  const cancelledRows = [];
+  const rows = states.flatMap(({ device, items }) =>
+    device.storedItems
+      .filter(({ id }) => !items.some(item => item.id === id))
+      .map(({ id }) => ({ id, state: 'cancelled', updated_at }) as const),
+  );
+  return updateRows(transaction, 'action_items', ['id'], rows);
+}
+
+function listItemWrites(states: DeviceState[], updated_at: string): Write[] {
   const addedRows = [];
   const changedRows = [];
   for (const { device, items } of states) {
-    for (const { id } of device.storedItems) {
-      if (!items.some(item => item.id === id)) {
-        cancelledRows.push({ id, state: 'cancelled', updated_at } as const);
-      }
-    }
     for (const { id, payload_id, state, failure_reason } of items) {
       const storedItem = device.storedItems.find(item => item.id === id);
       if (!storedItem) {
@@ -99,17 +101,13 @@ async function saveItems(
       }
     }
   }
-  // A re-queued certificate keeps its payload, so its old item must leave the unique index first.
-  await updateRows(transaction, 'action_items', ['id'], cancelledRows);
-  await insertRows(transaction, 'action_items', addedRows);
-  await updateRows(transaction, 'action_items', ['id'], changedRows);
+  return [
+    buildInsert('action_items', addedRows),
+    buildUpdate('action_items', ['id'], changedRows),
+  ];
 }
 
-async function saveReasons(
-  transaction: DatabaseTransaction,
-  states: DeviceState[],
-  isoNow: string,
-): Promise<void> {
+function listReasonWrites(states: DeviceState[], isoNow: string): Write[] {
   const resolvedRows = [];
   const addedRows = [];
   const changedRows = [];
@@ -159,9 +157,11 @@ async function saveReasons(
     }
   }
   const keyColumns = ['device_id', 'id'] as const;
-  await updateRows(transaction, 'compliance_reasons', keyColumns, resolvedRows);
-  await insertRows(transaction, 'compliance_reasons', addedRows);
-  await updateRows(transaction, 'compliance_reasons', keyColumns, changedRows);
+  return [
+    buildUpdate('compliance_reasons', keyColumns, resolvedRows),
+    buildInsert('compliance_reasons', addedRows),
+    buildUpdate('compliance_reasons', keyColumns, changedRows),
+  ];
 }
 
 async function archiveEndedPeriods(
@@ -210,14 +210,14 @@ export async function saveStates(
   states: DeviceState[],
   now: Date,
 ): Promise<void> {
-  await savePolicies(transaction, states);
-  await saveItems(transaction, states, now.toISOString());
-  await saveReasons(transaction, states, now.toISOString());
+  const isoNow = now.toISOString();
+  // A re-queued certificate keeps its payload, so its old item must leave the unique index first.
+  await cancelObsoleteItems(transaction, states, isoNow);
   await archiveEndedPeriods(transaction, states);
-  await updateRows(
-    transaction,
-    'devices',
-    ['id'],
-    states.map(getDeviceColumns),
-  );
+  await executeWrites(transaction, [
+    ...listPolicyWrites(states),
+    ...listItemWrites(states, isoNow),
+    ...listReasonWrites(states, isoNow),
+    buildUpdate('devices', ['id'], states.map(getDeviceColumns)),
+  ]);
 }
