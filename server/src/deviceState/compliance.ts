@@ -135,18 +135,14 @@ function requireOsVersion(
   policies: PolicyFacts[],
 ): Requirement | null {
   const subject = 'os_version';
-  if (
-    platform === null ||
-    version === null ||
-    parseVersion(version).length === 0
-  ) {
+  if (platform === null || version === null) {
     return null;
   }
   const minVersion = policies
     .flatMap(policy => policy[`min_${platform}_version`] ?? [])
     .sort(compareVersions)
     .at(-1);
-  if (minVersion === undefined) {
+  if (minVersion === undefined || parseVersion(version).length === 0) {
     return null;
   }
   if (compareVersions(version, minVersion) >= 0) {

@@ -6,7 +6,8 @@ import type {
   StoredPolicy,
 } from './facts';
 
-const SOURCES_BY_PRECEDENCE = ['device', 'group', 'all_devices'];
+/** The lowest rank names the source of a policy that reaches a device in several ways. */
+const SOURCE_RANKS = { device: 0, group: 1, all_devices: 2 };
 
 export interface EffectivePolicy {
   policy: PolicyFacts;
@@ -19,12 +20,12 @@ function findIntent(
   device: DeviceFacts,
   policyId: string,
 ): IntendedPolicy | undefined {
-  const intents = device.intendedPolicies.filter(
-    intent => intent.policy_id === policyId,
-  );
-  return SOURCES_BY_PRECEDENCE.flatMap(source =>
-    intents.filter(intent => intent.source === source),
-  )[0];
+  return device.intendedPolicies
+    .filter(intent => intent.policy_id === policyId)
+    .sort(
+      (first, second) =>
+        SOURCE_RANKS[first.source] - SOURCE_RANKS[second.source],
+    )[0];
 }
 
 /** The policies that the device should have, in the order in which they reached it. */

@@ -47,7 +47,6 @@ export interface PolicyFacts extends Pick<
   | 'min_android_version'
 > {
   requeued_version: number;
-
   payloads: PayloadFacts[];
 }
 
@@ -154,11 +153,12 @@ async function loadPolicies(
   db: Database,
   devices: DeviceFacts[],
 ): Promise<SharedFacts['policiesById']> {
-  const policyIds = new Set(
-    devices
-      .flatMap(device => [...device.intendedPolicies, ...device.storedPolicies])
-      .map(policy => policy.policy_id),
-  );
+  const policyIds = new Set<string>();
+  for (const { intendedPolicies, storedPolicies } of devices) {
+    for (const { policy_id } of [...intendedPolicies, ...storedPolicies]) {
+      policyIds.add(policy_id);
+    }
+  }
   // One statement, so that each policy comes with the payloads of its own version.
   const { rows } = await sql<PolicyFacts>`
     SELECT id, name, version, requeued_version, passcode_required, min_passcode_len, home_limit_mb,

@@ -12,10 +12,10 @@ import { reconcileDevices } from './reconcileDevices';
 
 const JOB_NAME = 'reconcile-devices';
 /** A change to at most this many devices is applied before its response. */
-const MAX_IMMEDIATE_DEVICE_COUNT = 1000;
+export const MAX_IMMEDIATE_DEVICE_COUNT = 1000;
 /** A check-in waits for at most one batch that holds its device. */
 const BATCH_SIZE = 100;
-const CONCURRENT_BATCH_COUNT = 2;
+const CONCURRENT_BATCH_COUNT = 3;
 const PAGE_SIZE = 50 * BATCH_SIZE;
 /** A run that takes longer hands the rest to the next one, before its job expires. */
 const MAX_RUN_MS = 50_000;
@@ -79,7 +79,8 @@ export async function reconcileStaleDevices(
   );
 }
 
-function applyAfterCommit(
+/** For devices that `write` has queued. */
+export function reconcileAfterCommit(
   write: AdminWrite,
   deviceIds: readonly string[],
 ): void {
@@ -105,26 +106,32 @@ export async function queueReconciliation(
   const { rows } = await sql<{ device_id: string; device_count: number }>`
     WITH affected (id) AS (${idQuery}), entries AS (
       INSERT INTO reconciliation_queue (device_id, policy_id, actor_user_id)
-      SELECT id, ${policyId}, ${write.userId} FROM affected GROUP BY id ORDER BY id
+      SELECT DISTINCT ON (id) id, ${policyId}, ${write.userId} FROM affected ORDER BY id
       RETURNING device_id
     )
     SELECT device_id, (SELECT count(*) FROM entries) AS device_count
     FROM entries LIMIT ${MAX_IMMEDIATE_DEVICE_COUNT + 1}
   `.execute(write.transaction);
-  applyAfterCommit(
+  reconcileAfterCommit(
     write,
     rows.map(row => row.device_id),
   );
   return rows[0]?.device_count ?? 0;
 }
 
-/** The active devices that have the policy or should have it. Stable under `lockAssignments`. */
-export function selectPolicyDeviceIds(policyId: string): RawBuilder<unknown> {
-  return sql`
-    SELECT device_id FROM intended_policies WHERE policy_id = ${policyId}
-    UNION ALL SELECT device_id FROM device_policies WHERE policy_id = ${policyId}
-    EXCEPT SELECT id FROM devices WHERE status = 'retired'
-  `;
+/** Queues the active devices that should have the policy. One that is losing it is in the queue already. */
+export function queuePolicyDevices(
+  write: AdminWrite,
+  policyId: string,
+): Promise<number> {
+  return queueReconciliation(
+    write,
+    sql`
+      SELECT device_id FROM intended_policies WHERE policy_id = ${policyId}
+        AND NOT EXISTS (SELECT FROM devices WHERE id = device_id AND status = 'retired')
+    `,
+    policyId,
+  );
 }
 
 /** Replaces each device's totals for its current period. Locks no device. */
@@ -142,7 +149,7 @@ export async function queueSuppliedUsage(
       supplied_usage: { home_mb, roaming_mb, usage_source, usage_recorded_at },
     })),
   );
-  applyAfterCommit(
+  reconcileAfterCommit(
     write,
     devices.map(device => device.id),
   );

@@ -12,10 +12,7 @@ import {
   loadCertificateLabels,
 } from '../certificates/readCertificates';
 import type { ServerContext } from '../context';
-import {
-  queueReconciliation,
-  selectPolicyDeviceIds,
-} from '../deviceState/reconciliationQueue';
+import { queuePolicyDevices } from '../deviceState/reconciliationQueue';
 import { ApiError, createInvalidInputError } from '../http/ApiError';
 import {
   loadPolicy,
@@ -104,11 +101,7 @@ export function replaceCertificate(
       const policyIds = certificate.policies.map(policy => policy.id);
       for (const policyId of policyIds) {
         await replaceInPolicy(store, policyId, certificateId, replacementId);
-        await queueReconciliation(
-          write,
-          selectPolicyDeviceIds(policyId),
-          policyId,
-        );
+        await queuePolicyDevices(write, policyId);
       }
       await closeExpiryAlert(transaction, certificateId, now);
       const labelsById = await loadCertificateLabels(transaction, orgId);

@@ -11,10 +11,7 @@ import { runAdminWrite, type Actor } from '../audit/adminWrite';
 import { listChanges } from '../audit/describeWrite';
 import { loadCertificateLabels } from '../certificates/readCertificates';
 import type { ServerContext } from '../context';
-import {
-  queueReconciliation,
-  selectPolicyDeviceIds,
-} from '../deviceState/reconciliationQueue';
+import { queuePolicyDevices } from '../deviceState/reconciliationQueue';
 import { ApiError } from '../http/ApiError';
 import { deletePayloadFiles } from '../payloads/payloadStorage';
 import {
@@ -128,11 +125,7 @@ export async function updatePolicy(
       );
       if (isChanged) {
         await saveNextVersion(store, storedPolicy, fields, update.requeue);
-        await queueReconciliation(
-          write,
-          selectPolicyDeviceIds(policyId),
-          policyId,
-        );
+        await queuePolicyDevices(write, policyId);
       }
       return {
         result: null,
@@ -151,7 +144,11 @@ async function assertPolicyUnused(
 ): Promise<void> {
   const { rows } = await sql`
     SELECT WHERE EXISTS (SELECT FROM policy_scopes WHERE policy_id = ${policyId})
-      OR EXISTS (${selectPolicyDeviceIds(policyId)})
+      OR EXISTS (
+        SELECT device_id FROM intended_policies WHERE policy_id = ${policyId}
+        UNION ALL SELECT device_id FROM device_policies WHERE policy_id = ${policyId}
+        EXCEPT SELECT id FROM devices WHERE status = 'retired'
+      )
   `.execute(transaction);
   if (rows.length > 0) {
     throw new ApiError('policy_in_use', 'Policy in use');

@@ -6,8 +6,8 @@ import type { ServerContext } from '../../context';
 import { insertRows } from '../../db/bulkWrites';
 import type { Database } from '../../db/database';
 import {
-  RECONCILIATION_JOB,
-  reconcileStaleDevices,
+  MAX_IMMEDIATE_DEVICE_COUNT,
+  reconcileAfterCommit,
 } from '../../deviceState/reconciliationQueue';
 import { readAhead } from '../batches';
 import type { ValidRow } from '../csv/csvFile';
@@ -20,9 +20,6 @@ import {
 } from './assetRows';
 import { createDuplicateFinder, matchRows } from './matchAssets';
 import { planRow } from './planAssets';
-
-/** An import that changes at most this many devices is applied to them before its response. */
-const MAX_IMMEDIATE_DEVICE_COUNT = 1000;
 
 interface BatchPlan {
   additions: AssetFields[];
@@ -107,11 +104,7 @@ export async function importAssets(
         }
       }
       report.assertConfirmed();
-      write.afterCommit(() =>
-        deviceIds.length > MAX_IMMEDIATE_DEVICE_COUNT
-          ? context.requestJob(RECONCILIATION_JOB.name)
-          : reconcileStaleDevices(context, deviceIds),
-      );
+      reconcileAfterCommit(write, deviceIds);
       return report.getWriteOutcome('asset');
     },
   );
