@@ -42,8 +42,12 @@ async function updateStates(
       RETURNING assets.id, assets.name, assets.device_id, old.asset_state AS old_state
     ), events AS (
       INSERT INTO device_events (device_id, type, field, old_value, new_value, actor_user_id, created_at)
-      SELECT device_assets.device_id, 'field_changed', 'asset_state', old_state, ${state}, ${write.userId}, ${write.now}
-      FROM changed JOIN device_assets ON asset_id = changed.id
+      SELECT device_id, 'field_changed', 'asset_state', old_state, ${state}, ${write.userId}, ${write.now}
+      FROM (
+        SELECT device_id, old_state FROM changed WHERE device_id IS NOT NULL
+        UNION ALL
+        SELECT earlier_devices.device_id, old_state FROM changed JOIN earlier_devices ON asset_id = changed.id
+      ) AS changed_devices
     )
     SELECT * FROM changed
   `.execute(write.transaction);
