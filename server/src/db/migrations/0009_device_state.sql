@@ -205,7 +205,10 @@ ALTER TABLE commands
   ADD audit_event_id bigint,
   ADD cancellation_reason text;
 UPDATE commands SET enrollment_id = devices.enrollment_id FROM devices WHERE devices.id = device_id AND done_at IS NULL;
-CREATE INDEX commands_by_audit_event ON commands (audit_event_id, state) WHERE state <> 'done';
+-- Only a query by audit_event_id may use this index. Statistics from before a bulk command call it
+-- empty, and a check-in that filters by state would otherwise scan all of it.
+CREATE INDEX commands_by_audit_event ON commands (audit_event_id, state)
+  WHERE state <> 'done' AND audit_event_id IS NOT NULL;
 CREATE UNIQUE INDEX commands_open_singleton_key ON commands (enrollment_id, type)
   WHERE done_at IS NULL AND type IN ('inventory', 'retire');
 
