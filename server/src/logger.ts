@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyRequest } from 'fastify';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 export function createLogger(
@@ -25,4 +25,12 @@ export function createLogger(
     },
     destination,
   );
+}
+
+/** For a route that logs only warnings and errors. Its requests share one logger, because each logs at most one line. */
+export function createQuietLoggerFactory(
+  logger: FastifyBaseLogger,
+): () => FastifyBaseLogger {
+  const quietLogger = logger.child({}, { level: 'warn' });
+  return () => quietLogger;
 }

@@ -8,6 +8,7 @@ import {
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
 import { NO_CONTENT_RESPONSE } from '../http/responses';
+import { createQuietLoggerFactory } from '../logger';
 import { changePassword, getAccount } from './account';
 import { logIn } from './logIn';
 import { createSessionRefresher } from './refreshSession';
@@ -37,7 +38,7 @@ export function registerAuthRoutes(
     {
       config: { access: 'public' },
       // Every tablet refreshes once an hour.
-      logLevel: 'warn',
+      childLoggerFactory: createQuietLoggerFactory(app.log),
       schema: {
         summary: 'Get a new access token',
         body: refreshRequestSchema,

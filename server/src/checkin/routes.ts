@@ -2,6 +2,7 @@ import { checkinRequestSchema, checkinResponseSchema } from '@tabard/contract';
 import { getBearerToken } from '../auth/accessControl';
 import type { ServerContext } from '../context';
 import type { ApiServer } from '../http/ApiServer';
+import { createQuietLoggerFactory } from '../logger';
 import { createCheckinBatcher } from './batchCheckins';
 
 export function registerCheckinRoutes(
@@ -15,7 +16,7 @@ export function registerCheckinRoutes(
     {
       config: { access: 'agent', isAuthenticatedByHandler: true },
       // At `info`, a fleet's check-ins would be nearly all of the log.
-      logLevel: 'warn',
+      childLoggerFactory: createQuietLoggerFactory(app.log),
       schema: {
         summary: "Upload a tablet's report and receive what changed for it",
         body: checkinRequestSchema,

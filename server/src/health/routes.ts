@@ -3,6 +3,7 @@ import * as z from 'zod';
 import type { ServerContext } from '../context';
 import { ApiError } from '../http/ApiError';
 import type { ApiServer } from '../http/ApiServer';
+import { createQuietLoggerFactory } from '../logger';
 
 const HEALTH_TIMEOUT_MS = 3000;
 
@@ -33,7 +34,7 @@ export function registerHealthRoutes(
     '/health',
     {
       config: { access: 'public' },
-      logLevel: 'warn',
+      childLoggerFactory: createQuietLoggerFactory(app.log),
       schema: {
         summary: 'Check that the database answers',
         response: { 200: z.object({ status: z.literal('ok') }) },
