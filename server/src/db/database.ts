@@ -30,7 +30,7 @@ export type Database = Kysely<Tables>;
 export type DatabaseTransaction = Transaction<Tables>;
 
 interface DatabaseOptions {
-  /** Each connection keeps every statement that has parameters, so its text must not vary with the input. */
+  /** Each connection keeps every statement that has parameters, so the number of distinct texts must be bounded. */
   preparesStatements?: boolean;
 }
 
