@@ -2,6 +2,7 @@ import type {
   AssetState,
   AssetStateChange,
   AssetStateResult,
+  AuditChange,
   AuditSubject,
   BulkAssetResult,
   BulkAssetUpdate,
@@ -58,14 +59,25 @@ async function updateStates(
   return rows;
 }
 
-/** Sets the state of the active devices' assets. Returns the number that had another. */
-export async function setAssetStates(
+/** Sets the state of the active devices' assets, under `lockRegister`. Returns those that had another. */
+export function setAssetStates(
   write: AdminWrite,
   deviceIds: readonly string[],
   state: AssetState,
-): Promise<number> {
-  await lockRegister(write.transaction, write.orgId);
-  return (await updateStates(write, 'device_id', deviceIds, state)).length;
+): Promise<ChangedAsset[]> {
+  return updateStates(write, 'device_id', deviceIds, state);
+}
+
+/** It has an old value only when all of `assets` had the same state. */
+function describeStateChange(
+  assets: readonly ChangedAsset[],
+  asset_state: AssetState,
+): AuditChange[] {
+  const oldState = assets[0]?.old_state;
+  const isShared = assets.every(asset => asset.old_state === oldState);
+  return listChanges(isShared ? { asset_state: oldState } : null, {
+    asset_state,
+  });
 }
 
 export function changeAssetStates(
@@ -78,18 +90,22 @@ export function changeAssetStates(
     actor,
     { action: 'asset.set_state', requestId },
     async write => {
+      await lockRegister(write.transaction, actor.orgId);
       const deviceIds = await listTargetDeviceIds(
         write.transaction,
         actor.orgId,
         target,
         write.now,
       );
-      const changedCount = await setAssetStates(write, deviceIds, asset_state);
+      const assets = await setAssetStates(write, deviceIds, asset_state);
       return {
-        result: { device_count: deviceIds.length, changed_count: changedCount },
+        result: {
+          device_count: deviceIds.length,
+          changed_count: assets.length,
+        },
         subject: await getDevicesSubject(write.transaction, deviceIds),
-        changes: listChanges(null, { asset_state }),
-        isUnchanged: changedCount === 0,
+        changes: describeStateChange(assets, asset_state),
+        isUnchanged: assets.length === 0,
       };
     },
   );
@@ -124,12 +140,6 @@ function getAssetsSubject(assets: readonly ChangedAsset[]): AuditSubject {
   return { type: 'asset', id: null, name };
 }
 
-/** Null unless all of `assets` had the same state. */
-function getSharedOldState(assets: readonly ChangedAsset[]): AssetState | null {
-  const state = assets[0]?.old_state ?? null;
-  return assets.every(asset => asset.old_state === state) ? state : null;
-}
-
 /** Unlike a device target, `asset_ids` can name assets that never enrolled or whose device is retired. */
 export function updateAssets(
   context: ServerContext,
@@ -144,10 +154,7 @@ export function updateAssets(
     return {
       result: { changed_count: assets.length },
       subject: getAssetsSubject(assets),
-      changes: listChanges(
-        { asset_state: getSharedOldState(assets) },
-        { asset_state },
-      ),
+      changes: describeStateChange(assets, asset_state),
       relatedIds: assets.flatMap(({ id, device_id }) =>
         device_id ? [id, device_id] : [id],
       ),

@@ -85,7 +85,7 @@ export async function loadAssets(
 }
 
 /** Reads in a second statement, which sees the device of an enrollment that held a lock. */
-export async function lockAssets(
+async function lockAssets(
   transaction: DatabaseTransaction,
   assetIds: readonly string[],
 ): Promise<StoredAsset[]> {

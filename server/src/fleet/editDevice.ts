@@ -28,6 +28,7 @@ import {
   type Actor,
   type AdminWrite,
 } from '../audit/adminWrite';
+import { listChanges } from '../audit/describeWrite';
 import { issueRetirement } from '../commands/retirement';
 import type { ServerContext } from '../context';
 import {
@@ -192,8 +193,8 @@ export async function linkAsset(
       const target = await lockAsset(transaction, orgId, link.asset_id);
       const device = await lockActiveDevice(transaction, orgId, deviceId);
       const source = await lockDeviceAsset(transaction, deviceId);
+      const oldDevice = getActiveDevice(target);
       if (source.id !== target.id) {
-        const oldDevice = getActiveDevice(target);
         if (oldDevice && oldDevice.id !== link.retire_device_id) {
           throw new ApiError(
             'target_changed',
@@ -218,6 +219,7 @@ export async function linkAsset(
             old_value: target.device?.name ?? null,
             new_value: device.name,
           },
+          ...listChanges(null, { retired_device: oldDevice?.name }),
         ],
         relatedIds: [deviceId, target.device?.id ?? deviceId],
         isUnchanged: source.id === target.id,

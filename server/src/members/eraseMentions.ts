@@ -23,7 +23,11 @@ const TEXT_FIELDS = [
   'title',
   'body',
   'device',
+  'retired_device',
   'recipients',
+  'new_administrators',
+  'former_administrators',
+  'deactivated',
 ];
 
 /** The records whose text an erasure rewrites, with their history and Activity. */

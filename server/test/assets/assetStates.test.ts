@@ -40,6 +40,17 @@ describe('a bulk change', () => {
     });
   });
 
+  it('is listed in Activity with the old and the new state', async () => {
+    const { adminClient } = await createServerWithDevice();
+
+    await changeStates(adminClient, 'in_stock');
+
+    const [event] = await listAuditEvents(adminClient);
+    expect(event.changes).toEqual([
+      { field: 'asset_state', old_value: 'in_use', new_value: 'in_stock' },
+    ]);
+  });
+
   it("is recorded in each device's history", async () => {
     const { adminClient, device } = await createServerWithDevice();
 

@@ -4,6 +4,7 @@ import { forceRetireDevice } from '../support/commands';
 import {
   getDeviceDetail,
   listAlerts,
+  listAuditEvents,
   listEventsOfType,
 } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
@@ -242,6 +243,22 @@ describe('relinking', () => {
       asset_id: asset.id,
       claimed_asset_tag: null,
       asset_devices: [{ id: oldDevice.id, status: 'retired' }],
+    });
+  });
+
+  it('names the retired device in Activity', async () => {
+    const { asset, device: oldDevice } = await enrollTaggedTablet(adminClient);
+    await editDevice(adminClient, oldDevice, { name: 'Van 7' });
+
+    await sendLink(await enrollResetTablet(), asset, {
+      retire_device_id: oldDevice.id,
+    });
+
+    const [event] = await listAuditEvents(adminClient);
+    expect(event.changes).toContainEqual({
+      field: 'retired_device',
+      old_value: null,
+      new_value: 'Van 7',
     });
   });
 

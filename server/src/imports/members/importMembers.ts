@@ -16,6 +16,7 @@ import {
 import { ImportReport } from '../ImportReport';
 import type { ImportRequest } from '../ImportRequest';
 import { splitIntoBatches } from '../batches';
+import { listAccessChanges } from './accessChanges';
 import { openMemberFile } from './memberRows';
 import { generatePasswords, type MemberWithPassword } from './passwords';
 import {
@@ -147,9 +148,17 @@ export async function importMembers(
           write,
         );
       }
+      const outcome = report.getWriteOutcome('member');
       return {
-        ...report.getWriteOutcome('member'),
-        relatedIds: changes.map(change => change.oldMember.user_id),
+        ...outcome,
+        changes: [
+          ...(outcome.changes ?? []),
+          ...listAccessChanges({ additions, changes }),
+        ],
+        relatedIds: [
+          ...additions.map(member => member.user_id),
+          ...changes.map(change => change.oldMember.user_id),
+        ],
       };
     },
   );

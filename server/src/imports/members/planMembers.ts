@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Member } from '@tabard/contract';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
@@ -8,7 +9,10 @@ import { memberRowSchema, type MemberRowFields } from './memberRows';
 
 type MemberRow = ValidRow<MemberRowFields>;
 
-export type MemberAddition = Pick<Member, 'email' | 'display_name' | 'role'>;
+export type MemberAddition = Pick<
+  Member,
+  'user_id' | 'email' | 'display_name' | 'role'
+>;
 
 export const STORED_MEMBER_COLUMNS = [
   'user_id',
@@ -26,7 +30,7 @@ export interface MemberChange {
   newMember: StoredMember;
 }
 
-interface MemberPlan {
+export interface MemberPlan {
   additions: MemberAddition[];
   changes: MemberChange[];
 }
@@ -135,7 +139,7 @@ export async function planMembers(
       ]);
     } else {
       const { email, display_name, role = 'employee' } = fields;
-      additions.push({ email, display_name, role });
+      additions.push({ user_id: randomUUID(), email, display_name, role });
       report.addRow(row, 'added', [display_name, role]);
     }
   }
