@@ -39,6 +39,12 @@ describe('an enrollment that has sent 300 requests in a minute', () => {
     });
   });
 
+  it('gets 429 for a check-in', async () => {
+    const { device } = await createServerAtLimit();
+
+    await expect(device.checkIn()).rejects.toThrow('got 429');
+  });
+
   it('gets 429 for a token refresh', async () => {
     const { device } = await createServerAtLimit();
 
