@@ -3,7 +3,7 @@ import type { AgentSession } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { Database } from '../db/database';
 import { runAgentWrite } from '../deviceState/agentWrite';
-import { listActionItems } from '../deviceState/deviceView';
+import { getDeviceView } from '../deviceState/deviceView';
 import { reconcileStaleDevices } from '../deviceState/reconciliationQueue';
 import { decryptBytes } from '../encryption/cipher';
 import { ApiError, createNotFoundError } from '../http/ApiError';
@@ -36,10 +36,12 @@ export async function getPayloadItemId(
   session: AgentSession,
   payloadId: string,
 ): Promise<string> {
-  const items = await runAgentWrite(context, session, ({ transaction }) =>
-    listActionItems(transaction, session.deviceId),
+  const { action_items } = await runAgentWrite(
+    context,
+    session,
+    ({ transaction }) => getDeviceView(transaction, session.deviceId),
   );
-  const item = items.find(({ payload }) => payload.id === payloadId);
+  const item = action_items.find(({ payload }) => payload.id === payloadId);
   if (!item) {
     throw createNotFoundError('File');
   }

@@ -8,7 +8,7 @@ import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { runAgentWrite } from '../deviceState/agentWrite';
 import { recordDeviceEvents } from '../deviceState/deviceEvents';
-import { listActionItems } from '../deviceState/deviceView';
+import { getDeviceView } from '../deviceState/deviceView';
 import { reconcileDevices } from '../deviceState/reconcileDevices';
 import { ApiError, createNotFoundError } from '../http/ApiError';
 
@@ -18,8 +18,8 @@ async function getCurrentItem(
   deviceId: string,
   itemId: string,
 ): Promise<ActionItem> {
-  const currentItems = await listActionItems(db, deviceId);
-  const currentItem = currentItems.find(item => item.id === itemId);
+  const { action_items } = await getDeviceView(db, deviceId);
+  const currentItem = action_items.find(item => item.id === itemId);
   if (currentItem) {
     return currentItem;
   }

@@ -8,6 +8,7 @@ import {
   type ComplianceReason,
   type Device,
   type DeviceView,
+  type Payload,
   type PolicySettings,
   type Usage,
 } from '@tabard/contract';
@@ -34,15 +35,11 @@ const OPEN_REASONS = selectJsonArray<ComplianceReason>(sql`
   ORDER BY array_position(${reasonCodeSchema.options}::text[], code), compliance_reasons.started_at, message
 `);
 
-// Certificates come first, because profiles may rely on them.
-const ACTION_ITEMS = selectJsonArray<ActionItem>(sql`
-  SELECT action_items.id, state, failure_reason, confirmed_by, ${selectIsoTime('updated_at')} AS updated_at, payload
-  FROM action_items, LATERAL (
-    SELECT ${sql.raw(PAYLOAD_COLUMNS.join(', '))}, ${selectIsoTime('expires_at')} AS expires_at
-    FROM payloads WHERE id = payload_id LIMIT 1
-  ) AS payload
-  WHERE device_id = devices.id AND state <> 'cancelled'
-  ORDER BY payload.kind, payload.name, payload_id
+type ItemRow = Omit<ActionItem, 'payload'> & { payload_id: string };
+
+const ITEM_ROWS = selectJsonArray<ItemRow>(sql`
+  SELECT id, payload_id, state, failure_reason, confirmed_by, ${selectIsoTime('updated_at')} AS updated_at
+  FROM action_items WHERE device_id = devices.id AND state <> 'cancelled'
 `);
 
 const POLICY_REFERENCES = selectJsonArray<
@@ -124,6 +121,25 @@ export function selectPolicySettings(
   ]);
 }
 
+/** Reads each policy and payload once, however many devices have it. */
+function loadSharedRecords(
+  db: Database,
+  policyIds: string[],
+  payloadIds: string[],
+): Promise<{ policies: PolicySettings[]; payloads: Payload[] }> {
+  const policies = selectJsonArray<PolicySettings>(
+    sql`${selectPolicySettings(db).where(matchAnyId('id', [...new Set(policyIds)]))}`,
+  );
+  // This is the order of installation. Certificates come first, because profiles may rely on them.
+  const payloads = selectJsonArray<Payload>(sql`
+    SELECT ${sql.raw(PAYLOAD_COLUMNS.join(', '))}, ${selectIsoTime('expires_at')} AS expires_at
+    FROM payloads WHERE ${matchAnyId('id', [...new Set(payloadIds)])} ORDER BY kind, name, id
+  `);
+  return db
+    .selectNoFrom([policies.as('policies'), payloads.as('payloads')])
+    .executeTakeFirstOrThrow();
+}
+
 /** Returns the views by device id. */
 export async function loadDeviceViews(
   db: Database,
@@ -132,30 +148,33 @@ export async function loadDeviceViews(
   const rows = await selectDevices(db)
     .select([
       'sync_version',
-      ACTION_ITEMS.as('action_items'),
+      ITEM_ROWS.as('item_rows'),
       POLICY_REFERENCES.as('policy_references'),
       USAGE.as('usage'),
     ])
     .where(matchAnyId('id', deviceIds))
     .execute();
-  const policyIds = new Set(
+  const { policies, payloads } = await loadSharedRecords(
+    db,
     rows.flatMap(row => row.policy_references).map(({ id }) => id),
+    rows.flatMap(row => row.item_rows).map(item => item.payload_id),
   );
-  const policies = await selectPolicySettings(db)
-    .where(matchAnyId('id', [...policyIds]))
-    .execute();
-  const policiesById = new Map(policies.map(policy => [policy.id, policy]));
   return new Map(
     rows.map(row => [
       row.id,
       {
         sync_version: row.sync_version,
         device: addReasonMessages(row),
-        action_items: row.action_items,
+        action_items: payloads.flatMap(payload => {
+          const item = row.item_rows.find(
+            ({ payload_id }) => payload_id === payload.id,
+          );
+          return item ? { payload, ...item } : [];
+        }),
         policies: row.policy_references.flatMap(
           ({ id, source, assigned_at }) => {
-            const policy = policiesById.get(id);
-            return policy ? { source, assigned_at, ...policy } : [];
+            const settings = policies.find(policy => policy.id === id);
+            return settings ? { source, assigned_at, ...settings } : [];
           },
         ),
         usage: row.usage,
@@ -173,16 +192,4 @@ export async function getDeviceView(
     throw createNotFoundError('Device');
   }
   return view;
-}
-
-export async function listActionItems(
-  db: Database,
-  deviceId: string,
-): Promise<ActionItem[]> {
-  const { items } = await db
-    .selectFrom('devices')
-    .select(ACTION_ITEMS.as('items'))
-    .where('id', '=', deviceId)
-    .executeTakeFirstOrThrow();
-  return items;
 }
