@@ -61,7 +61,7 @@ export async function loadListItems(
     .where(matchAnyId('id', deviceIds))
     .execute();
   return rows.map(({ asset, ...row }) =>
-    addReasonMessages({ ...row, ...asset }),
+    addReasonMessages(Object.assign(row, asset)),
   );
 }
 
