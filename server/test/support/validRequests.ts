@@ -228,8 +228,7 @@ const REQUEST_BUILDERS = {
 
   'GET /assets': () => ({
     query: {
-      limit: 10,
-      cursor: encodeCursor([false, '', randomUUID()]),
+      ...NAME_PAGE,
       search: 'tab',
       asset_tag: 'TAB-7',
       is_enrolled: false,
