@@ -7,7 +7,11 @@ import { getDevicesSubject, listChanges } from '../audit/describeWrite';
 import type { ServerContext } from '../context';
 import type { DatabaseTransaction } from '../db/database';
 import { listTargetDeviceIds } from '../deviceFilter/deviceTarget';
-import { lockActiveDevice, lockDevice } from '../deviceState/locks';
+import {
+  lockActiveDevice,
+  lockAssignments,
+  lockDevice,
+} from '../deviceState/locks';
 import { ApiError } from '../http/ApiError';
 import { getCommand } from './commandHistory';
 import { queueCommands } from './commandQueue';
@@ -23,26 +27,31 @@ export function issueCommands(
     actor,
     { action: `command.${type}`, requestId },
     async write => {
-      const deviceIds = await listTargetDeviceIds(
-        write.transaction,
-        write.orgId,
-        target,
-        write.now,
-      );
+      const { transaction, orgId, now } = write;
       if (is_lost) {
-        await lockRegister(write.transaction, write.orgId);
+        await lockRegister(transaction, orgId);
       }
+      // A forced command would be lost to a concurrent retire command or enrollment.
+      if (type === 'retire') {
+        await lockAssignments(transaction, orgId);
+      }
+      const deviceIds = await listTargetDeviceIds(
+        transaction,
+        orgId,
+        target,
+        now,
+      );
       const result =
         type === 'retire'
           ? await issueRetirement(write, deviceIds, force ?? false)
           : { created_count: await queueCommands(write, deviceIds, { type }) };
-      // The lock order is the register, then devices, then their assets.
+      // Assets follow their devices in the lock order.
       if (is_lost) {
         await setAssetStates(write, deviceIds, 'lost');
       }
       return {
         result,
-        subject: await getDevicesSubject(write.transaction, deviceIds),
+        subject: await getDevicesSubject(transaction, deviceIds),
         changes:
           type === 'retire' && force
             ? listChanges(null, { force, is_lost })

@@ -11,6 +11,7 @@ import type { Session } from '../auth/Session';
 import type { ServerContext } from '../context';
 import type { Database, DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
+import { NAME_ORDER } from '../db/listPage';
 import { listTargetDeviceIds } from '../deviceFilter/deviceTarget';
 import { matchQueuedRetirement } from '../deviceFilter/matchDeviceFilter';
 import { lockDevices } from '../deviceState/locks';
@@ -44,7 +45,7 @@ async function listSignedOutIds(
   return devices.map(device => device.id);
 }
 
-/** A check-in or an enrollment changes a queued retire command under its device's lock. */
+/** A check-in changes a queued retire command under its device's lock. */
 async function lockRetiringDevices(
   transaction: DatabaseTransaction,
   deviceIds: readonly string[],
@@ -142,7 +143,7 @@ export async function previewRetirement(
     .selectFrom('devices')
     .select('name')
     .where(matchAnyId('id', deviceIds))
-    .orderBy(sql`name COLLATE natural_order`)
+    .orderBy(NAME_ORDER.orderBy)
     .limit(MAX_PREVIEW_NAME_COUNT)
     .execute();
   return {

@@ -12,3 +12,20 @@ export async function waitForBlockedQueries({ pool }, expectedCount) {
     .poll(countBlockedQueries, { timeout: 30_000 })
     .toBe(expectedCount);
 }
+
+/** Starts each request once the previous one is blocked, and then releases the lock that `lockStatement` took. */
+export async function runOverlappingRequests(
+  context,
+  lockStatement,
+  ...requests
+) {
+  const pendingResponses = [];
+  await context.db.transaction().execute(async transaction => {
+    await lockStatement.execute(transaction);
+    for (const sendRequest of requests) {
+      pendingResponses.push(sendRequest());
+      await waitForBlockedQueries(context, pendingResponses.length);
+    }
+  });
+  return Promise.all(pendingResponses);
+}
