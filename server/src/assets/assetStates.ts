@@ -28,13 +28,19 @@ interface ChangedAsset {
   old_state: AssetState;
 }
 
-/** Sets the state of the assets whose `idColumn` is among `ids`, in one statement. Returns those that had another. */
+/** Sets the state of the assets whose `idColumn` is among `ids`. Returns those that had another. */
 async function updateStates(
   write: AdminWrite,
   idColumn: 'id' | 'device_id',
   ids: readonly string[],
   state: AssetState,
 ): Promise<ChangedAsset[]> {
+  // The update then reads the state and devices that a concurrent enrollment has left.
+  await sql`
+    SELECT count(*) FROM (
+      SELECT FROM assets WHERE ${matchAnyId(idColumn, ids)} ORDER BY id FOR NO KEY UPDATE
+    ) AS locked
+  `.execute(write.transaction);
   const { rows } = await sql<ChangedAsset>`
     WITH changed AS (
       UPDATE assets SET asset_state = ${state}
@@ -103,7 +109,10 @@ export function changeAssetStates(
           device_count: deviceIds.length,
           changed_count: assets.length,
         },
-        subject: await getDevicesSubject(write.transaction, deviceIds),
+        subject: await getDevicesSubject(
+          write.transaction,
+          assets.flatMap(asset => asset.device_id ?? []),
+        ),
         changes: describeStateChange(assets, asset_state),
         isUnchanged: assets.length === 0,
       };

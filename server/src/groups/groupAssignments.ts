@@ -92,10 +92,8 @@ export function assignGroup(
         now,
       );
       const changes = await setDeviceGroup(write, deviceIds, groupId);
-      await queueReconciliation(
-        write,
-        changes.map(change => change.device_id),
-      );
+      const changedIds = changes.map(change => change.device_id);
+      await queueReconciliation(write, changedIds);
       const oldGroupNames = new Set(
         changes.flatMap(change => change.old_group_name ?? []),
       );
@@ -104,7 +102,7 @@ export function assignGroup(
           device_count: deviceIds.length,
           changed_device_count: changes.length,
         },
-        subject: await getDevicesSubject(transaction, deviceIds),
+        subject: await getDevicesSubject(transaction, changedIds),
         changes: listChanges(
           { group: [...oldGroupNames].sort() },
           { group: groupName },

@@ -53,7 +53,7 @@ async function saveAssignments(
   write: AdminWrite,
   deviceIds: string[],
   change: AssignmentChange,
-): Promise<AssignmentResult> {
+): Promise<{ additions: string[]; removals: string[] }> {
   const removals = await applyToPolicies(
     write,
     change.remove_policy_ids,
@@ -72,12 +72,7 @@ async function saveAssignments(
       RETURNING device_id
     `,
   );
-  return {
-    device_count: deviceIds.length,
-    changed_device_count: new Set([...removals, ...additions]).size,
-    added_count: additions.length,
-    removed_count: removals.length,
-  };
+  return { additions, removals };
 }
 
 export function changeAssignments(
@@ -105,16 +100,26 @@ export function changeAssignments(
         change,
         now,
       );
-      const result = await saveAssignments(write, deviceIds, change);
+      const { additions, removals } = await saveAssignments(
+        write,
+        deviceIds,
+        change,
+      );
+      const changedIds = [...new Set([...removals, ...additions])];
       return {
-        result,
-        subject: await getDevicesSubject(transaction, deviceIds),
+        result: {
+          device_count: deviceIds.length,
+          changed_device_count: changedIds.length,
+          added_count: additions.length,
+          removed_count: removals.length,
+        },
+        subject: await getDevicesSubject(transaction, changedIds),
         changes: listChanges(
           { policies: removedNames },
           { policies: addedNames },
         ),
         relatedIds: [...addedIds, ...removedIds],
-        isUnchanged: result.changed_device_count === 0,
+        isUnchanged: changedIds.length === 0,
       };
     },
   );

@@ -1,14 +1,20 @@
+import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { advanceDays, listDeviceNames } from '../fleet/fixtures';
+import { createMemberClient } from '../support/accounts';
 import {
   getDeviceDetail,
   listAlerts,
   listAuditEvents,
   listEvents,
 } from '../support/consoleQueries';
-import { createServerWithDevice } from '../support/devices';
+import {
+  createEnrollmentCode,
+  createServerWithDevice,
+} from '../support/devices';
 import { createPolicyScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
+import { runOverlappingRequests } from '../support/waitForBlockedQueries';
 import { editDevice, enrollTablet, sendEnrollment } from './assetRequests';
 
 function changeStates(adminClient, asset_state) {
@@ -62,6 +68,24 @@ describe('a bulk change', () => {
       old_value: 'in_use',
       new_value: 'in_stock',
     });
+  });
+
+  it('records the old state that a concurrent enrollment set', async () => {
+    const { adminClient, context, device } = await createServerWithDevice();
+    await changeStates(adminClient, 'in_stock');
+    const { code } = await createEnrollmentCode(adminClient);
+    const memberClient = await createMemberClient(adminClient);
+
+    await runOverlappingRequests(
+      context,
+      sql`SELECT FROM enrollment_codes WHERE code = ${code} FOR UPDATE`,
+      () =>
+        getData(memberClient.post('/enroll', { code, serial: device.serial })),
+      () => changeStates(adminClient, 'lost'),
+    );
+
+    const [event] = await listEvents(adminClient, device.id);
+    expect(event).toMatchObject({ old_value: 'in_use', new_value: 'lost' });
   });
 });
 
