@@ -15,6 +15,7 @@ import {
   readRows,
   type CsvFile,
   type InvalidRow,
+  type RowLocation,
   type ValidRow,
 } from './csv/csvFile';
 import type { ImportRequest } from './ImportRequest';
@@ -69,7 +70,7 @@ export class ImportReport {
   ) {}
 
   addRow(
-    { lineNumber, name }: Omit<ValidRow<unknown>, 'fields'>,
+    { lineNumber, name }: RowLocation,
     outcome: ImportRow['outcome'],
     details: string[] = [],
   ): void {

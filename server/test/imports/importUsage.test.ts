@@ -186,7 +186,7 @@ describe('finding the device', () => {
     ]);
 
     expect(refusals).toEqual([
-      'Line 2: phone_number "14155550147" matches no device',
+      'Line 2: MSISDN "14155550147" matches no device',
     ]);
   });
 
@@ -224,12 +224,12 @@ describe('finding the device', () => {
     ]);
 
     expect(refusals).toEqual([
-      'Line 3: serial "TB1" matches no device',
-      'Line 4: serial "TB2" belongs to a retired device',
+      'Line 3: Serial Number "TB1" matches no device',
+      'Line 4: Serial Number "TB2" belongs to a retired device',
       expect.stringContaining(
         'Line 5: Serial Number "7.70012E+18": A spreadsheet has rounded it',
       ),
-      `Line 6: serial "${device.serial}" is already on line 2`,
+      `Line 6: Serial Number "${device.serial}" is already on line 2`,
     ]);
   });
 

@@ -8,14 +8,14 @@ import {
   type UniqueField,
 } from '../../assets/storedAssets';
 import type { Database } from '../../db/database';
-import type { ValidRow } from '../csv/csvFile';
+import type { RowLocation, ValidRow } from '../csv/csvFile';
 import type { AssetRowFields } from './assetRows';
 
-export interface MatchedRow extends Omit<ValidRow<unknown>, 'fields'> {
+export interface MatchedRow extends RowLocation {
   input: AssetInput;
   /** The distinct assets that the row's device, tag and hardware serial name. */
   assets: StoredAsset[];
-  /** A serial that is neither a device's nor usable as the hardware serial. */
+  /** Describes a serial that is neither a device's nor usable as the hardware serial. */
   unknownSerial?: string;
   /** The device that has the row's serial. */
   deviceId: string | null;
@@ -95,13 +95,16 @@ export async function matchRows(
   );
 
   return rows.map(
-    ({ lineNumber, name, fields: { serial, ...input } }, index) => {
+    (
+      { lineNumber, name, describeCells, fields: { serial, ...input } },
+      index,
+    ) => {
       const ids = matches[index];
       const deviceId = ids?.device_id ?? null;
       let unknownSerial: string | undefined;
       if (serial && !deviceId) {
         if (input.hardware_serial || z.regexes.guid.test(serial)) {
-          unknownSerial = serial;
+          [unknownSerial] = describeCells(['serial']);
         } else {
           input.hardware_serial = serial;
         }

@@ -111,7 +111,7 @@ export function planRow({
   if (unknownSerial) {
     return {
       outcome: 'refused',
-      details: [`serial ${JSON.stringify(unknownSerial)} matches no device`],
+      details: [`${unknownSerial} matches no device`],
     };
   }
   if (isEarlierDevice) {

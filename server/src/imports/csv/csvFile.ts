@@ -1,6 +1,11 @@
 import type { ImportFormatOption } from '@tabard/contract';
 import * as z from 'zod';
-import { findHeader, type CsvHeader, type CsvLayout } from './header';
+import {
+  findHeader,
+  type CsvHeader,
+  type CsvLayout,
+  type UsedColumn,
+} from './header';
 import { parseRecords, type CsvRecord } from './records';
 
 const TOTAL_LABEL_PATTERN =
@@ -17,7 +22,7 @@ export interface CsvFile {
   maxCellCount: number;
 }
 
-interface RowLocation {
+export interface RowLocation {
   lineNumber: number;
   /** The first filled cell, in the order of the layout's columns. */
   name: string;
@@ -25,6 +30,8 @@ interface RowLocation {
 
 export interface ValidRow<Fields> extends RowLocation {
   fields: Fields;
+  /** For an error message, those of the columns' cells that are filled, each with the file's own heading. */
+  describeCells(columnNames: readonly string[]): string[];
 }
 
 export interface InvalidRow extends RowLocation {
@@ -107,6 +114,13 @@ function findShapeError(
     : undefined;
 }
 
+function describeCell(
+  { heading, cellIndex }: UsedColumn,
+  cells: readonly string[],
+): string {
+  return `${heading} ${JSON.stringify(cells[cellIndex] ?? '')}`;
+}
+
 function parseRow<Fields>(
   file: CsvFile,
   { lineNumber, cells }: CsvRecord,
@@ -124,7 +138,18 @@ function parseRow<Fields>(
   }
   const result = rowSchema.safeParse(values);
   if (result.success) {
-    return { lineNumber, name, fields: result.data };
+    return {
+      lineNumber,
+      name,
+      fields: result.data,
+      describeCells: columnNames =>
+        columnNames.flatMap(columnName => {
+          const column = header.columns.get(columnName);
+          return column && values[columnName]
+            ? describeCell(column, cells)
+            : [];
+        }),
+    };
   }
   const { issues } = result.error;
   return {
@@ -132,9 +157,7 @@ function parseRow<Fields>(
     name,
     errors: issues.map(({ path, message }) => {
       const column = header.columns.get(path.join());
-      return column
-        ? `${column.heading} ${JSON.stringify(values[path.join()])}: ${message}`
-        : message;
+      return column ? `${describeCell(column, cells)}: ${message}` : message;
     }),
     missingOptions: issues.flatMap(
       issue => (issue.code === 'custom' && issue.params?.missingOption) || [],

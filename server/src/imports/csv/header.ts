@@ -75,10 +75,10 @@ function assertHeaderValid(
   layout: CsvLayout,
 ): void {
   const headings = cells.map(normalizeHeading);
-  for (const [name, { heading, cellIndex }] of columns) {
+  for (const { heading, cellIndex } of columns.values()) {
     if (headings.lastIndexOf(normalizeHeading(heading)) !== cellIndex) {
       throw createFileError(
-        `Line ${lineNumber}: the header has more than one ${name} column`,
+        `Line ${lineNumber}: the header has more than one ${heading} column`,
       );
     }
   }

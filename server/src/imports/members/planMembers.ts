@@ -35,18 +35,21 @@ export interface MemberPlan {
   changes: MemberChange[];
 }
 
-/** Returns the members that `rows` name, in any organisation, by e-mail address. */
-async function findStoredMembers(
+/** Returns the members of any organisation that have one of `emails`, by e-mail address. */
+export async function findStoredMembers(
   db: Database,
-  rows: readonly MemberRow[],
+  emails: readonly string[],
 ): Promise<Map<string, StoredMember>> {
-  const emails = rows.map(row => row.fields.email);
   const members = await db
     .selectFrom('members')
     .select(STORED_MEMBER_COLUMNS)
     .where(sql<boolean>`email = ANY(${emails}::text[])`)
     .execute();
   return new Map(members.map(member => [member.email, member]));
+}
+
+function describeEmail(row: MemberRow): string | undefined {
+  return row.describeCells(['email', 'user_principal_name'])[0];
 }
 
 /** Yields each row with the member that it names. Refuses one that repeats an earlier row's address. */
@@ -56,13 +59,16 @@ async function* readMatchedRows(
 ): AsyncGenerator<{ row: MemberRow; oldMember?: StoredMember }> {
   const lineNumbersByEmail = new Map<string, number>();
   for await (const batch of report.readBatches(memberRowSchema)) {
-    const members = await findStoredMembers(db, batch);
+    const members = await findStoredMembers(
+      db,
+      batch.map(row => row.fields.email),
+    );
     for (const row of batch) {
       const { email } = row.fields;
       const earlierLineNumber = email && lineNumbersByEmail.get(email);
       if (earlierLineNumber) {
         report.addRow(row, 'refused', [
-          `email "${email}" is already on line ${earlierLineNumber}`,
+          `${describeEmail(row)} is already on line ${earlierLineNumber}`,
         ]);
       } else {
         lineNumbersByEmail.set(email, row.lineNumber);
@@ -135,7 +141,7 @@ export async function planMembers(
       ]);
     } else if (oldMember) {
       report.addRow(row, 'refused', [
-        `email "${fields.email}" belongs to another organisation`,
+        `${describeEmail(row)} belongs to another organisation`,
       ]);
     } else {
       const { email, display_name, role = 'employee' } = fields;

@@ -121,11 +121,9 @@ function chooseDevice(
   return earlierLineNumber ? `is already on line ${earlierLineNumber}` : device;
 }
 
-function describeKeys(fields: UsageRowFields): string {
-  const keys = DEVICE_KEYS.filter(key => fields[key]).map(
-    key => `${key} ${JSON.stringify(fields[key])}`,
-  );
-  return keys.join(' with ') || 'a row without a serial, tag or phone number';
+function describeKeys(row: UsageRow): string {
+  const cells = row.describeCells(DEVICE_KEYS.filter(key => row.fields[key]));
+  return cells.join(' with ') || 'a row without a serial, tag or phone number';
 }
 
 function describeTotal(
@@ -155,9 +153,7 @@ export async function importUsage(
     for (const row of rows) {
       const device = chooseDevice(listDevices(row), lineNumbersById);
       if (typeof device === 'string') {
-        report.addRow(row, 'refused', [
-          `${describeKeys(row.fields)} ${device}`,
-        ]);
+        report.addRow(row, 'refused', [`${describeKeys(row)} ${device}`]);
         continue;
       }
       lineNumbersById.set(device.id, row.lineNumber);
