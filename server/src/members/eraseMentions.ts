@@ -1,6 +1,7 @@
 import {
   MAX_MESSAGE_BODY_LENGTH,
   MAX_MESSAGE_TITLE_LENGTH,
+  type AuditKind,
 } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
 import type { AdminWrite } from '../audit/adminWrite';
@@ -30,13 +31,16 @@ const TEXT_FIELDS = [
   'deactivated',
 ];
 
+/** The names of these records are copied into their devices' history. */
+const COPIED_KINDS: AuditKind[] = ['policy', 'certificate', 'group', 'asset'];
+
 /** The records whose text an erasure rewrites, with their history and Activity. */
 interface ErasureScope {
   deviceIds: string[];
   messageIds: string[];
   uniqueNames: string[];
   /** The events, about any record but a member, that hold one of `uniqueNames`. */
-  auditEventIds: number[];
+  auditEvents: { id: number; kind: AuditKind }[];
 }
 
 /** The devices that the member enrolled and their messages, and any other that holds one of `listUniqueNames`. */
@@ -66,20 +70,32 @@ export async function getErasureScope(
   const jsonPattern = buildAlternation(
     uniqueNames.map(name => JSON.stringify(name).slice(1, -1)),
   );
-  const { rows: auditEvents } = await sql<{ id: number }>`
-    SELECT id FROM audit_events
+  const { rows: auditEvents } = await sql<ErasureScope['auditEvents'][number]>`
+    SELECT id, kind FROM audit_events
     WHERE org_id = ${orgId} AND kind <> 'member' AND concat(subject -> 'name', changes) ~* ${jsonPattern}
   `.execute(transaction);
   return {
     deviceIds,
     messageIds: messages.map(message => message.id),
     uniqueNames,
-    auditEventIds: auditEvents.map(event => event.id),
+    auditEvents,
   };
 }
 
 function selectErasedText(text: string, pattern: string): RawBuilder<string> {
   return sql`regexp_replace(${sql.raw(text)}, ${pattern}, ${ERASED_NAME}, 'gi')`;
+}
+
+/** The assignments of an UPDATE that erases `pattern` from `columns`. */
+function buildAssignments(
+  columns: string[],
+  pattern: string,
+): RawBuilder<unknown> {
+  return sql.join(
+    columns.map(
+      column => sql`${sql.ref(column)} = ${selectErasedText(column, pattern)}`,
+    ),
+  );
 }
 
 /** `condition` selects each `change` of the JSON array `changes` whose values are rewritten. */
@@ -104,15 +120,11 @@ function buildPersonalTextStatements(
   { deviceIds, messageIds }: ErasureScope,
   pattern: string,
 ): RawBuilder<unknown>[] {
-  const replaceNames = (text: string): RawBuilder<string> =>
-    selectErasedText(text, pattern);
   const deviceCondition = matchAnyId('device_id', deviceIds);
   return [
     sql`
       UPDATE devices SET
-        reported_name = ${replaceNames('reported_name')},
-        custom_name = ${replaceNames('custom_name')},
-        notes = ${replaceNames('notes')},
+        ${buildAssignments(['reported_name', 'custom_name', 'notes'], pattern)},
         last_readable_inventory = last_readable_inventory - 'reported_name' - 'carrier'
       WHERE ${matchAnyId('id', deviceIds)}
     `,
@@ -122,12 +134,12 @@ function buildPersonalTextStatements(
         subject = CASE WHEN type = 'enrolled' AND actor_user_id = ${userId} THEN ${ERASED_NAME} ELSE subject END,
         old_value = CASE
           WHEN field = 'assigned_user' AND ${PREVIOUS_USER_ID} = ${userId} THEN ${ERASED_NAME}
-          WHEN field = ANY(${TEXT_FIELDS}) THEN ${replaceNames('old_value')}
+          WHEN field = ANY(${TEXT_FIELDS}) THEN ${selectErasedText('old_value', pattern)}
           ELSE old_value
         END,
         new_value = CASE
           WHEN field = 'assigned_user' AND actor_user_id = ${userId} THEN ${ERASED_NAME}
-          WHEN field = ANY(${TEXT_FIELDS}) THEN ${replaceNames('new_value')}
+          WHEN field = ANY(${TEXT_FIELDS}) THEN ${selectErasedText('new_value', pattern)}
           ELSE new_value
         END
       WHERE ${deviceCondition} AND type IN ('enrolled', 'field_changed')
@@ -138,7 +150,7 @@ function buildPersonalTextStatements(
     `,
     // These two types can name a member, or a member's device, on a device that they never had.
     sql`
-      UPDATE alerts SET body = ${replaceNames('body')}
+      UPDATE alerts SET ${buildAssignments(['body'], pattern)}
       WHERE org_id = ${orgId} AND (
         ${deviceCondition} OR type = 'asset_tag_unlinked'
         OR (type = 'lost_device_enrollment' AND strpos(deduplication_key, ${userId}) > 0)
@@ -146,13 +158,13 @@ function buildPersonalTextStatements(
     `,
     sql`
       UPDATE messages SET
-        title = left(${replaceNames('title')}, ${MAX_MESSAGE_TITLE_LENGTH}),
-        body = left(${replaceNames('body')}, ${MAX_MESSAGE_BODY_LENGTH})
+        title = left(${selectErasedText('title', pattern)}, ${MAX_MESSAGE_TITLE_LENGTH}),
+        body = left(${selectErasedText('body', pattern)}, ${MAX_MESSAGE_BODY_LENGTH})
       WHERE ${matchAnyId('id', messageIds)}
     `,
     sql`
       UPDATE audit_events SET
-        subject = subject || jsonb_build_object('name', ${replaceNames("subject ->> 'name'")}),
+        subject = subject || jsonb_build_object('name', ${selectErasedText("subject ->> 'name'", pattern)}),
         changes = ${selectErasedChanges('changes', pattern)}
       WHERE id IN (
         SELECT audit_event_id FROM audit_event_subjects
@@ -165,38 +177,37 @@ function buildPersonalTextStatements(
 /** For the history of a certificate, policy, group or asset that was named after the member. `pattern` has their unique names. */
 function buildHistoryStatements(
   orgId: string,
-  { deviceIds, auditEventIds }: ErasureScope,
+  { deviceIds, uniqueNames, auditEvents }: ErasureScope,
   pattern: string,
 ): RawBuilder<unknown>[] {
-  const replaceNames = (text: string): RawBuilder<string> =>
-    selectErasedText(text, pattern);
-  const deviceCondition = matchAnyId('device_id', deviceIds);
+  // A whole fleet's history takes seconds to search, so that is done only when it may hold a name.
+  const deviceCondition = auditEvents.some(({ kind }) =>
+    COPIED_KINDS.includes(kind),
+  )
+    ? sql`device_id IN (SELECT id FROM devices WHERE org_id = ${orgId})`
+    : matchAnyId('device_id', deviceIds);
+  // Faster than `pattern`, which has lookarounds.
+  const candidatePattern = buildAlternation(uniqueNames);
   return [
     sql`
-      UPDATE device_events SET
-        subject = ${replaceNames('subject')},
-        old_value = ${replaceNames('old_value')},
-        new_value = ${replaceNames('new_value')}
+      UPDATE device_events SET ${buildAssignments(['subject', 'old_value', 'new_value'], pattern)}
       WHERE ${deviceCondition} AND type <> 'enrolled' AND field IS DISTINCT FROM 'assigned_user'
+        AND concat(subject, old_value, new_value) ~* ${candidatePattern}
     `,
     sql`
-      UPDATE compliance_reasons SET message = ${replaceNames('message')}
-      WHERE ${deviceCondition} AND resolved_at IS NOT NULL
+      UPDATE compliance_reasons SET ${buildAssignments(['message'], pattern)}
+      WHERE ${deviceCondition} AND resolved_at IS NOT NULL AND message ~* ${candidatePattern}
     `,
     // A payload outlives its file, whose name is derived from its subject.
     sql`
-      UPDATE payloads SET
-        name = ${replaceNames('name')},
-        subject = ${replaceNames('subject')},
-        embedded_identity_name = ${replaceNames('embedded_identity_name')},
-        file_name = type
+      UPDATE payloads SET ${buildAssignments(['name', 'subject', 'embedded_identity_name'], pattern)}, file_name = type
       WHERE org_id = ${orgId} AND file_path IS NULL AND concat_ws(' ', name, embedded_identity_name) ~* ${pattern}
     `,
     sql`
       UPDATE audit_events SET
-        subject = subject || jsonb_build_object('name', ${replaceNames("subject ->> 'name'")}),
+        subject = subject || jsonb_build_object('name', ${selectErasedText("subject ->> 'name'", pattern)}),
         changes = ${selectErasedChanges('changes', pattern, sql`true`)}
-      WHERE id = ANY(${auditEventIds})
+      WHERE id = ANY(${auditEvents.map(event => event.id)})
     `,
   ];
 }

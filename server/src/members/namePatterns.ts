@@ -26,13 +26,18 @@ export function buildAlternation(texts: readonly string[]): string {
     .join('|');
 }
 
-/** The member's addresses and full names that no other member has. These mean the member wherever they occur. */
+/**
+ * The member's addresses and full names that no other member has. These mean the member wherever they occur.
+ * The current address is always among them, because an empty pattern would match every text.
+ */
 export async function listUniqueNames(
   transaction: DatabaseTransaction,
   userId: string,
 ): Promise<string[]> {
   const { rows } = await sql<{ name: string }>`
-    SELECT name FROM members AS erased, unnest(former_names || display_name || email) AS name
+    SELECT email AS name FROM members WHERE user_id = ${userId}
+    UNION
+    SELECT name FROM members AS erased, unnest(former_names || display_name) AS name
     WHERE user_id = ${userId} AND name ~ ${FULL_NAME_OR_ADDRESS} AND NOT EXISTS (
       SELECT FROM members
       WHERE org_id = erased.org_id AND user_id <> erased.user_id AND lower(name) IN (lower(display_name), email)

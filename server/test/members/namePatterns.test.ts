@@ -2,7 +2,11 @@ import { expect, it } from 'vitest';
 import { editDevice, enrollTablet } from '../assets/assetRequests';
 import { createMemberClient } from '../support/accounts';
 import { forceRetireDevice } from '../support/commands';
-import { getDeviceDetail, listAlerts } from '../support/consoleQueries';
+import {
+  getDeviceDetail,
+  listAlerts,
+  listAuditEvents,
+} from '../support/consoleQueries';
 import {
   createServerWithMember,
   eraseMember,
@@ -90,4 +94,21 @@ it("keeps another member's address that ends with the erased one", async () => {
   expect(await getDeviceDetail(adminClient, device.id)).toMatchObject({
     notes: `Ask ${email}`,
   });
+});
+
+it("keeps other tablets' Activity when another member's name is the erased one's address", async () => {
+  const server = await createServerWithMember('Sam');
+  const { adminClient, memberClient, device } = server;
+  await createMemberClient(adminClient, {
+    display_name: memberClient.account.email,
+  });
+  const { id } = await enrollTablet(adminClient);
+  await editDevice(adminClient, { id }, { notes: 'Cracked screen' });
+  await forceRetireDevice(adminClient, device.id);
+
+  await eraseMember(server);
+
+  expect(await listAuditEvents(adminClient, { subject_id: id })).toMatchObject([
+    { subject: { name: 'Van 7' }, changes: [{ new_value: 'Cracked screen' }] },
+  ]);
 });

@@ -8,7 +8,7 @@ import { decryptBytes, encryptBytes } from '../../encryption/cipher';
 import type { ScheduledJob } from '../../jobs/startJobs';
 import { addMilliseconds, MINUTE_MS } from '../../time';
 import type { ImportRequest } from '../ImportRequest';
-import type { MemberAddition } from './planMembers';
+import { findStoredMembers, type MemberAddition } from './planMembers';
 
 // Letters only, so that no spreadsheet reads a password as a number, a date or a formula.
 const PASSWORD_ALPHABET = 'abcdefghjkmnpqrstuvwxyz';
@@ -68,6 +68,7 @@ export async function storePasswords(
     .execute();
 }
 
+/** Leaves out an address that no member has any more, as after an erasure. */
 export async function listStoredPasswords(
   { db, config, clock }: ServerContext,
   key: PasswordKey,
@@ -78,11 +79,17 @@ export async function listStoredPasswords(
     .where(eb => eb.and(key))
     .where('expires_at', '>', clock.now().toISOString())
     .executeTakeFirst();
-  return row
-    ? JSON.parse(
-        decryptBytes(config.encryptionKey, row.encrypted_passwords).toString(),
-      )
-    : [];
+  if (!row) {
+    return [];
+  }
+  const passwords: GeneratedPassword[] = JSON.parse(
+    decryptBytes(config.encryptionKey, row.encrypted_passwords).toString(),
+  );
+  const members = await findStoredMembers(
+    db,
+    passwords.map(({ email }) => email),
+  );
+  return passwords.filter(({ email }) => members.has(email));
 }
 
 export const IMPORT_PASSWORD_JOB: ScheduledJob = {
