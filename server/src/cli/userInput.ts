@@ -2,8 +2,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { resolve } from 'node:path';
 import { text } from 'node:stream/consumers';
 import promptPassword from '@inquirer/password';
-import { BYTES_PER_MEGABYTE } from '@tabard/contract';
-import { newPasswordSchema } from '@tabard/contract';
+import { BYTES_PER_MEGABYTE, newPasswordSchema } from '@tabard/contract';
 import { OperatorError } from '../OperatorError';
 
 const MAX_FILE_MB = 100;

@@ -15,8 +15,6 @@ import { lockAssignments } from '../deviceState/locks';
 import { ApiError, createNotFoundError } from '../http/ApiError';
 import { getGroupName, setDeviceGroup } from './groupAssignments';
 
-const DUPLICATE_NAME_MESSAGE = 'A group with this name already exists';
-
 function selectGroups(
   db: Database,
   orgId: string,
@@ -60,10 +58,9 @@ export function listGroups(
 }
 
 function rethrowDuplicateName(error: unknown): never {
+  const message = 'A group with this name already exists';
   throw isConstraintViolation(error, 'groups_name_key')
-    ? new ApiError('conflict', DUPLICATE_NAME_MESSAGE, {
-        name: DUPLICATE_NAME_MESSAGE,
-      })
+    ? new ApiError('conflict', message, { name: message })
     : error;
 }
 

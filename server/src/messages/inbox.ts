@@ -21,7 +21,7 @@ export interface InboxRequest {
   cursor: string | null;
 }
 
-export interface Inbox {
+interface Inbox {
   messages: InboxMessage[];
   inbox_cursor: string;
 }
