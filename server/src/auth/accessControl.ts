@@ -44,13 +44,14 @@ async function checkAccess(
 ): Promise<void> {
   const { access = 'admin', isAuthenticatedByHandler } =
     request.routeOptions.config;
-  if (request.is404 || access === 'public' || isAuthenticatedByHandler) {
+  if (request.is404 || access === 'public') {
     return;
   }
-  request.session = await context.authenticateToken(
-    'access',
-    getBearerToken(request),
-  );
+  const accessToken = getBearerToken(request);
+  if (isAuthenticatedByHandler) {
+    return;
+  }
+  request.session = await context.authenticateToken('access', accessToken);
   // An admin's console is not limited, even on an enrolled tablet.
   if (access !== 'admin') {
     context.limitRequestRate(request.session);

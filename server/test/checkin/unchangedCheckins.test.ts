@@ -111,6 +111,16 @@ describe('a check-in with the current sync_version', () => {
     },
   );
 
+  it('returns 401 without a token, before it reads the body', async () => {
+    const { anonymousClient } = await createServerWithDevice();
+
+    const response = await anonymousClient.post('/checkin', {
+      sync_version: 'none',
+    });
+
+    expect(response.status).toBe(401);
+  });
+
   it('returns 401 for an expired token', async () => {
     const { device, syncVersion, clock } = await createServerWithDevice();
     clock.advanceTime(HOUR_MS);
