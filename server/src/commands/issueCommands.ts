@@ -31,7 +31,6 @@ export function issueCommands(
       if (is_lost) {
         await lockRegister(transaction, orgId);
       }
-      // A forced command would be lost to a concurrent retire command or enrollment.
       if (type === 'retire') {
         await lockAssignments(transaction, orgId);
       }

@@ -85,6 +85,7 @@ async function forceRetirement(
   });
 }
 
+/** The caller holds `lockAssignments`. A forced command would otherwise be lost to a concurrent retirement or enrollment. */
 export async function issueRetirement(
   write: AdminWrite,
   deviceIds: string[],

@@ -48,8 +48,8 @@ export async function lockActiveDevice(
 
 /**
  * Every write to an organisation's policies, scopes, groups or assignments takes this first, so
- * that it sees the devices that the previous one added, and queues them. An enrollment takes it
- * `shared`, because enrollments do not affect each other.
+ * that it sees the devices that the previous one added, and queues them. So does a retirement.
+ * An enrollment takes it `shared`, because enrollments do not affect each other.
  */
 export async function lockAssignments(
   transaction: DatabaseTransaction,

@@ -38,6 +38,7 @@ import {
 import type { DeviceRow } from '../deviceState/facts';
 import {
   lockActiveDevice,
+  lockAssignments,
   lockDevice,
   lockDevices,
 } from '../deviceState/locks';
@@ -189,6 +190,7 @@ export async function linkAsset(
       const deviceIds = [deviceId, link.retire_device_id ?? deviceId];
       await assertDevicesExist(transaction, orgId, deviceIds);
       await lockRegister(transaction, orgId);
+      await lockAssignments(transaction, orgId);
       await lockDevices(transaction, deviceIds);
       const target = await lockAsset(transaction, orgId, link.asset_id);
       const device = await lockActiveDevice(transaction, orgId, deviceId);

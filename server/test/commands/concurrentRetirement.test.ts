@@ -1,13 +1,21 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
+import { enrollTablet, enrollTaggedTablet } from '../assets/assetRequests';
 import { createMemberClient } from '../support/accounts';
 import { getDeviceDetail } from '../support/consoleQueries';
+import { createTestServer } from '../support/createTestServer';
 import {
   createEnrollmentCode,
   createServerWithDevice,
 } from '../support/devices';
 import { getData } from '../support/TestClient';
 import { runOverlappingRequests } from '../support/waitForBlockedQueries';
+
+function queueRetirement(adminClient, device) {
+  return getData(
+    adminClient.post('/commands', { type: 'retire', device_ids: [device.id] }),
+  );
+}
 
 function retireAsLost(adminClient, device) {
   return getData(
@@ -26,13 +34,7 @@ it('retires a lost tablet at once while another request queues its retirement', 
   await runOverlappingRequests(
     context,
     sql`LOCK TABLE audit_event_subjects IN SHARE MODE`,
-    () =>
-      getData(
-        adminClient.post('/commands', {
-          type: 'retire',
-          device_ids: [device.id],
-        }),
-      ),
+    () => queueRetirement(adminClient, device),
     () => retireAsLost(adminClient, device),
   );
 
@@ -55,6 +57,29 @@ it('retires a lost tablet whose new enrollment is about to commit', async () => 
   );
 
   expect((await getDeviceDetail(adminClient, device.id)).status).toBe(
+    'retired',
+  );
+});
+
+it('retires the old device of a relinked asset while another request queues its retirement', async () => {
+  const { adminClient, context } = await createTestServer();
+  const { asset, device: oldDevice } = await enrollTaggedTablet(adminClient);
+  const newDevice = await enrollTablet(adminClient);
+
+  await runOverlappingRequests(
+    context,
+    sql`LOCK TABLE audit_event_subjects IN SHARE MODE`,
+    () => queueRetirement(adminClient, oldDevice),
+    () =>
+      getData(
+        adminClient.post(`/devices/${newDevice.id}/asset-link`, {
+          asset_id: asset.id,
+          retire_device_id: oldDevice.id,
+        }),
+      ),
+  );
+
+  expect((await getDeviceDetail(adminClient, oldDevice.id)).status).toBe(
     'retired',
   );
 });
