@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { DAY_MS } from '@tabard/server/src/time';
 import { expect, test } from './support/fixtures';
 import { signInAsAdmin } from './support/flows';
@@ -10,6 +10,13 @@ function getRows(page: Page) {
 
 function getButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name, exact: true });
+}
+
+function getBounds(locator: Locator) {
+  return locator.evaluate(element => {
+    const { top, bottom } = element.getBoundingClientRect();
+    return { top, bottom };
+  });
 }
 
 function formatFutureDate(dayCount: number) {
@@ -258,4 +265,25 @@ test('An admin sends assets that never enrolled for repair together', async ({
     /AS-2.*In stock/,
     /AS-3.*In repair/,
   ]);
+});
+
+test("the Retry toast leaves a tall sheet's title uncovered", async ({
+  page,
+  tablet,
+  organisation,
+}) => {
+  await signInAsAdmin(tablet, organisation.admin);
+  await getButton(page, 'Assets').click();
+  await getButton(page, 'Add asset').click();
+  await page.getByRole('textbox', { name: 'Asset tag' }).fill('AS-1');
+  await tablet.updateSettings({ isAirplaneMode: true });
+
+  await getButton(page, 'Add').click();
+
+  const toastMessage = page.getByRole('alert');
+  const title = page.getByRole('heading', { name: 'New asset' });
+  await expect(async () => {
+    const toastBounds = await getBounds(toastMessage);
+    expect((await getBounds(title)).top).toBeGreaterThan(toastBounds.bottom);
+  }).toPass();
 });

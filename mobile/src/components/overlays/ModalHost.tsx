@@ -26,16 +26,22 @@ const SetLayersContext = createContext<Dispatch<SetStateAction<Layers>> | null>(
   null,
 );
 
+/** The height that an overlay's panel leaves free for a toast with Retry, or 0. */
+export const RetryToastHeightContext = createContext(0);
+
 /**
  * Draws all of a screen's sheets and dialogs in one native modal. iOS presents no modal
  * beside another or during another's dismissal, so one must stay mounted when they change.
  */
 export function ModalHost({ children }: PropsWithChildren): ReactNode {
   const [layers, setLayers] = useState<Layers>(new Map());
+  const [retryToastHeight, setRetryToastHeight] = useState(0);
   const topLayer = [...layers.values()].pop();
   return (
     <SetLayersContext value={setLayers}>
-      {children}
+      <RetryToastHeightContext value={retryToastHeight}>
+        {children}
+      </RetryToastHeightContext>
       {topLayer && (
         <Modal
           transparent
@@ -57,8 +63,10 @@ export function ModalHost({ children }: PropsWithChildren): ReactNode {
               {layer.children}
             </View>
           ))}
-          {/* Above a full-height sheet's Close button. */}
-          <ToastHost topOffset={spacing.sm} />
+          <ToastHost
+            topOffset={spacing.sm}
+            onRetryToastHeightChange={setRetryToastHeight}
+          />
         </Modal>
       )}
     </SetLayersContext>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import {
   Animated,
   KeyboardAvoidingView,
@@ -9,14 +9,18 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing, useStyles, type Palette } from '../../theme';
-import { ModalLayer, type ModalLayerProps } from './ModalHost';
+import {
+  ModalLayer,
+  RetryToastHeightContext,
+  type ModalLayerProps,
+} from './ModalHost';
 
 interface OverlayProps extends ModalLayerProps {
   isCentered: boolean;
   backdropOpacity: Animated.Value;
 }
 
-/** Dims the screen and places a panel clear of the keyboard and the status bar. */
+/** Dims the screen and places a panel clear of the keyboard, the status bar and a toast with Retry. */
 export function Overlay({
   isCentered,
   backdropOpacity,
@@ -24,7 +28,8 @@ export function Overlay({
   children,
 }: OverlayProps): ReactNode {
   const styles = useStyles(createStyles);
-  const paddingTop = useSafeAreaInsets().top + spacing.lg;
+  const toastHeight = useContext(RetryToastHeightContext);
+  const paddingTop = useSafeAreaInsets().top + spacing.lg + toastHeight;
   const paddingBottom = useBottomInset();
   return (
     <ModalLayer onRequestClose={onRequestClose}>
@@ -47,6 +52,9 @@ export function Overlay({
           ]}
         >
           {children}
+          {isCentered && (
+            <View style={[styles.spacer, { height: toastHeight }]} />
+          )}
         </View>
       </KeyboardAvoidingView>
     </ModalLayer>
@@ -62,6 +70,8 @@ function createStyles(palette: Palette) {
       justifyContent: 'center',
       paddingHorizontal: spacing.lg,
     },
+    // It keeps a short panel centred when a toast appears, and collapses before a tall panel shrinks.
+    spacer: { flexShrink: 1000 },
     docked: { alignItems: 'center', justifyContent: 'flex-end' },
   });
 }

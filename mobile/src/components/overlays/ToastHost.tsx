@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../context/ServicesContext';
@@ -26,18 +26,31 @@ import { AppText } from '../text/AppText';
 interface ToastHostProps {
   /** From the safe area's top edge. The default clears a screen's header. */
   topOffset?: number;
+  /** Reports the height of a toast with Retry, which can stay indefinitely. Otherwise it reports 0. */
+  onRetryToastHeightChange?: (height: number) => void;
 }
 
 /** Draws the toast clear of the keyboard. Without a retry it lets touches through. */
 export function ToastHost({
   topOffset = sizes.header,
+  onRetryToastHeightChange,
 }: ToastHostProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const toast = useHostedToast();
+  const [height, setHeight] = useState(0);
+  const retryToastHeight = toast?.onRetry ? height : 0;
+
+  useEffect(() => {
+    onRetryToastHeightChange?.(retryToastHeight);
+  }, [onRetryToastHeightChange, retryToastHeight]);
+
   return (
     toast && (
-      <View style={[styles.host, { top: insets.top + topOffset }]}>
+      <View
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        style={[styles.host, { top: insets.top + topOffset }]}
+      >
         <ToastCard key={toast.message} {...toast} />
       </View>
     )
