@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../theme';
 import type { IconName } from '../icons/Icon';
 import { IconTile } from '../icons/IconTile';
-import { AppText } from '../text/AppText';
+import { BreakableText } from '../text/BreakableText';
 
 export interface RowContentProps {
   title: string;
@@ -45,21 +45,21 @@ export function RowContent({
         <IconTile icon={icon} tone={isDestructive ? 'danger' : iconTone} />
       )}
       <View style={styles.texts}>
-        <AppText
+        <BreakableText
           variant={isEmphasized ? 'button' : 'row'}
           color={isDestructive ? 'danger' : 'default'}
           numberOfLines={numberOfLines}
         >
           {title}
-        </AppText>
+        </BreakableText>
         {Boolean(subtitle) && (
-          <AppText
+          <BreakableText
             variant="caption"
             color="muted"
             numberOfLines={numberOfLines}
           >
             {subtitle}
-          </AppText>
+          </BreakableText>
         )}
         {children}
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing, useStyles, type Palette } from '../../theme';
 import { Icon } from '../icons/Icon';
 import { AppText } from '../text/AppText';
+import { BreakableText } from '../text/BreakableText';
 
 interface ValueChangeProps {
   /** The field's name. Only screen readers get it, unless `hasLabel` is set. */
@@ -38,15 +39,15 @@ export function ValueChange({
       )}
       {oldText !== undefined && (
         <>
-          <AppText variant="caption" color="muted" style={styles.value}>
+          <BreakableText variant="caption" color="muted" style={styles.value}>
             {oldText}
-          </AppText>
+          </BreakableText>
           <Icon name="arrow-forward" size={14} color="muted" />
         </>
       )}
-      <AppText variant="label" style={styles.value}>
+      <BreakableText variant="label" style={styles.value}>
         {newText}
-      </AppText>
+      </BreakableText>
     </View>
   );
 }
