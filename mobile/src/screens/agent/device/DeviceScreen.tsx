@@ -1,3 +1,4 @@
+import type { DeviceView } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { CardColumns } from '../../../components/cards/CardColumns';
 import { AssignedPolicies } from '../../../components/device/AssignedPolicies';
@@ -10,8 +11,40 @@ import { DeviceSummary } from './DeviceSummary';
 import { EnrollmentGroup } from './EnrollmentGroup';
 import { VpnCard } from './VpnCard';
 
-export function DeviceScreen(): ReactNode {
+/** More policies would make their column much longer than the inventory beside it. */
+const MAX_SINGLE_COLUMN_POLICY_COUNT = 3;
+
+function DeviceGroups({
+  device,
+  policies,
+}: Pick<DeviceView, 'device' | 'policies'>): ReactNode {
   const inventory = useInventory();
+  const inventoryGroups = (
+    <InventoryGroups device={{ ...device, ...inventory, name: device.name }} />
+  );
+  if (policies.length > MAX_SINGLE_COLUMN_POLICY_COUNT) {
+    return (
+      <>
+        {inventoryGroups}
+        <AssignedPolicies policies={policies} hasColumns />
+        <EnrollmentGroup device={device} />
+      </>
+    );
+  }
+  return (
+    <CardColumns
+      left={<IsInPaneContext value>{inventoryGroups}</IsInPaneContext>}
+      right={
+        <>
+          <AssignedPolicies policies={policies} />
+          <EnrollmentGroup device={device} />
+        </>
+      }
+    />
+  );
+}
+
+export function DeviceScreen(): ReactNode {
   return (
     <AgentScreen title="Device">
       {({ device, policies }) => (
@@ -19,21 +52,7 @@ export function DeviceScreen(): ReactNode {
           <DeviceSummary name={device.name} />
           <LocationRequestCard />
           <VpnCard />
-          <CardColumns
-            left={
-              <IsInPaneContext value>
-                <InventoryGroups
-                  device={{ ...device, ...inventory, name: device.name }}
-                />
-              </IsInPaneContext>
-            }
-            right={
-              <>
-                <AssignedPolicies policies={policies} />
-                <EnrollmentGroup device={device} />
-              </>
-            }
-          />
+          <DeviceGroups device={device} policies={policies} />
         </>
       )}
     </AgentScreen>

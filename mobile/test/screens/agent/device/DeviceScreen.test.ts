@@ -156,3 +156,14 @@ describe('Unenroll', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/server had a problem/);
   });
 });
+
+it('lists each of many policies once, in order', async () => {
+  const names = ['Policy A', 'Policy B', 'Policy C', 'Policy D', 'Policy E'];
+
+  await openDevice({
+    policies: names.map(name => buildAssignedPolicy({ name })),
+  });
+
+  const titles = screen.getAllByText(/^Policy [A-E]$/);
+  expect(titles.map(title => title.props.children)).toEqual(names);
+});
