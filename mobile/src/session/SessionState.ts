@@ -82,7 +82,7 @@ export function buildSignedOutState(
   reason: SessionEndReason,
   { defaultServerUrl }: BuildConfig,
 ): SessionState {
-  if (record === null) {
+  if (record === null || record.isCleared) {
     return { status: 'signed_out', serverUrl: defaultServerUrl };
   }
   const { serverUrl, enrollmentCode } = record;

@@ -40,6 +40,8 @@ const sessionRecordSchema = z.object({
   /** For the next sign-in, when the server ended the session at Consent. */
   enrollmentCode: z.string().optional(),
   pendingSignOuts: z.array(pendingSignOutSchema).default([]),
+  /** The record is kept only for `pendingSignOuts`, so `serverUrl` must not be offered again. */
+  isCleared: z.boolean().optional(),
 });
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
@@ -78,7 +80,7 @@ export function buildSignedOutRecord(
   const signedOutRecord = { serverUrl, login: null, pendingSignOuts };
   if (reason === 'enrollment_closed' || reason === 'reset') {
     return pendingSignOuts.length > 0
-      ? { ...signedOutRecord, enrollmentId: null }
+      ? { ...signedOutRecord, enrollmentId: null, isCleared: true }
       : null;
   }
   const enrollmentCode =
