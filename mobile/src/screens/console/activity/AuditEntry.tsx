@@ -14,7 +14,7 @@ import { spacing, type Tone } from '../../../theme';
 import { formatCode } from '../../../utils/formatCode';
 import { formatNumber } from '../../../utils/formatNumber';
 import { AUDIT_KINDS } from './auditKinds';
-import { describeChange } from './describeChange';
+import { describeChange, isZeroImportCount } from './describeChange';
 
 const COLLAPSED_CHANGE_COUNT = 3;
 
@@ -38,14 +38,12 @@ function CommandCountBadges({ counts }: { counts: CommandCounts }): ReactNode {
   );
 }
 
-function EventDetails({
-  event: { changes, command_counts },
-}: {
-  event: AuditEvent;
-}): ReactNode {
-  // A chip that hid one change would be as high as the change.
+function EventDetails({ event }: { event: AuditEvent }): ReactNode {
+  const { action, command_counts } = event;
+  const changes = event.changes.filter(change => !isZeroImportCount(change));
+  // A member import lists its access changes last. A chip that hid one change would be as high as the change.
   const [isExpanded, setIsExpanded] = useState(
-    changes.length <= COLLAPSED_CHANGE_COUNT + 1,
+    action === 'member.import' || changes.length <= COLLAPSED_CHANGE_COUNT + 1,
   );
   const shownChanges = isExpanded
     ? changes

@@ -1,7 +1,13 @@
-import { CHANGED_SECRET_VALUE, type AuditChange } from '@tabard/contract';
+import {
+  CHANGED_SECRET_VALUE,
+  type AuditChange,
+  type CommandType,
+} from '@tabard/contract';
 import { formatCode } from '../../../utils/formatCode';
 import { formatNumber } from '../../../utils/formatNumber';
 import { formatDate, formatDateTime } from '../../../utils/formatTime';
+import { ROLE_LABELS } from '../../../utils/roleLabels';
+import { describeCommandType } from '../deviceDetail/commands/describeCommand';
 
 /** For the parts of a field's path that `formatCode` would not spell as the forms do. */
 const PATH_PART_LABELS: Record<string, string> = {
@@ -26,7 +32,18 @@ const PATH_PART_LABELS: Record<string, string> = {
   max_uses: 'maximum uses',
   expires_at: 'expires',
   includes_all_devices: 'all devices',
+  force: 'retired at once',
 };
+
+/** By field, the labels of the values that are codes. */
+const VALUE_LABELS: Record<string, Record<string, string>> = {
+  'wifi.security': { open: 'Open' },
+  'wifi.eap.method': { peap: 'PEAP', tls: 'EAP-TLS' },
+  'mail.type': { imap: 'IMAP', exchange: 'Exchange' },
+  role: ROLE_LABELS,
+};
+
+const IMPORT_COUNT_FIELD_PATTERN = /^(added|changed|unchanged|refused)$/;
 
 /** The server stores each value as text, so a field's name gives its type. */
 const VALUE_FORMATS: [
@@ -41,7 +58,9 @@ const VALUE_FORMATS: [
   [/_min$/, text => `${text} min`],
   [/_at$/, formatDateTime],
   [/_date$/, formatDate],
-  [/^(role|asset_state|priority)$/, formatCode],
+  [/^(asset_state|priority)$/, formatCode],
+  [/^command$/, text => describeCommandType(text as CommandType).title],
+  [IMPORT_COUNT_FIELD_PATTERN, text => formatNumber(Number(text))],
 ];
 
 interface ChangeDescription {
@@ -63,7 +82,14 @@ function formatField(field: string): string {
 function formatValue(field: string, text: string): string {
   const [, formatText] =
     VALUE_FORMATS.find(([pattern]) => pattern.test(field)) ?? [];
-  return formatText && text !== CHANGED_SECRET_VALUE ? formatText(text) : text;
+  if (formatText && text !== CHANGED_SECRET_VALUE) {
+    return formatText(text);
+  }
+  return VALUE_LABELS[field]?.[text] ?? text;
+}
+
+export function isZeroImportCount({ field, new_value }: AuditChange): boolean {
+  return IMPORT_COUNT_FIELD_PATTERN.test(field) && new_value === '0';
 }
 
 export function describeChange({

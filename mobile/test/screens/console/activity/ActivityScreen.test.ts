@@ -161,3 +161,28 @@ it('exports the events that match the filter', async () => {
   });
   expect(screen.getByText('Exported')).toBeOnTheScreen();
 });
+
+describe('a member import', () => {
+  const changes = Object.entries({
+    added: '1',
+    changed: '2',
+    unchanged: '40',
+    refused: '0',
+    new_administrators: 'ana@example.com',
+    deactivated: 'joe@example.com',
+  }).map(([field, new_value]) => ({ field, old_value: null, new_value }));
+
+  it('shows its access changes without a press', async () => {
+    await openActivity({ action: 'member.import', changes });
+
+    expect(
+      screen.getByLabelText('New administrators: ana@example.com'),
+    ).toBeOnTheScreen();
+  });
+
+  it('omits a count of zero', async () => {
+    await openActivity({ action: 'member.import', changes });
+
+    expect(screen.queryByText('Refused')).not.toBeOnTheScreen();
+  });
+});
