@@ -1,5 +1,7 @@
 import type { Payload } from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { Card } from '../../../components/cards/Card';
+import { Section } from '../../../components/cards/Section';
 import { RowGroup } from '../../../components/rows/RowGroup';
 import { ValueRow } from '../../../components/rows/ValueRow';
 import { ErrorState } from '../../../components/states/ErrorState';
@@ -25,14 +27,23 @@ export function ManualSettingsGroup({
       </RowGroup>
     );
   }
-  if (!isOnline) {
-    return (
-      <Banner tone="info" message="Connect to a network to see the settings." />
-    );
-  }
-  return error ? (
-    <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+  const placeholder = error ? (
+    <Card>
+      <ErrorState message={getErrorMessage(error)} onRetry={refetch} />
+    </Card>
   ) : (
     <Skeleton />
+  );
+  return (
+    <Section title="Settings">
+      {isOnline ? (
+        placeholder
+      ) : (
+        <Banner
+          tone="info"
+          message="Connect to a network to see the settings."
+        />
+      )}
+    </Section>
   );
 }
