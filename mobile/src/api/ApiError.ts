@@ -90,3 +90,13 @@ export function convertToApiError(error: unknown): ApiError {
       })
     : createNetworkError();
 }
+
+/** The request may succeed when repeated, and may already have been applied. */
+export function isServerFailure(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    (error.code === 'network' ||
+      error.code === 'unavailable' ||
+      (error.status ?? 0) >= 500)
+  );
+}

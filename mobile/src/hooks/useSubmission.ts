@@ -1,6 +1,6 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useId, useRef, useState } from 'react';
-import { ApiError, isSessionError } from '../api/ApiError';
+import { isServerFailure, isSessionError } from '../api/ApiError';
 import { useToast } from '../context/ToastContext';
 import { getErrorMessage } from '../utils/getErrorMessage';
 
@@ -15,15 +15,6 @@ export interface Submission<Input> {
   /** Never rejects, and does nothing while an earlier call is pending. */
   submitInput(input: Input): Promise<void>;
   isPending: boolean;
-}
-
-function isServerFailure(error: unknown): boolean {
-  return (
-    error instanceof ApiError &&
-    (error.code === 'network' ||
-      error.code === 'unavailable' ||
-      (error.status ?? 0) >= 500)
-  );
 }
 
 /**

@@ -13,12 +13,15 @@ const ROW_GROUP_TITLES: Record<Outcome, string> = {
   refused: 'Refused rows',
 };
 
-/** "Tag (Asset tag)", or the heading alone when it is the field's own name. */
+/** "Tag (Asset tag)", or the heading alone when it starts with the field's own name. */
 function formatUsedColumn({
   heading,
   label,
 }: ImportPreview['used_columns'][number]): string {
-  return heading.toLowerCase().replaceAll('_', ' ') === label.toLowerCase()
+  return heading
+    .toLowerCase()
+    .replaceAll('_', ' ')
+    .startsWith(label.toLowerCase())
     ? heading
     : `${heading} (${label})`;
 }

@@ -1,10 +1,11 @@
 import type { ImportFile, ImportResult } from '@tabard/contract';
 import { useState, type ReactNode } from 'react';
-import { hasErrorCode } from '../../../api/ApiError';
+import { hasErrorCode, isServerFailure } from '../../../api/ApiError';
 import { Button } from '../../../components/buttons/Button';
 import { Card } from '../../../components/cards/Card';
 import { CardColumns } from '../../../components/cards/CardColumns';
 import { Section } from '../../../components/cards/Section';
+import { ConfirmDialog } from '../../../components/overlays/ConfirmDialog';
 import { LeaveGuard } from '../../../components/overlays/LeaveGuard';
 import { FooterAction } from '../../../components/screen/FooterAction';
 import { Screen } from '../../../components/screen/Screen';
@@ -34,6 +35,14 @@ const IMPORTING_WARNING = {
   cancelLabel: 'Wait',
 };
 
+const UNCONFIRMED_IMPORT_WARNING = {
+  title: 'Leave without the passwords?',
+  message:
+    'The members may have been added. Stay and retry within an hour to see their passwords. If you leave, you have to reset each one in Members.',
+  confirmLabel: 'Leave',
+  cancelLabel: 'Stay',
+};
+
 interface PreviewStepProps extends PreviewedFile {
   /** Null returns to the choice of a file. */
   onFileChange: (previewedFile: PreviewedFile | null) => void;
@@ -50,7 +59,13 @@ export function PreviewStep({
   const previewImport = usePreviewImport();
   const createImport = useCreateImport();
   const [chosenOutcome, setChosenOutcome] = useState<Outcome | null>(null);
+  const [isImportUnconfirmed, setIsImportUnconfirmed] = useState(false);
+  const [isConfirmingFileChange, setIsConfirmingFileChange] = useState(false);
   const { counts } = preview;
+  const unconfirmedWarning =
+    isImportUnconfirmed && file.kind === 'members' && counts.added > 0
+      ? UNCONFIRMED_IMPORT_WARNING
+      : null;
   const shownOutcome =
     chosenOutcome && counts[chosenOutcome] > 0
       ? chosenOutcome
@@ -72,6 +87,7 @@ export function PreviewStep({
         skips_refused_rows: counts.refused > 0,
       });
     } catch (error) {
+      setIsImportUnconfirmed(isServerFailure(error));
       if (hasErrorCode(error, 'target_changed')) {
         onFileChange(await previewFile(file));
       }
@@ -93,7 +109,7 @@ export function PreviewStep({
       {refusalMessage !== undefined && (
         <Banner
           tone="danger"
-          title="Nothing was imported"
+          title="The import did not run"
           message={refusalMessage}
         />
       )}
@@ -114,7 +130,11 @@ export function PreviewStep({
           variant="secondary"
           isCompact
           isDisabled={isPending}
-          onPress={() => onFileChange(null)}
+          onPress={() =>
+            unconfirmedWarning
+              ? setIsConfirmingFileChange(true)
+              : onFileChange(null)
+          }
         />
       }
     >
@@ -152,7 +172,17 @@ export function PreviewStep({
           right={<OutcomeRowGroup preview={preview} outcome={shownOutcome} />}
         />
       </ScrollContent>
-      <LeaveGuard warning={importing.isPending ? IMPORTING_WARNING : null} />
+      <LeaveGuard
+        warning={importing.isPending ? IMPORTING_WARNING : unconfirmedWarning}
+      />
+      {isConfirmingFileChange && unconfirmedWarning && (
+        <ConfirmDialog
+          {...unconfirmedWarning}
+          isDestructive
+          onConfirm={() => onFileChange(null)}
+          onClose={() => setIsConfirmingFileChange(false)}
+        />
+      )}
     </Screen>
   );
 }

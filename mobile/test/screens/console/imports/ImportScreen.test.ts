@@ -97,6 +97,14 @@ describe('the preview', () => {
     expect(screen.getByText('Floor')).toBeOnTheScreen();
   });
 
+  it("does not repeat a field's name after a heading that starts with it", async () => {
+    await renderPreview({
+      used_columns: [{ heading: 'Name (full)', label: 'Name' }],
+    });
+
+    expect(screen.getByText('Name (full)')).toBeOnTheScreen();
+  });
+
   it('opens on the refused rows, with their reasons', async () => {
     await renderPreview(PREVIEW_WITH_REFUSED_ROW);
 
@@ -228,6 +236,21 @@ describe("new members' passwords", () => {
     await pressButton('Import 1 row');
     return app;
   }
+
+  it.each(['Back', 'Change file'])(
+    'are not left by %s without a confirmation when the response was lost',
+    async buttonLabel => {
+      const { server } = await renderPreview();
+      server.setFault('POST /imports', 'lost_response');
+      await pressButton('Import 1 row');
+
+      await pressButton(buttonLabel);
+
+      expect(
+        screen.getByText('Leave without the passwords?'),
+      ).toBeOnTheScreen();
+    },
+  );
 
   it('can be shared', async () => {
     const { services } = await importNewMember();

@@ -108,7 +108,7 @@ export const MEMBER_FORMS: ConsoleForm[] = [
     route: 'POST /imports',
     response: { counts: PREVIEW.counts, passwords: [] },
     successText: 'Import finished',
-    discardLabels: ['Change file'],
+    discardLabels: ['Change file', 'Leave'],
   },
   {
     name: 'Change own password',
