@@ -15,6 +15,9 @@ import {
   type StandaloneEntry,
 } from './outbox';
 
+// Far above the variation that request latency causes.
+const CLOCK_CHANGE_THRESHOLD_MS = 10 * 60_000;
+
 export interface SyncOptions {
   api: ApiClient;
   services: Services;
@@ -147,6 +150,7 @@ export async function synchronizeDevice(context: SyncContext): Promise<void> {
       continue;
     }
     const reportedPeriod = cache.view.getState()?.usage.period_start;
+    const previousOffsetMs = cache.getClockOffsetMs();
     const reportedPermission = locationReporter.getPermission();
     const commands = await runCheckin(context, selectBatch(entries));
     for (const command of commands) {
@@ -156,10 +160,16 @@ export async function synchronizeDevice(context: SyncContext): Promise<void> {
       }
     }
     await context.onCheckedIn();
-    // The response can start another usage period, or end location reporting.
+    // The response can start another usage period, show that usage was measured by a clock
+    // that has been changed, or end location reporting.
+    const isPeriodChanged =
+      cache.view.getState()?.usage.period_start !== reportedPeriod;
+    const isClockChanged =
+      Math.abs(cache.getClockOffsetMs() - previousOffsetMs) >
+      CLOCK_CHANGE_THRESHOLD_MS;
     const hasUnreportedUsage =
       readings.usageAccess.getState() === 'granted' &&
-      cache.view.getState()?.usage.period_start !== reportedPeriod;
+      (isPeriodChanged || isClockChanged);
     isSynchronized =
       outbox.getState().entries.length === 0 &&
       !hasUnreportedUsage &&

@@ -59,6 +59,16 @@ describe('the report', () => {
     expect(app.getReportedUsage().period_start).toBe('2026-03-05');
   });
 
+  it("covers the server's period after the tablet's clock is set forward", async () => {
+    const app = await launchWithUsage(1);
+    jest.setSystemTime(Date.now() + 60 * DAY_MS);
+    app.server.state.clockOffsetMs = -60 * DAY_MS;
+
+    await app.checkIn();
+
+    expect(app.getReportedUsage().period_start).toBe('2026-03-01');
+  });
+
   it('is null when the counter fails', async () => {
     const app = await launchWithUsage(1);
     jest
