@@ -79,7 +79,10 @@ export function useInstallation(
   function startAttempt(
     options?: Partial<Attempt>,
   ): Promise<InstallResult | null> {
-    controllerRef.current = new AbortController();
+    // Attempts share a signal until it aborts, because it also deletes an earlier attempt's file.
+    if (controllerRef.current.signal.aborted) {
+      controllerRef.current = new AbortController();
+    }
     const { signal } = controllerRef.current;
     return mutation
       .mutateAsync({

@@ -1,5 +1,6 @@
 import type { PayloadType } from '@tabard/contract';
 import { screen } from '@testing-library/react-native';
+import { DAY_MS } from '../support/durations';
 import { createTabletWithItem, openItem } from '../support/installSteps';
 import { pressButton } from '../support/interactions';
 import { silenceWarnings } from '../support/silenceWarnings';
@@ -94,6 +95,20 @@ describe('pkcs12', () => {
     await pressButton('Install again');
 
     expect(services.fileDownloader.files.size).toBe(1);
+  });
+
+  it('is deleted on "Back" after a retry whose token refresh failed', async () => {
+    const { server, services } = await openCertificate(
+      'pkcs12',
+      'identity.p12',
+    );
+    jest.setSystemTime(Date.now() + DAY_MS);
+    server.setFault('POST /auth/refresh', 'timeout');
+    await pressButton('Try again');
+
+    await pressButton('Back');
+
+    expect(services.fileDownloader.files.size).toBe(0);
   });
 
   it.each(['I installed it', 'Back'])('is deleted on "%s"', async label => {
