@@ -73,7 +73,7 @@ export async function loadNotificationSet(
     for (const group of groups) {
       for (const notification of selectNewNotifications(group, previousIds)) {
         if (!signal.aborted) {
-          await notifier.showNotification(notification);
+          await notifier.showNotification(notification).catch(logError);
         }
       }
     }

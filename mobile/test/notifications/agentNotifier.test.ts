@@ -1,6 +1,7 @@
 import { buildInboxMessage, buildUsage, TIMESTAMP } from '../support/builders';
 import { DAY_MS } from '../support/durations';
 import { launchHeadlessApp } from '../support/launchHeadlessApp';
+import { silenceWarnings } from '../support/silenceWarnings';
 
 describe('messages', () => {
   it('shows a notification that opens the message', async () => {
@@ -75,6 +76,27 @@ describe('messages', () => {
       expect(services.notifier.shownNotifications).toMatchObject([
         { title: '60 unread messages' },
         { title: 'Gate closed' },
+      ]);
+    });
+  });
+
+  describe('when the system refuses one notification', () => {
+    silenceWarnings();
+
+    it('shows the others', async () => {
+      const app = await launchHeadlessApp();
+      jest
+        .spyOn(app.services.notifier, 'showNotification')
+        .mockRejectedValueOnce(new Error('Refused'));
+      app.server.state.view.messages = [
+        buildInboxMessage(),
+        buildInboxMessage({ priority: 'urgent' }),
+      ];
+
+      await app.checkIn();
+
+      expect(app.services.notifier.shownNotifications).toMatchObject([
+        { isUrgent: true },
       ]);
     });
   });
