@@ -20,6 +20,8 @@ const listeners = new Set<PressListener>();
 // In an iPadOS app with scenes, getInitialNotification always returns null.
 // The press that launched the app arrives as an event, possibly before the first subscription.
 let pendingNotification: Notification | undefined;
+// On Android, getInitialNotification returns the same press for as long as the activity lives.
+let hasReadLaunchPress = false;
 
 function emitPress(notification: Notification | undefined): void {
   // The location service's notification has no target.
@@ -44,7 +46,10 @@ export async function handleNotificationEvent({
 }
 
 async function emitLaunchPress(): Promise<void> {
-  const launch = await notifee.getInitialNotification();
+  const launch = hasReadLaunchPress
+    ? null
+    : await notifee.getInitialNotification();
+  hasReadLaunchPress = true;
   // Android reports the same press in both ways.
   const notification = pendingNotification ?? launch?.notification;
   pendingNotification = undefined;

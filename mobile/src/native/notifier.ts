@@ -56,6 +56,8 @@ export const notifier: Notifier = {
   },
 
   async scheduleNotification(notification, delayMs) {
+    // A trigger replaces only a scheduled notification with its id, not a displayed one.
+    await notifee.cancelDisplayedNotification(notification.id);
     if (await hasPermission()) {
       // Without `alarmManager`, Notifee uses WorkManager, which needs no exact-alarm permission.
       await notifee.createTriggerNotification(

@@ -28,6 +28,7 @@ export function createSystem(platform: 'ios' | 'android') {
 
 export type System = ReturnType<typeof createSystem>;
 
+const DISPLAYED_NOTIFICATION_TYPE = 1;
 const EVENT_SOURCE = { addListener() {}, removeListeners() {} };
 
 function createStorageModules({ keychain, asyncStorage }: System) {
@@ -102,6 +103,10 @@ function createNotifeeModule(system: System) {
     ios: {},
   });
 
+  async function cancelDisplayedNotification(id) {
+    notifications.delete(id);
+  }
+
   async function cancelNotification(id) {
     notifications.delete(id);
     scheduledNotifications.delete(id);
@@ -126,16 +131,20 @@ function createNotifeeModule(system: System) {
     createTriggerNotification: async notification =>
       scheduledNotifications.set(notification.id, notification),
     cancelNotification,
-    cancelAllNotificationsWithIds: async ids => ids.forEach(cancelNotification),
+    cancelDisplayedNotification,
+    cancelAllNotificationsWithIds: async (ids, type) =>
+      ids.forEach(
+        type === DISPLAYED_NOTIFICATION_TYPE
+          ? cancelDisplayedNotification
+          : cancelNotification,
+      ),
     async cancelAllNotifications() {
       notifications.clear();
       scheduledNotifications.clear();
     },
-    async getInitialNotification() {
-      const notification = system.launchNotification;
-      system.launchNotification = null;
-      return notification && { notification };
-    },
+    // Android's answer comes from the activity's intent, so reading it does not consume it.
+    getInitialNotification: async () =>
+      system.launchNotification && { notification: system.launchNotification },
   };
 }
 

@@ -61,3 +61,31 @@ it('opens the message of the press that launched the app', async () => {
 
   expectMessageOpened(message);
 });
+
+it('does not repeat the press that launched the app when the tabs mount again', async () => {
+  const { tablet, message, pressEvent } = await receiveMessage('android');
+  tablet.system.launchNotification = pressEvent.detail.notification;
+  await tablet.restartApp();
+
+  screen.unmount();
+  await tablet.mountRoot();
+
+  expect(
+    screen.queryByRole('heading', { name: message.title }),
+  ).not.toBeOnTheScreen();
+});
+
+it.each(PLATFORMS)(
+  'removes a displayed check-in reminder at the next check-in on %s',
+  async platform => {
+    const { system } = await enrollTablet(platform);
+    const [reminder] = system.scheduledNotifications.values();
+    system.notifications.set(reminder.id, reminder);
+    system.scheduledNotifications.clear();
+
+    await returnToApp();
+
+    expect(system.notifications.size).toBe(0);
+    expect([...system.scheduledNotifications.keys()]).toEqual([reminder.id]);
+  },
+);

@@ -1,8 +1,4 @@
-import notifee, { EventType } from '@notifee/react-native';
-import {
-  handleNotificationEvent,
-  subscribeToPresses,
-} from '../../src/native/notificationPresses';
+import { EventType } from '@notifee/react-native';
 import { flushPromises } from '../support/flushPromises';
 
 jest.mock('@notifee/react-native', () =>
@@ -10,13 +6,22 @@ jest.mock('@notifee/react-native', () =>
 );
 
 const listener = jest.fn();
+let notifee;
+let handleNotificationEvent;
+let subscribeToPresses;
 let unsubscribe;
 
 function emitEvent(type, data) {
   return handleNotificationEvent({ type, detail: { notification: { data } } });
 }
 
+// The module keeps state for the life of the process.
 beforeEach(() => {
+  jest.resetModules();
+  notifee = jest.requireMock('@notifee/react-native').default;
+  ({ handleNotificationEvent, subscribeToPresses } = jest.requireActual(
+    '../../src/native/notificationPresses',
+  ));
   notifee.getInitialNotification.mockResolvedValue(null);
 });
 
@@ -80,6 +85,18 @@ it('does not repeat a pending press for a later subscription', async () => {
   await flushPromises();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it('delivers a press that arrived between two subscriptions', async () => {
+  const unsubscribeFirst = subscribeToPresses(jest.fn());
+  await flushPromises();
+  unsubscribeFirst();
+  await emitEvent(EventType.PRESS, { screen: 'alerts' });
+
+  unsubscribe = subscribeToPresses(listener);
+  await flushPromises();
+
+  expect(listener.mock.calls).toEqual([[{ screen: 'alerts' }]]);
 });
 
 it.each([
