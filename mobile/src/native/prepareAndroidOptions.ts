@@ -6,12 +6,12 @@ import notifee, {
 // Users see these names in the system's notification settings.
 const CHANNELS = {
   general: {
-    name: 'Messages and reminders',
+    name: 'Messages, alerts and reminders',
     importance: AndroidImportance.DEFAULT,
     sound: 'default',
   },
   urgent: {
-    name: 'Urgent messages and alerts',
+    name: 'Urgent messages',
     importance: AndroidImportance.HIGH,
     sound: 'default',
   },
