@@ -49,7 +49,7 @@ export function canLink(source: StoredAsset, target: StoredAsset): boolean {
 
 /**
  * Every admin write to an organisation's assets takes this before any other lock, so that a check
- * for a duplicate holds until the commit. An enrollment sets no tag or serial, and does not wait for it.
+ * for a duplicate holds until the commit. An enrollment takes it only to lock two existing assets.
  */
 export async function lockRegister(
   transaction: DatabaseTransaction,

@@ -1,3 +1,5 @@
+import type { EnrollRequest } from '@tabard/contract';
+import { sql } from 'kysely';
 import { createAlerts, type NewAlert } from '../alerts/alerts';
 import {
   applyInput,
@@ -14,8 +16,10 @@ import {
   canLink,
   lockAssetByValue,
   lockDeviceAsset,
+  lockRegister,
   type StoredAsset,
 } from '../assets/storedAssets';
+import type { DatabaseTransaction } from '../db/database';
 import { findFieldChanges } from '../deviceState/deviceEvents';
 import { ApiError } from '../http/ApiError';
 
@@ -59,6 +63,28 @@ function describeUnlinkedTag(
   return canLink(asset, target)
     ? 'is not the tag of its asset'
     : `belongs to ${describeAsset(target)}`;
+}
+
+/**
+ * A known device that enters a tag other than its own locks two existing assets, in an order that
+ * could deadlock with another write to both. Only such an enrollment waits for the register.
+ */
+export async function lockRegisterForTagClaim(
+  transaction: DatabaseTransaction,
+  orgId: string,
+  { serial, asset_tag: tag }: EnrollRequest,
+): Promise<void> {
+  if (!tag) {
+    return;
+  }
+  const { rows } = await sql`
+    SELECT FROM device_assets
+    WHERE device_id = (SELECT id FROM devices WHERE org_id = ${orgId} AND upper(serial) = upper(${serial}))
+      AND upper(asset_tag) IS DISTINCT FROM upper(${tag})
+  `.execute(transaction);
+  if (rows.length > 0) {
+    await lockRegister(transaction, orgId);
+  }
 }
 
 /** A tag is easy to guess, so it links only a device without a record of its own, and only to a free asset. */

@@ -5,7 +5,7 @@ import type { DatabaseTransaction } from '../db/database';
 import { recordDeviceEvents } from '../deviceState/deviceEvents';
 import { lockAssignments } from '../deviceState/locks';
 import { reconcileDevices } from '../deviceState/reconcileDevices';
-import { enrollAsset } from './enrollAsset';
+import { enrollAsset, lockRegisterForTagClaim } from './enrollAsset';
 import { assignCodeGroup } from './redeemCode';
 import { saveEnrolledDevice, type EnrollingMember } from './saveEnrolledDevice';
 
@@ -53,6 +53,7 @@ export async function openEnrollment(
   request: EnrollRequest,
   now: Date,
 ): Promise<Enrollment> {
+  await lockRegisterForTagClaim(transaction, orgId, request);
   await lockAssignments(transaction, orgId, 'shared');
   const member = await lockMember(transaction, userId);
   const deviceId = await saveEnrolledDevice(transaction, member, request, now);
