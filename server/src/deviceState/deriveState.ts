@@ -11,6 +11,7 @@ import {
   getRolloutState,
   listDeliveries,
   listExpectedItems,
+  type Delivery,
   type ExpectedItem,
 } from './delivery';
 import {
@@ -48,11 +49,13 @@ export interface DeviceState {
 
 function getNextChangeTime(
   device: DeviceFacts,
-  items: ExpectedItem[],
+  deliveries: Delivery[],
   usage: UsageState,
   now: Date,
 ): Date {
-  const expiryTimes = items.flatMap(item => item.payload.expires_at ?? []);
+  const expiryTimes = deliveries.flatMap(
+    ({ payload }) => payload.expires_at ?? [],
+  );
   const changeTimes = [
     new Date(usage.period.ends_at),
     addMilliseconds(getCheckinDeadline(device), 1),
@@ -108,7 +111,9 @@ export function deriveState(
     warnings: isActive ? removeRepeatedWarnings(warnings) : [],
     usage,
     isLocationEnabled: settings.locationIntervalMin !== null,
-    reconcileAt: isActive ? getNextChangeTime(device, items, usage, now) : null,
+    reconcileAt: isActive
+      ? getNextChangeTime(device, deliveries, usage, now)
+      : null,
   };
 }
 

@@ -1,6 +1,12 @@
 import { describe, expect, it } from 'vitest';
+import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQueue';
+import { addMilliseconds, MINUTE_MS } from '../../src/time';
+import { createCertificate } from '../support/certificates';
+import { createTestServer } from '../support/createTestServer';
+import { createEnrolledDevice } from '../support/devices';
 import {
   assignPolicy,
+  buildEnterpriseWifi,
   createPolicy,
   installAllItems,
   unassignPolicy,
@@ -71,4 +77,25 @@ it('delivers two VPNs to an iPad', async () => {
   );
 
   expect((await device.checkIn()).action_items).toHaveLength(2);
+});
+
+it('lists a device under certificate_expired once the certificate of its overridden network expires', async () => {
+  const { adminClient, clock, context } = await createTestServer();
+  const certificate = await createCertificate(adminClient, {
+    expiresAt: addMilliseconds(clock.now(), MINUTE_MS),
+  });
+  const wifi = buildEnterpriseWifi({ ca_cert_id: certificate.id });
+  const earlierPolicy = await createPolicy(adminClient, { wifi });
+  const laterPolicy = await createPolicy(adminClient, {
+    wifi: { ...WIFI, ssid: wifi.ssid },
+  });
+  await createEnrolledDevice(adminClient, {
+    policyIds: [earlierPolicy.id, laterPolicy.id],
+  });
+  clock.advanceTime(MINUTE_MS);
+
+  await drainReconciliationQueue(context);
+
+  const { items } = await getData(adminClient.get('/devices'));
+  expect(items).toMatchObject([{ warning_codes: ['certificate_expired'] }]);
 });
