@@ -111,6 +111,7 @@ export interface DeviceFacts extends Pick<
 
 export interface UsagePeriod {
   start_date: string;
+  starts_at: string;
   ends_at: string;
 }
 
@@ -194,7 +195,9 @@ async function loadUsagePeriods(
   ]);
   const orgIds = new Set(devices.map(device => device.org_id));
   const { rows } = await sql<UsagePeriod & { key: string }>`
-    SELECT id || ':' || start_day AS key, start_date, (start_date + interval '1 month') AT TIME ZONE time_zone AS ends_at
+    SELECT id || ':' || start_day AS key, start_date,
+      start_date::timestamp AT TIME ZONE time_zone AS starts_at,
+      (start_date + interval '1 month') AT TIME ZONE time_zone AS ends_at
     FROM organisations, unnest(${[...startDays]}::integer[]) AS start_day, get_usage_period_start(${now}, time_zone, start_day) AS start_date
     WHERE ${matchAnyId('id', [...orgIds])}
   `.execute(db);

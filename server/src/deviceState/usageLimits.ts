@@ -68,17 +68,26 @@ export function isThresholdCrossed(
 }
 
 /** A policy with another start day moves the period, but does not end it: the totals are kept. */
-function hasStoredPeriodEnded(
+function getCurrentTotals(
   device: DeviceFacts,
+  suppliedUsage: UsageColumns | null,
   { getUsagePeriod }: SharedFacts,
-): boolean {
-  const { start_date } = getUsagePeriod(
+): Pick<UsageState, 'hasPeriodEnded' | 'totals'> {
+  const { start_date, starts_at } = getUsagePeriod(
     device.org_id,
     getStoredStartDay(device),
   );
-  return (
-    device.usage_period_start !== null && device.usage_period_start < start_date
-  );
+  const hasPeriodEnded =
+    device.usage_period_start !== null &&
+    device.usage_period_start < start_date;
+  // Supplied totals can still be in the queue when their period ends.
+  if (
+    suppliedUsage?.usage_recorded_at &&
+    new Date(suppliedUsage.usage_recorded_at) >= new Date(starts_at)
+  ) {
+    return { hasPeriodEnded, totals: suppliedUsage };
+  }
+  return { hasPeriodEnded, totals: hasPeriodEnded ? NO_USAGE : device.usage };
 }
 
 export function getUsageState(
@@ -87,8 +96,11 @@ export function getUsageState(
   suppliedUsage: UsageColumns | null,
   sharedFacts: SharedFacts,
 ): UsageState {
-  const hasPeriodEnded = hasStoredPeriodEnded(device, sharedFacts);
-  const totals = suppliedUsage ?? (hasPeriodEnded ? NO_USAGE : device.usage);
+  const { hasPeriodEnded, totals } = getCurrentTotals(
+    device,
+    suppliedUsage,
+    sharedFacts,
+  );
   const limits = {
     home_limit_mb: settings.homeLimitMb?.value ?? null,
     roaming_limit_mb: settings.roamingLimitMb?.value ?? null,

@@ -1,5 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { drainReconciliationQueue } from '../../src/deviceState/reconciliationQueue';
+import { runAdminWrite } from '../../src/audit/adminWrite';
+import {
+  drainReconciliationQueue,
+  queueSuppliedUsage,
+} from '../../src/deviceState/reconciliationQueue';
 import { listAlerts } from '../support/consoleQueries';
 import { assignPolicy, createPolicy } from '../support/policies';
 import { createServerWithDataLimit, enterUsage } from '../support/usage';
@@ -73,6 +77,39 @@ it("keeps an ended period's totals as a sample", async () => {
   expect(samples).toMatchObject([
     { period_start: '2027-02-22', home_mb: 850, source: 'admin' },
   ]);
+});
+
+it('leaves totals out of the new period when they were still queued as theirs ended', async () => {
+  const { adminClient, clock, context, device } = await createServerWithUsage();
+  const { org_id: orgId, user_id: userId } = adminClient.account;
+  await runAdminWrite(
+    context,
+    { orgId, userId },
+    { action: 'usage.import' },
+    async write => {
+      const totals = { id: device.id, home_mb: 1200, roaming_mb: 0 };
+      await queueSuppliedUsage(write, [totals], 'import');
+      clock.setTime(NEXT_PERIOD_START);
+      return {
+        result: null,
+        subject: { type: 'device', id: device.id, name: 'Test tablet' },
+      };
+    },
+  );
+
+  const { usage } = await device.checkIn();
+
+  expect(usage).toMatchObject({ period_start: '2027-03-22', home_mb: null });
+});
+
+it('counts totals toward the new period when they are entered as it starts', async () => {
+  const { adminClient, clock, device } = await createServerWithUsage();
+  clock.setTime(NEXT_PERIOD_START);
+  await adminClient.refreshTokens();
+
+  const usage = await enterUsage(adminClient, device, { home_mb: 5 });
+
+  expect(usage).toMatchObject({ period_start: '2027-03-22', home_mb: 5 });
 });
 
 describe('a policy with another start day', () => {
