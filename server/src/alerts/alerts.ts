@@ -32,13 +32,16 @@ export async function createAlerts(
   `.execute(transaction);
 }
 
-/** Marks the devices' alerts of one type as read, once an admin has dealt with their cause. */
+/** Marks the devices' alerts of one type as read, once their cause has ended. */
 export async function closeAlerts(
   transaction: DatabaseTransaction,
   type: AdminAlert['type'],
   deviceIds: readonly string[],
   now: Date,
 ): Promise<void> {
+  if (deviceIds.length === 0) {
+    return;
+  }
   await transaction
     .updateTable('alerts')
     .set({ read_at: now })

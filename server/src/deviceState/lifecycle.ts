@@ -1,5 +1,6 @@
 import type { DeviceStatus } from '@tabard/contract';
 import { sql } from 'kysely';
+import { closeAlerts } from '../alerts/alerts';
 import { updateRows } from '../db/bulkWrites';
 import type { DatabaseTransaction } from '../db/database';
 import { matchAnyId } from '../db/expressions';
@@ -14,6 +15,7 @@ interface StatusChange {
   actorUserId: string;
 }
 
+/** Closes the alert of each unenroll request that the change ends. */
 export async function setDeviceStatus(
   transaction: DatabaseTransaction,
   devices: readonly StatusChange[],
@@ -37,6 +39,14 @@ export async function setDeviceStatus(
       new_value: status,
       actor_user_id: device.actorUserId,
     })),
+    now,
+  );
+  await closeAlerts(
+    transaction,
+    'unenroll_requested',
+    changedDevices
+      .filter(device => device.status === 'retire_requested')
+      .map(device => device.id),
     now,
   );
 }

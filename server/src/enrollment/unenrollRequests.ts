@@ -1,4 +1,4 @@
-import { closeAlerts, createAlerts } from '../alerts/alerts';
+import { createAlerts } from '../alerts/alerts';
 import { runAdminWrite } from '../audit/adminWrite';
 import { getAccount } from '../auth/account';
 import type { AgentSession, Session } from '../auth/Session';
@@ -85,7 +85,6 @@ export async function declineUnenroll(
       );
       await queueReconciliation(write, [deviceId]);
       await queueMessage(write, session.userId, [deviceId], DECLINE_MESSAGE);
-      await closeAlerts(transaction, 'unenroll_requested', [deviceId], now);
       return {
         result: null,
         subject: { type: 'device', id: deviceId, name: device.name },

@@ -1,7 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { sendCommand } from '../support/commands';
 import { listAlerts, listEvents } from '../support/consoleQueries';
-import { createServerWithDevice } from '../support/devices';
+import {
+  createEnrolledDevice,
+  createServerWithDevice,
+} from '../support/devices';
 
 describe('requesting', () => {
   it('sets the status to retire_requested', async () => {
@@ -80,5 +83,42 @@ describe('declining', () => {
     const response = await declineRequest(adminClient, device);
 
     expect(response.status).toBe(409);
+  });
+});
+
+describe('the alert', () => {
+  const CLOSED_ALERTS = [
+    { type: 'unenroll_requested', read_at: expect.any(String) },
+  ];
+
+  it('is closed when the request is declined', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await device.client.post('/unenroll-request');
+
+    await adminClient.delete(`/devices/${device.id}/unenroll-request`);
+
+    expect(await listAlerts(adminClient)).toMatchObject(CLOSED_ALERTS);
+  });
+
+  it('is closed when the tablet is enrolled again', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await device.client.post('/unenroll-request');
+
+    await createEnrolledDevice(adminClient, {
+      serial: device.serial,
+      memberClient: device.client,
+    });
+
+    expect(await listAlerts(adminClient)).toMatchObject(CLOSED_ALERTS);
+  });
+
+  it('is closed by a retirement that was queued before the request', async () => {
+    const { adminClient, device } = await createServerWithDevice();
+    await sendCommand(adminClient, device, 'retire');
+    await device.client.post('/unenroll-request');
+
+    await device.checkIn();
+
+    expect(await listAlerts(adminClient)).toMatchObject(CLOSED_ALERTS);
   });
 });
