@@ -27,10 +27,15 @@ export async function saveLocations(
   if (samples.length === 0) {
     return;
   }
+  // PostgreSQL refuses a UTC offset of 16 hours or more, which ISO 8601 allows.
+  const utcSamples = samples.map(sample => ({
+    ...sample,
+    recorded_at: new Date(sample.recorded_at).toISOString(),
+  }));
   await sql`
     INSERT INTO location_samples (enrollment_id, recorded_at, lat, lng, accuracy_m)
     SELECT DISTINCT ON (enrollment_id, minute) enrollment_id, recorded_at, lat, lng, accuracy_m
-    FROM ${selectRows('location_samples', samples)} AS samples, date_trunc('minute', recorded_at) AS minute
+    FROM ${selectRows('location_samples', utcSamples)} AS samples, date_trunc('minute', recorded_at) AS minute
     WHERE recorded_at BETWEEN ${getRetentionCutoff(now)} AND ${now}::timestamptz + ${CLOCK_TOLERANCE}
       AND recorded_at >= (
         SELECT started_at - ${CLOCK_TOLERANCE} FROM enrollments

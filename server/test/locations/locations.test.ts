@@ -137,3 +137,15 @@ it('stores at most one sample a minute, also across check-ins', async () => {
     createSample(MINUTE_MS),
   ]);
 });
+
+it("stores a sample whose UTC offset is beyond PostgreSQL's range", async () => {
+  const server = await createServerWithLocation();
+
+  await server.device.checkIn({
+    locations: [
+      { ...createSample(), recorded_at: '2027-03-02T08:00:00+20:00' },
+    ],
+  });
+
+  expect(await listStoredSamples(server)).toEqual([createSample()]);
+});
