@@ -56,3 +56,9 @@ LANGUAGE sql IMMUTABLE AS $$
     ELSE 'active'
   END
 $$;
+
+-- An edit moves the payloads that it keeps to the new version. An update of a column of a full unique
+-- index blocks the foreign key checks of action_items, and with them reconciliation. A partial index does not.
+ALTER TABLE payloads DROP CONSTRAINT payloads_policy_id_policy_version_type_platform_key;
+CREATE UNIQUE INDEX payloads_policy_section_key ON payloads (policy_id, policy_version, type, platform)
+  WHERE policy_id IS NOT NULL;
