@@ -3,6 +3,7 @@ import {
   LOCATION_DENIED_LABEL,
   PENDING_ACTION_STATES,
   PLATFORM_LABELS,
+  type AssetState,
   type Compliance,
   type ComplianceReason,
   type DevicePlatform,
@@ -17,6 +18,7 @@ import type { DeviceFacts, OpenReason, PolicyFacts } from './facts';
 // The compliance rule and its wording. The employee and the admin read the same texts.
 
 const OVERDUE_DAYS = 7;
+export const CHECKIN_EXEMPT_STATES: AssetState[] = ['in_stock', 'in_repair'];
 
 type Violation = Pick<ComplianceReason, 'code' | 'message' | 'remediation'> &
   Partial<Pick<ComplianceReason, 'action_item_id' | 'started_at'>>;
@@ -173,7 +175,7 @@ function requireLocation(
 
 function requireCheckin(device: DeviceFacts, now: Date): Requirement | null {
   const subject = 'checkin';
-  if (device.asset_state === 'in_stock' || device.asset_state === 'in_repair') {
+  if (CHECKIN_EXEMPT_STATES.some(state => state === device.asset_state)) {
     return null;
   }
   const deadline = getCheckinDeadline(device);

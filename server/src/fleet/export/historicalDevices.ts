@@ -1,5 +1,6 @@
 import type { TrackedField } from '@tabard/contract';
 import { sql, type RawBuilder } from 'kysely';
+import { CHECKIN_EXEMPT_STATES } from '../../deviceState/compliance';
 
 const REPLAYED_FIELDS: readonly TrackedField[] = [
   'asset_tag',
@@ -55,14 +56,21 @@ export function selectDevicesBefore(
       FROM device_events
       WHERE ${isInOrganisation} AND field = ANY(${REPLAYED_FIELDS}) AND created_at >= ${cutoff}
       GROUP BY device_id
+    ), open_reasons AS (
+      -- When a tablet returns to use, its new overdue reason starts at the original deadline. That
+      -- overlaps the days when it was exempt, and its reason from before them.
+      SELECT device_id, code, message, min(id) AS id
+      FROM compliance_reasons LEFT JOIN later_changes USING (device_id)
+      WHERE ${isInOrganisation} AND started_at < ${cutoff} AND (resolved_at IS NULL OR resolved_at >= ${cutoff})
+        AND (code = 'checkin_overdue' AND old_values ->> 'asset_state' = ANY(${CHECKIN_EXEMPT_STATES})) IS NOT TRUE
+      GROUP BY device_id, code, subject, message
     ), past_reasons AS (
       SELECT
         device_id,
         CASE WHEN bool_and(code = 'action_pending') THEN 'pending' ELSE 'noncompliant' END AS compliance,
         array_agg(code) AS reason_codes,
         string_agg(message, '; ' ORDER BY id) AS reason_messages
-      FROM compliance_reasons
-      WHERE ${isInOrganisation} AND started_at < ${cutoff} AND (resolved_at IS NULL OR resolved_at >= ${cutoff})
+      FROM open_reasons
       GROUP BY device_id
     )
     SELECT

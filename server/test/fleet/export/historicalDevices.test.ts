@@ -1,6 +1,8 @@
 import { expect, it } from 'vitest';
+import { editDevice } from '../../assets/assetRequests';
 import { createMemberClient } from '../../support/accounts';
 import { forceRetireDevice } from '../../support/commands';
+import { getDeviceDetail } from '../../support/consoleQueries';
 import { createTestServer } from '../../support/createTestServer';
 import { assignGroup, createGroup } from '../../support/groups';
 import {
@@ -112,6 +114,36 @@ it('ignores a reason that started later', async () => {
 
   expect(await exportEndOfMarch(adminClient)).toMatchObject([
     { Compliance: 'Compliant', 'Compliance reasons': '' },
+  ]);
+});
+
+/** Creates a device that never checks in after 1 March, is in stock from `stockTime`, and is back in use in April. */
+async function createRestockedDevice(stockTime) {
+  const { adminClient } = await createTestServer({
+    startTime: '2026-03-01T15:00:00Z',
+  });
+  const device = await createNamedDevice(adminClient, 'Tablet');
+  await setTime(adminClient, stockTime);
+  await getDeviceDetail(adminClient, device.id);
+  await editDevice(adminClient, device, { asset_state: 'in_stock' });
+  await setTime(adminClient, APRIL_TIME);
+  await editDevice(adminClient, device, { asset_state: 'in_use' });
+  return adminClient;
+}
+
+it('does not report a device as overdue on a day when it was in stock', async () => {
+  const adminClient = await createRestockedDevice('2026-03-02T15:00:00Z');
+
+  expect(await exportEndOfMarch(adminClient)).toMatchObject([
+    { Compliance: 'Compliant', 'Compliance reasons': '' },
+  ]);
+});
+
+it('lists an overdue check-in once when it resumed after a time in stock', async () => {
+  const adminClient = await createRestockedDevice('2026-04-01T15:00:00Z');
+
+  expect(await exportEndOfMarch(adminClient)).toMatchObject([
+    { 'Compliance reasons': 'No check-in for more than 7 days' },
   ]);
 });
 
