@@ -28,20 +28,21 @@ export const RELEASED_RESPONSES = new Map(
     .map(({ path, body }) => [path, body]),
 );
 
-async function restoreReleasedDatabase() {
+async function restoreReleasedDatabase(setupSql) {
   const database = await createTemporaryDatabase();
   onTestFinished(() => database.drop());
   const client = new pg.Client(database.url);
   await client.connect();
   await client.query(readFixture('database-1.0.sql'));
+  await client.query(`RESET search_path; ${setupSql}`);
   await client.end();
   return database.url;
 }
 
-/** Starts the app on a copy of the 1.0 database, five minutes after the dump. */
-export async function createUpgradedServer() {
+/** Starts the app on a copy of the 1.0 database, five minutes after the dump. `setupSql` runs before the migrations. */
+export async function createUpgradedServer(setupSql = '') {
   const config = loadConfig({
-    DATABASE_URL: await restoreReleasedDatabase(),
+    DATABASE_URL: await restoreReleasedDatabase(setupSql),
     ENCRYPTION_KEY: RELEASED_CLIENTS.encryption_key,
     PUBLIC_URL: 'https://mdm.example.com',
   });

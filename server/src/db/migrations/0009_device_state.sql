@@ -129,6 +129,12 @@ UPDATE compliance_reasons SET subject = CASE code
   ), '')
 END
 WHERE resolved_at IS NULL;
+-- Each passcode policy had its own reason for the same missing passcode. The earliest stays open.
+UPDATE compliance_reasons AS later SET resolved_at = now(), resolution = 'superseded'
+WHERE subject = 'passcode' AND resolved_at IS NULL AND EXISTS (
+  SELECT FROM compliance_reasons
+  WHERE device_id = later.device_id AND subject = 'passcode' AND resolved_at IS NULL AND id < later.id
+);
 DROP INDEX compliance_reasons_open_by_code;
 
 -- The contract lists the alert types.
@@ -180,12 +186,17 @@ UPDATE devices SET
     SELECT FROM policy_assignments JOIN policies ON policies.id = policy_id
     WHERE device_id = devices.id AND location_interval_min IS NOT NULL
   ),
+  -- An item that was started again or replaced no longer shows its confirmation, but history does.
   passcode_confirmation = (
-    SELECT CASE WHEN state = 'installed' AND updated_at >= last_checkin THEN 'after_checkin' ELSE 'before_checkin' END
-    FROM action_items JOIN payloads ON payloads.id = payload_id
-    WHERE device_id = devices.id AND type = 'passcode' AND state <> 'cancelled'
-      AND (state = 'installed' OR failure_reason = 'passcode_missing')
-    ORDER BY updated_at DESC LIMIT 1
+    SELECT CASE
+      WHEN type = 'enrolled' THEN NULL
+      WHEN created_at >= last_checkin THEN 'after_checkin'
+      ELSE 'before_checkin'
+    END
+    FROM device_events
+    WHERE device_id = devices.id AND devices.status <> 'retired'
+      AND (type = 'enrolled' OR (type = 'payload_installed' AND subject LIKE 'Passcode profile %'))
+    ORDER BY id DESC LIMIT 1
   ),
   usage_period_start = periods.period_start,
   reached_limits = ARRAY(
