@@ -27,9 +27,13 @@ export const CURRENT_DEVICES = sql`(
   LEFT JOIN groups ON groups.id = group_id
 )`;
 
-/** The value that the first later change replaced, or the current value when nothing has changed since. */
+/**
+ * The value that the first later change replaced, or else the last readable one: a value that
+ * becomes unreadable writes no history.
+ */
 function selectPastValue(field: TrackedField): RawBuilder<unknown> {
-  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${sql.ref(field)}::text END AS ${sql.id(field)}`;
+  const lastValue = sql`coalesce(${sql.ref(field)}::text, last_readable_inventory ->> ${field})`;
+  return sql`CASE WHEN old_values ? ${field} THEN old_values ->> ${field} ELSE ${lastValue} END AS ${sql.id(field)}`;
 }
 
 /**

@@ -73,6 +73,19 @@ it('gives the OS version of that day among several changes', async () => {
   ]);
 });
 
+it('gives the OS version and model of that day when they are unreadable today', async () => {
+  const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
+  const device = await createNamedDevice(adminClient, 'Tablet', {
+    inventory: { os_version: '18.2', model: 'iPad Air' },
+  });
+  await setTime(adminClient, APRIL_TIME);
+  await device.checkIn({ inventory: {} });
+
+  expect(await exportEndOfMarch(adminClient)).toMatchObject([
+    { 'OS version': '18.2', Model: 'iPad Air' },
+  ]);
+});
+
 it('leaves a field empty that was first set later', async () => {
   const { adminClient } = await createTestServer(CHICAGO_IN_MARCH);
   const device = await createNamedDevice(adminClient, 'Tablet');
