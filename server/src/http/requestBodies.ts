@@ -46,6 +46,10 @@ function listUnknownPaths(value: unknown, tree: KeyTree): string[] {
     return [];
   }
   return Object.entries(value).flatMap(([key, nestedValue]) => {
+    // No schema nests arrays, and following them could overflow the call stack.
+    if (Array.isArray(value) && Array.isArray(nestedValue)) {
+      return [];
+    }
     const subtree = Array.isArray(value) ? tree : tree.get(key);
     return subtree
       ? listUnknownPaths(nestedValue, subtree).map(path => `${key}.${path}`)

@@ -33,6 +33,22 @@ it('names a nested unknown key by its path', async () => {
   });
 });
 
+it('refuses a body of deeply nested arrays', async () => {
+  const { app, adminClient } = await createTestServer();
+
+  const response = await app.inject({
+    method: 'POST',
+    url: '/groups',
+    headers: {
+      authorization: `Bearer ${adminClient.tokens.access_token}`,
+      'content-type': 'application/json',
+    },
+    body: '['.repeat(50_000) + ']'.repeat(50_000),
+  });
+
+  expect(response.statusCode).toBe(422);
+});
+
 it.each([
   ['a policy', 'PUT', ({ policy }) => `/policies/${policy.id}`],
   ['a device', 'PATCH', ({ device }) => `/devices/${device.id}`],
