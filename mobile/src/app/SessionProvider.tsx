@@ -31,9 +31,9 @@ export function SessionProvider({
   );
   useEffect(() => {
     if (store.getState().status === 'loading') {
-      void store.restoreSession();
+      void actions.restoreSession();
     }
-  }, [store]);
+  }, [actions, store]);
 
   return (
     <QueryClientProvider client={queryClient}>

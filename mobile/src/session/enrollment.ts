@@ -9,7 +9,7 @@ import type { Services } from '../services/Services';
 import { generateRequestId } from '../utils/generateRequestId';
 import { getErrorMessage } from '../utils/getErrorMessage';
 import { logError } from '../utils/logError';
-import type { PendingEnrollment, SignedInRecord } from './sessionRecord';
+import type { Login, PendingEnrollment, SignedInRecord } from './sessionRecord';
 import { getConnection } from './SessionState';
 import type { SessionStore } from './sessionStore';
 
@@ -24,6 +24,8 @@ export interface EnrollmentActions {
   recoverEnrollment(): Promise<boolean>;
   /** Returns an admin from Consent to the console. */
   cancelEnrollment(): Promise<void>;
+  /** Does nothing unless an enrollment's notification prompt is still unanswered. */
+  showDueNotificationPrompt(): Promise<void>;
 }
 
 /** An error that a form shows beside its `code` field. */
@@ -80,15 +82,26 @@ export function createEnrollmentActions(
   }
 
   function restartSession(
-    pendingEnrollment: PendingEnrollment | null,
+    changes: Partial<Login>,
     enrollmentId = getSignedInRecord().enrollmentId,
   ): Promise<void> {
     const { serverUrl, login } = getSignedInRecord();
     return store.startSession({
       serverUrl,
       enrollmentId,
-      login: { ...login, pendingEnrollment },
+      login: { ...login, ...changes },
     });
+  }
+
+  async function showDueNotificationPrompt(): Promise<void> {
+    if (!store.getRecord()?.login?.isNotificationPromptDue) {
+      return;
+    }
+    const { agent } = getConnection(store.getState());
+    await notifier.requestPermission();
+    await store.updateLogin({ isNotificationPromptDue: false });
+    // The first check-in ran before the permission was granted, so it scheduled no reminder.
+    await agent?.actions.checkIn();
   }
 
   /** One after the other, because Android shows only one permission prompt at a time. */
@@ -97,23 +110,28 @@ export function createEnrollmentActions(
     if (isLocationEnabled) {
       await agent?.actions.requestLocationPermission();
     }
-    await notifier.requestPermission();
-    // The first check-in ran before the permission was granted, so it scheduled no reminder.
-    await agent?.actions.checkIn();
+    await showDueNotificationPrompt();
   }
 
   async function finishEnrollment(
     { isLocationEnabled }: PendingEnrollment,
     enrollmentId: string,
   ): Promise<void> {
-    await restartSession(null, enrollmentId);
+    await restartSession(
+      { pendingEnrollment: null, isNotificationPromptDue: true },
+      enrollmentId,
+    );
     requestPermissions(isLocationEnabled).catch(logError);
   }
 
   async function startEnrollment(code: string): Promise<void> {
-    await restartSession(
-      await prepareEnrollment(getApi(), inventoryCollector, code),
-    );
+    await restartSession({
+      pendingEnrollment: await prepareEnrollment(
+        getApi(),
+        inventoryCollector,
+        code,
+      ),
+    });
   }
 
   async function acceptConsent(assetTag: string | null): Promise<void> {
@@ -155,6 +173,7 @@ export function createEnrollmentActions(
     startEnrollment,
     acceptConsent,
     recoverEnrollment,
-    cancelEnrollment: () => restartSession(null),
+    cancelEnrollment: () => restartSession({ pendingEnrollment: null }),
+    showDueNotificationPrompt,
   };
 }

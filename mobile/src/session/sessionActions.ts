@@ -8,6 +8,8 @@ import type { SessionStore } from './sessionStore';
 
 /** A rejection with `fieldErrors.code` means that the user must enter another enrollment code. */
 export interface SessionActions extends EnrollmentActions {
+  /** Call it at launch. It also shows a notification prompt that termination prevented. */
+  restoreSession(): Promise<void>;
   signIn(request: SignInRequest): Promise<void>;
   /** Works offline: `refreshSession` tells the server. Never rejects. */
   signOut(): Promise<void>;
@@ -24,6 +26,13 @@ export function createSessionActions(
   store: SessionStore,
   services: Services,
 ): SessionActions {
+  const enrollmentActions = createEnrollmentActions(store, services);
+
+  async function restoreSession(): Promise<void> {
+    await store.restoreSession();
+    enrollmentActions.showDueNotificationPrompt().catch(logError);
+  }
+
   async function signIn(request: SignInRequest): Promise<void> {
     const initialState = store.getState();
     // The user can leave Sign-in while its request is pending, and then reset or sign in as someone else.
@@ -49,7 +58,8 @@ export function createSessionActions(
   }
 
   return {
-    ...createEnrollmentActions(store, services),
+    ...enrollmentActions,
+    restoreSession,
     signIn,
     signOut: () => store.endSession('signed_out'),
     resetApp: () => store.endSession('reset'),

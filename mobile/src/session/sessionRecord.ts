@@ -22,6 +22,8 @@ const loginSchema = z.object({
   tokens: sessionTokensSchema,
   account: accountSchema,
   pendingEnrollment: pendingEnrollmentSchema.nullable(),
+  /** True from enrollment until the notification prompt is answered. */
+  isNotificationPromptDue: z.boolean().optional(),
 });
 export type Login = z.infer<typeof loginSchema>;
 

@@ -154,3 +154,25 @@ it('schedules the check-in reminder after the notification prompt is answered', 
 
   expect(services.notifier.scheduledNotifications).toHaveLength(1);
 });
+
+it('prompts for notifications after termination during the location prompt', async () => {
+  const firstRun = await launchAtConsent({ isLocationEnabled: true });
+  jest
+    .spyOn(firstRun.services.locationTracker, 'requestPermission')
+    .mockReturnValue(new Promise(() => {}));
+  await firstRun.actions.acceptConsent();
+
+  const app = await launchHeadlessApp(firstRun);
+
+  expect(app.services.notifier.permissionRequestCount).toBe(1);
+});
+
+it('does not repeat an answered notification prompt after a restart', async () => {
+  const firstRun = await launchAtConsent();
+  await firstRun.actions.acceptConsent();
+  await flushPromises();
+
+  const app = await launchHeadlessApp(firstRun);
+
+  expect(app.services.notifier.permissionRequestCount).toBe(1);
+});

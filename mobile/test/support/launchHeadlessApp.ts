@@ -57,7 +57,7 @@ export async function launchHeadlessApp(source: Tablet | TabletOptions = {}) {
     store.subscribe(startAgent),
     store.closeConnection,
   );
-  await store.restoreSession();
+  await actions.restoreSession();
   await flushPromises();
   return {
     server,
