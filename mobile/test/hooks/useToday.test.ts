@@ -7,3 +7,9 @@ it.each([
 ])('at %s the date in %s is %s', (timestamp, timeZone, expectedDate) => {
   expect(getCalendarDate(Date.parse(timestamp), timeZone)).toBe(expectedDate);
 });
+
+it("uses the tablet's date for a time zone that its system does not know", () => {
+  const timeMs = new Date('2026-04-01T12:00:00').getTime();
+
+  expect(getCalendarDate(timeMs, 'Europe/Unknown')).toBe('2026-04-01');
+});
