@@ -1,16 +1,25 @@
-import { DEVICE_STATUS_LABELS, type DeviceListItem } from '@tabard/contract';
+import {
+  DEVICE_STATUS_LABELS,
+  type DeviceListItem,
+  type DeviceStatus,
+} from '@tabard/contract';
 import type { ReactNode } from 'react';
+import { formatCode } from '../../utils/formatCode';
 import { ComplianceBadge } from '../status/ComplianceBadge';
 import { StatusBadge } from '../status/StatusBadge';
 import { describeAssetState } from './assetStates';
 
 export const QUEUED_RETIREMENT_LABEL = 'Retirement queued';
 
+export function getDeviceStatusLabel(status: DeviceStatus): string {
+  return DEVICE_STATUS_LABELS[status] ?? formatCode(status);
+}
+
 /** An approved unenroll request keeps its `status` until the device retires. */
 export function describeDeviceStatus(device: DeviceListItem): string {
   return device.is_retire_queued
     ? QUEUED_RETIREMENT_LABEL
-    : DEVICE_STATUS_LABELS[device.status];
+    : getDeviceStatusLabel(device.status);
 }
 
 interface DeviceBadgeProps {

@@ -7,6 +7,7 @@ import { StatusBadge } from '../../../components/status/StatusBadge';
 import { AppText } from '../../../components/text/AppText';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useHasTableRows } from '../../../hooks/useHasTableRows';
+import { formatCode } from '../../../utils/formatCode';
 import { formatCount } from '../../../utils/formatNumber';
 import { ROLE_LABELS } from '../../../utils/roleLabels';
 
@@ -26,7 +27,7 @@ function AccessLabel({ member }: { member: Member }): ReactNode {
   }
   return (
     <AppText variant="caption" color="secondary">
-      {ROLE_LABELS.employee}
+      {ROLE_LABELS[member.role] ?? formatCode(member.role)}
     </AppText>
   );
 }

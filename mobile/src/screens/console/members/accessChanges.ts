@@ -15,7 +15,7 @@ export function describeRoleChange(
   member: Member,
   isCurrentUser: boolean,
 ): AccessChange {
-  if (member.role === 'employee') {
+  if (member.role !== 'admin') {
     return {
       update: { role: 'admin' },
       title: `Make ${member.display_name} an administrator?`,

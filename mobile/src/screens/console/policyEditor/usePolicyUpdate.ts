@@ -1,14 +1,16 @@
-import type {
-  Policy,
-  PolicyEditPreview,
-  PolicyInput,
-  PolicyUpdate,
+import {
+  policySettingsSchema,
+  type Policy,
+  type PolicyEditPreview,
+  type PolicyInput,
+  type PolicyUpdate,
 } from '@tabard/contract';
 import { useState } from 'react';
 import { hasErrorCode } from '../../../api/ApiError';
 import { useToast } from '../../../context/ToastContext';
 import { useFormSubmit } from '../../../forms/useFormSubmit';
 import { usePolicyEditRequests } from '../../../queries/policies';
+import { UserFacingError } from '../../../utils/getErrorMessage';
 import {
   buildPolicyFormValues,
   usePolicyForm,
@@ -37,6 +39,15 @@ function hasUnchangedPayloads(preview: PolicyEditPreview): boolean {
     preview.is_changed &&
     preview.changed.install_count < preview.all.install_count
   );
+}
+
+/** A save replaces every setting, so it would change a value that only a newer server knows. */
+function assertKnownSettings(policy: Policy): void {
+  if (!policySettingsSchema.safeParse(policy).success) {
+    throw new UserFacingError(
+      'This policy has a setting that this version does not know. Update Tabard to edit it.',
+    );
+  }
 }
 
 /** Resolves to null when the stored policy has a newer version than the request. */
@@ -101,6 +112,7 @@ export function usePolicyUpdate(
   }
 
   const submitForm = useFormSubmit(form, async input => {
+    assertKnownSettings(basePolicy);
     // The newer version can be this edit, saved without a response. Repeating its `request_id` then succeeds.
     const preview =
       policy.device_count > 0 &&

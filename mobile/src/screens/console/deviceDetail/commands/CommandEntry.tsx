@@ -7,7 +7,7 @@ import { DeviceFieldChange } from '../changes/DeviceFieldChange';
 import { CancelCommandButton } from './CancelCommandButton';
 import { CommandSteps } from './CommandSteps';
 import {
-  COMMAND_STATE_BADGES,
+  getCommandStateBadge,
   describeCommandType,
   describeResult,
 } from './describeCommand';
@@ -32,7 +32,7 @@ export const CommandEntry = memo(
         tone={state === 'failed' ? 'danger' : undefined}
         title={message_title === null ? title : `${title} '${message_title}'`}
         caption={`Sent by ${command.issued_by.display_name}`}
-        badge={COMMAND_STATE_BADGES[state]}
+        badge={getCommandStateBadge(state)}
       >
         <CommandSteps command={command} />
         {resultText !== null && (

@@ -4,13 +4,13 @@ import { Chip } from '../../../../components/inputs/Chip';
 import { ChipRow } from '../../../../components/inputs/ChipRow';
 import type { Option } from '../../../../components/inputs/Option';
 import { EmptyState } from '../../../../components/states/EmptyState';
-import { COMMAND_STATE_BADGES } from './describeCommand';
+import { getCommandStateBadge } from './describeCommand';
 
 const STATE_OPTIONS: Option<CommandState | undefined>[] = [
   { value: undefined, label: 'All' },
   ...commandStateSchema.options.map(state => ({
     value: state,
-    label: COMMAND_STATE_BADGES[state].label,
+    label: getCommandStateBadge(state).label,
   })),
 ];
 
@@ -46,7 +46,7 @@ export function EmptyCommandList({
   return state ? (
     <EmptyState
       icon="funnel-outline"
-      title={`No ${COMMAND_STATE_BADGES[state].label.toLowerCase()} commands`}
+      title={`No ${getCommandStateBadge(state).label.toLowerCase()} commands`}
       description="Choose another state to see more."
       action={{ label: 'Show all', onPress: () => onChange(undefined) }}
     />

@@ -11,7 +11,7 @@ const COMMAND_SUMMARIES: Record<CommandType, EntrySummary> = {
   message: { icon: 'mail-outline', title: 'Message' },
 };
 
-export const COMMAND_STATE_BADGES: Record<CommandState, StatusBadgeProps> = {
+const COMMAND_STATE_BADGES: Record<CommandState, StatusBadgeProps> = {
   queued: { label: 'Queued', tone: 'neutral' },
   delivered: { label: 'Delivered', tone: 'info', icon: 'arrow-down-circle' },
   done: { label: 'Done', tone: 'success' },
@@ -26,6 +26,12 @@ export function describeCommandType(type: CommandType): EntrySummary {
       icon: 'paper-plane-outline',
       title: formatCode(type),
     }
+  );
+}
+
+export function getCommandStateBadge(state: CommandState): StatusBadgeProps {
+  return (
+    COMMAND_STATE_BADGES[state] ?? { label: formatCode(state), tone: 'neutral' }
   );
 }
 

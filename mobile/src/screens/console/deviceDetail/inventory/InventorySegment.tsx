@@ -1,7 +1,9 @@
-import { DEVICE_STATUS_LABELS } from '@tabard/contract';
 import type { ReactNode } from 'react';
 import { Button } from '../../../../components/buttons/Button';
-import { describeDeviceStatus } from '../../../../components/compliance/DeviceBadge';
+import {
+  describeDeviceStatus,
+  getDeviceStatusLabel,
+} from '../../../../components/compliance/DeviceBadge';
 import { InventoryGroups } from '../../../../components/device/InventoryGroups';
 import { ListRow } from '../../../../components/rows/ListRow';
 import { RowGroup } from '../../../../components/rows/RowGroup';
@@ -68,7 +70,7 @@ export function InventorySegment({
                     key={id}
                     icon="tablet-portrait-outline"
                     title={name}
-                    subtitle={`${assigned_user.display_name} · from ${formatDate(enrolled_at)} · ${DEVICE_STATUS_LABELS[status]}`}
+                    subtitle={`${assigned_user.display_name} · from ${formatDate(enrolled_at)} · ${getDeviceStatusLabel(status)}`}
                     onPress={() =>
                       navigation.push('DeviceDetail', { deviceId: id })
                     }

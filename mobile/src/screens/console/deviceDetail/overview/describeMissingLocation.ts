@@ -1,4 +1,5 @@
 import { LOCATION_DENIED_LABEL, type Device } from '@tabard/contract';
+import { formatCode } from '../../../../utils/formatCode';
 
 export function describeMissingLocation(device: Device): {
   title: string;
@@ -31,6 +32,11 @@ export function describeMissingLocation(device: Device): {
       return {
         title: 'No location yet',
         subtitle: 'It arrives with the next check-in.',
+      };
+    default:
+      return {
+        title: 'No location yet',
+        subtitle: `Permission: ${formatCode(device.location_permission)}`,
       };
   }
 }

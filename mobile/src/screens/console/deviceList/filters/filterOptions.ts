@@ -68,10 +68,18 @@ export function listComplianceOptions(
   }));
 }
 
+/** `knownCodes` in their order, then those of `counts` that only a newer server knows. */
+function listCodes<Code extends string>(
+  knownCodes: Code[],
+  counts: Record<Code, number>,
+): Code[] {
+  return [...new Set([...knownCodes, ...(Object.keys(counts) as Code[])])];
+}
+
 export function listReasonOptions(
   summary: FleetSummary,
 ): CountedOption<'reason_code'>[] {
-  return reasonCodeSchema.options.map(code => ({
+  return listCodes(reasonCodeSchema.options, summary.by_reason).map(code => ({
     label: describeReasonCode(code).label,
     filter: { reason_code: code },
     count: summary.by_reason[code],
@@ -81,7 +89,7 @@ export function listReasonOptions(
 export function listWarningOptions(
   summary: FleetSummary,
 ): CountedOption<'warning_code'>[] {
-  return warningCodeSchema.options.map(code => ({
+  return listCodes(warningCodeSchema.options, summary.by_warning).map(code => ({
     label: describeWarningCode(code).label,
     filter: { warning_code: code },
     count: summary.by_warning[code],
