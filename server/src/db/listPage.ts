@@ -13,17 +13,18 @@ import {
 } from '../http/pagination';
 import type { Tables } from './database';
 
-export interface SortOrder<Row> {
+export interface SortOrder {
+  /** A cursor holds this column's value and the id. */
+  column: string;
   orderBy: RawBuilder<unknown>;
   isIndexed: boolean;
-  getSortKey(row: Row): unknown;
   matchRowsAfter(cursor: string): RawBuilder<boolean>;
 }
 
-export const NAME_ORDER: SortOrder<{ id: string; name: string }> = {
+export const NAME_ORDER: SortOrder = {
+  column: 'name',
   orderBy: sql`name COLLATE natural_order, id`,
   isIndexed: true,
-  getSortKey: row => [row.name, row.id],
   matchRowsAfter(cursor) {
     const [name, id] = decodeCursor(cursor, nameCursorSchema);
     return sql`(name COLLATE natural_order, id) > (${name}, ${id})`;
@@ -52,12 +53,12 @@ export async function listPageByName<
   query: SelectQueryBuilder<Tables, Table, Row>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Simplify<Row>>> {
-  const { orderBy, getSortKey, matchRowsAfter } = NAME_ORDER;
+  const { orderBy, matchRowsAfter } = NAME_ORDER;
   const remainingRows =
     cursor === undefined ? query : query.where(matchRowsAfter(cursor));
   const rows = await remainingRows
     .orderBy(orderBy)
     .limit(limit + 1)
     .execute();
-  return createPage(rows, limit, getSortKey);
+  return createPage(rows, limit, row => [row.name, row.id]);
 }

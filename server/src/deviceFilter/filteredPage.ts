@@ -19,7 +19,7 @@ interface FilteredList<Item> {
   orgId: string;
   /** A condition on `table`, without the search. */
   condition: RawBuilder<boolean>;
-  order: SortOrder<Item>;
+  order: SortOrder;
   loadItems(ids: string[]): Promise<Item[]>;
 }
 
@@ -27,69 +27,76 @@ interface SearchPageQuery extends PageQuery {
   search?: string;
 }
 
-/** Returns up to `limit + 1` ids. Only ids are selected, so that sorting a whole fleet moves narrow rows. */
-async function listSortedIds<Item>(
+interface SortKey {
+  id: string;
+  value: string;
+}
+
+/** Returns up to `limit + 1` keys. Nothing else is selected, so that sorting a whole fleet moves narrow rows. */
+async function listSortedKeys<Item>(
   db: Database,
   { table, orgId, condition, order }: FilteredList<Item>,
   { cursor, limit }: PageQuery,
   searchCondition = sql<boolean>`true`,
-): Promise<string[]> {
-  const { orderBy, isIndexed, matchRowsAfter } = order;
+): Promise<SortKey[]> {
+  const { column, orderBy, isIndexed, matchRowsAfter } = order;
   const tableName = sql.table(table);
   const isAfterCursor = cursor ? matchRowsAfter(cursor) : sql`true`;
   const remainingRows = sql`SELECT * FROM ${tableName} WHERE org_id = ${orgId} AND ${isAfterCursor}`;
-  async function listFirstIds(matches: RawBuilder<unknown>): Promise<string[]> {
-    const { rows } = await sql<{ id: string }>`
-      SELECT id FROM (${matches}) AS matches ORDER BY ${orderBy} LIMIT ${limit + 1}
+  async function listFirstKeys(
+    matches: RawBuilder<unknown>,
+  ): Promise<SortKey[]> {
+    const { rows } = await sql<SortKey>`
+      SELECT id, ${sql.ref(column)} AS value FROM (${matches}) AS matches ORDER BY ${orderBy} LIMIT ${limit + 1}
     `.execute(db);
-    return rows.map(row => row.id);
+    return rows;
   }
 
   const allMatches = sql`${remainingRows} AND ${condition} AND ${searchCondition}`;
   if (!isIndexed) {
-    return listFirstIds(allMatches);
+    return listFirstKeys(allMatches);
   }
   // PostgreSQL assumes that matches are spread evenly along the index, and scans all of it when they
   // are absent or clustered at its end. So the scan is bounded, and the scalar subquery reads only
   // those rows' search texts. If that does not fill the page, OFFSET 0 makes the planner filter
   // before it sorts.
-  const boundedScanIds = await listFirstIds(sql`
+  const boundedScanKeys = await listFirstKeys(sql`
     SELECT * FROM (${remainingRows} ORDER BY ${orderBy} LIMIT ${MAX_INDEX_SCAN_ROWS}) AS ${tableName}
     WHERE ${condition} AND (SELECT ${searchCondition})
   `);
-  return boundedScanIds.length > limit
-    ? boundedScanIds
-    : listFirstIds(sql`${allMatches} OFFSET 0`);
+  return boundedScanKeys.length > limit
+    ? boundedScanKeys
+    : listFirstKeys(sql`${allMatches} OFFSET 0`);
 }
 
-/** Returns up to `limit + 1` ids of each rank. */
-async function listRankedIds<Item>(
+/** Returns up to `limit + 1` keys of each rank. */
+async function listRankedKeys<Item>(
   db: Database,
   list: FilteredList<Item>,
   { search, cursor = '', limit }: SearchPageQuery,
-): Promise<[exactIds: string[], otherIds: string[]]> {
+): Promise<[exactKeys: SortKey[], otherKeys: SortKey[]]> {
   if (!search) {
-    return [[], await listSortedIds(db, list, { cursor, limit })];
+    return [[], await listSortedKeys(db, list, { cursor, limit })];
   }
-  const listMatchingIds = (
+  const listMatchingKeys = (
     textCondition: RawBuilder<boolean>,
     startCursor?: string,
-  ): Promise<string[]> =>
-    listSortedIds(
+  ): Promise<SortKey[]> =>
+    listSortedKeys(
       db,
       list,
       { cursor: startCursor, limit },
       matchSearch(list.table, search, textCondition),
     );
   if (cursor !== '' && !cursor.startsWith(EXACT_CURSOR_PREFIX)) {
-    return [[], await listMatchingIds(matchPartialText(search), cursor)];
+    return [[], await listMatchingKeys(matchPartialText(search), cursor)];
   }
   return Promise.all([
-    listMatchingIds(
+    listMatchingKeys(
       matchExactText(search),
       cursor.slice(EXACT_CURSOR_PREFIX.length),
     ),
-    listMatchingIds(matchPartialText(search)),
+    listMatchingKeys(matchPartialText(search)),
   ]);
 }
 
@@ -100,12 +107,18 @@ export async function listFilteredPage<Item extends { id: string }>(
   query: SearchPageQuery,
 ): Promise<Page<Item>> {
   const { limit } = query;
-  const [exactIds, otherIds] = await listRankedIds(db, list, query);
-  const ids = [...exactIds, ...otherIds].slice(0, limit + 1);
+  const [exactKeys, otherKeys] = await listRankedKeys(db, list, query);
+  // The cursor comes from the keys, because a row can change before `loadItems` reads it.
+  const page = createPage([...exactKeys, ...otherKeys], limit, key => [
+    key.value,
+    key.id,
+  ]);
+  const ids = page.items.map(key => key.id);
   const items = await list.loadItems(ids);
   items.sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id));
-  const page = createPage(items, limit, list.order.getSortKey);
-  return page.next_cursor && exactIds.length >= limit
-    ? { ...page, next_cursor: EXACT_CURSOR_PREFIX + page.next_cursor }
-    : page;
+  const cursorPrefix = exactKeys.length >= limit ? EXACT_CURSOR_PREFIX : '';
+  return {
+    items,
+    next_cursor: page.next_cursor && cursorPrefix + page.next_cursor,
+  };
 }

@@ -1,7 +1,6 @@
 import {
   idSchema,
   timestampInputSchema,
-  type Device,
   type DeviceListQuery,
 } from '@tabard/contract';
 import { sql } from 'kysely';
@@ -11,12 +10,12 @@ import { decodeCursor } from '../http/pagination';
 
 const checkinCursorSchema = z.tuple([timestampInputSchema, idSchema]);
 
-export const SORT_ORDERS: Record<DeviceListQuery['sort'], SortOrder<Device>> = {
+export const SORT_ORDERS: Record<DeviceListQuery['sort'], SortOrder> = {
   name: NAME_ORDER,
   last_checkin: {
+    column: 'last_checkin',
     orderBy: sql`last_checkin DESC, id DESC`,
     isIndexed: false,
-    getSortKey: device => [device.last_checkin, device.id],
     matchRowsAfter(cursor) {
       const [lastCheckin, id] = decodeCursor(cursor, checkinCursorSchema);
       return sql`(last_checkin, id) < (${new Date(lastCheckin)}, ${id})`;

@@ -1,8 +1,10 @@
+import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time';
 import { createAdminClient } from '../support/accounts';
 import { createTestServer } from '../support/createTestServer';
 import { getData } from '../support/TestClient';
+import { runOverlappingRequests } from '../support/waitForBlockedQueries';
 import {
   createNamedDevice,
   createNoncompliantDevice,
@@ -121,6 +123,24 @@ it('continues after the cursor when an earlier device is added', async () => {
   });
 
   expect(names).toEqual(['Charlie']);
+});
+
+it("skips no device when a page's last one is renamed while the page loads", async () => {
+  const { adminClient, context } = await createTestServer();
+  await createNamedDevice(adminClient, 'Alpha');
+  await createNamedDevice(adminClient, 'Bravo');
+  // The page's items read `group_assignments`, and its sort does not.
+  const [firstPage] = await runOverlappingRequests(
+    context,
+    sql`LOCK TABLE group_assignments; UPDATE devices SET custom_name = 'Zulu' WHERE name = 'Alpha'`,
+    () => getData(adminClient.get('/devices', { limit: 1 })),
+  );
+
+  const names = await listDeviceNames(adminClient, {
+    cursor: firstPage.next_cursor,
+  });
+
+  expect(names).toContain('Bravo');
 });
 
 it('finds a match that sorts after thousands of other devices', async () => {
