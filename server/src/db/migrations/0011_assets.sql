@@ -128,6 +128,7 @@ CREATE INDEX device_search_texts_by_trigram ON device_search_texts USING gin (se
 DROP INDEX devices_by_name;
 CREATE INDEX devices_by_name ON devices (org_id, name COLLATE natural_order, id);
 CREATE INDEX devices_by_status ON devices (org_id, status) WHERE status <> 'enrolled';
+CREATE INDEX devices_by_os_version ON devices (platform, os_version COLLATE natural_order);
 CREATE INDEX members_deactivated ON members (user_id) WHERE NOT is_active;
 
 -- Devices and members are never deleted, and checking both keys doubles the cost of a fleet-wide insert.
