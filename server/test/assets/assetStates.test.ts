@@ -1,20 +1,15 @@
-import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
 import { advanceDays, listDeviceNames } from '../fleet/fixtures';
-import { createMemberClient } from '../support/accounts';
 import {
   getDeviceDetail,
   listAlerts,
   listAuditEvents,
   listEvents,
 } from '../support/consoleQueries';
-import {
-  createEnrollmentCode,
-  createServerWithDevice,
-} from '../support/devices';
+import { createServerWithDevice } from '../support/devices';
 import { createPolicyScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
-import { runOverlappingRequests } from '../support/waitForBlockedQueries';
+import { runDuringEnrollment } from '../support/waitForBlockedQueries';
 import { editDevice, enrollTablet, sendEnrollment } from './assetRequests';
 
 function changeStates(adminClient, asset_state) {
@@ -71,18 +66,11 @@ describe('a bulk change', () => {
   });
 
   it('records the old state that a concurrent enrollment set', async () => {
-    const { adminClient, context, device } = await createServerWithDevice();
+    const server = await createServerWithDevice();
+    const { adminClient, device } = server;
     await changeStates(adminClient, 'in_stock');
-    const { code } = await createEnrollmentCode(adminClient);
-    const memberClient = await createMemberClient(adminClient);
 
-    await runOverlappingRequests(
-      context,
-      sql`SELECT FROM enrollment_codes WHERE code = ${code} FOR UPDATE`,
-      () =>
-        getData(memberClient.post('/enroll', { code, serial: device.serial })),
-      () => changeStates(adminClient, 'lost'),
-    );
+    await runDuringEnrollment(server, () => changeStates(adminClient, 'lost'));
 
     const [event] = await listEvents(adminClient, device.id);
     expect(event).toMatchObject({ old_value: 'in_use', new_value: 'lost' });

@@ -1,31 +1,21 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
 import { enrollTablet, enrollTaggedTablet } from '../assets/assetRequests';
-import { createMemberClient } from '../support/accounts';
+import { sendCommand } from '../support/commands';
 import { getDeviceDetail } from '../support/consoleQueries';
 import { createTestServer } from '../support/createTestServer';
-import {
-  createEnrollmentCode,
-  createServerWithDevice,
-} from '../support/devices';
+import { createServerWithDevice } from '../support/devices';
 import { getData } from '../support/TestClient';
-import { runOverlappingRequests } from '../support/waitForBlockedQueries';
-
-function queueRetirement(adminClient, device) {
-  return getData(
-    adminClient.post('/commands', { type: 'retire', device_ids: [device.id] }),
-  );
-}
+import {
+  runDuringEnrollment,
+  runOverlappingRequests,
+} from '../support/waitForBlockedQueries';
 
 function retireAsLost(adminClient, device) {
-  return getData(
-    adminClient.post('/commands', {
-      type: 'retire',
-      device_ids: [device.id],
-      force: true,
-      is_lost: true,
-    }),
-  );
+  return sendCommand(adminClient, device, 'retire', {
+    force: true,
+    is_lost: true,
+  });
 }
 
 it('retires a lost tablet at once while another request queues its retirement', async () => {
@@ -34,7 +24,7 @@ it('retires a lost tablet at once while another request queues its retirement', 
   await runOverlappingRequests(
     context,
     sql`LOCK TABLE audit_event_subjects IN SHARE MODE`,
-    () => queueRetirement(adminClient, device),
+    () => sendCommand(adminClient, device, 'retire'),
     () => retireAsLost(adminClient, device),
   );
 
@@ -44,17 +34,10 @@ it('retires a lost tablet at once while another request queues its retirement', 
 });
 
 it('retires a lost tablet whose new enrollment is about to commit', async () => {
-  const { adminClient, context, device } = await createServerWithDevice();
-  const { code } = await createEnrollmentCode(adminClient);
-  const memberClient = await createMemberClient(adminClient);
+  const server = await createServerWithDevice();
+  const { adminClient, device } = server;
 
-  await runOverlappingRequests(
-    context,
-    sql`SELECT FROM enrollment_codes WHERE code = ${code} FOR UPDATE`,
-    () =>
-      getData(memberClient.post('/enroll', { code, serial: device.serial })),
-    () => retireAsLost(adminClient, device),
-  );
+  await runDuringEnrollment(server, () => retireAsLost(adminClient, device));
 
   expect((await getDeviceDetail(adminClient, device.id)).status).toBe(
     'retired',
@@ -69,7 +52,7 @@ it('retires the old device of a relinked asset while another request queues its 
   await runOverlappingRequests(
     context,
     sql`LOCK TABLE audit_event_subjects IN SHARE MODE`,
-    () => queueRetirement(adminClient, oldDevice),
+    () => sendCommand(adminClient, oldDevice, 'retire'),
     () =>
       getData(
         adminClient.post(`/devices/${newDevice.id}/asset-link`, {

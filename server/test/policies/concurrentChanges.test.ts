@@ -8,23 +8,18 @@ import { createEnrolledDevice } from '../support/devices';
 import { createPolicy, editPolicy, MAIL, WIFI } from '../support/policies';
 import { createPolicyScenario } from '../support/policyScenario';
 import { getData } from '../support/TestClient';
-import { waitForBlockedQueries } from '../support/waitForBlockedQueries';
+import { runOverlappingRequests } from '../support/waitForBlockedQueries';
 
 const NEW_WIFI = { ...WIFI, ssid: 'New network' };
 
 /** Runs `firstRequest` until it writes to the queue, holds it there, and then starts `secondRequest`. */
-async function interleaveRequests(context, firstRequest, secondRequest) {
-  const pendingResponses = [];
-  await context.db.transaction().execute(async transaction => {
-    await sql`LOCK TABLE reconciliation_queue IN SHARE MODE`.execute(
-      transaction,
-    );
-    for (const sendRequest of [firstRequest, secondRequest]) {
-      pendingResponses.push(sendRequest());
-      await waitForBlockedQueries(context, pendingResponses.length);
-    }
-  });
-  return Promise.all(pendingResponses);
+function interleaveRequests(context, firstRequest, secondRequest) {
+  return runOverlappingRequests(
+    context,
+    sql`LOCK TABLE reconciliation_queue IN SHARE MODE`,
+    firstRequest,
+    secondRequest,
+  );
 }
 
 describe.each([

@@ -1,4 +1,8 @@
+import { sql } from 'kysely';
 import { expect } from 'vitest';
+import { createMemberClient } from './accounts';
+import { createEnrollmentCode } from './devices';
+import { getData } from './TestClient';
 
 /** Waits until exactly `expectedCount` queries in the test's database are waiting for a lock. */
 export async function waitForBlockedQueries({ pool }, expectedCount) {
@@ -28,4 +32,20 @@ export async function runOverlappingRequests(
     }
   });
   return Promise.all(pendingResponses);
+}
+
+/** Starts `sendRequest` while another member's enrollment of `device` is about to commit. */
+export async function runDuringEnrollment(
+  { adminClient, context, device },
+  sendRequest,
+) {
+  const { code } = await createEnrollmentCode(adminClient);
+  const memberClient = await createMemberClient(adminClient);
+  await runOverlappingRequests(
+    context,
+    sql`SELECT FROM enrollment_codes WHERE code = ${code} FOR UPDATE`,
+    () =>
+      getData(memberClient.post('/enroll', { code, serial: device.serial })),
+    sendRequest,
+  );
 }

@@ -137,6 +137,7 @@ async function createRestockedDevice(stockTime) {
   });
   const device = await createNamedDevice(adminClient, 'Tablet');
   await setTime(adminClient, stockTime);
+  // Reading the device reconciles it, which opens its reason if it is overdue by now.
   await getDeviceDetail(adminClient, device.id);
   await editDevice(adminClient, device, { asset_state: 'in_stock' });
   await setTime(adminClient, APRIL_TIME);
